@@ -1,0 +1,74 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from earshot.core.models import Base, CreationTime, UuidPrimaryKey
+
+
+class Role(StrEnum):
+    AUDIENCE = "audience"
+    BAND = "band"
+    VENUE = "venue"
+    MODERATOR = "moderator"
+
+
+class UserState(StrEnum):
+    ACTIVE = "active"
+    SUSPENDED = "suspended"
+    DELETED = "deleted"
+
+
+class User(Base):
+    """An account. Deletion keeps the row for agreement records, and erases its personal data."""
+
+    __tablename__ = "users"
+
+    id: Mapped[UuidPrimaryKey]
+    email: Mapped[str | None] = mapped_column(unique=True)
+    display_name: Mapped[str]
+    birth_date: Mapped[date | None]
+    state: Mapped[UserState] = mapped_column(default=UserState.ACTIVE)
+    roles: Mapped[list[str]] = mapped_column(default=lambda: [Role.AUDIENCE])
+    preferred_styles: Mapped[list[str]] = mapped_column(default=list)
+    email_notifications_enabled: Mapped[bool] = mapped_column(default=True)
+    rank_points: Mapped[int] = mapped_column(default=0)
+    check_in_count: Mapped[int] = mapped_column(default=0)
+    created_at: Mapped[CreationTime]
+
+
+class SignInCode(Base):
+    """The current code for an email. The failure count survives a request for a new code."""
+
+    __tablename__ = "sign_in_codes"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime]
+    failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    locked_until: Mapped[datetime | None]
+
+
+class AuthSession(Base):
+    """A signed-in device. Deleting the row revokes its tokens."""
+
+    __tablename__ = "auth_sessions"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    created_at: Mapped[CreationTime]
+    expires_at: Mapped[datetime]
+
+    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class Block(Base):
+    __tablename__ = "blocks"
+
+    blocker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    blocked_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+    # The band or venue name under which the blocker knows the blocked user.
+    label: Mapped[str]
+    created_at: Mapped[CreationTime]

@@ -1,0 +1,108 @@
+"""The tables of the booking state machine."""
+
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from earshot.bands.models import Band
+from earshot.core.models import Base, CreationTime, UuidPrimaryKey
+from earshot.venues.models import Venue
+
+DEFAULT_DURATION_MINUTES = 90
+
+
+class SlotState(StrEnum):
+    OPEN = "open"
+    NEGOTIATING = "negotiating"
+    FILLED = "filled"
+    WITHDRAWN = "withdrawn"
+    EXPIRED = "expired"
+
+
+class ApplicationState(StrEnum):
+    SENT = "sent"
+    SHORTLISTED = "shortlisted"
+    NEGOTIATING = "negotiating"
+    REJECTED = "rejected"
+    ACCEPTED = "accepted"
+    WITHDRAWN = "withdrawn"
+
+
+class AgreementState(StrEnum):
+    PENDING_SIGNATURES = "pending_signatures"
+    ACTIVE = "active"
+    CANCELLED = "cancelled"
+    COMPLETED = "completed"
+
+
+class Slot(Base):
+    __tablename__ = "slots"
+    __table_args__ = (Index(None, "venue_id", "starts_at"),)
+
+    id: Mapped[UuidPrimaryKey]
+    venue_id: Mapped[UUID] = mapped_column(ForeignKey("venues.id"))
+    # Authorises the slot, so that the venue's next owner inherits no fee or application.
+    publisher_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    starts_at: Mapped[datetime]
+    time_zone: Mapped[str]
+    duration_minutes: Mapped[int] = mapped_column(default=DEFAULT_DURATION_MINUTES)
+    styles: Mapped[list[str]]
+    fee_offered: Mapped[Decimal]
+    currency: Mapped[str]
+    cancel_notice_days: Mapped[int]
+    apply_by: Mapped[datetime]
+    price_note: Mapped[str] = mapped_column(default="")
+    note: Mapped[str] = mapped_column(default="")
+    state: Mapped[SlotState] = mapped_column(default=SlotState.OPEN)
+    created_at: Mapped[CreationTime]
+
+    venue: Mapped[Venue] = relationship(lazy="raise")
+
+
+class Application(Base):
+    __tablename__ = "applications"
+    __table_args__ = (Index(None, "band_id", "created_at"),)
+
+    id: Mapped[UuidPrimaryKey]
+    slot_id: Mapped[UUID] = mapped_column(ForeignKey("slots.id"), index=True)
+    band_id: Mapped[UUID] = mapped_column(ForeignKey("bands.id"))
+    # These two ids authorise the application, its thread and its agreement.
+    band_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    venue_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    asking_fee: Mapped[Decimal]
+    rider_match_pct: Mapped[int]
+    note: Mapped[str] = mapped_column(default="")
+    state: Mapped[ApplicationState] = mapped_column(default=ApplicationState.SENT)
+    created_at: Mapped[CreationTime]
+
+    slot: Mapped[Slot] = relationship(lazy="raise")
+    band: Mapped[Band] = relationship(lazy="raise")
+
+
+class Agreement(Base):
+    __tablename__ = "agreements"
+    __table_args__ = (
+        Index(None, "slot_id", unique=True, postgresql_where=text("state = 'active'")),
+        Index(None, "band_id", "starts_at"),
+        Index(None, "venue_id", "starts_at"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    application_id: Mapped[UUID] = mapped_column(ForeignKey("applications.id"), unique=True)
+    slot_id: Mapped[UUID] = mapped_column(ForeignKey("slots.id"))
+    band_id: Mapped[UUID] = mapped_column(ForeignKey("bands.id"))
+    venue_id: Mapped[UUID] = mapped_column(ForeignKey("venues.id"))
+    starts_at: Mapped[datetime]
+    fee: Mapped[Decimal]
+    cancel_notice_days: Mapped[int]
+    band_signed_at: Mapped[datetime | None]
+    venue_signed_at: Mapped[datetime | None]
+    state: Mapped[AgreementState] = mapped_column(default=AgreementState.PENDING_SIGNATURES)
+    cancelled_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    cancelled_at: Mapped[datetime | None]
+    late_cancel: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[CreationTime]

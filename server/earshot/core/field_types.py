@@ -1,0 +1,78 @@
+"""Validated request field types. Every user-supplied value uses one, or an equally strict type."""
+
+import unicodedata
+from datetime import datetime
+from decimal import Decimal
+from typing import Annotated
+from zoneinfo import available_timezones
+
+from babel.numbers import is_currency
+from pydantic import AfterValidator, BeforeValidator, Field, NaiveDatetime, WithJsonSchema
+
+MAX_NAME_LENGTH = 80
+MAX_LINE_LENGTH = 200
+MAX_TEXT_LENGTH = 2000
+MAX_RADIUS_KM = 500
+SUPPORTED_YEARS = range(2000, 2100)
+TIME_ZONE_NAMES = available_timezones()
+
+
+def normalize_text(value: object) -> object:
+    """Trim, apply NFC, and drop the control characters and surrogates that are not text."""
+    if not isinstance(value, str):
+        return value
+    text = "".join(
+        character
+        for character in value
+        if character in "\n\t" or unicodedata.category(character) not in ("Cc", "Cs")
+    )
+    return unicodedata.normalize("NFC", text).strip()
+
+
+def normalize_line(value: object) -> object:
+    """Normalize as text, and collapse each run of whitespace to one space."""
+    text = normalize_text(value)
+    return " ".join(text.split()) if isinstance(text, str) else text
+
+
+def _validate_currency(value: str) -> str:
+    currency = value.strip().upper()
+    if not is_currency(currency):
+        raise ValueError("Choose a currency, such as USD or EUR.")
+    return currency
+
+
+def _validate_time_zone(value: str) -> str:
+    if value not in TIME_ZONE_NAMES:
+        raise ValueError("Choose a time zone, such as America/Chicago.")
+    return value
+
+
+def validate_year(value: datetime) -> datetime:
+    if value.year not in SUPPORTED_YEARS:
+        raise ValueError(f"Choose a year from {SUPPORTED_YEARS[0]} to {SUPPORTED_YEARS[-1]}.")
+    return value
+
+
+Name = Annotated[
+    str, Field(min_length=1, max_length=MAX_NAME_LENGTH), BeforeValidator(normalize_line)
+]
+PriceNote = Annotated[str, Field(max_length=MAX_NAME_LENGTH), BeforeValidator(normalize_line)]
+TextLine = Annotated[
+    str, Field(min_length=1, max_length=MAX_LINE_LENGTH), BeforeValidator(normalize_line)
+]
+LongText = Annotated[str, Field(max_length=MAX_TEXT_LENGTH), BeforeValidator(normalize_text)]
+RequiredLongText = Annotated[
+    str, Field(min_length=1, max_length=MAX_TEXT_LENGTH), BeforeValidator(normalize_text)
+]
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+Money = Annotated[
+    Decimal,
+    Field(ge=0, max_digits=12, decimal_places=2),
+    AfterValidator(lambda amount: abs(amount).quantize(Decimal("0.01"))),
+    WithJsonSchema({"type": "string", "pattern": r"^\d+(\.\d{1,2})?$", "examples": ["350.00"]}),
+]
+Currency = Annotated[str, AfterValidator(_validate_currency)]
+TimeZoneName = Annotated[str, AfterValidator(_validate_time_zone)]
+LocalDateTime = Annotated[NaiveDatetime, AfterValidator(validate_year)]

@@ -1,0 +1,36 @@
+"""The columns and response fields that bands and venues have in common."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from earshot.core.file_storage import build_media_url
+from earshot.core.models import CreationTime, UuidPrimaryKey
+from earshot.core.schemas import ApiModel
+
+
+class PublicProfileMixin:
+    id: Mapped[UuidPrimaryKey]
+    name: Mapped[str]
+    town: Mapped[str]
+    photo_key: Mapped[str | None]
+    # The reliability mark: late cancellations out of the agreements that became active.
+    late_cancel_count: Mapped[int] = mapped_column(default=0)
+    agreement_count: Mapped[int] = mapped_column(default=0)
+    created_at: Mapped[CreationTime]
+    # Set by a takedown or an account deletion. Public routes treat the row as absent.
+    removed_at: Mapped[datetime | None]
+
+    @property
+    def photo_url(self) -> str | None:
+        return build_media_url(self.photo_key) if self.photo_key else None
+
+
+class PublicProfileSummary(ApiModel):
+    id: UUID
+    name: str
+    town: str
+    photo_url: str | None
+    late_cancel_count: int
+    agreement_count: int

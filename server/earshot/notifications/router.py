@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+import earshot.notifications.models  # noqa: F401
+
+router = APIRouter(tags=["notifications"])

@@ -1,0 +1,27 @@
+from datetime import date
+from uuid import uuid4
+
+from earshot.accounts.auth_sessions import start_auth_session
+from earshot.accounts.models import User
+from tests.support.rows import save_row
+
+JWT_SECRET = "test-secret-with-at-least-32-characters"
+
+
+async def create_user(session, **overrides):
+    defaults = {
+        "email": f"{uuid4().hex}@example.com",
+        "display_name": "Noor Vale",
+        "birth_date": date(1995, 4, 12),
+    }
+    return await save_row(session, User(**defaults | overrides))
+
+
+async def create_token(session, user):
+    token = start_auth_session(session, user, JWT_SECRET)
+    await session.commit()
+    return token
+
+
+async def create_auth_headers(session, user):
+    return {"Authorization": f"Bearer {await create_token(session, user)}"}
