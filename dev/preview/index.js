@@ -1,0 +1,28 @@
+import "@expo/metro-runtime";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { registerRootComponent } from "expo";
+import App from "../../src/App";
+import DevControls from "../controls/DevControls";
+import createFakeCalendar from "../fakes/createFakeCalendar";
+import createFakeLocation from "../fakes/createFakeLocation";
+import createFakePushService from "../fakes/createFakePushService";
+import PreviewDatePicker from "./PreviewDatePicker";
+import PreviewMapView from "./PreviewMapView";
+import previewSharing from "./previewSharing";
+
+const adapters = {
+  DatePicker: PreviewDatePicker,
+  MapView: PreviewMapView,
+  calendar: createFakeCalendar(),
+  crashReporter: { reportError: console.error },
+  location: createFakeLocation(),
+  pushService: createFakePushService(),
+  secureStore: AsyncStorage,
+  sharing: previewSharing,
+};
+
+registerRootComponent(() => (
+  <App adapters={adapters}>
+    <DevControls />
+  </App>
+));

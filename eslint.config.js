@@ -1,0 +1,36 @@
+const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+const globals = require("globals");
+
+module.exports = defineConfig([
+  { ignores: ["**/dist/", "**/.expo/", "server/", "src/lib/apiTypes.d.ts"] },
+  expoConfig,
+  {
+    rules: {
+      "import/order": ["error", { alphabetize: { order: "asc" } }],
+      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ["index.js", "src/**/*.js"],
+    ignores: ["**/*.test.js"],
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "no-restricted-imports": [
+        "error",
+        {
+          paths: [
+            { name: "lucide-react-native", message: "Import lucide-react-native/icons/NAME." },
+            { name: "date-fns", message: "Import date-fns/NAME." },
+            { name: "react-native", importNames: ["Alert"], message: "Use components/ui/Dialog." },
+          ],
+          patterns: [{ regex: "/(dev|tests)/", message: "Production code imports no dev code." }],
+        },
+      ],
+    },
+  },
+  {
+    files: ["*.config.js", "dev/**", "tests/**", "**/*.test.js"],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+]);

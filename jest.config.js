@@ -1,0 +1,42 @@
+const TRANSFORMED_PACKAGES = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@gorhom",
+  "@shopify/flash-list",
+  "@bugsnag",
+  "lucide-react-native",
+  "supercluster",
+  "kdbush",
+];
+
+function createProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/tests"],
+    testMatch: ["**/*.test.js"],
+    testEnvironment: "<rootDir>/tests/support/node/PhoneEnvironment.js",
+    setupFilesAfterEnv: ["<rootDir>/tests/support/setUpJest.js"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+      "/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/",
+    ],
+    moduleNameMapper: {
+      "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src",
+      "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
+    },
+  };
+}
+
+module.exports = {
+  projects: [createProject("ios"), createProject("android")],
+  globalSetup: "<rootDir>/tests/support/node/setUpRun.js",
+  globalTeardown: "<rootDir>/tests/support/node/tearDownRun.js",
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: "2GB",
+};

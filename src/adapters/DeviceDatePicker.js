@@ -1,0 +1,77 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+import { useEffect, useEffectEvent, useState } from "react";
+import { Platform, StyleSheet } from "react-native";
+import Button from "../components/ui/Button";
+import Sheet from "../components/ui/Sheet";
+import { colors } from "../constants/theme";
+
+const VALUE_FORMATS = { date: "yyyy-MM-dd", time: "HH:mm" };
+// No time zone changes its clocks on this date, so every time of day exists on it.
+const TIME_REFERENCE_DATE = "2020-06-15";
+
+function parseValue(mode, value) {
+  return parseISO(mode === "date" ? `${value}T12:00` : `${TIME_REFERENCE_DATE}T${value}`);
+}
+
+/**
+ * The platform's date or time picker, mounted while it is open. Values are `yyyy-MM-dd` or `HH:mm`
+ * strings, so that the phone's time zone never shifts them.
+ */
+export default function DeviceDatePicker({
+  title,
+  mode,
+  value,
+  minimumDate = "1900-01-01",
+  maximumDate = "2099-12-31",
+  startsWithYear = false,
+  onSelect,
+  onDismiss,
+}) {
+  const [draft, setDraft] = useState(() => parseValue(mode, value));
+  const selectDate = (date) => onSelect(lightFormat(date, VALUE_FORMATS[mode]));
+  const range = mode === "date" && {
+    minimumDate: parseISO(`${minimumDate}T00:00`),
+    maximumDate: parseISO(`${maximumDate}T23:59`),
+  };
+  const pickerProps = { mode, value: draft, ...range };
+
+  if (Platform.OS === "android") {
+    return (
+      <AndroidPickerDialog
+        {...pickerProps}
+        startOnYearSelection={startsWithYear}
+        onValueChange={(event, date) => selectDate(date)}
+        onDismiss={onDismiss}
+      />
+    );
+  }
+
+  return (
+    <Sheet title={title} onClose={onDismiss}>
+      <DateTimePicker
+        {...pickerProps}
+        display={mode === "date" && !startsWithYear ? "inline" : "spinner"}
+        themeVariant="light"
+        accentColor={colors.primary}
+        style={styles.picker}
+        onValueChange={(event, date) => setDraft(date)}
+      />
+      <Button label="Done" onPress={() => selectDate(draft)} />
+    </Sheet>
+  );
+}
+
+/** Opens the dialog once. The library's component reopens it whenever a callback prop changes. */
+function AndroidPickerDialog(props) {
+  const openDialog = useEffectEvent(() => DateTimePickerAndroid.open(props));
+  useEffect(() => {
+    openDialog();
+  }, []);
+  return null;
+}
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: "center" },
+});

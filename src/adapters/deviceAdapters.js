@@ -1,0 +1,19 @@
+import DeviceDatePicker from "./DeviceDatePicker";
+import DeviceMapView from "./DeviceMapView";
+import deviceCalendar from "./deviceCalendar";
+import deviceCrashReporter from "./deviceCrashReporter";
+import deviceLocation from "./deviceLocation";
+import devicePushService from "./devicePushService";
+import deviceSecureStore from "./deviceSecureStore";
+import deviceSharing from "./deviceSharing";
+
+export default {
+  DatePicker: DeviceDatePicker,
+  MapView: DeviceMapView,
+  calendar: deviceCalendar,
+  crashReporter: deviceCrashReporter,
+  location: deviceLocation,
+  pushService: devicePushService,
+  secureStore: deviceSecureStore,
+  sharing: deviceSharing,
+};

@@ -1,0 +1,166 @@
+import { Circle, G, Path, Rect } from "react-native-svg";
+
+// Each motif draws on a 100 × 100 canvas. A wide frame crops it to about y = 25 to 75.
+
+function repeatShape(count, drawShape) {
+  return Array.from({ length: count }, (_, index) => drawShape(index));
+}
+
+function drawSun(palette, getRandomNumber) {
+  return (
+    <Circle
+      cx={getRandomNumber(28, 74)}
+      cy={getRandomNumber(30, 42)}
+      r={getRandomNumber(15, 23)}
+      fill={palette.highlight}
+    />
+  );
+}
+
+function drawRecord(palette, getRandomNumber) {
+  const center = { cx: getRandomNumber(36, 72), cy: getRandomNumber(34, 48) };
+  const grooveSpacing = getRandomNumber(8, 12);
+  return (
+    <>
+      {repeatShape(6, (index) => (
+        <Circle
+          key={index}
+          {...center}
+          r={26 + index * grooveSpacing}
+          fill={palette.base}
+          opacity={0.34}
+        />
+      ))}
+      <Circle {...center} r={18} fill={palette.highlight} />
+      <Circle {...center} r={getRandomNumber(4, 9)} fill={palette.deep} />
+    </>
+  );
+}
+
+function drawWaves(palette, getRandomNumber) {
+  const startX = getRandomNumber(-50, 0);
+  const amplitude = getRandomNumber(10, 20);
+  const buildWavePath = (index) =>
+    `M${startX} ${52 + index * 11} q28 ${-amplitude} 56 0 t56 0 t56 0 V110 H${startX} Z`;
+  return (
+    <>
+      {drawSun(palette, getRandomNumber)}
+      {repeatShape(5, (index) => (
+        <Path
+          key={index}
+          d={buildWavePath(index)}
+          fill={index % 2 ? palette.deep : palette.base}
+          opacity={index % 2 ? 0.55 : 1}
+        />
+      ))}
+    </>
+  );
+}
+
+function drawEqualizer(palette, getRandomNumber) {
+  const barCount = Math.floor(getRandomNumber(6, 10));
+  const columnWidth = 100 / barCount;
+  return (
+    <>
+      {drawSun(palette, getRandomNumber)}
+      {repeatShape(barCount, (index) => (
+        <Rect
+          key={index}
+          x={columnWidth * (index + 0.12)}
+          y={getRandomNumber(34, 72)}
+          width={columnWidth * 0.76}
+          height={80}
+          rx={columnWidth * 0.38}
+          fill={palette.base}
+        />
+      ))}
+    </>
+  );
+}
+
+function drawRays(palette, getRandomNumber) {
+  const origin = `${getRandomNumber(30, 72)} ${getRandomNumber(34, 52)}`;
+  const rayCount = Math.floor(getRandomNumber(8, 14));
+  const halfWidth = 190 / rayCount;
+  return (
+    <G transform={`translate(${origin}) rotate(${getRandomNumber(0, 45)})`}>
+      {repeatShape(rayCount, (index) => (
+        <Path
+          key={index}
+          d={`M0 0 L120 ${-halfWidth} V${halfWidth} Z`}
+          transform={`rotate(${(360 * index) / rayCount})`}
+          fill={palette.base}
+        />
+      ))}
+      <Circle r={21} fill={palette.deep} />
+      <Circle r={16} fill={palette.highlight} />
+    </G>
+  );
+}
+
+function drawMountains(palette, getRandomNumber) {
+  return (
+    <>
+      {drawSun(palette, getRandomNumber)}
+      {[18, 84, 50].map((centerX, index) => {
+        const peak = `${centerX + getRandomNumber(-10, 10)} ${getRandomNumber(34, 46) + index * 8}`;
+        return (
+          <G key={centerX}>
+            <Path d={`M${peak} l60 70 h-120 Z`} fill={palette.base} />
+            <Path d={`M${peak} l60 70 h-50 Z`} fill={palette.deep} opacity={0.45} />
+          </G>
+        );
+      })}
+    </>
+  );
+}
+
+function drawStrings(palette, getRandomNumber) {
+  const origin = `${getRandomNumber(38, 68)} ${getRandomNumber(36, 50)}`;
+  return (
+    <G transform={`translate(${origin}) rotate(${getRandomNumber(-65, 65)})`}>
+      <Circle cy={34} r={62} fill={palette.base} opacity={0.5} />
+      <Circle cy={14} r={46} fill={palette.base} />
+      <Circle r={22} fill={palette.deep} stroke={palette.highlight} strokeWidth={5} />
+      {repeatShape(6, (index) => (
+        <Rect
+          key={index}
+          x={-13 + index * 5}
+          y={-100}
+          width={0.6 + index * 0.16}
+          height={200}
+          fill={palette.highlight}
+          opacity={0.8}
+        />
+      ))}
+    </G>
+  );
+}
+
+function drawArches(palette, getRandomNumber) {
+  const centerX = getRandomNumber(34, 70);
+  const centerY = getRandomNumber(44, 58);
+  const archWidth = getRandomNumber(8, 12);
+  return repeatShape(5, (index) => {
+    const radius = 13 + (4 - index) * archWidth;
+    const isInnermost = index === 4;
+    return (
+      <Path
+        key={index}
+        d={`M${centerX - radius} 100 V${centerY} a${radius} ${radius} 0 0 1 ${radius * 2} 0 V100 Z`}
+        fill={isInnermost ? palette.highlight : palette.base}
+        opacity={isInnermost ? 1 : 0.42}
+      />
+    );
+  });
+}
+
+export const POSTER_MOTIFS = [
+  drawRecord,
+  drawWaves,
+  drawEqualizer,
+  drawRays,
+  drawMountains,
+  drawStrings,
+  drawArches,
+];

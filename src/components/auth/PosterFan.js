@@ -1,0 +1,21 @@
+import { StyleSheet, View } from "react-native";
+import { colors, radii } from "../../constants/theme";
+import Artwork from "../artwork/Artwork";
+
+export default function PosterFan() {
+  return (
+    <View style={styles.fan}>
+      <Artwork seed="left poster" styleId="rock" size={104} style={[styles.poster, styles.left]} />
+      <Artwork seed="headliner" styleId="jazz" size={128} style={[styles.poster, styles.center]} />
+      <Artwork seed="right side" styleId="indie" size={104} style={[styles.poster, styles.right]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fan: { flexDirection: "row", alignItems: "center", justifyContent: "center", paddingTop: 12 },
+  poster: { borderRadius: radii.card, borderWidth: 4, borderColor: colors.page },
+  left: { marginRight: -28, transform: [{ rotate: "-10deg" }] },
+  center: { zIndex: 1 },
+  right: { marginLeft: -28, transform: [{ rotate: "10deg" }] },
+});

@@ -1,0 +1,20 @@
+import { StyleSheet, View } from "react-native";
+import IconSquare from "../ui/IconSquare";
+import Text from "../ui/Text";
+
+export default function StepIntro({ icon, title, message }) {
+  return (
+    <View style={styles.intro}>
+      {icon && <IconSquare icon={icon} size={56} style={styles.icon} />}
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text variant="bodyLarge">{message}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: 8 },
+  icon: { marginVertical: 8 },
+});

@@ -1,0 +1,26 @@
+import { useIsRestoring } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
+import { fontAssets } from "../../constants/fontAssets";
+import useConnectivityMonitor from "../../hooks/useConnectivityMonitor";
+import useSessionPersistence from "../../hooks/useSessionPersistence";
+import useTokenRefresh from "../../hooks/useTokenRefresh";
+
+SplashScreen.preventAutoHideAsync();
+
+/** Keeps the splash screen until local state has loaded. It never waits for the network. */
+export default function LaunchGate({ children }) {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isSessionRestored = useSessionPersistence();
+  const isCacheRestoring = useIsRestoring();
+  useConnectivityMonitor();
+  useTokenRefresh();
+
+  const isReady = (areFontsLoaded || Boolean(fontError)) && isSessionRestored && !isCacheRestoring;
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  return isReady ? children : null;
+}

@@ -1,0 +1,30 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { StyleSheet, View } from "react-native";
+import { colors, sizes } from "../../constants/theme";
+import IconSquare from "./IconSquare";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+/**
+ * An icon, a title (text or an element) and a subtitle. `children` trail the text. With `onPress`
+ * the row is a button and ends in a chevron.
+ */
+export default function DetailRow({ icon, tone, title, subtitle, children, ...props }) {
+  const Container = props.onPress ? Touchable : View;
+  return (
+    <Container style={styles.row} {...props}>
+      <IconSquare icon={icon} tone={tone} />
+      <View style={styles.text}>
+        {typeof title === "string" ? <Text variant="subheading">{title}</Text> : title}
+        {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+      </View>
+      {children}
+      {props.onPress && <ChevronRight size={18} color={colors.textMuted} />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: 12 },
+  text: { flex: 1 },
+});

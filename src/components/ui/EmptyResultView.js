@@ -1,0 +1,60 @@
+import { StyleSheet, View } from "react-native";
+import { Circle, Path, Rect, Svg } from "react-native-svg";
+import { colors, mutedPalette, radii, shadows, stylePalettes } from "../../constants/theme";
+import Button from "./Button";
+import IconSquare from "./IconSquare";
+import Text from "./Text";
+
+const BRAND_PALETTE = {
+  base: colors.accent,
+  deep: colors.primaryDark,
+  highlight: stylePalettes.jazz.highlight,
+};
+
+/** An empty, error or signed-out state: an illustration, a title, a sentence and an action. */
+export default function EmptyResultView({ icon, title, message, action, isError = false }) {
+  const { base, deep, highlight } = isError ? mutedPalette : BRAND_PALETTE;
+  return (
+    <View style={styles.container}>
+      <View aria-hidden style={styles.illustration}>
+        <View style={styles.poster}>
+          <Svg width={112} height={112} viewBox="0 0 100 100">
+            <Rect width={100} height={100} fill={deep} />
+            <Circle cx={42} cy={42} r={44} fill={base} opacity={0.25} />
+            <Circle cx={42} cy={42} r={32} fill={base} opacity={0.35} />
+            <Circle cx={42} cy={42} r={20} fill={highlight} />
+            <Path d="M0 62 Q25 46 50 60 T100 58 V100 H0 Z" fill={base} />
+            <Path d="M0 80 Q25 64 50 78 T100 76 V100 H0 Z" fill={deep} opacity={0.55} />
+          </Svg>
+        </View>
+        <IconSquare
+          icon={icon}
+          tone={isError ? "danger" : "success"}
+          size={52}
+          isRound
+          style={styles.icon}
+        />
+      </View>
+      <Text role="heading" variant="heading" style={styles.text}>
+        {title}
+      </Text>
+      <Text style={styles.text}>{message}</Text>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 8, padding: 24 },
+  illustration: { marginBottom: 20 },
+  poster: { overflow: "hidden", borderRadius: radii.card, transform: [{ rotate: "-5deg" }] },
+  icon: {
+    position: "absolute",
+    right: -18,
+    bottom: -10,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  text: { maxWidth: 300, textAlign: "center" },
+  action: { marginTop: 12, paddingHorizontal: 28 },
+});

@@ -1,0 +1,26 @@
+import { StyleSheet } from "react-native";
+import { colors } from "../../constants/theme";
+import Row from "./Row";
+import Text from "./Text";
+
+/** A small icon followed by a caption, such as a time or a distance. */
+export default function IconLabel({
+  icon: Icon,
+  label,
+  color = colors.textMuted,
+  variant = "caption",
+}) {
+  return (
+    <Row gap={4} style={styles.shrinking}>
+      <Icon size={14} color={color} style={styles.icon} />
+      <Text variant={variant} color={color} style={styles.shrinking}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrinking: { flexShrink: 1 },
+  icon: { flexShrink: 0 },
+});

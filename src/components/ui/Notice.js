@@ -1,0 +1,40 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { StyleSheet, View } from "react-native";
+import { radii, tones } from "../../constants/theme";
+import Row from "./Row";
+import Text from "./Text";
+
+/** An inline message on a tinted fill. `children` trail the text. */
+export default function Notice({
+  tone = "info",
+  icon: Icon = CircleAlert,
+  title,
+  message,
+  children,
+}) {
+  const { text, fill, border } = tones[tone];
+  return (
+    <Row
+      gap={12}
+      role={tone === "danger" ? "alert" : undefined}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: fill, borderColor: border }]}
+    >
+      <Icon size={18} color={text} />
+      <View style={styles.text}>
+        {Boolean(title) && (
+          <Text variant="label" color={text}>
+            {title}
+          </Text>
+        )}
+        <Text color={text}>{message}</Text>
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: 12, borderRadius: radii.nested, borderWidth: 1 },
+  text: { flex: 1 },
+});

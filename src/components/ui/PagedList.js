@@ -1,0 +1,81 @@
+import { FlashList } from "@shopify/flash-list";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { colors, sizes } from "../../constants/theme";
+import useRefreshControl from "../../hooks/useRefreshControl";
+import QueryView from "./QueryView";
+import ScreenScrollView from "./ScreenScrollView";
+import TextButton from "./TextButton";
+
+// By default FlashList anchors the visible rows, which hides a row that is added at the top.
+const UNANCHORED = { disabled: true };
+
+/**
+ * Lists a `usePagedQuery` with every state, paging and pull to refresh.
+ * `buildRows` maps the items to rows, for example to insert section labels.
+ */
+export default function PagedList({
+  query,
+  skeleton,
+  header,
+  emptyView,
+  buildRows = (items) => items,
+  ...listProps
+}) {
+  const refreshControl = useRefreshControl(query.refetch);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchNextPageError) {
+      query.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  return (
+    <QueryView query={query} skeleton={skeleton}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <ScreenScrollView onRefresh={query.refetch}>
+            {header}
+            {emptyView}
+          </ScreenScrollView>
+        ) : (
+          <FlashList
+            data={buildRows(items)}
+            keyExtractor={(row) => row.id}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={UNANCHORED}
+            contentContainerStyle={styles.content}
+            refreshControl={refreshControl}
+            ItemSeparatorComponent={RowSeparator}
+            ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+            ListFooterComponent={<NextPageStatus query={query} />}
+            onEndReached={loadNextPage}
+            {...listProps}
+          />
+        )
+      }
+    </QueryView>
+  );
+}
+
+function RowSeparator() {
+  return <View style={styles.separator} />;
+}
+
+function NextPageStatus({ query }) {
+  if (!query.hasNextPage) return null;
+  if (query.isFetching) return <ActivityIndicator color={colors.primary} style={styles.footer} />;
+  return (
+    <TextButton
+      label={query.isFetchNextPageError ? "Couldn't load more. Try again" : "Show more"}
+      style={styles.footer}
+      onPress={() => query.fetchNextPage()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: sizes.gutter, paddingBottom: 40 },
+  header: { gap: 12, marginBottom: 12 },
+  separator: { height: 12 },
+  footer: { minHeight: sizes.touchTarget, marginTop: 12 },
+});

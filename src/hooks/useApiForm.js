@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useForm } from "react-hook-form";
+import ApiError from "../lib/ApiError";
+
+/**
+ * A react-hook-form form that shows the server's refusal: `fields` below their inputs, and
+ * `message` as `errorMessage`. Name each input after its API field.
+ *
+ * `onSuccess` receives the result of `onSubmit`. It runs after the render that disables the discard
+ * confirmation, so it can navigate.
+ */
+export default function useApiForm({ defaultValues, onSubmit, onSuccess }) {
+  const form = useForm({ defaultValues });
+  const [success, setSuccess] = useState(null);
+  const { errors, isDirty, isSubmitting } = form.formState;
+
+  const reportSuccess = useEffectEvent((result) => onSuccess?.(result));
+  useEffect(() => {
+    if (success) reportSuccess(success.result);
+  }, [success]);
+
+  async function submitValues(values) {
+    try {
+      setSuccess({ result: await onSubmit(values) });
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      showRefusal(error);
+    }
+  }
+
+  function showRefusal({ fields, message }) {
+    const inputNames = Object.keys(fields).filter((name) => form.getValues(name) !== undefined);
+    inputNames.forEach((name, index) =>
+      form.setError(name, { message: fields[name] }, { shouldFocus: index === 0 }),
+    );
+    if (inputNames.length === 0) form.setError("root", { message });
+  }
+
+  return {
+    ...form,
+    submitForm: () => (isSubmitting ? undefined : form.handleSubmit(submitValues)()),
+    isSubmitting,
+    hasUnsavedChanges: isDirty && !success,
+    hasFieldErrors: Object.keys(errors).some((name) => name !== "root"),
+    errorMessage: errors.root?.message,
+  };
+}

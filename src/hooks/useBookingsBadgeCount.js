@@ -1,0 +1,4 @@
+// SCAFFOLD
+export default function useBookingsBadgeCount() {
+  return 0;
+}

@@ -1,0 +1,40 @@
+import { MutationCache, QueryClient } from "@tanstack/react-query";
+import { showErrorToast } from "../stores/toastStore";
+
+/**
+ * Query `meta`:
+ * - `isPublic`: the data is the same for every user, so it survives a change of account.
+ * - `isPersisted`: the data is stored on the phone for offline use.
+ *
+ * Mutation `meta`:
+ * - `invalidates`: the query keys to refetch after success. The default is every query.
+ * - `showsErrorInline`: the caller shows the error, so no toast appears.
+ */
+const queryClient = new QueryClient({
+  defaultOptions: {
+    // networkMode "always" fails an offline request at once instead of pausing it.
+    queries: {
+      networkMode: "always",
+      refetchOnReconnect: true,
+      retry: (failureCount, error) => failureCount < 1 && error.status >= 500,
+    },
+    mutations: { networkMode: "always", gcTime: 0 },
+  },
+  mutationCache: new MutationCache({
+    onSuccess(data, variables, onMutateResult, mutation) {
+      const everyQueryKey = [];
+      for (const queryKey of mutation.meta?.invalidates ?? [everyQueryKey]) {
+        queryClient.invalidateQueries({ queryKey });
+      }
+    },
+    onError(error, variables, onMutateResult, mutation) {
+      if (!mutation.meta?.showsErrorInline) showErrorToast(error);
+    },
+  }),
+});
+
+export function removePrivateQueries() {
+  queryClient.removeQueries({ predicate: (query) => !query.meta?.isPublic });
+}
+
+export default queryClient;

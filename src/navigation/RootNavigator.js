@@ -1,0 +1,79 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { createURL } from "expo-linking";
+import PrivateScreenLayout from "../components/account/PrivateScreenLayout";
+import RealtimeConnection from "../components/notification/RealtimeConnection";
+import ReminderReconciler from "../components/plan/ReminderReconciler";
+import PlayerHost from "../components/player/PlayerHost";
+import { colors } from "../constants/theme";
+import SignInScreen from "../screens/auth/SignInScreen";
+import TabNavigator from "./TabNavigator";
+import accountScreens from "./screenGroups/accountScreens";
+import audienceScreens from "./screenGroups/audienceScreens";
+import bandScreens from "./screenGroups/bandScreens";
+import gigScreens from "./screenGroups/gigScreens";
+import negotiationScreens from "./screenGroups/negotiationScreens";
+import notificationScreens from "./screenGroups/notificationScreens";
+import slotScreens from "./screenGroups/slotScreens";
+import venueScreens from "./screenGroups/venueScreens";
+
+const Stack = createNativeStackNavigator();
+
+/** A screen with a `path` has a deep link. A screen with `isPrivate` needs an account. */
+const SCREENS = [
+  { name: "Tabs", component: TabNavigator },
+  { name: "SignIn", component: SignInScreen },
+  ...accountScreens,
+  ...audienceScreens,
+  ...bandScreens,
+  ...gigScreens,
+  ...negotiationScreens,
+  ...notificationScreens,
+  ...slotScreens,
+  ...venueScreens,
+];
+
+const linking = {
+  prefixes: [createURL("/")],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: {
+        screens: {
+          Map: "",
+          Plans: "plans",
+          Radio: "radio",
+          Bookings: "bookings",
+          Profile: "profile",
+        },
+      },
+      ...Object.fromEntries(
+        SCREENS.filter(({ path }) => path).map(({ name, path }) => [name, path]),
+      ),
+    },
+  },
+};
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
+};
+
+function renderPrivateLayout({ children }) {
+  return <PrivateScreenLayout>{children}</PrivateScreenLayout>;
+}
+
+export default function RootNavigator() {
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {SCREENS.map(({ path, isPrivate, ...screen }) => (
+          <Stack.Screen key={screen.name} layout={isPrivate && renderPrivateLayout} {...screen} />
+        ))}
+      </Stack.Navigator>
+      <PlayerHost />
+      <RealtimeConnection />
+      <ReminderReconciler />
+    </NavigationContainer>
+  );
+}

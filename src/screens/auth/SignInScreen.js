@@ -1,0 +1,62 @@
+import { useEffect, useState } from "react";
+import CodeStep from "../../components/auth/CodeStep";
+import EmailStep from "../../components/auth/EmailStep";
+import ProfileStep from "../../components/auth/ProfileStep";
+import RoleStep from "../../components/auth/RoleStep";
+import Screen from "../../components/ui/Screen";
+import ScreenHeader from "../../components/ui/ScreenHeader";
+import { useAuthStore } from "../../stores/authStore";
+
+/** Runs the action that opened Sign in, or drops it if the guest left without signing in. */
+function settlePendingAction() {
+  const { token, pendingAction } = useAuthStore.getState();
+  useAuthStore.setState({ pendingAction: null });
+  if (token) pendingAction?.();
+}
+
+export default function SignInScreen({ navigation }) {
+  const [{ step, email, code }, setProgress] = useState({ step: "email", email: "" });
+  const showEmailStep = () => setProgress({ step: "email", email });
+  const isSigningUp = step === "profile" || step === "roles";
+
+  useEffect(() => settlePendingAction, []);
+
+  function finishSignUp({ hasBookingRole }) {
+    if (hasBookingRole && !useAuthStore.getState().pendingAction) {
+      navigation.popTo("Tabs", { screen: "Bookings" });
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={isSigningUp ? "Create account" : "Sign in"} />
+      {step === "email" && (
+        <EmailStep
+          initialEmail={email}
+          onCodeSent={(recipient) => setProgress({ step: "code", email: recipient })}
+        />
+      )}
+      {step === "code" && (
+        <CodeStep
+          email={email}
+          onSignedIn={() => navigation.goBack()}
+          onProfileRequired={(validCode) =>
+            setProgress({ step: "profile", email, code: validCode })
+          }
+          onChangeEmail={showEmailStep}
+        />
+      )}
+      {step === "profile" && (
+        <ProfileStep
+          email={email}
+          code={code}
+          onSignedUp={() => setProgress({ step: "roles" })}
+          onRestart={showEmailStep}
+        />
+      )}
+      {step === "roles" && <RoleStep onDone={finishSignUp} />}
+    </Screen>
+  );
+}

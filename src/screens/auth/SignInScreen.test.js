@@ -1,0 +1,58 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { fillField, pressButton } from "../../../tests/support/interactions";
+import { renderApp } from "../../../tests/support/renderApp";
+import { setUpStubServer } from "../../../tests/support/servers";
+
+const server = setUpStubServer();
+
+async function submitEmail() {
+  await renderApp({ path: "profile" });
+  await pressButton("Sign in");
+  await fillField("Email", "noor@example.com");
+  await pressButton("Email me a code");
+}
+
+test.each([
+  ["autofilled", "042917"],
+  ["pasted", "042 917\n"],
+])("a code that is %s is sent in one request", async (source, text) => {
+  await submitEmail();
+
+  await fillField("6-digit code", text);
+
+  await waitFor(() => expect(screen.queryByText("Check your email")).not.toBeOnTheScreen());
+  expect(server.getRequests("POST /auth/verify").map(({ body }) => body.code)).toEqual(["042917"]);
+});
+
+test("a refused code shows the server's reason", async () => {
+  server.setRefusal("POST /auth/verify", 429, { code: "email_locked", message: "Locked out." });
+  await submitEmail();
+
+  await fillField("6-digit code", "111111");
+
+  expect(await screen.findByText("Locked out.")).toBeOnTheScreen();
+});
+
+test("an invalid email shows the field's message and keeps the text", async () => {
+  server.setRefusal("POST /auth/code", 422, {
+    code: "invalid_input",
+    message: "Invalid.",
+    fields: { email: "Enter an email address." },
+  });
+
+  await submitEmail();
+
+  expect(await screen.findByText("Enter an email address.")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("noor@example.com");
+});
+
+test("a request to an unreachable server can be retried", async () => {
+  server.setSwitches({ isUnreachable: true });
+  await submitEmail();
+  await screen.findByText(/Check your connection and try again/);
+  server.setSwitches({ isUnreachable: false });
+
+  await pressButton("Email me a code");
+
+  expect(await screen.findByText("Check your email")).toBeOnTheScreen();
+});

@@ -1,0 +1,38 @@
+import apiClient from "../lib/apiClient";
+
+/** @import { SessionResponse, UserResponse, UserUpdate, VerifyRequest } from "../lib/apiTypes" */
+
+/** @param {string} email */
+export function requestSignInCode(email) {
+  return apiClient.post("/auth/code", { email });
+}
+
+/**
+ * @param {VerifyRequest} request
+ * @returns {Promise<SessionResponse>}
+ */
+export function verifySignInCode(request) {
+  return apiClient.post("/auth/verify", request);
+}
+
+/** @returns {Promise<SessionResponse>} */
+export function refreshSession() {
+  return apiClient.post("/auth/refresh");
+}
+
+export function revokeSession() {
+  return apiClient.post("/auth/sign-out");
+}
+
+/** @returns {Promise<UserResponse>} */
+export function getCurrentUser() {
+  return apiClient.get("/me");
+}
+
+/**
+ * @param {UserUpdate} update
+ * @returns {Promise<UserResponse>}
+ */
+export function updateCurrentUser(update) {
+  return apiClient.patch("/me", update);
+}

@@ -1,0 +1,24 @@
+import { jwtDecode } from "jwt-decode";
+import { create } from "zustand";
+
+const SIGNED_OUT_STATE = { token: null, userId: null, expiresAtMs: null };
+
+export const useAuthStore = create(() => ({
+  ...SIGNED_OUT_STATE,
+  /** The guest's action that opened Sign in. It runs after a successful sign-in. */
+  pendingAction: null,
+}));
+
+export function setToken(token) {
+  const { sub, exp } = jwtDecode(token);
+  useAuthStore.setState({ token, userId: sub, expiresAtMs: exp * 1000 });
+}
+
+export function clearToken() {
+  useAuthStore.setState(SIGNED_OUT_STATE);
+}
+
+/** Returns the signed-in user's id, or null for a guest. */
+export function useUserId() {
+  return useAuthStore((state) => state.userId);
+}

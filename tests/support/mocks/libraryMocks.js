@@ -1,0 +1,37 @@
+jest.mock("zustand", () => require("./zustandMock").trackedZustand);
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+jest.mock("@react-native-community/netinfo", () => require("../network").netInfoMock);
+
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "en-US", regionCode: "US", currencyCode: "USD" }],
+}));
+
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path) => `earshot://${path.replace(/^\//, "")}`,
+}));
+
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const measureList = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: measureList,
+    measureFirstChildLayout: measureList,
+    measureItemLayout: () => ({ ...measureList(), height: 80 }),
+  };
+});

@@ -1,0 +1,5 @@
+const { dropDatabase } = require("./testDatabases");
+
+module.exports = function tearDownRun() {
+  return dropDatabase(process.env.TEMPLATE_DATABASE_NAME);
+};

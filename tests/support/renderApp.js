@@ -1,0 +1,34 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { render, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import App from "../../src/App";
+import { TOKEN_STORAGE_KEY } from "../../src/hooks/useSessionPersistence";
+import createTestAdapters from "./adapters/createTestAdapters";
+import { rehydrateStores, resetAppMemory } from "./appMemory";
+
+/**
+ * Launches the whole app and returns its adapters.
+ *
+ * @param {{token?: string, path?: string, adapters?: object}} options A stored session token, a
+ *   deep link path such as `gigs/ID`, and adapters that replace the default fakes.
+ */
+export async function renderApp({ token, path, adapters: adapterOverrides } = {}) {
+  const adapters = { ...createTestAdapters(), ...adapterOverrides };
+  if (token) await adapters.secureStore.setItem(TOKEN_STORAGE_KEY, token);
+  Linking.getInitialURL.mockResolvedValue(path ? `earshot://${path}` : null);
+  await rehydrateStores();
+
+  render(<App adapters={adapters} />);
+  await screen.findAllByText("Map", { includeHiddenElements: true });
+  return adapters;
+}
+
+/** Ends the app and launches it again. Only AsyncStorage and `options.adapters` survive. */
+export async function restartApp(options) {
+  screen.unmount();
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  // Resetting a persisted store overwrites its entry, so the entries are written back.
+  resetAppMemory();
+  await AsyncStorage.multiSet(storedEntries);
+  return renderApp(options);
+}
