@@ -276,12 +276,24 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("reopened_slot_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["publisher_id"], ["users.id"], name=op.f("fk_slots_publisher_id")),
+        sa.ForeignKeyConstraint(
+            ["reopened_slot_id"], ["slots.id"], name=op.f("fk_slots_reopened_slot_id")
+        ),
         sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_slots_venue_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_slots")),
+        sa.UniqueConstraint("reopened_slot_id", name=op.f("uq_slots_reopened_slot_id")),
     )
     op.create_index(op.f("ix_slots_publisher_id"), "slots", ["publisher_id"], unique=False)
+    op.create_index(
+        "ix_slots_unfilled",
+        "slots",
+        ["venue_id", "apply_by"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('open', 'negotiating')"),
+    )
     op.create_index(
         op.f("ix_slots_venue_id_starts_at"), "slots", ["venue_id", "starts_at"], unique=False
     )
@@ -359,6 +371,20 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "closure_reason",
+            sa.Enum(
+                "rejected_by_venue",
+                "withdrawn_by_band",
+                "slot_filled",
+                "slot_withdrawn",
+                "slot_expired",
+                name="closurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["band_id"], ["bands.id"], name=op.f("fk_applications_band_id")),
         sa.ForeignKeyConstraint(
@@ -369,6 +395,7 @@ def upgrade() -> None:
             ["venue_user_id"], ["users.id"], name=op.f("fk_applications_venue_user_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_applications")),
+        sa.UniqueConstraint("slot_id", "band_id", name=op.f("uq_applications_slot_id_band_id")),
     )
     op.create_index(
         op.f("ix_applications_band_id_created_at"),
@@ -379,9 +406,16 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_applications_band_user_id"), "applications", ["band_user_id"], unique=False
     )
-    op.create_index(op.f("ix_applications_slot_id"), "applications", ["slot_id"], unique=False)
     op.create_index(
         op.f("ix_applications_venue_user_id"), "applications", ["venue_user_id"], unique=False
+    )
+    op.create_table(
+        "declined_offers",
+        sa.Column("band_id", sa.Uuid(), nullable=False),
+        sa.Column("slot_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["band_id"], ["bands.id"], name=op.f("fk_declined_offers_band_id")),
+        sa.ForeignKeyConstraint(["slot_id"], ["slots.id"], name=op.f("fk_declined_offers_slot_id")),
+        sa.PrimaryKeyConstraint("band_id", "slot_id", name=op.f("pk_declined_offers")),
     )
     op.create_table(
         "agreements",
@@ -526,8 +560,8 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_agreements_band_id_starts_at"), table_name="agreements")
     op.drop_table("agreements")
+    op.drop_table("declined_offers")
     op.drop_index(op.f("ix_applications_venue_user_id"), table_name="applications")
-    op.drop_index(op.f("ix_applications_slot_id"), table_name="applications")
     op.drop_index(op.f("ix_applications_band_user_id"), table_name="applications")
     op.drop_index(op.f("ix_applications_band_id_created_at"), table_name="applications")
     op.drop_table("applications")
@@ -543,6 +577,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tracks_band_id"), table_name="tracks")
     op.drop_table("tracks")
     op.drop_index(op.f("ix_slots_venue_id_starts_at"), table_name="slots")
+    op.drop_index(
+        "ix_slots_unfilled",
+        table_name="slots",
+        postgresql_where=sa.text("state IN ('open', 'negotiating')"),
+    )
     op.drop_index(op.f("ix_slots_publisher_id"), table_name="slots")
     op.drop_table("slots")
     op.drop_index(op.f("ix_rider_items_band_id"), table_name="rider_items")
