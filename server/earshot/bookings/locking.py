@@ -1,8 +1,8 @@
 """Loads and locks bookings.
 
-Locks are taken first, in the order users, slots, bands. A slot's lock guards the states of the
-slot, its applications and their agreements. A user's lock serializes an action against the
-suspension or deletion of that account.
+Locks are taken first, in the order users, slots, bands, applications. A slot's lock guards the
+states of the slot, its applications and their agreements. A user's lock serializes an action
+against the suspension or deletion of that account.
 """
 
 from uuid import UUID
@@ -90,9 +90,10 @@ async def get_application(
 async def lock_application(
     session: AsyncSession, application_id: UUID, user_id: UUID
 ) -> Application:
-    """Lock both parties, the slot and the band, and return the application as re-read."""
+    """Lock both parties, the slot, the band and the application, and re-read them."""
     application = await get_application(session, application_id, user_id)
     await lock_booking_rows(
         session, application.party_ids, application.slot_id, application.band_id
     )
+    await lock_rows(session, Application, [application_id])
     return await get_application(session, application_id, user_id)

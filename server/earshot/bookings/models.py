@@ -123,6 +123,8 @@ class Application(Base):
     note: Mapped[str] = mapped_column(default="")
     state: Mapped[ApplicationState] = mapped_column(default=ApplicationState.SENT)
     closure_reason: Mapped[ClosureReason | None]
+    # The thread's latest sequence number, allocated under this row's lock.
+    last_sequence_number: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreationTime]
 
     slot: Mapped[Slot] = relationship(lazy="raise")

@@ -385,6 +385,7 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["band_id"], ["bands.id"], name=op.f("fk_applications_band_id")),
         sa.ForeignKeyConstraint(
