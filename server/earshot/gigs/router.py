@@ -1,7 +1,32 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
-import earshot.gigs.models  # noqa: F401
+from earshot.core.database import DatabaseSession
+from earshot.core.pagination import Page, PageQuery
+from earshot.gigs import queries
 from earshot.gigs.listings.router import router as listings_router
+from earshot.gigs.models import Gig
+from earshot.gigs.schemas import GigDetail, GigSummary
 
 router = APIRouter(tags=["gigs"])
 router.include_router(listings_router)
+
+
+@router.get("/gigs/{gig_id}")
+async def get_gig(gig_id: UUID, session: DatabaseSession) -> GigDetail:
+    return await queries.get_gig_detail(session, gig_id)
+
+
+@router.get("/bands/{band_id}/gigs")
+async def list_band_gigs(
+    band_id: UUID, page: PageQuery, session: DatabaseSession
+) -> Page[GigSummary]:
+    return await queries.list_upcoming_gigs(session, Gig.band_id == band_id, page)
+
+
+@router.get("/venues/{venue_id}/gigs")
+async def list_venue_gigs(
+    venue_id: UUID, page: PageQuery, session: DatabaseSession
+) -> Page[GigSummary]:
+    return await queries.list_upcoming_gigs(session, Gig.venue_id == venue_id, page)

@@ -1,0 +1,80 @@
+"""Reads gigs as the public sees them."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from earshot.bands.models import Band
+from earshot.core.clock import get_current_time
+from earshot.core.errors import NotFoundError
+from earshot.core.file_storage import build_media_url
+from earshot.core.pagination import Page, PageRequest, fetch_page
+from earshot.gigs.models import GIG_DURATION, Gig, GigState
+from earshot.gigs.schemas import GigDetail, GigSummary
+from earshot.venues.models import Venue
+
+GIG_SUMMARY_COLUMNS = (
+    Gig.id,
+    Gig.band_id,
+    Band.name.label("band_name"),
+    (build_media_url("") + Band.photo_key).label("band_photo_url"),
+    Gig.venue_id,
+    Gig.place_name,
+    Venue.verified.is_(True).label("venue_verified"),
+    Gig.lat,
+    Gig.lng,
+    Gig.starts_at,
+    Gig.time_zone,
+    Gig.style,
+    Gig.price_note,
+    Gig.source,
+    Gig.state,
+)
+
+
+def select_gig_summaries() -> Select[*tuple[Any, ...]]:
+    """Select the columns of GigSummary for gigs that are not removed, in any state."""
+    return (
+        select(*GIG_SUMMARY_COLUMNS)
+        .select_from(Gig)
+        .join(Band, Band.id == Gig.band_id)
+        .outerjoin(Venue, Venue.id == Gig.venue_id)
+        .where(Gig.removed_at.is_(None))
+    )
+
+
+def build_gig_summary(row: Row[*tuple[Any, ...]]) -> GigSummary:
+    """Validate a row of `select_gig_summaries`. Additional columns are ignored."""
+    return GigSummary.model_validate(row._asdict())
+
+
+async def get_gig_detail(session: AsyncSession, gig_id: UUID) -> GigDetail:
+    result = await session.execute(
+        select_gig_summaries().add_columns(Band, Venue).where(Gig.id == gig_id)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise NotFoundError("gig")
+    profiles = {"band": _hide_removed_profile(row.Band), "venue": _hide_removed_profile(row.Venue)}
+    return GigDetail.model_validate(row._asdict() | profiles)
+
+
+def _hide_removed_profile(profile: Band | Venue | None) -> Band | Venue | None:
+    return None if profile is None or profile.removed_at else profile
+
+
+async def list_upcoming_gigs(
+    session: AsyncSession, condition: ColumnElement[bool], page: PageRequest
+) -> Page[GigSummary]:
+    """List the scheduled gigs that match `condition` and have not ended, by start."""
+    statement = select_gig_summaries().where(
+        condition,
+        Gig.state == GigState.SCHEDULED,
+        Gig.starts_at >= get_current_time() - GIG_DURATION,
+    )
+    rows, next_cursor = await fetch_page(
+        session, statement, page, sort_columns=(Gig.starts_at, Gig.id)
+    )
+    return Page(items=[build_gig_summary(row) for row in rows], next_cursor=next_cursor)
