@@ -1,6 +1,8 @@
 from dataclasses import dataclass
 from typing import Literal
 
+POINTS_PER_CHECK_IN = 10
+
 
 @dataclass(frozen=True)
 class BadgeRule:
