@@ -529,6 +529,23 @@ def upgrade() -> None:
         op.f("ix_gigs_venue_id_starts_at"), "gigs", ["venue_id", "starts_at"], unique=False
     )
     op.create_table(
+        "check_ins",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("gig_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["gig_id"], ["gigs.id"], name=op.f("fk_check_ins_gig_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_check_ins_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_ins")),
+        sa.UniqueConstraint("user_id", "gig_id", name=op.f("uq_check_ins_user_id_gig_id")),
+    )
+    op.create_index(op.f("ix_check_ins_gig_id"), "check_ins", ["gig_id"], unique=False)
+    op.create_index(
+        op.f("ix_check_ins_user_id_at_id"), "check_ins", ["user_id", "at", "id"], unique=False
+    )
+    op.create_table(
         "plans",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("gig_id", sa.Uuid(), nullable=False),
@@ -544,6 +561,9 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_plans_gig_id"), table_name="plans")
     op.drop_table("plans")
+    op.drop_index(op.f("ix_check_ins_user_id_at_id"), table_name="check_ins")
+    op.drop_index(op.f("ix_check_ins_gig_id"), table_name="check_ins")
+    op.drop_table("check_ins")
     op.drop_index(op.f("ix_gigs_venue_id_starts_at"), table_name="gigs")
     op.drop_index(
         "ix_gigs_search",

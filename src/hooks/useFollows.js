@@ -1,0 +1,55 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import queryClient from "../lib/queryClient";
+import * as followApi from "../services/followApi";
+import { useUserId } from "../stores/authStore";
+import usePagedQuery from "./usePagedQuery";
+import useRequireAccount from "./useRequireAccount";
+
+const FOLLOWED_BANDS_KEY = ["followedBands"];
+
+export function useFollowedBandsQuery() {
+  const userId = useUserId();
+  return usePagedQuery({
+    queryKey: [...FOLLOWED_BANDS_KEY, userId],
+    fetchPage: followApi.listFollowedBands,
+    gcTime: Infinity,
+    meta: { isPersisted: true },
+  });
+}
+
+/**
+ * `isFollowing` and `followerCount` change at once, and revert if the request fails.
+ * `followerCount` is undefined for a guest and until the status has loaded.
+ */
+export function useFollow(bandId) {
+  const userId = useUserId();
+  const requireAccount = useRequireAccount();
+  const { data: status } = useQuery({
+    queryKey: ["followStatus", userId, bandId],
+    queryFn: () => followApi.getFollowStatus(bandId),
+    enabled: userId !== null,
+  });
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: (change) =>
+      change.isFollowing
+        ? followApi.followBand(change.bandId)
+        : followApi.unfollowBand(change.bandId),
+    async onSuccess(savedStatus) {
+      const queryKey = ["followStatus", userId, savedStatus.bandId];
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, savedStatus);
+    },
+    // A scope sends rapid changes in order.
+    scope: { id: "follows" },
+    meta: { invalidates: [FOLLOWED_BANDS_KEY] },
+  });
+
+  const isSavedFollowing = status?.isFollowing ?? false;
+  const isChanging = isPending && variables.bandId === bandId;
+  const isFollowing = isChanging ? variables.isFollowing : isSavedFollowing;
+  return {
+    isFollowing,
+    followerCount: status && status.followerCount + Number(isFollowing) - Number(isSavedFollowing),
+    toggleFollow: () => requireAccount(() => mutate({ bandId, isFollowing: !isFollowing })),
+  };
+}
