@@ -41,6 +41,9 @@ class Band(PublicProfileMixin, Base):
     rider_items: Mapped[list[RiderItem]] = relationship(
         lazy="raise", cascade="all, delete-orphan", order_by=RiderItem.sort_index
     )
+    tracks: Mapped[list["Track"]] = relationship(
+        lazy="raise", viewonly=True, order_by="(Track.created_at, Track.id)"
+    )
 
 
 class Track(Base):

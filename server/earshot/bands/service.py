@@ -1,0 +1,110 @@
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import selectinload
+
+from earshot.accounts.models import Role, User, UserState
+from earshot.accounts.service import enable_role
+from earshot.bands.models import Band, RiderItem
+from earshot.bands.schemas import BandCreate, BandProfile, BandUpdate, OwnedBand
+from earshot.core.database import lock_rows
+from earshot.core.errors import ForbiddenError, NotFoundError
+from earshot.core.geography import Point
+from earshot.core.pagination import Page, PageRequest, fetch_page
+from earshot.core.rate_limits import RateLimit, consume_rate_limit
+from earshot.places.service import find_nearest_place
+from earshot.riders.schemas import RiderItemFields
+
+BAND_CREATION_LIMIT = RateLimit(
+    "band_creation", 20, timedelta(days=1), "You can create 20 bands a day. Try again tomorrow."
+)
+
+
+async def get_public_band(session: AsyncSession, band_id: UUID) -> Band:
+    """Return a band that is not removed and whose owner's account is active."""
+    band = await session.scalar(
+        select(Band)
+        .join(User, User.id == Band.owner_id)
+        .where(Band.id == band_id, Band.removed_at.is_(None), User.state == UserState.ACTIVE)
+    )
+    if band is None:
+        raise NotFoundError("band")
+    return band
+
+
+async def get_owned_band(session: AsyncSession, user: User, band_id: UUID) -> Band:
+    """Return a band of `user`, without its rider items or tracks."""
+    return _require_ownership(await session.get(Band, band_id), user)
+
+
+async def lock_owned_band(session: AsyncSession, user: User, band_id: UUID) -> Band:
+    bands = await lock_rows(session, Band, [band_id])
+    return _require_ownership(bands[0] if bands else None, user)
+
+
+def _require_ownership(band: Band | None, user: User) -> Band:
+    if band is None or band.removed_at:
+        raise NotFoundError("band")
+    if band.owner_id != user.id:
+        raise ForbiddenError("Only the band's owner can do that.")
+    return band
+
+
+async def create_band(session: AsyncSession, user: User, request: BandCreate) -> Band:
+    await enable_role(session, user, Role.BAND)
+    await consume_rate_limit(session, BAND_CREATION_LIMIT, user.id)
+    band = Band(
+        **request.model_dump(by_alias=False, exclude={"rider_items"}),
+        owner_id=user.id,
+        rider_items=_build_rider_items(request.rider_items),
+    )
+    await _update_town(session, band)
+    session.add(band)
+    return band
+
+
+async def update_band(session: AsyncSession, band: Band, update: BandUpdate) -> None:
+    """Apply `update` to a locked band."""
+    changes = update.model_dump(by_alias=False, exclude_none=True, exclude={"rider_items"})
+    previous_home = (band.home_lat, band.home_lng)
+    for name, value in changes.items():
+        setattr(band, name, value)
+    if (band.home_lat, band.home_lng) != previous_home:
+        await _update_town(session, band)
+    if update.rider_items is not None:
+        await session.refresh(band, ["rider_items"])
+        band.rider_items = _build_rider_items(update.rider_items)
+
+
+async def _update_town(session: AsyncSession, band: Band) -> None:
+    band.town = (await find_nearest_place(session, Point(band.home_lat, band.home_lng))).name
+
+
+def _build_rider_items(items: Sequence[RiderItemFields]) -> list[RiderItem]:
+    return [RiderItem(**dict(item), sort_index=index) for index, item in enumerate(items)]
+
+
+async def list_owned_bands(session: AsyncSession, user: User, page: PageRequest) -> Page[OwnedBand]:
+    statement = (
+        select(Band)
+        .where(Band.owner_id == user.id, Band.removed_at.is_(None))
+        .options(selectinload(Band.rider_items), selectinload(Band.tracks))
+    )
+    rows, next_cursor = await fetch_page(
+        session, statement, page, sort_columns=[Band.created_at, Band.id]
+    )
+    return Page(items=[OwnedBand.model_validate(row.Band) for row in rows], next_cursor=next_cursor)
+
+
+async def build_band_profile(session: AsyncSession, band: Band) -> BandProfile:
+    await session.refresh(band, ["tracks"])
+    return BandProfile.model_validate(band)
+
+
+async def build_owned_band(session: AsyncSession, band: Band) -> OwnedBand:
+    await session.flush()
+    await session.refresh(band, ["rider_items", "tracks"])
+    return OwnedBand.model_validate(band)

@@ -1,0 +1,61 @@
+"""Splits pasted gear lists into entries."""
+
+import re
+from collections.abc import Iterator
+from typing import Annotated
+
+from pydantic import AfterValidator, Field
+
+from earshot.core.field_types import MAX_LINE_LENGTH, normalize_line
+from earshot.riders.parsing import parse_gear_text
+
+MAX_GEAR_ENTRIES = 200
+
+# A comma separates entries unless it is in brackets, in a number, or before a trailing count.
+ENTRY_SEPARATOR = re.compile(
+    r"[•·▪●|]|(?:;|(?<!\d),|,(?!\d))(?![^()]{0,200}\))(?!\s?[x×]?\s?\d{1,3}\s?(?:[,;]|$))"
+)
+LIST_MARKER = re.compile(r"^(?:[-–—*+>✓✔]+\s*|\d{1,3}[.)]\s+|and\s+)")
+SECTION_HEADING = re.compile(
+    r"(?:pa|foh|sound|audio|backline|lights|lighting|stage|mics|microphones|monitors|gear)"
+    r"\s*:\s*(?P<entry>.+)",
+    re.IGNORECASE,
+)
+CONJUNCTION = re.compile(r"\s(?:and|with|plus|[&+/])\s", re.IGNORECASE)
+
+
+def split_gear_list(text: str) -> Iterator[str]:
+    """Yield the entries of `text` as typed, without bullets, numbering or section headings."""
+    for line in text.splitlines():
+        for segment in ENTRY_SEPARATOR.split(str(normalize_line(line))):
+            entry = LIST_MARKER.sub("", segment.strip())
+            if len(entry) > MAX_LINE_LENGTH:
+                raise ValueError(f"Use {MAX_LINE_LENGTH} characters or fewer for each gear item.")
+            if entry and not entry.endswith(":"):
+                yield from _split_catalogue_items(entry)
+
+
+def _split_catalogue_items(entry: str) -> list[str]:
+    """Split "Backline: drums and bass amp", but only if each part is in the catalogue."""
+    heading = SECTION_HEADING.fullmatch(entry)
+    content = heading["entry"] if heading else entry
+    for parts in ([content], CONJUNCTION.split(content)):
+        if all(parse_gear_text(part).gear_id for part in parts):
+            return parts
+    return [entry]
+
+
+def normalize_gear_entries(texts: list[str]) -> list[str]:
+    """Split each of `texts`, and drop the entries that repeat an earlier one."""
+    entries: dict[str, str] = {}
+    for entry in split_gear_list("\n".join(texts)):
+        entries.setdefault(entry.casefold(), entry)
+        if len(entries) > MAX_GEAR_ENTRIES:
+            raise ValueError(f"The limit is {MAX_GEAR_ENTRIES} gear items.")
+    return list(entries.values())
+
+
+# The request type of a venue's gear. An element may be a whole pasted list.
+GearEntries = Annotated[
+    list[str], Field(max_length=MAX_GEAR_ENTRIES), AfterValidator(normalize_gear_entries)
+]
