@@ -1,26 +1,16 @@
 """The development entry: the real application with a fake mailer."""
 
-from pathlib import Path
-
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev.databases import get_database_url
 from dev.fake_mailer import FakeMailer
+from dev.settings import build_development_settings
 from earshot.core.mail import Email
 from earshot.main import create_app
-from earshot.settings import Settings
 
 
 def create_development_app() -> FastAPI:
-    settings = Settings(
-        database_url=get_database_url(),
-        jwt_secret="development-secret-of-32-characters",
-        upload_directory=Path(__file__).parents[2] / ".development-data" / "uploads",
-        mail_from="Earshot <hello@example.com>",
-        smtp_host="localhost",
-        smtp_port=25,
-    )
+    settings = build_development_settings()
     mailer = FakeMailer()
     app = create_app(settings, mailer=mailer)
     app.add_middleware(

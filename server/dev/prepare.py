@@ -7,7 +7,10 @@ import asyncpg
 from sqlalchemy import make_url
 
 from dev.databases import execute_admin_statement, get_database_url
+from dev.demo.seed import seed_demo
+from dev.settings import build_development_settings
 from earshot.core.database import Database
+from earshot.core.file_storage import FileStorage
 from earshot.migrations.runner import migrate_database
 
 
@@ -17,6 +20,7 @@ async def prepare_database() -> None:
     database = Database(get_database_url())
     async with database.begin_transaction() as session:
         await migrate_database(session)
+        await seed_demo(session, FileStorage(build_development_settings().upload_directory))
     await database.engine.dispose()
 
 

@@ -1,0 +1,77 @@
+"""Seeds the gigs that bands list themselves."""
+
+from collections import defaultdict
+from datetime import datetime
+from itertools import cycle
+from random import Random
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.demo.content import read_records
+from dev.demo.scene import TIME_ZONE, Scene, build_instant
+from earshot.bands.models import Band
+from earshot.core.clock import get_current_time
+from earshot.gigs.models import GIG_DURATION, Gig, GigSource, GigState
+from earshot.venues.models import Venue
+
+SCHEDULE_DAY_COUNT = 35
+DAYS_BETWEEN_VENUE_GIGS = 6
+START_TIMES = ["19:00", "19:30", "20:00", "20:30", "21:00", "22:00"]
+PRICE_NOTES = ["Free", "$8 at the door", "$12 at the door", "$15, all ages", "Pay what you can"]
+
+# Band, place name, latitude, longitude and day offset.
+OUTDOOR_GIGS = [
+    ("Prairie Almanac", "Hilltop Farmers’ Market", 30.2730, -97.8330, 1),
+    ("Peach Arcade", "Airfield Night Market", 30.2200, -97.6720, 2),
+    ("Paper Lanterns", "Millpond Bandstand", 30.0850, -97.8400, 12),
+]
+
+
+def seed_gigs(session: AsyncSession, scene: Scene) -> None:
+    session.add_all(_build_venue_schedules(scene))
+    for band_name, place_name, lat, lng, day_offset in OUTDOOR_GIGS:
+        gig = _build_gig(scene.bands[band_name], build_instant(day_offset, "17:00"), "Free")
+        gig.place_name, gig.lat, gig.lng = place_name, lat, lng
+        session.add(gig)
+
+
+def build_venue_gig(band: Band, venue: Venue, starts_at: datetime, price_note: str) -> Gig:
+    gig = _build_gig(band, starts_at, price_note)
+    gig.venue_id, gig.place_name, gig.lat, gig.lng = venue.id, venue.name, venue.lat, venue.lng
+    return gig
+
+
+def _build_gig(band: Band, starts_at: datetime, price_note: str) -> Gig:
+    has_ended = starts_at + GIG_DURATION < get_current_time()
+    return Gig(
+        band_id=band.id,
+        time_zone=TIME_ZONE,
+        starts_at=starts_at,
+        style=band.styles[0],
+        price_note=price_note,
+        source=GigSource.BAND,
+        state=GigState.DONE if has_ended else GigState.SCHEDULED,
+    )
+
+
+def _build_venue_schedules(scene: Scene) -> list[Gig]:
+    """Fill each venue's calendar from its styles. A band plays at most once a day."""
+    random = Random(0)
+    busy_band_ids = defaultdict(set)
+    gigs = []
+    for venue_index, record in enumerate(read_records("venues.csv")):
+        venue = scene.venues[record["name"]]
+        first_day_offset = venue_index % DAYS_BETWEEN_VENUE_GIGS
+        day_offsets = range(first_day_offset, SCHEDULE_DAY_COUNT, DAYS_BETWEEN_VENUE_GIGS)
+        for day_offset, style in zip(day_offsets, cycle(record["styles"].split("|"))):
+            available_bands = [
+                band
+                for band in scene.bands.values()
+                if band.styles[0] == style and band.id not in busy_band_ids[day_offset]
+            ]
+            if available_bands:
+                band = random.choice(available_bands)
+                busy_band_ids[day_offset].add(band.id)
+                starts_at = build_instant(day_offset, random.choice(START_TIMES))
+                gigs.append(build_venue_gig(band, venue, starts_at, random.choice(PRICE_NOTES)))
+    return gigs
