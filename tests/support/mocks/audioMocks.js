@@ -1,1 +1,1 @@
-// SCAFFOLD
+jest.mock("expo-audio", () => require("../audio").expoAudioMock);
