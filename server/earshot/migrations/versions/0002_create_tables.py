@@ -445,6 +445,7 @@ def upgrade() -> None:
         ),
         sa.Column("cancelled_by", sa.Uuid(), nullable=True),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancel_reason", sa.Text(), nullable=False),
         sa.Column("late_cancel", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -473,10 +474,77 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'active'"),
     )
     op.create_index(
+        op.f("ix_agreements_starts_at"),
+        "agreements",
+        ["starts_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
         op.f("ix_agreements_venue_id_starts_at"),
         "agreements",
         ["venue_id", "starts_at"],
         unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_message_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"], ["applications.id"], name=op.f("fk_messages_application_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "application_id",
+            "sequence_number",
+            name=op.f("uq_messages_application_id_sequence_number"),
+        ),
+        sa.UniqueConstraint(
+            "sender_id", "client_message_id", name=op.f("uq_messages_sender_id_client_message_id")
+        ),
+    )
+    op.create_table(
+        "proposals",
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("date", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fee", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("cancel_notice_days", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"], ["applications.id"], name=op.f("fk_proposals_application_id")
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_proposals_author_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_proposals")),
+        sa.UniqueConstraint(
+            "application_id",
+            "sequence_number",
+            name=op.f("uq_proposals_application_id_sequence_number"),
+        ),
+        sa.UniqueConstraint(
+            "application_id", "version", name=op.f("uq_proposals_application_id_version")
+        ),
+    )
+    op.create_table(
+        "read_positions",
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"], ["applications.id"], name=op.f("fk_read_positions_application_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_read_positions_user_id")),
+        sa.PrimaryKeyConstraint("application_id", "user_id", name=op.f("pk_read_positions")),
     )
     op.create_table(
         "gigs",
@@ -529,6 +597,32 @@ def upgrade() -> None:
         op.f("ix_gigs_venue_id_starts_at"), "gigs", ["venue_id", "starts_at"], unique=False
     )
     op.create_table(
+        "signatures",
+        sa.Column("proposal_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "party",
+            sa.Enum("band", "venue", name="party", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["application_id"], ["applications.id"], name=op.f("fk_signatures_application_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["proposal_id"], ["proposals.id"], name=op.f("fk_signatures_proposal_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_signatures")),
+        sa.UniqueConstraint(
+            "application_id",
+            "sequence_number",
+            name=op.f("uq_signatures_application_id_sequence_number"),
+        ),
+        sa.UniqueConstraint("proposal_id", "party", name=op.f("uq_signatures_proposal_id_party")),
+    )
+    op.create_table(
         "check_ins",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -564,6 +658,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_check_ins_user_id_at_id"), table_name="check_ins")
     op.drop_index(op.f("ix_check_ins_gig_id"), table_name="check_ins")
     op.drop_table("check_ins")
+    op.drop_table("signatures")
     op.drop_index(op.f("ix_gigs_venue_id_starts_at"), table_name="gigs")
     op.drop_index(
         "ix_gigs_search",
@@ -573,7 +668,15 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_gigs_band_id_starts_at"), table_name="gigs")
     op.drop_table("gigs")
+    op.drop_table("read_positions")
+    op.drop_table("proposals")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_agreements_venue_id_starts_at"), table_name="agreements")
+    op.drop_index(
+        op.f("ix_agreements_starts_at"),
+        table_name="agreements",
+        postgresql_where=sa.text("state = 'active'"),
+    )
     op.drop_index(
         op.f("ix_agreements_slot_id"),
         table_name="agreements",

@@ -1,0 +1,98 @@
+"""Reads agreements and proposals. Each agreement query is scoped to one of its parties."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Double, Select, and_, case, cast, extract, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, joinedload
+
+from earshot.bookings.agreements.responses import build_agreement_response, build_proposal_response
+from earshot.bookings.agreements.schemas import AgreementDetail, AgreementResponse
+from earshot.bookings.models import Application, Slot
+from earshot.bookings.negotiation_models import Agreement, AgreementState, Proposal
+from earshot.bookings.parties import build_party_condition
+from earshot.core.clock import get_current_time
+from earshot.core.errors import NotFoundError
+from earshot.core.pagination import Page, PageRequest, fetch_page
+from earshot.gigs.models import GIG_DURATION, Gig
+
+
+def select_proposals() -> Select[Proposal]:
+    """Select proposals with the relationships that `build_proposal_response` reads."""
+    return select(Proposal).options(joinedload(Proposal.application).joinedload(Application.slot))
+
+
+def _select_agreements(viewer_id: UUID) -> Select[Agreement, UUID]:
+    application = contains_eager(Agreement.application)
+    return (
+        select(Agreement, Gig.id.label("gig_id"))
+        .join(Agreement.application)
+        .join(Application.slot)
+        .outerjoin(Gig, Gig.agreement_id == Agreement.id)
+        .options(
+            application.joinedload(Application.band),
+            application.contains_eager(Application.slot).joinedload(Slot.venue),
+        )
+        .where(build_party_condition(viewer_id))
+    )
+
+
+def _build_responses(rows: Sequence[Any], viewer_id: UUID) -> list[AgreementResponse]:
+    return [build_agreement_response(row.Agreement, viewer_id, row.gig_id) for row in rows]
+
+
+async def find_agreements(
+    session: AsyncSession, viewer_id: UUID, condition: ColumnElement[bool]
+) -> list[AgreementResponse]:
+    result = await session.execute(_select_agreements(viewer_id).where(condition))
+    return _build_responses(result.all(), viewer_id)
+
+
+async def get_agreement_detail(
+    session: AsyncSession, viewer_id: UUID, condition: ColumnElement[bool]
+) -> AgreementDetail:
+    """Return the one agreement that `condition` identifies, with every proposal."""
+    agreements = await find_agreements(session, viewer_id, condition)
+    if not agreements:
+        raise NotFoundError("agreement")
+    [agreement] = agreements
+    proposals = await session.scalars(
+        select_proposals()
+        .where(Proposal.application_id == agreement.application_id)
+        .order_by(Proposal.version)
+    )
+    return AgreementDetail(
+        **dict(agreement), proposals=[build_proposal_response(item) for item in proposals]
+    )
+
+
+async def list_agreements(
+    session: AsyncSession,
+    viewer_id: UUID,
+    page: PageRequest,
+    *,
+    band_id: UUID | None,
+    venue_id: UUID | None,
+) -> Page[AgreementResponse]:
+    """List pending and active agreements, earliest first, and then the others, latest first."""
+    statement = _select_agreements(viewer_id)
+    if band_id:
+        statement = statement.where(Agreement.band_id == band_id)
+    if venue_id:
+        statement = statement.where(Agreement.venue_id == venue_id)
+
+    now = get_current_time()
+    is_current = or_(
+        and_(Agreement.state == AgreementState.ACTIVE, Agreement.starts_at > now - GIG_DURATION),
+        and_(Agreement.state == AgreementState.PENDING_SIGNATURES, Slot.starts_at > now),
+    )
+    start_seconds = cast(extract("epoch", Agreement.starts_at), Double)
+    sort_columns = (
+        case((is_current, 0), else_=1),
+        case((is_current, start_seconds), else_=-start_seconds),
+        Agreement.id,
+    )
+    rows, next_cursor = await fetch_page(session, statement, page, sort_columns=sort_columns)
+    return Page(items=_build_responses(rows, viewer_id), next_cursor=next_cursor)

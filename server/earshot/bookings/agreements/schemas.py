@@ -1,0 +1,80 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from earshot.bands.schemas import BandSummary
+from earshot.bookings.negotiation_models import AgreementState, Party
+from earshot.core.field_types import LongText
+from earshot.core.schemas import ApiModel, StartTimeModel
+from earshot.venues.schemas import VenueSummary
+
+
+class AgreementAction(StrEnum):
+    MESSAGE = "message"
+    COUNTER = "counter"
+    SIGN = "sign"
+    CANCEL = "cancel"
+    REOPEN = "reopen"
+
+
+class SignRequest(ApiModel):
+    proposal_id: UUID
+
+
+class CancelRequest(ApiModel):
+    reason: LongText | None = None
+
+
+class ProposalResponse(ApiModel):
+    id: UUID
+    application_id: UUID
+    sequence_number: int
+    version: int
+    author_id: UUID
+    author_party: Party
+    date: datetime
+    date_local: datetime
+    time_zone: str
+    fee: Decimal
+    currency: str
+    cancel_notice_days: int
+    cancel_deadline: datetime
+    cancel_deadline_local: datetime
+    created_at: datetime
+    created_at_local: datetime
+
+
+class AgreementResponse(StartTimeModel):
+    id: UUID
+    application_id: UUID
+    slot_id: UUID
+    band_id: UUID
+    venue_id: UUID
+    gig_id: UUID | None
+    band: BandSummary
+    venue: VenueSummary
+    state: AgreementState
+    duration_minutes: int
+    fee: Decimal
+    currency: str
+    cancel_notice_days: int
+    cancel_deadline: datetime
+    cancel_deadline_local: datetime
+    band_signed_at: datetime | None
+    band_signed_at_local: datetime | None
+    venue_signed_at: datetime | None
+    venue_signed_at_local: datetime | None
+    cancelled_by: UUID | None
+    cancelled_by_party: Party | None
+    cancelled_at: datetime | None
+    cancelled_at_local: datetime | None
+    cancel_reason: str
+    late_cancel: bool
+    viewer_party: Party
+    allowed_actions: list[AgreementAction]
+
+
+class AgreementDetail(AgreementResponse):
+    # Ordered by version, so the last one holds the agreement's terms.
+    proposals: list[ProposalResponse]

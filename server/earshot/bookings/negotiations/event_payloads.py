@@ -1,0 +1,43 @@
+"""Loads the resource that a realtime event names, as its recipient may see it."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from earshot.bookings.agreements.queries import get_agreement_detail, select_proposals
+from earshot.bookings.agreements.responses import build_proposal_response
+from earshot.bookings.agreements.schemas import AgreementDetail, ProposalResponse
+from earshot.bookings.models import Application
+from earshot.bookings.negotiation_models import Agreement, Message, Proposal
+from earshot.bookings.negotiations.messages import build_message_response
+from earshot.bookings.negotiations.schemas import MessageResponse
+from earshot.bookings.parties import build_party_condition
+
+
+async def load_message(
+    session: AsyncSession, message_id: UUID, recipient_id: UUID
+) -> MessageResponse:
+    messages = await session.scalars(
+        select(Message)
+        .join(Application)
+        .where(Message.id == message_id, build_party_condition(recipient_id))
+    )
+    return build_message_response(messages.one())
+
+
+async def load_proposal(
+    session: AsyncSession, proposal_id: UUID, recipient_id: UUID
+) -> ProposalResponse:
+    proposals = await session.scalars(
+        select_proposals()
+        .join(Application)
+        .where(Proposal.id == proposal_id, build_party_condition(recipient_id))
+    )
+    return build_proposal_response(proposals.one())
+
+
+async def load_agreement(
+    session: AsyncSession, agreement_id: UUID, recipient_id: UUID
+) -> AgreementDetail:
+    return await get_agreement_detail(session, recipient_id, Agreement.id == agreement_id)

@@ -1,0 +1,46 @@
+from uuid import UUID
+
+from sqlalchemy import ScalarSelect, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from earshot.bookings.models import Application
+from earshot.bookings.negotiation_models import Message, ReadPosition
+
+
+def build_unread_count(viewer_id: UUID) -> ScalarSelect[int]:
+    """Return the count of the other party's unread messages, correlated to Application."""
+    read_sequence_number = (
+        select(ReadPosition.sequence_number)
+        .where(ReadPosition.application_id == Application.id, ReadPosition.user_id == viewer_id)
+        .correlate(Application)
+        .scalar_subquery()
+    )
+    return (
+        select(func.count())
+        .select_from(Message)
+        .where(
+            Message.application_id == Application.id,
+            Message.sequence_number > func.coalesce(read_sequence_number, 0),
+            Message.sender_id != viewer_id,
+            Message.removed_at.is_(None),
+        )
+        .correlate(Application)
+        .scalar_subquery()
+    )
+
+
+async def advance_read_position(
+    session: AsyncSession, application: Application, user_id: UUID, sequence_number: int
+) -> None:
+    """Move the position forward only, and never beyond the thread's last entry."""
+    position = min(sequence_number, application.last_sequence_number)
+    await session.execute(
+        insert(ReadPosition)
+        .values(application_id=application.id, user_id=user_id, sequence_number=position)
+        .on_conflict_do_update(
+            index_elements=[ReadPosition.application_id, ReadPosition.user_id],
+            set_={"sequence_number": position},
+            where=ReadPosition.sequence_number < position,
+        )
+    )
