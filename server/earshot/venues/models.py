@@ -3,10 +3,18 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from earshot.core.models import Base, CreationTime, UuidPrimaryKey
 from earshot.core.public_profile import PublicProfileMixin
+from earshot.venues.names import normalize_venue_name
+
+PROOF_MEDIA_TYPES = {
+    "jpg": "image/jpeg",
+    "png": "image/png",
+    "webp": "image/webp",
+    "pdf": "application/pdf",
+}
 
 
 class ClaimState(StrEnum):
@@ -16,12 +24,21 @@ class ClaimState(StrEnum):
 
 
 class Venue(PublicProfileMixin, Base):
+    """A venue's row lock also guards its claims. Take it after user, slot and band locks."""
+
     __tablename__ = "venues"
     __table_args__ = (
         Index(None, "lat", "lng"),
+        Index(
+            None,
+            "search_name",
+            postgresql_using="gin",
+            postgresql_ops={"search_name": "gin_trgm_ops"},
+        ),
         CheckConstraint("NOT verified OR claimed_by IS NOT NULL", name="verified_has_owner"),
     )
 
+    search_name: Mapped[str]
     address: Mapped[str]
     lat: Mapped[float]
     lng: Mapped[float]
@@ -33,12 +50,24 @@ class Venue(PublicProfileMixin, Base):
     claimed_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     verified: Mapped[bool] = mapped_column(default=False)
 
+    @validates("name")
+    def _update_search_name(self, _attribute_name: str, name: str) -> str:
+        self.search_name = normalize_venue_name(name)
+        return name
+
+    def is_owned_by(self, user_id: UUID) -> bool:
+        return self.verified and self.claimed_by == user_id
+
+    def is_editable_by(self, user_id: UUID) -> bool:
+        return user_id == (self.claimed_by if self.verified else self.created_by)
+
 
 class VenueClaim(Base):
     __tablename__ = "venue_claims"
     __table_args__ = (
         Index(None, "venue_id", "user_id", unique=True, postgresql_where=text("state = 'pending'")),
-        Index(None, "state", "created_at"),
+        Index(None, "state", "created_at", "id"),
+        Index(None, "decided_at", postgresql_where=text("proof_key IS NOT NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -52,3 +81,11 @@ class VenueClaim(Base):
     decided_at: Mapped[datetime | None]
 
     venue: Mapped[Venue] = relationship(lazy="raise")
+
+    @property
+    def proof_url(self) -> str | None:
+        return f"/claims/{self.id}/proof" if self.proof_key else None
+
+    @property
+    def proof_media_type(self) -> str | None:
+        return PROOF_MEDIA_TYPES[self.proof_key.rpartition(".")[2]] if self.proof_key else None

@@ -184,6 +184,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "venues",
+        sa.Column("search_name", sa.Text(), nullable=False),
         sa.Column("address", sa.Text(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
@@ -212,6 +213,14 @@ def upgrade() -> None:
     op.create_index(op.f("ix_venues_claimed_by"), "venues", ["claimed_by"], unique=False)
     op.create_index(op.f("ix_venues_created_by"), "venues", ["created_by"], unique=False)
     op.create_index(op.f("ix_venues_lat_lng"), "venues", ["lat", "lng"], unique=False)
+    op.create_index(
+        op.f("ix_venues_search_name"),
+        "venues",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
     op.create_table(
         "follows",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -332,9 +341,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_venue_claims")),
     )
     op.create_index(
-        op.f("ix_venue_claims_state_created_at"),
+        op.f("ix_venue_claims_decided_at"),
         "venue_claims",
-        ["state", "created_at"],
+        ["decided_at"],
+        unique=False,
+        postgresql_where=sa.text("proof_key IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_venue_claims_state_created_at_id"),
+        "venue_claims",
+        ["state", "created_at", "id"],
         unique=False,
     )
     op.create_index(op.f("ix_venue_claims_user_id"), "venue_claims", ["user_id"], unique=False)
@@ -696,7 +712,12 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_venue_claims_venue_id"), table_name="venue_claims")
     op.drop_index(op.f("ix_venue_claims_user_id"), table_name="venue_claims")
-    op.drop_index(op.f("ix_venue_claims_state_created_at"), table_name="venue_claims")
+    op.drop_index(op.f("ix_venue_claims_state_created_at_id"), table_name="venue_claims")
+    op.drop_index(
+        op.f("ix_venue_claims_decided_at"),
+        table_name="venue_claims",
+        postgresql_where=sa.text("proof_key IS NOT NULL"),
+    )
     op.drop_table("venue_claims")
     op.drop_index(op.f("ix_tracks_band_id"), table_name="tracks")
     op.drop_table("tracks")
@@ -712,6 +733,12 @@ def downgrade() -> None:
     op.drop_table("rider_items")
     op.drop_index(op.f("ix_follows_band_id"), table_name="follows")
     op.drop_table("follows")
+    op.drop_index(
+        op.f("ix_venues_search_name"),
+        table_name="venues",
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("ix_venues_lat_lng"), table_name="venues")
     op.drop_index(op.f("ix_venues_created_by"), table_name="venues")
     op.drop_index(op.f("ix_venues_claimed_by"), table_name="venues")

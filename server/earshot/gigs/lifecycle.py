@@ -1,0 +1,77 @@
+"""The state changes of a gig from any source, with the notifications that they cause."""
+
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from earshot.bands.models import Band, Follow
+from earshot.core.clock import get_current_time
+from earshot.core.database import lock_rows
+from earshot.core.local_time import format_local_time
+from earshot.gigs.models import GIG_DURATION, Gig, GigState, Plan
+from earshot.notifications.models import NotificationType
+from earshot.notifications.service import NotificationContent, notify_users
+
+
+def is_gig_upcoming(gig: Gig) -> bool:
+    """Return whether the gig is scheduled and has not ended."""
+    return gig.state == GigState.SCHEDULED and gig.starts_at + GIG_DURATION >= get_current_time()
+
+
+def describe_gig(gig: Gig) -> str:
+    """Return `Fri, May 28 at 9:00 PM, The Copper Heron`."""
+    return f"{format_local_time(gig.starts_at, gig.time_zone)}, {gig.place_name}"
+
+
+async def publish_gig(session: AsyncSession, gig: Gig, band: Band) -> None:
+    """Insert the gig and notify the band's followers."""
+    session.add(gig)
+    await session.flush()
+    await notify_users(
+        session,
+        select(Follow.user_id).where(Follow.band_id == band.id, Follow.user_id != band.owner_id),
+        NotificationContent(
+            type=NotificationType.FOLLOWED_BAND_GIG,
+            title=f"{band.name} has a new gig",
+            body=describe_gig(gig),
+            gig_id=gig.id,
+            band_id=band.id,
+        ),
+    )
+
+
+async def cancel_gig(session: AsyncSession, gig: Gig) -> None:
+    """Lock and cancel the gig, and notify its planners. Does nothing unless it is scheduled."""
+    await lock_rows(session, Gig, [gig.id])
+    if gig.state != GigState.SCHEDULED:
+        return
+    gig.state = GigState.CANCELLED
+    band = await session.get_one(Band, gig.band_id)
+    await notify_planners(
+        session,
+        NotificationContent(
+            type=NotificationType.GIG_CANCELLED,
+            title=f"Cancelled: {band.name}",
+            body=f"A gig in your plans is off: {describe_gig(gig)}.",
+            gig_id=gig.id,
+        ),
+    )
+
+
+async def notify_planners(session: AsyncSession, content: NotificationContent) -> None:
+    """Notify the users who have the gig `content.gig_id` in their plans."""
+    await notify_users(session, select(Plan.user_id).where(Plan.gig_id == content.gig_id), content)
+
+
+async def complete_ended_gigs(session: AsyncSession) -> None:
+    # SKIP LOCKED prevents a deadlock with a request. The next run completes a skipped gig.
+    ended_gig_ids = (
+        select(Gig.id)
+        .where(Gig.state == GigState.SCHEDULED, Gig.starts_at < get_current_time() - GIG_DURATION)
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    await session.execute(
+        update(Gig)
+        .where(Gig.id.in_(ended_gig_ids))
+        .values(state=GigState.DONE)
+        .execution_options(synchronize_session=False)
+    )

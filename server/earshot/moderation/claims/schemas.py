@@ -1,0 +1,26 @@
+from uuid import UUID
+
+from earshot.core.field_types import RequiredLongText
+from earshot.core.schemas import ApiModel
+from earshot.venues.schemas import ClaimResponse, VenueSummary
+
+
+class ClaimRejection(ApiModel):
+    reason: RequiredLongText
+
+
+class Claimant(ApiModel):
+    id: UUID
+    display_name: str
+    email: str | None
+
+
+class ClaimWithClaimant(ClaimResponse):
+    claimant: Claimant
+
+
+class ModerationClaim(ClaimWithClaimant):
+    venue: VenueSummary
+    # The other pending claims for the same venue, oldest first.
+    rivals: list[ClaimWithClaimant]
+    can_decide: bool

@@ -1,0 +1,88 @@
+"""Finds venues by name as typed, and by distance."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, func, null, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from earshot.core.geography import Point, build_distance_expression, build_radius_condition
+from earshot.core.pagination import Page, PageRequest, SortColumn, fetch_page
+from earshot.venues.models import Venue
+from earshot.venues.names import normalize_venue_name
+from earshot.venues.schemas import VenueSearchResult, VenueSummary
+
+NEARBY_RADIUS_KM = 25
+NAMESAKE_RADIUS_KM = 5
+MIN_NAMESAKE_SIMILARITY = 0.6
+# The trigram index cannot serve a shorter substring.
+MIN_INDEXED_WORD_LENGTH = 3
+
+
+async def search_venues(
+    session: AsyncSession, query: str, origin: Point | None, page: PageRequest
+) -> Page[VenueSearchResult]:
+    """List the venues that match `query`, or those near `origin` if `query` is blank."""
+    words = normalize_venue_name(query).split()
+    if words:
+        conditions = _build_word_conditions(words)
+    elif origin:
+        conditions = [build_radius_condition(Venue.lat, Venue.lng, origin, NEARBY_RADIUS_KM)]
+    else:
+        return Page(items=[], next_cursor=None)
+    return await _fetch_results(session, select(Venue).where(*conditions), origin, page)
+
+
+async def list_namesakes(
+    session: AsyncSession, name: str, origin: Point, page: PageRequest
+) -> Page[VenueSearchResult]:
+    """List the venues near `origin` whose name resembles `name`."""
+    search_name = normalize_venue_name(name)
+    similarity = func.greatest(
+        func.strict_word_similarity(search_name, Venue.search_name),
+        func.strict_word_similarity(Venue.search_name, search_name),
+    )
+    statement = select(Venue).where(
+        build_radius_condition(Venue.lat, Venue.lng, origin, NAMESAKE_RADIUS_KM),
+        or_(Venue.search_name == search_name, similarity >= MIN_NAMESAKE_SIMILARITY),
+    )
+    return await _fetch_results(session, statement, origin, page)
+
+
+def _build_word_conditions(words: list[str]) -> list[ColumnElement[bool]]:
+    """The first word must be in the name. A later word may be in the name or the town."""
+    first_word, *later_words = words
+    name_and_town = Venue.search_name + " " + func.lower(func.unaccent(Venue.town))
+    return [
+        _build_first_word_condition(first_word),
+        *(name_and_town.contains(word, autoescape=True) for word in later_words),
+    ]
+
+
+def _build_first_word_condition(word: str) -> ColumnElement[bool]:
+    if len(word) >= MIN_INDEXED_WORD_LENGTH:
+        return Venue.search_name.contains(word, autoescape=True)
+    return or_(
+        Venue.search_name.startswith(word, autoescape=True),
+        Venue.search_name.contains(f" {word}", autoescape=True),
+    )
+
+
+async def _fetch_results(
+    session: AsyncSession, statement: Select[Any], origin: Point | None, page: PageRequest
+) -> Page[VenueSearchResult]:
+    """Order by distance from `origin`, or by name if there is none."""
+    distance = build_distance_expression(Venue.lat, Venue.lng, origin) if origin else null()
+    sort_column: SortColumn = distance if origin else Venue.search_name
+    rows, next_cursor = await fetch_page(
+        session,
+        statement.add_columns(distance.label("distance_km")).where(Venue.removed_at.is_(None)),
+        page,
+        sort_columns=(sort_column, Venue.id),
+    )
+    items = [
+        VenueSearchResult(
+            **dict(VenueSummary.model_validate(row.Venue)), distance_km=row.distance_km
+        )
+        for row in rows
+    ]
+    return Page(items=items, next_cursor=next_cursor)
