@@ -1,8 +1,8 @@
 from datetime import datetime
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from earshot.core.models import Base, CreationTime, UuidPrimaryKey
@@ -30,10 +30,16 @@ class NotificationType(StrEnum):
 
 class Notification(Base):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "created_at"),)
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", postgresql_where=text("read_at IS NULL")),
+        Index(None, "application_id", postgresql_where=text("application_id IS NOT NULL")),
+    )
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # Shared by the rows of one notify_users call, so that a push refers to all of them by one id.
+    batch_id: Mapped[UUID] = mapped_column(default=uuid4, index=True)
     type: Mapped[NotificationType]
     title: Mapped[str]
     body: Mapped[str]
@@ -47,3 +53,15 @@ class Notification(Base):
     claim_id: Mapped[UUID | None]
     created_at: Mapped[CreationTime]
     read_at: Mapped[datetime | None]
+
+
+class EmailDelivery(Base):
+    """A pending email. The row is deleted once the mail server has accepted the email."""
+
+    __tablename__ = "email_deliveries"
+
+    notification_id: Mapped[UUID] = mapped_column(
+        ForeignKey("notifications.id", ondelete="CASCADE"), primary_key=True
+    )
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime] = mapped_column(index=True)

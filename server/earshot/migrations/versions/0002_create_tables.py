@@ -127,6 +127,7 @@ def upgrade() -> None:
         "notifications",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
         sa.Column(
             "type",
             sa.Enum(
@@ -168,9 +169,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(
-        op.f("ix_notifications_user_id_created_at"),
+        op.f("ix_notifications_application_id"),
         "notifications",
-        ["user_id", "created_at"],
+        ["application_id"],
+        unique=False,
+        postgresql_where=sa.text("application_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_notifications_batch_id"), "notifications", ["batch_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_user_id"),
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -220,6 +236,25 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "email_deliveries",
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_email_deliveries_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("notification_id", name=op.f("pk_email_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_email_deliveries_next_attempt_at"),
+        "email_deliveries",
+        ["next_attempt_at"],
+        unique=False,
     )
     op.create_table(
         "follows",
@@ -733,6 +768,8 @@ def downgrade() -> None:
     op.drop_table("rider_items")
     op.drop_index(op.f("ix_follows_band_id"), table_name="follows")
     op.drop_table("follows")
+    op.drop_index(op.f("ix_email_deliveries_next_attempt_at"), table_name="email_deliveries")
+    op.drop_table("email_deliveries")
     op.drop_index(
         op.f("ix_venues_search_name"),
         table_name="venues",
@@ -744,7 +781,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_venues_claimed_by"), table_name="venues")
     op.drop_table("venues")
     op.drop_table("user_badges")
-    op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_user_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_notifications_batch_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_application_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("application_id IS NOT NULL"),
+    )
     op.drop_table("notifications")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")

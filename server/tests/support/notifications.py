@@ -1,0 +1,23 @@
+from sqlalchemy import select
+
+from earshot.notifications.models import Notification, NotificationType
+from earshot.notifications.service import NotificationContent, notify_users
+
+
+def build_content(**overrides):
+    defaults = {
+        "type": NotificationType.PROPOSAL,
+        "title": "New terms from The Copper Heron",
+        "body": "Fri, May 28 at 9:00 PM for $475",
+    }
+    return NotificationContent(**defaults | overrides)
+
+
+async def send_notification(database, *users, **content_overrides):
+    async with database.begin_transaction() as session:
+        await notify_users(session, [user.id for user in users], build_content(**content_overrides))
+
+
+async def list_notification_bodies(session):
+    bodies = await session.scalars(select(Notification.body).order_by(Notification.created_at))
+    return bodies.all()

@@ -1,0 +1,15 @@
+/** Creates an emitter of one event. `subscribe` returns the unsubscribe function. */
+export default function createEmitter() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(value) {
+      for (const listener of [...listeners]) listener(value);
+    },
+  };
+}
