@@ -31,6 +31,12 @@ module.exports = function createAppConfig() {
         monochromeImage: "./assets/adaptive-icon.png",
         backgroundColor: BRAND_COLOR,
       },
+      // Libraries and the project template declare these. The system pickers need none of them.
+      blockedPermissions: [
+        "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.WRITE_EXTERNAL_STORAGE",
+        "android.permission.SYSTEM_ALERT_WINDOW",
+      ],
     },
     plugins: [
       [
@@ -39,6 +45,38 @@ module.exports = function createAppConfig() {
       ],
       ["expo-secure-store", { faceIDPermission: false }],
       ["react-native-maps", { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+      [
+        "expo-location",
+        {
+          locationWhenInUsePermission:
+            "Earshot uses your location to show gigs near you and to confirm that you are at a gig when you check in.",
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      [
+        "expo-calendar",
+        {
+          calendarPermission:
+            "Earshot adds the gigs that you choose to your calendar, and updates or removes them when plans change.",
+          remindersPermission: false,
+        },
+      ],
+      [
+        "expo-image-picker",
+        {
+          photosPermission:
+            "Earshot uses the photo that you choose for your band, your venue or a venue claim.",
+          cameraPermission: false,
+          microphonePermission: false,
+        },
+      ],
+      [
+        "expo-audio",
+        { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+      ],
+      ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
       "@react-native-community/datetimepicker",
       "expo-localization",
     ],
