@@ -1,4 +1,133 @@
-// SCAFFOLD
-export default function DeviceMapView() {
-  return null;
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { Platform, StyleSheet } from "react-native";
+import MapView, { Marker, UrlTile } from "react-native-maps";
+import { useReducedMotion } from "react-native-reanimated";
+import MapboxAttribution from "../components/map/MapboxAttribution";
+import { CAMERA_ANIMATION_MS } from "../constants/mapDefaults";
+import { convertToCamera, convertToRegion } from "./mapRegions";
+
+/**
+ * @import { Camera, Point, Size } from "../utils/mapProjection"
+ *
+ * @typedef {object} MapMarker
+ * @property {string} key Must change with `content`, because Android draws a marker as a bitmap.
+ * @property {Point} point
+ * @property {Size} size
+ * @property {number} anchorY The fraction of the height at which the marker touches `point`.
+ * @property {number} zIndex
+ * @property {string} label
+ * @property {import("react").ReactNode} content Static: animation inside a marker freezes.
+ * @property {Function} [onPress]
+ */
+
+const TILE_URL = "https://api.mapbox.com/styles/v1/mapbox/light-v11/tiles/256/{z}/{x}/{y}@2x";
+const MOVE_END_TIMEOUT_MS = 2 * CAMERA_ANIMATION_MS;
+// Apple Maps also reports a press on a marker as a press on the map, after its double-tap delay.
+const DUPLICATE_PRESS_WINDOW_MS = 600;
+
+/**
+ * The map surface. It fills its parent, whose size is `size`, and moves whenever the `camera`
+ * object changes. Every move, by the user or not, ends with `onMoveEnd(camera)`.
+ *
+ * @param {{camera: Camera, size: Size, markers?: MapMarker[]}} props
+ */
+export default function DeviceMapView({
+  camera,
+  size,
+  markers = [],
+  isInteractive = true,
+  attributionInset = 0,
+  onMoveStart,
+  onMoveEnd,
+  onPress,
+}) {
+  const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
+  const isMotionReduced = useReducedMotion();
+  const [isReady, setIsReady] = useState(false);
+  const mapRef = useRef(null);
+  const moveEndTimeoutId = useRef(null);
+  const markerPressTimeMs = useRef(0);
+
+  const reportCamera = useEffectEvent(() => onMoveEnd?.(camera));
+  const moveToCamera = useEffectEvent(() => {
+    const durationMs = isMotionReduced || !isInteractive ? 0 : CAMERA_ANIMATION_MS;
+    mapRef.current.animateToRegion(convertToRegion(camera, size), durationMs);
+  });
+  useEffect(() => {
+    if (!isReady) return;
+    moveToCamera();
+    // Apple Maps sends no completion event for a move that it does not animate.
+    moveEndTimeoutId.current = setTimeout(() => reportCamera(), MOVE_END_TIMEOUT_MS);
+    return () => clearTimeout(moveEndTimeoutId.current);
+  }, [camera, isReady]);
+
+  function handleRegionChangeComplete(region) {
+    if (!isReady) return;
+    clearTimeout(moveEndTimeoutId.current);
+    onMoveEnd?.(convertToCamera(region, size));
+  }
+
+  function handleMarkerPress(marker) {
+    markerPressTimeMs.current = Date.now();
+    marker.onPress?.();
+  }
+
+  function handleMapPress() {
+    if (Date.now() - markerPressTimeMs.current > DUPLICATE_PRESS_WINDOW_MS) onPress?.();
+  }
+
+  return (
+    <>
+      <MapView
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        pointerEvents={isInteractive ? "auto" : "none"}
+        initialRegion={convertToRegion(camera, size)}
+        mapType={mapboxToken && Platform.OS === "android" ? "none" : "standard"}
+        userInterfaceStyle="light"
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        // Overlays are positioned by a flat, north-up projection.
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setIsReady(true)}
+        onRegionChangeStart={() => isReady && onMoveStart?.()}
+        onRegionChangeComplete={handleRegionChangeComplete}
+        onPress={handleMapPress}
+      >
+        {Boolean(mapboxToken) && (
+          <UrlTile
+            urlTemplate={`${TILE_URL}?access_token=${mapboxToken}`}
+            shouldReplaceMapContent
+          />
+        )}
+        {markers.map((marker) => (
+          <DeviceMarker key={marker.key} marker={marker} onPress={handleMarkerPress} />
+        ))}
+      </MapView>
+      {Boolean(mapboxToken) && <MapboxAttribution bottom={attributionInset} />}
+    </>
+  );
+}
+
+function DeviceMarker({ marker, onPress }) {
+  const { point, size, anchorY, zIndex, label, content } = marker;
+  return (
+    <Marker
+      coordinate={{ latitude: point.lat, longitude: point.lng }}
+      // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
+      anchor={{ x: 0.5, y: anchorY }}
+      centerOffset={{ x: 0, y: (0.5 - anchorY) * size.height }}
+      zIndex={zIndex}
+      accessible
+      accessibilityRole="button"
+      accessibilityLabel={label}
+      stopPropagation
+      onPress={() => onPress(marker)}
+    >
+      {content}
+    </Marker>
+  );
 }

@@ -1,0 +1,53 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { useUpcomingGigs } from "../../hooks/useGigs";
+import CardListSkeleton from "../skeletons/CardListSkeleton";
+import Card from "../ui/Card";
+import DetailRow from "../ui/DetailRow";
+import Notice from "../ui/Notice";
+import PagedList from "../ui/PagedList";
+import ScreenScrollView from "../ui/ScreenScrollView";
+import StyleTag from "../ui/StyleTag";
+import TextButton from "../ui/TextButton";
+import GigRow from "./GigRow";
+
+function renderGig({ item }) {
+  return <GigRow gig={item} trailing={<StyleTag styleId={item.style} />} />;
+}
+
+/** Scrolls `header` above the coming gigs of a band or a venue. The header shows in every state. */
+export default function UpcomingGigList({ bandId, venueId, header }) {
+  const query = useUpcomingGigs({ bandId, venueId });
+
+  if (!query.data) {
+    return (
+      <ScreenScrollView onRefresh={query.refetch}>
+        {header}
+        {query.error ? (
+          <Notice tone="danger" title="The gigs didn't load" message={query.error.message}>
+            <TextButton label="Retry" onPress={() => query.refetch()} />
+          </Notice>
+        ) : (
+          <CardListSkeleton rowCount={2} />
+        )}
+      </ScreenScrollView>
+    );
+  }
+
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      renderItem={renderGig}
+      emptyView={
+        <Card>
+          <DetailRow
+            icon={CalendarDays}
+            tone="neutral"
+            title="No gigs coming up"
+            subtitle="New dates appear here as soon as they're booked."
+          />
+        </Card>
+      }
+    />
+  );
+}

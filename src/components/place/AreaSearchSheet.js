@@ -1,0 +1,111 @@
+import Clock from "lucide-react-native/icons/clock";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Search from "lucide-react-native/icons/search";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useDebounce } from "use-debounce";
+import { radii } from "../../constants/theme";
+import { usePlaceSearch } from "../../hooks/usePlaces";
+import { addRecentPlace, useRecentPlacesStore } from "../../stores/recentPlacesStore";
+import { formatPlaceName } from "../../utils/placeFormats";
+import Input from "../form/Input";
+import Skeleton from "../skeletons/Skeleton";
+import SkeletonBlock from "../skeletons/SkeletonBlock";
+import DetailRow from "../ui/DetailRow";
+import EmptyResultView from "../ui/EmptyResultView";
+import QueryView from "../ui/QueryView";
+import Row from "../ui/Row";
+import SectionLabel from "../ui/SectionLabel";
+import Sheet from "../ui/Sheet";
+
+const DEBOUNCE_MS = 200;
+const MIN_QUERY_LENGTH = 2;
+const MAX_QUERY_LENGTH = 200;
+
+/**
+ * Searches towns and postcodes as the user types, ranking those near `origin` higher.
+ * `children` and the recent areas show until then.
+ */
+export default function AreaSearchSheet({ title, origin, onSelect, onClose, children }) {
+  const [text, setText] = useState("");
+  const [query] = useDebounce(text.trim(), DEBOUNCE_MS);
+  const recentPlaces = useRecentPlacesStore((state) => state.places);
+
+  function selectPlace(place) {
+    addRecentPlace(place);
+    onSelect(place);
+  }
+
+  return (
+    <Sheet title={title} isFullHeight onClose={onClose}>
+      <Input
+        icon={Search}
+        aria-label="Town or postcode"
+        placeholder="Town or postcode"
+        autoFocus
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        value={text}
+        onChangeText={setText}
+      />
+      {query.length >= MIN_QUERY_LENGTH ? (
+        <SearchResults query={query} origin={origin} onSelect={selectPlace} />
+      ) : (
+        <>
+          {children}
+          {recentPlaces.length > 0 && <SectionLabel>Recent</SectionLabel>}
+          <PlaceRows places={recentPlaces} icon={Clock} onSelect={selectPlace} />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function SearchResults({ query, origin, onSelect }) {
+  return (
+    <QueryView query={usePlaceSearch(query, origin)} skeleton={<PlaceRowsSkeleton />}>
+      {({ items }) =>
+        items.length > 0 ? (
+          <PlaceRows places={items} icon={MapPin} onSelect={onSelect} />
+        ) : (
+          <EmptyResultView
+            icon={SearchX}
+            title="No matching area"
+            message="Check the spelling, or try the nearest larger town."
+          />
+        )
+      }
+    </QueryView>
+  );
+}
+
+function PlaceRows({ places, icon, onSelect }) {
+  return places.map((place, index) => (
+    <DetailRow
+      key={index}
+      icon={icon}
+      title={formatPlaceName(place)}
+      subtitle={[place.postcode && place.region, place.countryName].filter(Boolean).join(", ")}
+      onPress={() => onSelect(place)}
+    />
+  ));
+}
+
+function PlaceRowsSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      {["60%", "45%", "55%"].map((width) => (
+        <Row key={width} gap={12}>
+          <SkeletonBlock width={40} height={40} radius={radii.icon} />
+          <SkeletonBlock width={width} height={16} />
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: 20 },
+});

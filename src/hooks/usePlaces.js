@@ -1,0 +1,34 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { getNearestPlace, listNearbyTimeZones, searchPlaces } from "../services/placeApi";
+
+const PLACE_QUERY_OPTIONS = { staleTime: 60 * 60_000, meta: { isPublic: true } };
+
+/** Searches towns and postcodes. Places near `origin`, which may be null, rank higher. */
+export function usePlaceSearch(query, origin) {
+  const params = { query, lat: origin?.lat, lng: origin?.lng };
+  return useQuery({
+    ...PLACE_QUERY_OPTIONS,
+    queryKey: ["places", "search", params],
+    queryFn: () => searchPlaces(params),
+    enabled: query !== "",
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useNearestPlace(point) {
+  return useQuery({
+    ...PLACE_QUERY_OPTIONS,
+    queryKey: ["places", "nearest", point?.lat, point?.lng],
+    queryFn: () => getNearestPlace(point),
+    enabled: Boolean(point),
+  });
+}
+
+export function useNearbyTimeZones(point) {
+  return useQuery({
+    ...PLACE_QUERY_OPTIONS,
+    queryKey: ["places", "timeZones", point?.lat, point?.lng],
+    queryFn: () => listNearbyTimeZones(point),
+    enabled: Boolean(point),
+  });
+}

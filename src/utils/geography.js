@@ -1,0 +1,6 @@
+import getDistance from "geolib/es/getDistance";
+
+/** Returns the great-circle distance between two `{lat, lng}` points. */
+export function calculateDistanceKm(origin, destination) {
+  return getDistance(origin, destination) / 1000;
+}
