@@ -1,4 +1,6 @@
-// SCAFFOLD
 export default function createFakeSharing() {
-  return {};
+  return {
+    sharePdf: jest.fn().mockResolvedValue(),
+    shareLink: jest.fn().mockResolvedValue(),
+  };
 }

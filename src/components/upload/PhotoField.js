@@ -1,0 +1,61 @@
+import { useMutation } from "@tanstack/react-query";
+import ImagePlus from "lucide-react-native/icons/image-plus";
+import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
+import useUpload from "../../hooks/useUpload";
+import { resolveApiUrl } from "../../lib/apiClient";
+import { MAX_DOCUMENT_MEGABYTES, pickPhoto } from "../../services/filePickers";
+import { showToast } from "../../stores/toastStore";
+import FieldFrame from "../form/FieldFrame";
+import Dialog from "../ui/Dialog";
+import UploadTile from "./UploadTile";
+
+/** The photo of a saved band or venue. Changes apply at once, not when the form is submitted. */
+export default function PhotoField({ photoUrl, uploadPhoto, deletePhoto }) {
+  const upload = useUpload(uploadPhoto);
+  const [errorMessage, setErrorMessage] = useState(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useMutation({
+    mutationFn: () => deletePhoto(),
+    onSuccess: () => setIsConfirming(false),
+  });
+
+  async function replacePhoto() {
+    setErrorMessage(null);
+    try {
+      const file = await pickPhoto();
+      if (file && (await upload.startUpload(file))) showToast("Photo saved");
+    } catch (error) {
+      setErrorMessage(error.message);
+    }
+  }
+
+  return (
+    <FieldFrame label="Photo" error={errorMessage}>
+      <UploadTile
+        icon={ImagePlus}
+        title="Add a photo"
+        hint={`JPEG, PNG, WebP or HEIC, up to ${MAX_DOCUMENT_MEGABYTES} MB`}
+        file={photoUrl && { uri: resolveApiUrl(photoUrl), name: "Photo", mimeType: "image/jpeg" }}
+        progress={upload.progress}
+        hasError={errorMessage !== null}
+        onPress={replacePhoto}
+        onCancel={upload.cancelUpload}
+        onRemove={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <Dialog
+          icon={Trash}
+          tone="danger"
+          title="Remove this photo?"
+          message="A generated poster takes its place."
+          confirmLabel="Remove"
+          cancelLabel="Keep it"
+          isBusy={deletion.isPending}
+          onConfirm={() => deletion.mutate()}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,42 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import * as bandApi from "../services/bandApi";
+import { useUserId } from "../stores/authStore";
+import usePagedQuery from "./usePagedQuery";
+
+export function useBandProfileQuery(bandId) {
+  return useQuery({
+    queryKey: ["bandProfile", bandId],
+    queryFn: () => bandApi.getBandProfile(bandId),
+    meta: { isPublic: true },
+  });
+}
+
+export function useOwnedBandsQuery() {
+  const userId = useUserId();
+  return usePagedQuery({
+    queryKey: ["ownedBands", userId],
+    fetchPage: bandApi.listOwnedBands,
+    enabled: userId !== null,
+  });
+}
+
+export function useOwnedBandQuery(bandId) {
+  return useQuery({
+    queryKey: ["ownedBand", bandId],
+    queryFn: () => bandApi.getOwnedBand(bandId),
+    // The editor takes its initial values from this query, so it must not start from a stale copy.
+    gcTime: 0,
+  });
+}
+
+/** Updates the band, or creates one if `bandId` is undefined. */
+export function useSaveBandMutation(bandId) {
+  return useMutation({
+    mutationFn: (band) => (bandId ? bandApi.updateBand(bandId, band) : bandApi.createBand(band)),
+    meta: { showsErrorInline: true },
+  });
+}
+
+export function useDeleteTrackMutation() {
+  return useMutation({ mutationFn: bandApi.deleteTrack });
+}
