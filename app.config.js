@@ -31,10 +31,9 @@ module.exports = function createAppConfig() {
         monochromeImage: "./assets/adaptive-icon.png",
         backgroundColor: BRAND_COLOR,
       },
-      // Libraries and the project template declare these. The system pickers need none of them.
+      // Libraries and the project template declare these. The app needs neither.
       blockedPermissions: [
         "android.permission.READ_EXTERNAL_STORAGE",
-        "android.permission.WRITE_EXTERNAL_STORAGE",
         "android.permission.SYSTEM_ALERT_WINDOW",
       ],
     },
@@ -68,7 +67,7 @@ module.exports = function createAppConfig() {
         {
           photosPermission:
             "Earshot uses the photo that you choose for your band, your venue or a venue claim.",
-          cameraPermission: false,
+          cameraPermission: "Earshot uses the camera to photograph proof that you run a venue.",
           microphonePermission: false,
         },
       ],

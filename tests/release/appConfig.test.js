@@ -18,6 +18,7 @@ describe("the introspected native configuration", () => {
     expect(usageKeys.sort()).toEqual([
       "NSCalendarsFullAccessUsageDescription",
       "NSCalendarsUsageDescription",
+      "NSCameraUsageDescription",
       // expo-dev-client adds this key, and removes it from release builds.
       "NSLocalNetworkUsageDescription",
       "NSLocationWhenInUseUsageDescription",
@@ -40,6 +41,8 @@ describe("the introspected native configuration", () => {
       "READ_CALENDAR",
       "VIBRATE",
       "WRITE_CALENDAR",
+      // expo-image-picker needs this for the camera on Android 9 and older.
+      "WRITE_EXTERNAL_STORAGE",
     ]);
   });
 
