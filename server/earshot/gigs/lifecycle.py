@@ -46,7 +46,7 @@ async def cancel_gig(session: AsyncSession, gig: Gig) -> None:
         return
     gig.state = GigState.CANCELLED
     band = await session.get_one(Band, gig.band_id)
-    await notify_planners(
+    await _notify_planners(
         session,
         NotificationContent(
             type=NotificationType.GIG_CANCELLED,
@@ -57,7 +57,19 @@ async def cancel_gig(session: AsyncSession, gig: Gig) -> None:
     )
 
 
-async def notify_planners(session: AsyncSession, content: NotificationContent) -> None:
+async def notify_gig_changed(session: AsyncSession, gig: Gig, band: Band) -> None:
+    await _notify_planners(
+        session,
+        NotificationContent(
+            type=NotificationType.GIG_CHANGED,
+            title=f"New time or place: {band.name}",
+            body=f"A gig in your plans has moved. It's now {describe_gig(gig)}.",
+            gig_id=gig.id,
+        ),
+    )
+
+
+async def _notify_planners(session: AsyncSession, content: NotificationContent) -> None:
     """Notify the users who have the gig `content.gig_id` in their plans."""
     await notify_users(session, select(Plan.user_id).where(Plan.gig_id == content.gig_id), content)
 

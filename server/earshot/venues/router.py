@@ -1,14 +1,19 @@
+"""PATCH /venues/{venue_id} is in `gigs.listings.router`, because it also updates gigs."""
+
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 from pydantic import BeforeValidator
 
 from earshot.accounts.dependencies import CurrentUser
 from earshot.core.database import DatabaseSession
 from earshot.core.field_types import MAX_NAME_LENGTH, Latitude, Longitude, Name, normalize_line
+from earshot.core.file_storage import AppFileStorage
 from earshot.core.geography import Point
 from earshot.core.pagination import Page, PageQuery
+from earshot.core.uploads import create_upload_router, describe_upload_form, read_upload_form
+from earshot.media.photos import PHOTO_RULE, PhotoForm, save_photo, set_profile_photo
 from earshot.venues import managed_venues, search, service
 from earshot.venues.claim_router import router as claim_router
 from earshot.venues.schemas import ManagedVenue, VenueCreate, VenueResponse, VenueSearchResult
@@ -16,6 +21,7 @@ from earshot.venues.schemas import ManagedVenue, VenueCreate, VenueResponse, Ven
 SearchQuery = Annotated[str, Query(max_length=MAX_NAME_LENGTH), BeforeValidator(normalize_line)]
 
 router = APIRouter(tags=["venues"])
+photo_upload_router = create_upload_router(PHOTO_RULE, "media")
 
 
 @router.get("/venues")
@@ -67,4 +73,30 @@ async def get_managed_venue(
     return await managed_venues.get_managed_venue(session, venue_id, user.id)
 
 
+@photo_upload_router.post("/venues/{venue_id}/photo", openapi_extra=describe_upload_form(PhotoForm))
+async def upload_venue_photo(
+    venue_id: UUID,
+    request: Request,
+    user: CurrentUser,
+    session: DatabaseSession,
+    storage: AppFileStorage,
+) -> ManagedVenue:
+    service.require_venue_editor(await service.get_venue(session, venue_id), user.id)
+    async with read_upload_form(request, session, PhotoForm) as form:
+        photo_key = await save_photo(session, storage, form.photo)
+    venue = await service.lock_editable_venue(session, venue_id, user.id)
+    set_profile_photo(session, storage, venue, photo_key)
+    return await managed_venues.get_managed_venue(session, venue_id, user.id)
+
+
+@router.delete("/venues/{venue_id}/photo")
+async def delete_venue_photo(
+    venue_id: UUID, user: CurrentUser, session: DatabaseSession, storage: AppFileStorage
+) -> ManagedVenue:
+    venue = await service.lock_editable_venue(session, venue_id, user.id)
+    set_profile_photo(session, storage, venue, None)
+    return await managed_venues.get_managed_venue(session, venue_id, user.id)
+
+
+router.include_router(photo_upload_router)
 router.include_router(claim_router)

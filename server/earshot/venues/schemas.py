@@ -9,13 +9,12 @@ from pydantic import Field
 from earshot.core.field_types import Currency, Latitude, Longitude, Name, TextLine, TimeZoneName
 from earshot.core.public_profile import PublicProfileSummary
 from earshot.core.schemas import ApiModel
+from earshot.riders.gear_lists import GearEntries
 from earshot.venues.models import ClaimState
 
 MAX_CAPACITY = 500_000
-MAX_GEAR_ENTRIES = 200
 
 Capacity = Annotated[int, Field(ge=1, le=MAX_CAPACITY)]
-GearList = Annotated[list[Name], Field(max_length=MAX_GEAR_ENTRIES)]
 
 
 class VenueAction(StrEnum):
@@ -44,7 +43,7 @@ class VenueCreate(ApiModel):
     time_zone: TimeZoneName | None = None
     capacity: Capacity
     currency: Currency
-    gear: GearList = Field(default_factory=list)
+    gear: GearEntries = Field(default_factory=list)
 
 
 class VenueUpdate(ApiModel):
@@ -55,7 +54,7 @@ class VenueUpdate(ApiModel):
     time_zone: TimeZoneName | None = None
     capacity: Capacity | None = None
     currency: Currency | None = None
-    gear: GearList | None = None
+    gear: GearEntries | None = None
 
 
 class VenueSummary(PublicProfileSummary):

@@ -57,6 +57,12 @@ async def get_owned_venue(session: AsyncSession, venue_id: UUID, user_id: UUID) 
     return venue
 
 
+async def lock_editable_venue(session: AsyncSession, venue_id: UUID, user_id: UUID) -> Venue:
+    venue = await lock_venue(session, venue_id)
+    require_venue_editor(venue, user_id)
+    return venue
+
+
 def build_pending_claim_condition() -> Exists:
     """Return a condition that holds for a venue with a pending claim by any user."""
     return exists().where(VenueClaim.venue_id == Venue.id, VenueClaim.state == ClaimState.PENDING)

@@ -165,7 +165,7 @@ async def test_media_route_does_not_serve_the_proof(client, session):
 
     response = await client.get(f"/media/{proof_key}")
 
-    assert response.is_client_error
+    assert response.status_code in (404, 422)
 
 
 async def test_missing_proof_file_is_not_found(client, session, settings, claim, claimant):

@@ -1,0 +1,83 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from earshot.gigs.models import GigSource
+from tests.support.factories import AUSTIN, create_gig
+from tests.support.listings import create_planner, list_recipient_ids
+
+# 21:00 on July 17 in Austin.
+UPCOMING_START = datetime(2027, 7, 18, 2, tzinfo=UTC)
+
+
+@pytest.fixture
+def update_venue(client, venue, venue_headers):
+    return lambda **body: client.patch(f"/venues/{venue.id}", json=body, headers=venue_headers)
+
+
+@pytest.fixture
+async def gig(session, band, venue):
+    return await create_gig(session, band, venue_id=venue.id, starts_at=UPCOMING_START)
+
+
+async def get_gig(client, gig):
+    return (await client.get(f"/gigs/{gig.id}")).json()
+
+
+async def test_rename_applies_to_an_upcoming_gig(client, update_venue, gig):
+    await update_venue(name="The Heron")
+
+    assert (await get_gig(client, gig))["placeName"] == "The Heron"
+
+
+async def test_rename_leaves_a_past_gig(client, session, update_venue, band, venue):
+    starts_at = datetime(2027, 1, 1, tzinfo=UTC)
+    gig = await create_gig(session, band, venue_id=venue.id, starts_at=starts_at)
+
+    await update_venue(name="The Heron")
+
+    assert (await get_gig(client, gig))["placeName"] == gig.place_name
+
+
+async def test_move_applies_to_an_upcoming_gig(client, update_venue, gig):
+    await update_venue(lat=30.3, lng=-97.7)
+
+    body = await get_gig(client, gig)
+    assert (body["lat"], body["lng"]) == (30.3, -97.7)
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_count"),
+    [
+        ({"lat": AUSTIN.lat + 0.01}, 1),
+        ({"timeZone": "America/Denver"}, 1),
+        ({"lat": AUSTIN.lat + 0.0001}, 0),
+        ({"name": "The Heron"}, 0),
+    ],
+)
+async def test_planners_are_notified_of_a_new_place_or_instant(
+    session, update_venue, gig, changes, expected_count
+):
+    await create_planner(session, gig)
+
+    await update_venue(**changes)
+
+    assert len(await list_recipient_ids(session, "gig_changed")) == expected_count
+
+
+async def test_listing_keeps_its_wall_clock_time_in_a_new_zone(client, update_venue, gig):
+    await update_venue(timeZone="America/Denver")
+
+    body = await get_gig(client, gig)
+    assert (body["startsAtLocal"], body["timeZone"]) == ("2027-07-17T21:00:00", "America/Denver")
+
+
+async def test_signed_gig_keeps_its_start_in_a_new_zone(client, session, update_venue, band, venue):
+    gig = await create_gig(
+        session, band, venue_id=venue.id, starts_at=UPCOMING_START, source=GigSource.AGREEMENT
+    )
+
+    await update_venue(timeZone="America/Denver")
+
+    body = await get_gig(client, gig)
+    assert (body["startsAt"], body["timeZone"]) == ("2027-07-18T02:00:00Z", "America/Chicago")
