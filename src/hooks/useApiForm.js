@@ -4,12 +4,13 @@ import ApiError from "../lib/ApiError";
 
 /**
  * A react-hook-form form that shows the server's refusal: `fields` below their inputs, and
- * `message` as `errorMessage`. Name each input after its API field.
+ * `message` as `errorMessage`. Name each input after its API field, or map the field to an input
+ * in `inputNamesByField`.
  *
  * `onSuccess` receives the result of `onSubmit`. It runs after the render that disables the discard
  * confirmation, so it can navigate.
  */
-export default function useApiForm({ defaultValues, onSubmit, onSuccess }) {
+export default function useApiForm({ defaultValues, inputNamesByField = {}, onSubmit, onSuccess }) {
   const form = useForm({ defaultValues });
   const [success, setSuccess] = useState(null);
   const { errors, isDirty, isSubmitting } = form.formState;
@@ -29,11 +30,13 @@ export default function useApiForm({ defaultValues, onSubmit, onSuccess }) {
   }
 
   function showRefusal({ fields, message }) {
-    const inputNames = Object.keys(fields).filter((name) => form.getValues(name) !== undefined);
-    inputNames.forEach((name, index) =>
-      form.setError(name, { message: fields[name] }, { shouldFocus: index === 0 }),
+    const inputErrors = Object.entries(fields)
+      .map(([field, text]) => ({ name: inputNamesByField[field] ?? field, text }))
+      .filter(({ name }) => form.getValues(name) !== undefined);
+    inputErrors.forEach(({ name, text }, index) =>
+      form.setError(name, { message: text }, { shouldFocus: index === 0 }),
     );
-    if (inputNames.length === 0) form.setError("root", { message });
+    if (inputErrors.length === 0) form.setError("root", { message });
   }
 
   return {

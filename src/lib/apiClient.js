@@ -13,7 +13,7 @@ const apiClient = create({
   paramsSerializer: { indexes: null },
 });
 
-function getAuthorizationHeader() {
+export function getAuthorizationHeader() {
   const { token } = useAuthStore.getState();
   return token ? `Bearer ${token}` : undefined;
 }

@@ -33,7 +33,11 @@ export default function PagedList({
     <QueryView query={query} skeleton={skeleton}>
       {({ items }) =>
         items.length === 0 ? (
-          <ScreenScrollView onRefresh={query.refetch}>
+          <ScreenScrollView
+            onRefresh={query.refetch}
+            onScroll={listProps.onScroll}
+            scrollEventThrottle={listProps.scrollEventThrottle}
+          >
             {header}
             {emptyView}
           </ScreenScrollView>
