@@ -1,19 +1,27 @@
 """The ASGI application factory."""
 
+import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 from fastapi import FastAPI
 
 from earshot.api import create_api
 from earshot.core.body_limits import BodyLimitMiddleware
 from earshot.core.database import Database
+from earshot.core.dedicated_connections import maintain_connection
 from earshot.core.error_handlers import register_error_handlers
 from earshot.core.file_storage import FileStorage
 from earshot.core.logs import RequestLogMiddleware, configure_logging
 from earshot.core.mail import Mailer, SmtpMailer
+from earshot.jobs.definitions import build_jobs
+from earshot.jobs.runner import JobRunner
 from earshot.notifications.push import PushService, SocketPushService, install_push_service
+from earshot.realtime.clients import ClientRegistry
+from earshot.realtime.dispatcher import EventDispatcher
 from earshot.settings import Settings, load_settings
+
+LIFESPAN_TIMEOUT_SECONDS = 5
 
 
 def create_app(
@@ -26,11 +34,12 @@ def create_app(
     database = Database(settings.database_url)
     install_push_service(database, push_service or SocketPushService(database))
 
-    app = create_api(lifespan)
+    app = create_api(run_background_tasks)
     app.state.settings = settings
     app.state.database = database
     app.state.file_storage = FileStorage(settings.upload_directory)
     app.state.mailer = mailer or SmtpMailer(settings)
+    app.state.client_registry = ClientRegistry()
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
@@ -39,6 +48,21 @@ def create_app(
 
 
 @asynccontextmanager
-async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
-    await app.state.database.engine.dispose()
+async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+    """The lifespan. Both tasks retry by themselves, so the server starts without PostgreSQL."""
+    database: Database = app.state.database
+    dispatcher = EventDispatcher(database, app.state.client_registry)
+    job_runner = JobRunner(build_jobs(database, app.state.mailer, app.state.file_storage))
+    tasks = [
+        asyncio.create_task(maintain_connection(database, dispatcher.listen_for_events)),
+        asyncio.create_task(maintain_connection(database, job_runner.run_when_elected)),
+    ]
+    with suppress(TimeoutError):
+        await asyncio.wait_for(dispatcher.first_listen_event.wait(), LIFESPAN_TIMEOUT_SECONDS)
+    try:
+        yield
+    finally:
+        for task in tasks:
+            task.cancel()
+        await asyncio.wait(tasks, timeout=LIFESPAN_TIMEOUT_SECONDS)
+        await database.engine.dispose()

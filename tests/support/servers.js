@@ -1,4 +1,5 @@
 import apiClient from "../../src/lib/apiClient";
+import { enableRealSockets } from "./realSocket";
 
 /** Returns an object that holds the server's methods once the file's tests start. */
 function setUpServer(startServer) {
@@ -19,5 +20,6 @@ export function setUpStubServer() {
 }
 
 export function setUpRealServer() {
+  beforeAll(enableRealSockets);
   return setUpServer(global.serverLaunchers.startRealServer);
 }

@@ -1,6 +1,7 @@
 """Session tokens: issuing, checking and revoking."""
 
-from datetime import timedelta
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
@@ -14,6 +15,13 @@ from earshot.core.events import EventType, publish_event
 
 SESSION_LIFETIME = timedelta(days=30)
 JWT_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    user_id: UUID
+    auth_session_id: UUID
+    expires_at: datetime
 
 
 def start_auth_session(session: AsyncSession, user: User, jwt_secret: str) -> str:
@@ -34,12 +42,18 @@ def renew_token(auth_session: AuthSession, jwt_secret: str) -> str:
     return jwt.encode(claims, jwt_secret, JWT_ALGORITHM)
 
 
-async def authenticate_token(session: AsyncSession, token: str, jwt_secret: str) -> AuthSession:
+def decode_token(token: str, jwt_secret: str) -> TokenClaims:
+    """Verify the signature and the expiry, but not that the session still exists."""
     try:
-        claims = jwt.decode(token, jwt_secret, [JWT_ALGORITHM], {"require": ["exp", "sid"]})
+        claims = jwt.decode(token, jwt_secret, [JWT_ALGORITHM], {"require": ["exp", "sid", "sub"]})
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError from error
-    auth_session = await session.get(AuthSession, UUID(claims["sid"]))
+    expires_at = datetime.fromtimestamp(claims["exp"], UTC)
+    return TokenClaims(UUID(claims["sub"]), UUID(claims["sid"]), expires_at)
+
+
+async def authenticate_token(session: AsyncSession, token: str, jwt_secret: str) -> AuthSession:
+    auth_session = await session.get(AuthSession, decode_token(token, jwt_secret).auth_session_id)
     if auth_session is None or auth_session.user.state != UserState.ACTIVE:
         raise UnauthenticatedError
     return auth_session

@@ -3,6 +3,7 @@
 import asyncio
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
@@ -14,6 +15,7 @@ from earshot.core.errors import ApiError
 from earshot.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 10
+MAX_SMTP_CONNECTION_COUNT = 16
 
 
 class MailUnavailableError(ApiError):
@@ -39,10 +41,13 @@ class SmtpMailer:
     def __init__(self, settings: Settings) -> None:
         self._settings = settings
         self._tls_context = ssl.create_default_context()
+        # A slow mail server must not exhaust the default executor, which hashing and files use.
+        self._executor = ThreadPoolExecutor(MAX_SMTP_CONNECTION_COUNT)
 
     async def send_email(self, email: Email) -> None:
+        loop = asyncio.get_running_loop()
         try:
-            await asyncio.to_thread(self._transmit_message, self._build_message(email))
+            await loop.run_in_executor(self._executor, self._transmit_email, email)
         except OSError as error:
             unavailable_error = MailUnavailableError()
             # The cause is reduced to its class because SMTP replies quote the recipient address.
@@ -70,7 +75,8 @@ class SmtpMailer:
             )
         return smtplib.SMTP(*address, timeout=SMTP_TIMEOUT_SECONDS)
 
-    def _transmit_message(self, message: EmailMessage) -> None:
+    def _transmit_email(self, email: Email) -> None:
+        message = self._build_message(email)
         settings = self._settings
         with self._open_connection() as connection:
             if settings.smtp_security == "starttls":
