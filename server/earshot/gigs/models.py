@@ -11,8 +11,6 @@ from earshot.venues.models import Venue
 
 # A gig is "On now" for this long after its start.
 GIG_DURATION = timedelta(hours=4)
-# Check-in opens this long before the start, and closes when the gig ends.
-CHECK_IN_LEAD_TIME = timedelta(hours=1)
 
 
 class GigSource(StrEnum):

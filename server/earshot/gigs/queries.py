@@ -50,19 +50,24 @@ def build_gig_summary(row: Row[*tuple[Any, ...]]) -> GigSummary:
     return GigSummary.model_validate(row._asdict())
 
 
-async def get_gig_detail(session: AsyncSession, gig_id: UUID) -> GigDetail:
-    result = await session.execute(
-        select_gig_summaries().add_columns(Band, Venue).where(Gig.id == gig_id)
-    )
-    row = result.one_or_none()
-    if row is None:
-        raise NotFoundError("gig")
+def select_gig_details() -> Select[*tuple[Any, ...]]:
+    return select_gig_summaries().add_columns(Band, Venue)
+
+
+def build_gig_detail(row: Row[*tuple[Any, ...]]) -> GigDetail:
     profiles = {"band": _hide_removed_profile(row.Band), "venue": _hide_removed_profile(row.Venue)}
     return GigDetail.model_validate(row._asdict() | profiles)
 
 
 def _hide_removed_profile(profile: Band | Venue | None) -> Band | Venue | None:
     return None if profile is None or profile.removed_at else profile
+
+
+async def get_gig_detail(session: AsyncSession, gig_id: UUID) -> GigDetail:
+    row = (await session.execute(select_gig_details().where(Gig.id == gig_id))).one_or_none()
+    if row is None:
+        raise NotFoundError("gig")
+    return build_gig_detail(row)
 
 
 async def list_upcoming_gigs(

@@ -5,7 +5,8 @@ from pydantic import computed_field
 
 from earshot.bands.schemas import BandSummary
 from earshot.core.schemas import StartTimeModel
-from earshot.gigs.models import CHECK_IN_LEAD_TIME, GIG_DURATION, GigSource, GigState
+from earshot.gigs.check_in_terms import CheckInTerms, build_check_in_terms
+from earshot.gigs.models import GigSource, GigState
 from earshot.styles.models import StyleId
 from earshot.venues.schemas import VenueSummary
 
@@ -35,9 +36,5 @@ class GigDetail(GigSummary):
     venue: VenueSummary | None
 
     @computed_field
-    def check_in_opens_at(self) -> datetime:
-        return self.starts_at - CHECK_IN_LEAD_TIME
-
-    @computed_field
-    def ends_at(self) -> datetime:
-        return self.starts_at + GIG_DURATION
+    def check_in(self) -> CheckInTerms:
+        return build_check_in_terms(self.starts_at, self.time_zone)

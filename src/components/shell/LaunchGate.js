@@ -6,6 +6,7 @@ import { fontAssets } from "../../constants/fontAssets";
 import useConnectivityMonitor from "../../hooks/useConnectivityMonitor";
 import useSessionPersistence from "../../hooks/useSessionPersistence";
 import useTokenRefresh from "../../hooks/useTokenRefresh";
+import { usePositionTracking } from "../../hooks/useUserPosition";
 
 SplashScreen.preventAutoHideAsync();
 
@@ -16,6 +17,7 @@ export default function LaunchGate({ children }) {
   const isCacheRestoring = useIsRestoring();
   useConnectivityMonitor();
   useTokenRefresh();
+  usePositionTracking();
 
   const isReady = (areFontsLoaded || Boolean(fontError)) && isSessionRestored && !isCacheRestoring;
   useEffect(() => {
