@@ -7,13 +7,15 @@ against the suspension or deletion of that account.
 
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from earshot.accounts.models import User
+from earshot.accounts.service import lock_active_user
 from earshot.bands.models import Band
 from earshot.bookings.models import Application, Slot
+from earshot.bookings.parties import build_party_condition
 from earshot.core.database import lock_rows
 from earshot.core.errors import NotFoundError
 
@@ -54,10 +56,10 @@ async def get_published_slot(session: AsyncSession, slot_id: UUID, publisher_id:
     return slot
 
 
-async def lock_published_slot(session: AsyncSession, slot_id: UUID, publisher_id: UUID) -> Slot:
+async def lock_published_slot(session: AsyncSession, slot_id: UUID, publisher: User) -> Slot:
     """Lock the publisher and the slot, and return the slot as re-read under the locks."""
-    await get_published_slot(session, slot_id, publisher_id)
-    await lock_rows(session, User, [publisher_id])
+    await get_published_slot(session, slot_id, publisher.id)
+    await lock_active_user(session, publisher)
     await lock_rows(session, Slot, [slot_id])
     return await get_slot(session, slot_id)
 
@@ -78,7 +80,7 @@ async def get_application(
         select_applications()
         .where(
             Application.id == application_id,
-            or_(Application.band_user_id == user_id, Application.venue_user_id == user_id),
+            build_party_condition(user_id)
         )
         .execution_options(populate_existing=True)
     )

@@ -5,7 +5,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, bindparam, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from earshot.bands.models import Band
@@ -88,6 +88,8 @@ class Slot(Base):
     state: Mapped[SlotState] = mapped_column(default=SlotState.OPEN)
     # The copy that was published when this withdrawn slot was reopened.
     reopened_slot_id: Mapped[UUID | None] = mapped_column(ForeignKey("slots.id"), unique=True)
+    # Identifies the publish request, so that a retry after a lost response makes no duplicate.
+    client_request_id: Mapped[UUID | None]
     created_at: Mapped[CreationTime]
 
     venue: Mapped[Venue] = relationship(lazy="raise")
@@ -100,12 +102,22 @@ class Slot(Base):
         return self.state
 
     @property
+    def takes_applications(self) -> bool:
+        return self.state in UNFILLED_SLOT_STATES and self.apply_by > get_current_time()
+
+    @property
     def is_reopenable(self) -> bool:
         return (
             self.state == SlotState.WITHDRAWN
             and self.reopened_slot_id is None
             and self.starts_at > get_current_time()
         )
+
+
+# The states are SQL literals, so that prepared plans can use the partial index ix_slots_unfilled.
+IS_SLOT_UNFILLED = Slot.state.in_(
+    bindparam("unfilled_states", UNFILLED_SLOT_STATES, expanding=True, literal_execute=True)
+)
 
 
 class Application(Base):
@@ -119,7 +131,9 @@ class Application(Base):
     band_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     venue_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     asking_fee: Mapped[Decimal]
+    # The rider match at the time of applying.
     rider_match_pct: Mapped[int]
+    missing_items: Mapped[list[str]] = mapped_column(default=list)
     note: Mapped[str] = mapped_column(default="")
     state: Mapped[ApplicationState] = mapped_column(default=ApplicationState.SENT)
     closure_reason: Mapped[ClosureReason | None]

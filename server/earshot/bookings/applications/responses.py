@@ -1,0 +1,70 @@
+"""Builds application responses for one viewer, from rows loaded by `select_applications`."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from earshot.bands.schemas import BandSummary
+from earshot.bookings.applications.schemas import ApplicationAction, ApplicationResponse
+from earshot.bookings.models import Application, ApplicationState
+from earshot.bookings.negotiation_models import Party
+from earshot.bookings.negotiations.schemas import NegotiationSummary
+from earshot.bookings.negotiations.summaries import load_negotiation_summaries
+from earshot.bookings.parties import get_party
+from earshot.bookings.slots.schemas import SlotResponse
+
+VENUE_DECISIONS = [ApplicationAction.NEGOTIATE, ApplicationAction.REJECT]
+ALLOWED_ACTIONS = {
+    (Party.BAND, ApplicationState.SENT): [ApplicationAction.WITHDRAW],
+    (Party.BAND, ApplicationState.NEGOTIATING): [ApplicationAction.WITHDRAW],
+    (Party.VENUE, ApplicationState.SENT): [ApplicationAction.SHORTLIST, *VENUE_DECISIONS],
+    (Party.VENUE, ApplicationState.SHORTLISTED): [ApplicationAction.UNSHORTLIST, *VENUE_DECISIONS],
+    (Party.VENUE, ApplicationState.NEGOTIATING): [ApplicationAction.REJECT],
+}
+
+
+async def build_application_response(
+    session: AsyncSession, application: Application, viewer_id: UUID
+) -> ApplicationResponse:
+    [response] = await build_application_responses(session, [application], viewer_id)
+    return response
+
+
+async def build_application_responses(
+    session: AsyncSession, applications: Sequence[Application], viewer_id: UUID
+) -> list[ApplicationResponse]:
+    application_ids = [application.id for application in applications]
+    summaries = await load_negotiation_summaries(session, application_ids, viewer_id)
+    return [
+        _build_response(application, summaries[application.id], viewer_id)
+        for application in applications
+    ]
+
+
+def _build_response(
+    application: Application, summary: NegotiationSummary, viewer_id: UUID
+) -> ApplicationResponse:
+    party = get_party(application, viewer_id)
+    state = application.current_state
+    # The shortlist is private to the venue.
+    if party == Party.BAND and state == ApplicationState.SHORTLISTED:
+        state = ApplicationState.SENT
+    return ApplicationResponse(
+        **dict(summary),
+        id=application.id,
+        slot_id=application.slot_id,
+        band_id=application.band_id,
+        slot=SlotResponse.model_validate(application.slot),
+        band=BandSummary.model_validate(application.band),
+        asking_fee=application.asking_fee,
+        currency=application.slot.currency,
+        rider_match_pct=application.rider_match_pct,
+        missing_items=application.missing_items,
+        note=application.note,
+        state=state,
+        closure_reason=application.current_closure_reason,
+        created_at=application.created_at,
+        viewer_party=party,
+        allowed_actions=ALLOWED_ACTIONS.get((party, state), []),
+    )

@@ -1,0 +1,62 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from earshot.bands.schemas import BandSummary, TrackResponse
+from earshot.bookings.models import ApplicationState, ClosureReason
+from earshot.bookings.negotiation_models import Party
+from earshot.bookings.negotiations.schemas import NegotiationSummary
+from earshot.bookings.slots.schemas import SlotResponse
+from earshot.core.field_types import LongText, Money
+from earshot.core.schemas import ApiModel
+
+
+class ApplicationAction(StrEnum):
+    SHORTLIST = "shortlist"
+    UNSHORTLIST = "unshortlist"
+    NEGOTIATE = "negotiate"
+    REJECT = "reject"
+    WITHDRAW = "withdraw"
+
+
+class ComparisonColumn(StrEnum):
+    BAND_NAME = "bandName"
+    ASKING_FEE = "askingFee"
+    RIDER_MATCH = "riderMatchPct"
+    FOLLOWER_COUNT = "followerCount"
+
+
+class ApplicationCreate(ApiModel):
+    slot_id: UUID
+    band_id: UUID
+    asking_fee: Money
+    note: LongText = ""
+
+
+class ApplicationResponse(NegotiationSummary):
+    id: UUID
+    slot_id: UUID
+    band_id: UUID
+    slot: SlotResponse
+    band: BandSummary
+    asking_fee: Money
+    currency: str
+    rider_match_pct: int
+    missing_items: list[str]
+    note: str
+    state: ApplicationState
+    closure_reason: ClosureReason | None
+    created_at: datetime
+    viewer_party: Party
+    allowed_actions: list[ApplicationAction]
+
+
+class ComparedApplication(ApplicationResponse):
+    track: TrackResponse | None
+    best_columns: list[ComparisonColumn]
+
+
+class UnansweredCounts(ApiModel):
+    """Maps the id of each of the caller's bands and venues to its count, if that is not 0."""
+
+    counts: dict[UUID, int]

@@ -1,0 +1,112 @@
+"""Applying for a slot, and the decisions on an application short of a negotiation."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from earshot.accounts.models import User
+from earshot.bands.models import Band
+from earshot.bands.service import get_owned_band
+from earshot.bookings import transitions
+from earshot.bookings.applications.errors import (
+    AlreadyAppliedError,
+    AlreadyNegotiatingError,
+    DeadlinePassedError,
+    OfferUnavailableError,
+    OwnVenueError,
+)
+from earshot.bookings.applications.schemas import ApplicationCreate
+from earshot.bookings.locking import get_slot, lock_booking_rows
+from earshot.bookings.models import Application, ApplicationState, ClosureReason, Slot
+from earshot.bookings.offers.matching import select_slots_in_reach
+from earshot.core.errors import ForbiddenError
+from earshot.core.money import format_fee
+from earshot.notifications.models import NotificationType
+from earshot.notifications.service import NotificationContent, notify_users
+from earshot.riders.matching import calculate_rider_match
+
+
+async def create_application(
+    session: AsyncSession, user: User, request: ApplicationCreate
+) -> Application:
+    band = await get_owned_band(session, user, request.band_id)
+    slot = await get_slot(session, request.slot_id)
+    await lock_booking_rows(session, [user.id, slot.publisher_id], slot.id, band.id)
+    slot = await get_slot(session, slot.id)
+    await _require_eligibility(session, band, slot)
+
+    await session.refresh(band, ["rider_items"])
+    rider_match = calculate_rider_match(band.rider_items, slot.venue.gear)
+    application = Application(
+        slot=slot,
+        band=band,
+        band_user_id=user.id,
+        venue_user_id=slot.publisher_id,
+        asking_fee=request.asking_fee,
+        rider_match_pct=rider_match.percent,
+        missing_items=rider_match.missing_items,
+        note=request.note,
+    )
+    session.add(application)
+    await session.flush()
+    await _notify_venue(session, application)
+    return application
+
+
+async def _require_eligibility(session: AsyncSession, band: Band, slot: Slot) -> None:
+    if slot.publisher_id == band.owner_id:
+        raise OwnVenueError
+    has_applied = exists().where(Application.slot_id == slot.id, Application.band_id == band.id)
+    if await session.scalar(select(has_applied)):
+        raise AlreadyAppliedError
+    transitions.require_unfilled_slot(slot)
+    if not slot.takes_applications:
+        raise DeadlinePassedError
+    if await session.scalar(select_slots_in_reach(band).where(Slot.id == slot.id)) is None:
+        raise OfferUnavailableError
+
+
+async def _notify_venue(session: AsyncSession, application: Application) -> None:
+    slot = application.slot
+    asking_fee = format_fee(application.asking_fee, slot.currency)
+    content = NotificationContent(
+        type=NotificationType.NEW_APPLICATION,
+        title=f"{application.band.name} applied",
+        body=f"They ask {asking_fee} for {transitions.format_slot_time(slot)}, {slot.venue.name}.",
+        venue_id=slot.venue_id,
+        slot_id=slot.id,
+        application_id=application.id,
+    )
+    await notify_users(session, [slot.publisher_id], content)
+
+
+def set_shortlisted(application: Application, user_id: UUID, *, is_shortlisted: bool) -> None:
+    """Change a locked application. The band is not notified."""
+    _require_venue_party(application, user_id)
+    transitions.require_open_application(application)
+    if application.state == ApplicationState.NEGOTIATING:
+        raise AlreadyNegotiatingError
+    application.state = ApplicationState.SHORTLISTED if is_shortlisted else ApplicationState.SENT
+
+
+async def reject_as_venue(session: AsyncSession, application: Application, user_id: UUID) -> None:
+    """Reject a locked application. Repeating the call changes nothing."""
+    _require_venue_party(application, user_id)
+    if application.closure_reason != ClosureReason.REJECTED_BY_VENUE:
+        transitions.require_open_application(application)
+        await transitions.reject_application(session, application)
+
+
+async def withdraw_as_band(session: AsyncSession, application: Application, user_id: UUID) -> None:
+    """Withdraw a locked application. Repeating the call changes nothing."""
+    if user_id != application.band_user_id:
+        raise ForbiddenError("Only the band can withdraw its application.")
+    if application.closure_reason != ClosureReason.WITHDRAWN_BY_BAND:
+        transitions.require_open_application(application)
+        await transitions.withdraw_application(session, application)
+
+
+def _require_venue_party(application: Application, user_id: UUID) -> None:
+    if user_id != application.venue_user_id:
+        raise ForbiddenError("Only the venue can decide on an application.")

@@ -1,0 +1,103 @@
+"""Reads slots, with their application counts and the actions that the caller may take."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, Select, exists, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from earshot.bands.models import Band
+from earshot.bookings.applications.unanswered import build_unanswered_condition
+from earshot.bookings.locking import get_slot, select_slots
+from earshot.bookings.models import UNFILLED_SLOT_STATES, Application, ApplicationState, Slot
+from earshot.bookings.offers.matching import select_bands_in_reach
+from earshot.bookings.slots.schemas import SlotAction, SlotDetail, SlotPeriod, SlotResponse
+from earshot.core.clock import get_current_time
+from earshot.core.errors import NotFoundError
+from earshot.core.pagination import Page, PageRequest, fetch_page
+from earshot.gigs.models import GIG_DURATION
+from earshot.venues.models import Venue
+
+
+async def get_slot_detail(session: AsyncSession, slot_id: UUID, viewer_id: UUID) -> SlotDetail:
+    """Return a slot to its publisher, an applicant, or the owner of a band in its reach."""
+    result = await session.execute(_select_published_slots(viewer_id).where(Slot.id == slot_id))
+    if row := result.one_or_none():
+        return _build_publisher_detail(row)
+
+    slot = await get_slot(session, slot_id)
+    has_applied = exists().where(
+        Application.slot_id == slot.id, Application.band_user_id == viewer_id
+    )
+    own_bands = select_bands_in_reach(slot.venue, slot.publisher_id, slot.styles).where(Band.owner_id == viewer_id)
+    if not await session.scalar(select(or_(has_applied, own_bands.exists()))):
+        raise NotFoundError("date")
+    return SlotDetail(**dict(SlotResponse.model_validate(slot)), allowed_actions=[])
+
+
+async def list_slots(
+    session: AsyncSession, venue: Venue, publisher_id: UUID, period: SlotPeriod, page: PageRequest
+) -> Page[SlotDetail]:
+    """List upcoming slots from the nearest, or past slots from the latest."""
+    is_past = Slot.starts_at <= get_current_time() - GIG_DURATION
+    lists_past = period == SlotPeriod.PAST
+    statement = _select_published_slots(publisher_id).where(
+        Slot.venue_id == venue.id, is_past if lists_past else ~is_past
+    )
+    rows, next_cursor = await fetch_page(
+        session, statement, page, sort_columns=[Slot.starts_at, Slot.id], descending=lists_past
+    )
+    return Page(items=[_build_publisher_detail(row) for row in rows], next_cursor=next_cursor)
+
+
+async def count_matching_bands(session: AsyncSession, venue: Venue, publisher_id: UUID, styles: Sequence[str]) -> int:
+    """Count by style and area only. A count by fee would reveal the bands' private minimums."""
+    statement = select_bands_in_reach(venue, publisher_id, styles).with_only_columns(func.count(Band.id))
+    return (await session.execute(statement)).scalar_one()
+
+
+async def has_applications(session: AsyncSession, slot: Slot) -> bool:
+    return bool(await session.scalar(select(exists().where(Application.slot_id == slot.id))))
+
+
+def _select_published_slots(publisher_id: UUID) -> Select[*tuple[Any, ...]]:
+    application_count = select(func.count(Application.id)).where(Application.slot_id == Slot.id)
+    unanswered_count = application_count.where(build_unanswered_condition(publisher_id))
+    booked_band_name = (
+        select(Band.name)
+        .join_from(Application, Band)
+        .where(Application.slot_id == Slot.id, Application.state == ApplicationState.ACCEPTED)
+    )
+    return (
+        select_slots()
+        .add_columns(
+            application_count.label("application_count"),
+            unanswered_count.label("unanswered_count"),
+            booked_band_name.label("booked_band_name"),
+        )
+        .where(Slot.publisher_id == publisher_id)
+    )
+
+
+def _build_publisher_detail(row: Row[*tuple[Any, ...]]) -> SlotDetail:
+    return SlotDetail(
+        **dict(SlotResponse.model_validate(row.Slot)),
+        application_count=row.application_count,
+        unanswered_count=row.unanswered_count,
+        booked_band_name=row.booked_band_name,
+        allowed_actions=_list_allowed_actions(row.Slot, row.application_count),
+    )
+
+
+def _list_allowed_actions(slot: Slot, application_count: int) -> list[SlotAction]:
+    owns_venue = slot.venue.is_owned_by(slot.publisher_id)
+    is_unfilled = slot.current_state in UNFILLED_SLOT_STATES
+    conditions = {
+        SlotAction.EDIT: owns_venue and is_unfilled,
+        SlotAction.EDIT_TERMS: owns_venue and is_unfilled and application_count == 0,
+        SlotAction.WITHDRAW: is_unfilled,
+        SlotAction.REOPEN: owns_venue and slot.is_reopenable,
+        SlotAction.DUPLICATE: owns_venue,
+    }
+    return [action for action, is_allowed in conditions.items() if is_allowed]

@@ -1,0 +1,84 @@
+import asyncio
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import select
+
+from earshot.accounts.models import Block
+from earshot.bookings.models import Application, SlotState
+from earshot.core.clock import get_current_time
+from tests.support.bookings import create_slot
+from tests.support.factories import create_band
+from tests.support.notifications import list_notification_types
+from tests.support.responses import get_refusal
+from tests.support.rows import save_row
+from tests.support.slot_requests import send_application
+
+
+async def test_application_takes_the_currency_of_the_slot(session, band_client, venue, band):
+    slot = await create_slot(session, venue, currency="PLN")
+
+    response = await send_application(band_client, slot, band, askingFee="275.5")
+
+    application = response.json()
+    assert (response.status_code, application["state"]) == (201, "sent")
+    assert (application["askingFee"], application["currency"]) == ("275.50", "PLN")
+
+
+async def test_application_notifies_the_venue(session, band_client, slot, band):
+    await send_application(band_client, slot, band)
+
+    assert await list_notification_types(session, slot.publisher_id) == ["new_application"]
+
+
+async def test_concurrent_applications_by_one_band_store_one(band_client, slot, band):
+    responses = await asyncio.gather(*(send_application(band_client, slot, band) for _ in range(3)))
+
+    assert sorted(response.status_code for response in responses) == [201, 409, 409]
+
+
+async def test_concurrent_slot_withdrawal_leaves_no_open_application(
+    session, band_client, venue_client, slot, band
+):
+    await asyncio.gather(
+        send_application(band_client, slot, band), venue_client.post(f"/slots/{slot.id}/withdraw")
+    )
+
+    assert (await session.scalars(select(Application.state))).all() in ([], ["withdrawn"])
+
+
+@pytest.mark.parametrize(
+    ("state", "expected_code"),
+    [(SlotState.FILLED, "slot_filled"), (SlotState.WITHDRAWN, "slot_closed")],
+)
+async def test_closed_slot_refuses_applications(
+    session, band_client, venue, band, state, expected_code
+):
+    slot = await create_slot(session, venue, state=state)
+
+    assert get_refusal(await send_application(band_client, slot, band)) == (409, expected_code)
+
+
+async def test_deadline_stops_applications(session, band_client, venue, band):
+    slot = await create_slot(session, venue, apply_by=get_current_time() - timedelta(seconds=1))
+
+    assert get_refusal(await send_application(band_client, slot, band)) == (409, "deadline_passed")
+
+
+async def test_band_cannot_apply_to_its_owners_venue(session, venue_client, venue_owner, slot):
+    band = await create_band(session, venue_owner)
+
+    assert get_refusal(await send_application(venue_client, slot, band)) == (409, "own_venue")
+
+
+async def test_block_stops_applications(session, band_client, slot, band):
+    block = Block(blocker_id=slot.publisher_id, blocked_id=band.owner_id, label=band.name)
+    await save_row(session, block)
+
+    response = await send_application(band_client, slot, band)
+
+    assert get_refusal(response) == (409, "offer_unavailable")
+
+
+async def test_only_the_owner_can_apply_for_a_band(unrelated_client, slot, band):
+    assert get_refusal(await send_application(unrelated_client, slot, band)) == (403, "forbidden")
