@@ -78,10 +78,7 @@ async def get_application(
     """Return the application, or raise NotFoundError unless `user_id` is one of its parties."""
     application = await session.scalar(
         select_applications()
-        .where(
-            Application.id == application_id,
-            build_party_condition(user_id)
-        )
+        .where(Application.id == application_id, build_party_condition(user_id))
         .execution_options(populate_existing=True)
     )
     if application is None:

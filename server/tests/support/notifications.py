@@ -21,3 +21,16 @@ async def send_notification(database, *users, **content_overrides):
 async def list_notification_bodies(session):
     bodies = await session.scalars(select(Notification.body).order_by(Notification.created_at))
     return bodies.all()
+
+
+async def list_notifications(session, user_id):
+    notifications = await session.scalars(
+        select(Notification)
+        .where(Notification.user_id == user_id)
+        .order_by(Notification.created_at)
+    )
+    return notifications.all()
+
+
+async def list_notification_types(session, user_id):
+    return [notification.type for notification in await list_notifications(session, user_id)]

@@ -85,7 +85,11 @@ async def _find_latest_tracks(
 
 async def _find_best_values(session: AsyncSession, slot: Slot) -> BestValues:
     """Return the best value among the remaining applications, or None where they are all equal."""
-    fee, percent, followers = Application.asking_fee, Application.rider_match_pct, Band.follower_count
+    fee, percent, followers = (
+        Application.asking_fee,
+        Application.rider_match_pct,
+        Band.follower_count,
+    )
     expressions = {
         ComparisonColumn.ASKING_FEE: func.nullif(func.min(fee), func.max(fee)),
         ComparisonColumn.RIDER_MATCH: func.nullif(func.max(percent), func.min(percent)),

@@ -45,9 +45,12 @@ async def list_applications(
     if filters.unanswered_only:
         statement = statement.where(is_unanswered)
 
-    sort_columns = [priority, Application.created_at, Application.id]
     rows, next_cursor = await fetch_page(
-        session, statement, page, sort_columns=sort_columns, descending=True
+        session,
+        statement,
+        page,
+        sort_columns=[priority, Application.created_at, Application.id],
+        descending=True,
     )
     items = await build_application_responses(session, [row.Application for row in rows], user_id)
     return Page(items=items, next_cursor=next_cursor)

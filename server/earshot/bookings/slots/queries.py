@@ -30,7 +30,9 @@ async def get_slot_detail(session: AsyncSession, slot_id: UUID, viewer_id: UUID)
     has_applied = exists().where(
         Application.slot_id == slot.id, Application.band_user_id == viewer_id
     )
-    own_bands = select_bands_in_reach(slot.venue, slot.publisher_id, slot.styles).where(Band.owner_id == viewer_id)
+    own_bands = select_bands_in_reach(slot.venue, slot.publisher_id, slot.styles).where(
+        Band.owner_id == viewer_id
+    )
     if not await session.scalar(select(or_(has_applied, own_bands.exists()))):
         raise NotFoundError("date")
     return SlotDetail(**dict(SlotResponse.model_validate(slot)), allowed_actions=[])
@@ -51,9 +53,13 @@ async def list_slots(
     return Page(items=[_build_publisher_detail(row) for row in rows], next_cursor=next_cursor)
 
 
-async def count_matching_bands(session: AsyncSession, venue: Venue, publisher_id: UUID, styles: Sequence[str]) -> int:
+async def count_matching_bands(
+    session: AsyncSession, venue: Venue, publisher_id: UUID, styles: Sequence[str]
+) -> int:
     """Count by style and area only. A count by fee would reveal the bands' private minimums."""
-    statement = select_bands_in_reach(venue, publisher_id, styles).with_only_columns(func.count(Band.id))
+    statement = select_bands_in_reach(venue, publisher_id, styles).with_only_columns(
+        func.count(Band.id)
+    )
     return (await session.execute(statement)).scalar_one()
 
 

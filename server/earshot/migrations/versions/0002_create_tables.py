@@ -321,6 +321,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("reopened_slot_id", sa.Uuid(), nullable=True),
+        sa.Column("client_request_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["publisher_id"], ["users.id"], name=op.f("fk_slots_publisher_id")),
         sa.ForeignKeyConstraint(
@@ -406,6 +407,7 @@ def upgrade() -> None:
         sa.Column("venue_user_id", sa.Uuid(), nullable=False),
         sa.Column("asking_fee", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column("rider_match_pct", sa.Integer(), nullable=False),
+        sa.Column("missing_items", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column(
             "state",

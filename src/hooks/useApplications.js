@@ -1,0 +1,72 @@
+import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
+import * as applicationApi from "../services/applicationApi";
+import { useUserId } from "../stores/authStore";
+import { showToast } from "../stores/toastStore";
+import usePagedQuery from "./usePagedQuery";
+
+/** @param {{bandId?: string, venueId?: string, unansweredOnly?: boolean}} filters */
+export function useApplicationsQuery(filters) {
+  return usePagedQuery({
+    queryKey: ["bookings", "applications", filters],
+    fetchPage: (cursor) => applicationApi.listApplications({ ...filters, cursor }),
+  });
+}
+
+/** @param {{sort: import("../lib/apiTypes").ComparisonColumn, descending: boolean}} order */
+export function useSlotApplicationsQuery(slotId, order) {
+  return usePagedQuery({
+    queryKey: ["bookings", "slotApplications", slotId, order],
+    fetchPage: (cursor) => applicationApi.listSlotApplications(slotId, { ...order, cursor }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useApplicationQuery(applicationId) {
+  return useQuery({
+    queryKey: ["bookings", "application", applicationId],
+    queryFn: () => applicationApi.getApplication(applicationId),
+  });
+}
+
+/** Returns how many applications need the user's answer, by band or venue id. */
+export function useUnansweredCounts() {
+  const userId = useUserId();
+  const query = useQuery({
+    queryKey: ["bookings", "unansweredCounts", userId],
+    queryFn: applicationApi.getUnansweredCounts,
+    enabled: userId !== null,
+  });
+  return query.data?.counts ?? {};
+}
+
+export function useApplyMutation() {
+  return useMutation({
+    mutationFn: applicationApi.createApplication,
+    meta: { showsErrorInline: true, invalidates: [["bookings"]] },
+  });
+}
+
+export function useShortlistMutation() {
+  return useMutation({
+    mutationFn: applicationApi.setShortlisted,
+    meta: { invalidates: [["bookings"]] },
+  });
+}
+
+export function useOpenNegotiationMutation() {
+  return useMutation({ mutationFn: applicationApi.openNegotiation });
+}
+
+export function useRejectApplicationMutation() {
+  return useMutation({
+    mutationFn: applicationApi.rejectApplication,
+    onSuccess: () => showToast("Application rejected."),
+  });
+}
+
+export function useWithdrawApplicationMutation() {
+  return useMutation({
+    mutationFn: applicationApi.withdrawApplication,
+    onSuccess: () => showToast("Application withdrawn."),
+  });
+}

@@ -1,0 +1,63 @@
+import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useRef } from "react";
+import * as slotApi from "../services/slotApi";
+import { showToast } from "../stores/toastStore";
+import usePagedQuery from "./usePagedQuery";
+
+/** @param {"upcoming" | "past"} period */
+export function useSlotsQuery(venueId, period) {
+  return usePagedQuery({
+    queryKey: ["bookings", "slots", venueId, period],
+    fetchPage: (cursor) => slotApi.listSlots(venueId, { period, cursor }),
+  });
+}
+
+export function useSlotQuery(slotId) {
+  return useQuery({
+    queryKey: ["bookings", "slot", slotId],
+    queryFn: () => slotApi.getSlot(slotId),
+  });
+}
+
+export function useMatchCountQuery(venueId, styleIds) {
+  return useQuery({
+    queryKey: ["bookings", "matchCount", venueId, styleIds],
+    queryFn: () => slotApi.countMatchingBands(venueId, styleIds),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** A retry with the same content repeats its request id, so the server publishes it only once. */
+export function usePublishSlotMutation() {
+  const requestIdsByContent = useRef({});
+
+  function publishSlot(slot) {
+    const content = JSON.stringify(slot);
+    requestIdsByContent.current[content] ??= randomUUID();
+    return slotApi.publishSlot({ ...slot, clientRequestId: requestIdsByContent.current[content] });
+  }
+
+  return useMutation({ mutationFn: publishSlot, meta: { showsErrorInline: true } });
+}
+
+export function useUpdateSlotMutation(slotId) {
+  return useMutation({
+    mutationFn: (update) => slotApi.updateSlot(slotId, update),
+    meta: { showsErrorInline: true },
+  });
+}
+
+export function useWithdrawSlotMutation() {
+  return useMutation({
+    mutationFn: slotApi.withdrawSlot,
+    onSuccess: () => showToast("Slot withdrawn."),
+  });
+}
+
+export function useReopenSlotMutation() {
+  return useMutation({
+    mutationFn: slotApi.reopenSlot,
+    onSuccess: () => showToast("The date is open for applications again."),
+  });
+}
