@@ -7,7 +7,7 @@ import createEmitter from "../../src/utils/createEmitter";
  * server. A toast replaces the system banner, and `promptResult` answers the permission prompt.
  */
 export default function createFakePushService({
-  permission = "undetermined",
+  permission = "requestable",
   promptResult = "granted",
 } = {}) {
   const notificationEmitter = createEmitter();

@@ -15,9 +15,14 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** @returns {"granted" | "undetermined" | "denied" | "blocked"} Only Settings can undo "blocked". */
-function getPermissionState({ status, canAskAgain }) {
-  return status === "denied" && !canAskAgain ? "blocked" : status;
+/**
+ * Ignores `status`, which Android 13 reports as "denied" even before the first prompt.
+ *
+ * @returns {"granted" | "requestable" | "blocked"} Only the phone's Settings can undo "blocked".
+ */
+function getPermissionState({ granted, canAskAgain }) {
+  if (granted) return "granted";
+  return canAskAgain ? "requestable" : "blocked";
 }
 
 /** Receives notifications over the app's own WebSocket and presents them as local notifications. */

@@ -1,28 +1,46 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useQuery } from "@tanstack/react-query";
+import { Linking } from "react-native";
 import { useAdapters } from "../adapters/AdapterContext";
 import queryClient from "../lib/queryClient";
 
 const PERMISSION_KEY = ["notificationPermission"];
+const PROMPT_STORAGE_KEY = "notification-prompt-shown";
+
+async function showPermissionPrompt(pushService) {
+  await AsyncStorage.setItem(PROMPT_STORAGE_KEY, "true");
+  queryClient.setQueryData(PERMISSION_KEY, await pushService.requestPermission());
+}
 
 /** Refetches on foreground, which covers a change in the phone's Settings. */
-export function useNotificationPermissionQuery() {
-  const { pushService } = useAdapters();
-  return useQuery({ queryKey: PERMISSION_KEY, queryFn: pushService.getPermission });
+export function useNotificationPermission() {
+  const { pushService, crashReporter } = useAdapters();
+  const { data: permission } = useQuery({
+    queryKey: PERMISSION_KEY,
+    queryFn: pushService.getPermission,
+  });
+
+  function enableNotifications() {
+    const request =
+      permission === "blocked" ? Linking.openSettings() : showPermissionPrompt(pushService);
+    return request.catch(crashReporter.reportError);
+  }
+
+  return { permission, enableNotifications };
 }
 
 /**
  * Returns a function to call after an action that leads to notifications. It shows the system
- * prompt unless the user has already answered it, and never rejects.
+ * prompt at most once per installation, and never rejects.
  */
 export function useAskNotificationPermission() {
   const { pushService, crashReporter } = useAdapters();
 
-  return async function askNotificationPermission() {
-    try {
-      if ((await pushService.getPermission()) !== "undetermined") return;
-      queryClient.setQueryData(PERMISSION_KEY, await pushService.requestPermission());
-    } catch (error) {
-      crashReporter.reportError(error);
-    }
-  };
+  async function promptIfFirstTime() {
+    if (await AsyncStorage.getItem(PROMPT_STORAGE_KEY)) return;
+    const permission = await pushService.getPermission();
+    if (permission === "requestable") await showPermissionPrompt(pushService);
+  }
+
+  return () => promptIfFirstTime().catch(crashReporter.reportError);
 }

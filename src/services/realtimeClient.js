@@ -1,5 +1,5 @@
 import "../lib/messageEventPolyfill";
-import { WebSocket as ReconnectingWebSocket } from "partysocket";
+import ReconnectingWebSocket from "partysocket/ws";
 import { resolveApiUrl } from "../lib/apiClient";
 import createEmitter from "../utils/createEmitter";
 

@@ -1,7 +1,11 @@
+import usePushNotifications from "../../hooks/usePushNotifications";
+import useRealtimeRefetch from "../../hooks/useRealtimeRefetch";
 import useRealtimeSession from "../../hooks/useRealtimeSession";
 
 /** Runs everything that depends on the WebSocket. It renders nothing. */
 export default function RealtimeConnection() {
   useRealtimeSession();
+  useRealtimeRefetch();
+  usePushNotifications();
   return null;
 }

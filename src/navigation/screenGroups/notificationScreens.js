@@ -1,2 +1,3 @@
-// SCAFFOLD
-export default [];
+import InboxScreen from "../../screens/stack/InboxScreen";
+
+export default [{ name: "Inbox", component: InboxScreen, path: "inbox", isPrivate: true }];

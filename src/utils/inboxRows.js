@@ -1,0 +1,31 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { isSameYear } from "date-fns/isSameYear";
+import { convertToPhoneTime, formatLocal, formatLocalDateTime } from "./dateFormats";
+
+const RECENT_DAY_TITLES = ["Today", "Yesterday"];
+
+function describeAge(createdAt, nowMs) {
+  // A phone clock that runs behind the server's gives a negative difference.
+  const dayCount = Math.max(0, differenceInCalendarDays(nowMs, createdAt));
+  const phoneTime = convertToPhoneTime(createdAt);
+  if (dayCount < RECENT_DAY_TITLES.length) {
+    return { sectionTitle: RECENT_DAY_TITLES[dayCount], timeLabel: formatLocal(phoneTime, "time") };
+  }
+  return {
+    sectionTitle: isSameYear(nowMs, createdAt) ? "Earlier" : formatLocal(phoneTime, "monthYear"),
+    timeLabel: formatLocalDateTime(phoneTime),
+  };
+}
+
+/** Converts notifications, newest first, to `{notification, timeLabel}` and `{sectionTitle}` rows. */
+export function buildInboxRows(notifications, nowMs) {
+  const rows = [];
+  let currentSectionTitle;
+  for (const notification of notifications) {
+    const { sectionTitle, timeLabel } = describeAge(notification.createdAt, nowMs);
+    if (sectionTitle !== currentSectionTitle) rows.push({ id: sectionTitle, sectionTitle });
+    currentSectionTitle = sectionTitle;
+    rows.push({ id: notification.id, notification, timeLabel });
+  }
+  return rows;
+}
