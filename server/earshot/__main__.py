@@ -4,7 +4,7 @@ import asyncio
 import json
 from collections.abc import Awaitable, Callable
 from pathlib import Path
-from typing import TypeVar
+from typing import Annotated, TypeVar
 
 import typer
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,6 +15,8 @@ from earshot.api import create_api
 from earshot.core.database import Database
 from earshot.core.errors import DatabaseUnavailableError
 from earshot.migrations.runner import migrate_database
+from earshot.places.geonames_file import PostcodeFileError, read_postcode_file
+from earshot.places.loading import save_postcodes
 from earshot.settings import DatabaseSettings, load_settings
 
 ResultT = TypeVar("ResultT")
@@ -56,6 +58,19 @@ def grant_moderator(email: str) -> None:
 
     run_in_transaction(grant_role)
     typer.echo(f"{email} is a moderator.")
+
+
+@cli.command()
+def import_postcodes(file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)]) -> None:
+    """Add or update postcodes from a GeoNames postal code download (.txt or .zip)."""
+    try:
+        postcodes = read_postcode_file(file)
+    except PostcodeFileError as error:
+        raise SystemExit(f"{file}: {error} No postcodes were imported.") from None
+
+    run_in_transaction(lambda session: save_postcodes(session, postcodes))
+    country_codes = ", ".join(sorted({postcode.country_code for postcode in postcodes}))
+    typer.echo(f"Imported {len(postcodes)} postcodes ({country_codes}).")
 
 
 @cli.command()

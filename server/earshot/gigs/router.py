@@ -1,16 +1,38 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from earshot.core.database import DatabaseSession
 from earshot.core.pagination import Page, PageQuery
-from earshot.gigs import queries
+from earshot.gigs import queries, search
 from earshot.gigs.listings.router import router as listings_router
 from earshot.gigs.models import Gig
-from earshot.gigs.schemas import GigDetail, GigSummary
+from earshot.gigs.schemas import (
+    GigDetail,
+    GigFilters,
+    GigSearch,
+    GigSearchPage,
+    GigSummary,
+    NearestGigTown,
+)
 
 router = APIRouter(tags=["gigs"])
 router.include_router(listings_router)
+
+
+@router.get("/gigs")
+async def search_gigs(
+    query: Annotated[GigSearch, Query()], session: DatabaseSession
+) -> GigSearchPage:
+    return await search.search_gigs(session, query)
+
+
+@router.get("/gigs/nearest-town")
+async def get_nearest_gig_town(
+    filters: Annotated[GigFilters, Query()], session: DatabaseSession
+) -> NearestGigTown:
+    return NearestGigTown(town=await search.find_nearest_gig_town(session, filters))
 
 
 @router.get("/gigs/{gig_id}")

@@ -39,8 +39,8 @@ async def test_detail_carries_the_local_start_and_the_check_in_window(client, se
     detail = (await client.get(f"/gigs/{gig.id}")).json()
 
     assert detail["startsAtLocal"] == "2027-07-17T21:00:00"
-    assert detail["checkInOpensAt"] == "2027-07-17T18:00:00Z"
-    assert detail["endsAt"] == "2027-07-17T23:00:00Z"
+    assert detail["checkIn"]["opensAt"] == "2027-07-17T18:00:00Z"
+    assert detail["checkIn"]["closesAt"] == "2027-07-17T23:00:00Z"
 
 
 async def test_cancelled_gig_stays_readable(client, session, band):

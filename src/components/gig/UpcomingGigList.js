@@ -15,12 +15,12 @@ function renderGig({ item }) {
 }
 
 /** Scrolls `header` above the coming gigs of a band or a venue. The header shows in every state. */
-export default function UpcomingGigList({ bandId, venueId, header }) {
+export default function UpcomingGigList({ bandId, venueId, header, ...scrollProps }) {
   const query = useUpcomingGigs({ bandId, venueId });
 
   if (!query.data) {
     return (
-      <ScreenScrollView onRefresh={query.refetch}>
+      <ScreenScrollView onRefresh={query.refetch} {...scrollProps}>
         {header}
         {query.error ? (
           <Notice tone="danger" title="The gigs didn't load" message={query.error.message}>
@@ -48,6 +48,7 @@ export default function UpcomingGigList({ bandId, venueId, header }) {
           />
         </Card>
       }
+      {...scrollProps}
     />
   );
 }

@@ -17,6 +17,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_badges")),
     )
     op.create_table(
+        "place_names",
+        sa.Column("search_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("place_id", sa.Integer(), nullable=False),
+        sa.Column("is_alternate", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("search_key", "place_id", name=op.f("pk_place_names")),
+    )
+    op.create_table(
         "places",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -29,6 +36,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
     )
     op.create_index(op.f("ix_places_lat_lng"), "places", ["lat", "lng"], unique=False)
+    op.create_table(
+        "postcodes",
+        sa.Column("search_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("place_name", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("search_key", "country_code", name=op.f("pk_postcodes")),
+    )
     op.create_table(
         "rate_limit_counters",
         sa.Column("limit_name", sa.Text(), nullable=False),
@@ -807,6 +825,8 @@ def downgrade() -> None:
     op.drop_table("styles")
     op.drop_table("sign_in_codes")
     op.drop_table("rate_limit_counters")
+    op.drop_table("postcodes")
     op.drop_index(op.f("ix_places_lat_lng"), table_name="places")
     op.drop_table("places")
+    op.drop_table("place_names")
     op.drop_table("badges")

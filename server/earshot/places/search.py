@@ -1,0 +1,112 @@
+"""Area search over towns and postcodes, for text as people type it."""
+
+import re
+import sys
+from typing import Any
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, literal, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from earshot.core.geography import Point, SqlPoint, build_distance_expression
+from earshot.core.search_text import normalize_search_text
+from earshot.places.models import Place, PlaceName, Postcode, build_search_key
+from earshot.places.regions import list_qualifier_keys
+from earshot.places.schemas import PlaceResponse
+from earshot.places.service import build_nearest_place_id
+
+MAX_RESULT_COUNT = 8
+# Bounds the rows read for a short prefix. A town has one row for each of its matching names.
+MAX_CANDIDATE_COUNT = 200
+# Added to each distance, so that a village next door does not outrank a nearby city.
+RANKING_DISTANCE_OFFSET_KM = 20
+
+# GeoNames lists only the first part of these postcodes. Each pattern captures that part.
+POSTCODE_STEM_PATTERNS = (
+    re.compile(r"(\d{5}) ?\d{1,4}"),  # United States
+    re.compile(r"([a-z]{1,2}\d[a-z\d]?)(?: ?\d[a-z]{2}| \d[a-z]?)"),  # United Kingdom
+    re.compile(r"([a-z]\d[a-z\d]) ?(?:\d[a-z]\d|[a-z][a-z\d]{3})"),  # Canada, Ireland
+    re.compile(r"(\d{4})[a-z]{2}"),  # Netherlands
+)
+
+
+async def search_places(
+    session: AsyncSession, query: str, origin: Point | None
+) -> list[PlaceResponse]:
+    words = normalize_search_text(query).split()
+    code_words = [word for word in words if not word.isalpha()]
+    name_words = [word for word in words if word.isalpha()]
+    if code_words and (postcodes := await _search_postcodes(session, code_words, origin)):
+        return sorted(postcodes, key=lambda place: not _is_described_by(place, name_words))
+    if not name_words:
+        return []
+    towns = await _search_towns(session, name_words, origin)
+    return [PlaceResponse.model_validate(town) for town in towns]
+
+
+def _build_prefix_condition(column: SQLColumnExpression[str], prefix: str) -> ColumnElement[bool]:
+    """Unlike LIKE, a range uses the index in a prepared statement's generic plan."""
+    return and_(column >= prefix, column < prefix + chr(sys.maxunicode))
+
+
+def _matches_qualifier(place: Place | PlaceResponse, qualifier: str) -> bool:
+    """Return whether `qualifier` is empty or begins the place's region or country."""
+    return not qualifier or any(
+        key.startswith(qualifier) for key in list_qualifier_keys(place.region, place.country_code)
+    )
+
+
+def _is_described_by(place: PlaceResponse, words: list[str]) -> bool:
+    return _matches_qualifier(place, "".join(words).removeprefix(build_search_key(place.name)))
+
+
+async def _search_towns(
+    session: AsyncSession, words: list[str], origin: Point | None
+) -> list[Place]:
+    """Match `words` as the start of a name, or as a whole name followed by a qualifier."""
+    query_key = "".join(words)
+    leading_keys = ["".join(words[:word_count]) for word_count in range(1, len(words) + 1)]
+    is_whole_name = PlaceName.search_key.in_(leading_keys)
+    distance_km = (
+        build_distance_expression(Place.lat, Place.lng, origin) if origin else literal(0.0)
+    )
+    candidates = await session.execute(
+        select(Place, PlaceName.search_key)
+        .join(PlaceName, PlaceName.place_id == Place.id)
+        .where(or_(is_whole_name, _build_prefix_condition(PlaceName.search_key, query_key)))
+        .order_by(
+            (PlaceName.search_key == query_key).desc(),
+            is_whole_name.desc(),
+            PlaceName.is_alternate,
+            (Place.population / (distance_km + RANKING_DISTANCE_OFFSET_KM)).desc(),
+        )
+        .limit(MAX_CANDIDATE_COUNT)
+    )
+    towns = [town for town, key in candidates if _matches_qualifier(town, query_key[len(key) :])]
+    return list(dict.fromkeys(towns))[:MAX_RESULT_COUNT]
+
+
+async def _search_postcodes(
+    session: AsyncSession, words: list[str], origin: Point | None
+) -> list[PlaceResponse]:
+    query_key = "".join(words)
+    matches = (pattern.fullmatch(" ".join(words)) for pattern in POSTCODE_STEM_PATTERNS)
+    is_stem = Postcode.search_key.in_([match[1] for match in matches if match])
+    ranking: list[ColumnElement[Any]] = [is_stem.desc(), (Postcode.search_key == query_key).desc()]
+    if origin:
+        ranking.append(build_distance_expression(Postcode.lat, Postcode.lng, origin))
+    nearest_place_id = build_nearest_place_id(SqlPoint(Postcode.lat, Postcode.lng))
+    rows = await session.execute(
+        select(
+            Postcode.place_name.label("name"),
+            Postcode.code.label("postcode"),
+            Postcode.region,
+            Postcode.country_code,
+            Postcode.lat,
+            Postcode.lng,
+            select(Place.time_zone).where(Place.id == nearest_place_id).label("time_zone"),
+        )
+        .where(or_(is_stem, _build_prefix_condition(Postcode.search_key, query_key)))
+        .order_by(*ranking, Postcode.search_key)
+        .limit(MAX_RESULT_COUNT)
+    )
+    return [PlaceResponse.model_validate(row) for row in rows]

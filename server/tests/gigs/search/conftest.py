@@ -1,0 +1,20 @@
+import pytest
+
+from tests.support.accounts import create_user
+from tests.support.factories import AUSTIN, create_band
+
+
+@pytest.fixture
+async def band(session):
+    return await create_band(session, await create_user(session))
+
+
+@pytest.fixture
+def search_gigs(client):
+    """Return a function that searches around Austin, unless it is given another point."""
+
+    async def request_page(**params):
+        response = await client.get("/gigs", params={"lat": AUSTIN.lat, "lng": AUSTIN.lng} | params)
+        return response.raise_for_status().json()
+
+    return request_page
