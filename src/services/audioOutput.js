@@ -9,32 +9,68 @@ const AUDIO_MODE = {
 };
 // iOS suspends a background app whose audio session ends between two tracks.
 const PLAYER_OPTIONS = { updateInterval: 250, keepAudioSessionActive: true };
+const SEEK_TOLERANCE_MS = 0;
 
-/** Creates the native player. `onStatus` receives each expo-audio `AudioStatus`. */
-export async function createAudioOutput(onStatus) {
-  await setAudioModeAsync(AUDIO_MODE);
-  const player = createAudioPlayer(null, PLAYER_OPTIONS);
-  const subscription = player.addListener("playbackStatusUpdate", onStatus);
+/**
+ * Wraps the native player, which exists from the first `playTrack` until `release`.
+ * `onStatus` receives each expo-audio `AudioStatus`, and `{error}` when a native call throws.
+ */
+export function createAudioOutput(onStatus) {
+  let player = null;
+  let subscription = null;
+  let requestedTrack = null;
 
-  return {
-    loadTrack({ audioUrl, title, bandName, bandPhotoUrl }) {
-      player.replace({ uri: resolveApiUrl(audioUrl) });
+  async function playTrack(track) {
+    requestedTrack = track;
+    try {
+      if (!player) await setAudioModeAsync(AUDIO_MODE);
+      if (requestedTrack !== track) return;
+      player ??= createAudioPlayer(null, PLAYER_OPTIONS);
+      subscription ??= player.addListener("playbackStatusUpdate", onStatus);
+      player.replace({ uri: resolveApiUrl(track.audioUrl) });
       // Without lock screen controls, Android ends background playback after about three minutes.
-      player.setActiveForLockScreen(true, {
-        title,
-        artist: bandName,
-        ...(bandPhotoUrl && { artworkUrl: resolveApiUrl(bandPhotoUrl) }),
-      });
-    },
-    play: () => player.play(),
-    pause: () => player.pause(),
-    seekTo: (positionSec) => player.seekTo(positionSec, 0, 0),
-    release() {
-      subscription.remove();
+      player.setActiveForLockScreen(true, buildLockScreenMetadata(track));
+      player.play();
+    } catch (error) {
+      onStatus({ error });
+    }
+  }
+
+  function play() {
+    try {
+      player?.play();
+    } catch (error) {
+      // iOS refuses to activate the audio session during a call.
+      onStatus({ error });
+    }
+  }
+
+  function release() {
+    subscription?.remove();
+    if (player) {
       player.pause();
       player.setActiveForLockScreen(false);
       player.remove();
       player.release();
-    },
+    }
+    player = null;
+    subscription = null;
+    requestedTrack = null;
+  }
+
+  return {
+    playTrack,
+    play,
+    pause: () => player?.pause(),
+    seekTo: (positionSec) => player?.seekTo(positionSec, SEEK_TOLERANCE_MS, SEEK_TOLERANCE_MS),
+    release,
+  };
+}
+
+function buildLockScreenMetadata({ title, bandName, bandPhotoUrl }) {
+  return {
+    title,
+    artist: bandName,
+    ...(bandPhotoUrl && { artworkUrl: resolveApiUrl(bandPhotoUrl) }),
   };
 }

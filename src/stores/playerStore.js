@@ -12,6 +12,7 @@ export const usePlayerStore = create(() => ({
   /** @type {"idle" | "loading" | "playing" | "paused"} "idle" means that no audio is loaded. */
   status: "idle",
   positionSec: 0,
+  isFetchingQueue: false,
   consecutiveFailureCount: 0,
 }));
 

@@ -1,4 +1,17 @@
-// SCAFFOLD
+import { useEffect } from "react";
+import { resetPlayer } from "../../services/playback";
+import { useAuthStore } from "../../stores/authStore";
+
+/** Ends playback when the account signs out or the app unmounts. A guest's sign-in keeps it. */
 export default function PlayerHost() {
+  useEffect(() => {
+    const unsubscribe = useAuthStore.subscribe(({ userId }, previous) => {
+      if (previous.userId && previous.userId !== userId) resetPlayer();
+    });
+    return () => {
+      unsubscribe();
+      resetPlayer();
+    };
+  }, []);
   return null;
 }

@@ -1,13 +1,58 @@
-// SCAFFOLD
+import { LinearGradient } from "expo-linear-gradient";
+import Radio from "lucide-react-native/icons/radio";
+import { StyleSheet } from "react-native";
 import AccountGate from "../../components/account/AccountGate";
+import NowPlaying from "../../components/radio/NowPlaying";
+import RadioHeader from "../../components/radio/RadioHeader";
+import NowPlayingSkeleton from "../../components/skeletons/NowPlayingSkeleton";
+import EmptyResultView from "../../components/ui/EmptyResultView";
+import QueryView from "../../components/ui/QueryView";
 import Screen from "../../components/ui/Screen";
-import ScreenHeader from "../../components/ui/ScreenHeader";
+import { colors, stylePalettes } from "../../constants/theme";
+import { useRadioQueueQuery } from "../../hooks/useRadio";
+import { useCurrentTrack } from "../../stores/playerStore";
 
 export default function RadioScreen() {
+  const track = useCurrentTrack();
+  const tint = track ? stylePalettes[track.style].tint : colors.tint;
   return (
     <Screen>
-      <ScreenHeader isTab title="Radio" />
-      <AccountGate />
+      <LinearGradient
+        colors={[tint, colors.page]}
+        locations={[0.1, 0.65]}
+        style={StyleSheet.absoluteFill}
+      />
+      <RadioHeader track={track} />
+      <AccountGate
+        icon={Radio}
+        title="Find your next favourite band"
+        message="Sign in for a radio that learns what you like and tells you when they play."
+      >
+        <RadioContent track={track} />
+      </AccountGate>
     </Screen>
+  );
+}
+
+function RadioContent({ track }) {
+  const query = useRadioQueueQuery();
+
+  function renderQueue({ tracks }) {
+    if (track) return <NowPlaying track={track} />;
+    if (tracks.length > 0) return <NowPlayingSkeleton />;
+    return (
+      <EmptyResultView
+        icon={Radio}
+        title="No tracks yet"
+        message="The radio starts as soon as a band adds a track."
+        action={{ label: "Check again", isBusy: query.isFetching, onPress: () => query.refetch() }}
+      />
+    );
+  }
+
+  return (
+    <QueryView query={query} skeleton={<NowPlayingSkeleton />}>
+      {renderQueue}
+    </QueryView>
   );
 }

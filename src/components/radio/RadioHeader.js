@@ -1,0 +1,42 @@
+import ListMusic from "lucide-react-native/icons/list-music";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, sizes } from "../../constants/theme";
+import IconButton from "../ui/IconButton";
+import Row from "../ui/Row";
+import Text from "../ui/Text";
+import RadioQueueSheet from "./RadioQueueSheet";
+
+/** With a `track`, the header says why it was chosen and opens the queue. */
+export default function RadioHeader({ track }) {
+  const insets = useSafeAreaInsets();
+  const [isQueueOpen, setIsQueueOpen] = useState(false);
+  return (
+    <Row style={[styles.header, { paddingTop: insets.top + 16 }]}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="title">
+          Radio
+        </Text>
+        <Text variant="caption" color={colors.textBody}>
+          {track ? (track.reason ?? "You picked this track") : "Hear who's playing near you"}
+        </Text>
+      </View>
+      {track && (
+        <IconButton
+          icon={ListMusic}
+          label="Up next"
+          style={styles.queueButton}
+          onPress={() => setIsQueueOpen(true)}
+        />
+      )}
+      {isQueueOpen && <RadioQueueSheet onClose={() => setIsQueueOpen(false)} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: 24, paddingBottom: 12 },
+  titles: { flex: 1, minHeight: sizes.touchTarget },
+  queueButton: { backgroundColor: colors.card },
+});

@@ -1,0 +1,33 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { setRadioQueue } from "../services/playback";
+import { getRadioQueue } from "../services/radioApi";
+import { useUserId } from "../stores/authStore";
+import { usePlayerStore } from "../stores/playerStore";
+import { useUserPosition } from "./useUserPosition";
+
+// One decimal is about 10 km, so a walk across town does not reshuffle the queue.
+const roundCoordinate = (degrees) => Math.round(degrees * 10) / 10;
+
+/** Fetches a queue and hands it to the player, which fetches the following queues itself. */
+export function useRadioQueueQuery() {
+  const userId = useUserId();
+  const point = useUserPosition();
+  const area = point && { lat: roundCoordinate(point.lat), lng: roundCoordinate(point.lng) };
+  const query = useQuery({
+    queryKey: ["radioQueue", userId, area],
+    async queryFn() {
+      const { recentTrackIds } = usePlayerStore.getState();
+      const { items } = await getRadioQueue({ area, recentTrackIds });
+      return { tracks: items, area };
+    },
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+  });
+
+  const { data } = query;
+  useEffect(() => {
+    if (data) setRadioQueue(data.tracks, data.area);
+  }, [data]);
+  return query;
+}
