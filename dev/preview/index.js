@@ -8,6 +8,7 @@ import createFakeLocation from "../fakes/createFakeLocation";
 import createFakePushService from "../fakes/createFakePushService";
 import PreviewDatePicker from "./PreviewDatePicker";
 import PreviewMapView from "./PreviewMapView";
+import installPreviewUploads from "./installPreviewUploads";
 import previewSharing from "./previewSharing";
 
 const adapters = {
@@ -21,6 +22,7 @@ const adapters = {
   sharing: previewSharing,
 };
 
+installPreviewUploads();
 registerRootComponent(() => (
   <App adapters={adapters}>
     <DevControls />

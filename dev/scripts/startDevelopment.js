@@ -1,41 +1,54 @@
-const { spawnSync } = require("node:child_process");
-const { concurrently } = require("concurrently");
-const getPort = require("get-port");
+// `npm run dev` and `npm run dev:phone`. `--reset` first drops the demo database.
+const { parseArgs } = require("node:util");
+const logins = require("../demo/logins.json");
+const { runPhoneBundler, runPreviewBundler, waitForBundler } = require("./bundler");
+const prerequisites = require("./prerequisites");
+const { runProcess, runScript, waitForResponse } = require("./processes");
 const { PYTHON_PATH, SERVER_DIRECTORY } = require("./serverPaths");
 
-async function startDevelopment() {
-  const preparation = spawnSync(PYTHON_PATH, ["-m", "dev.prepare"], {
+const OPTIONS = { phone: { type: "boolean" }, reset: { type: "boolean" } };
+
+function runServerModule(moduleName, moduleArguments) {
+  return runProcess(PYTHON_PATH, ["-m", moduleName, ...moduleArguments], {
     cwd: SERVER_DIRECTORY,
-    stdio: "inherit",
+    env: { PYTHONUNBUFFERED: "1" },
   });
-  if (preparation.status !== 0) process.exit(1);
-
-  const apiPort = await getPort({ port: Number(process.env.API_PORT ?? 8000) });
-  const appPort = await getPort({ port: Number(process.env.APP_PORT ?? 8081) });
-  const apiUrl = `http://localhost:${apiPort}`;
-  console.log(`App: http://localhost:${appPort}\nAPI: ${apiUrl}`);
-
-  const { result } = concurrently(
-    [
-      {
-        name: "server",
-        cwd: SERVER_DIRECTORY,
-        command: `.venv/bin/python -m uvicorn dev.main:create_development_app --factory --reload --reload-dir earshot --reload-dir dev --port ${apiPort}`,
-      },
-      {
-        name: "app",
-        command: `expo start dev/preview --web --localhost --port ${appPort}`,
-        env: {
-          EXPO_PUBLIC_API_URL: apiUrl,
-          EXPO_OFFLINE: "1",
-          EXPO_UNSTABLE_HEADLESS: "1",
-          BROWSER: "none",
-        },
-      },
-    ],
-    { killOthersOn: ["success", "failure"] },
-  );
-  result.catch(() => (process.exitCode = 1));
 }
 
-startDevelopment();
+async function selectAddresses(isPhone) {
+  const host = isPhone ? prerequisites.findLocalNetworkHost() : "localhost";
+  const apiPort = await prerequisites.selectPort("API_PORT", 8000);
+  const appPort = await prerequisites.selectPort("APP_PORT", 8081);
+  const apiUrl = `http://${host}:${apiPort}`;
+  return { host, apiPort, appPort, apiUrl, appUrl: `http://${host}:${appPort}` };
+}
+
+async function printAddressesWhenReady({ apiUrl, appUrl }, isPhone) {
+  await Promise.all([waitForResponse(`${apiUrl}/health`), waitForBundler(appUrl)]);
+  console.log(`
+Earshot is running. Press Ctrl-C to stop it.
+
+  App:     ${appUrl}${isPhone ? " (open it in the development build)" : ""}
+  API:     ${apiUrl}
+  Logins:  ${logins.map(({ email }) => email).join(", ")}
+
+The DEV tab on the app's right edge signs in, shows emailed codes and moves the location.
+`);
+}
+
+async function startDevelopment() {
+  const { phone: isPhone, reset: shouldReset } = parseArgs({ options: OPTIONS }).values;
+  prerequisites.requireAppPackages();
+  prerequisites.requireServerPackages();
+  const addresses = await selectAddresses(isPhone);
+  await runServerModule("dev.prepare", shouldReset ? ["--reset"] : []);
+
+  const firstExit = Promise.race([
+    runServerModule("dev.main", [isPhone ? addresses.host : "127.0.0.1", addresses.apiPort]),
+    isPhone ? runPhoneBundler(addresses) : runPreviewBundler(addresses),
+  ]);
+  await Promise.race([firstExit, printAddressesWhenReady(addresses, isPhone)]);
+  await firstExit;
+}
+
+runScript(startDevelopment);

@@ -5,7 +5,7 @@ from pathlib import Path
 from PIL import Image, ImageDraw
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.demo.content import Record, read_records
+from dev.demo.content import Record, build_demo_id, read_records
 from dev.demo.scene import Scene, build_instant
 from earshot.core.file_storage import FileStorage
 from earshot.venues.models import ClaimState, VenueClaim
@@ -18,7 +18,7 @@ SUBMISSION_DAY_OFFSETS = {
 REJECTION_REASON = "This permit has expired. Please send the current one."
 
 
-def seed_claims(session: AsyncSession, scene: Scene, file_storage: FileStorage) -> None:
+def seed_claims(session: AsyncSession, scene: Scene) -> None:
     for record in read_records("venues.csv"):
         if not record["claim"]:
             continue
@@ -27,16 +27,26 @@ def seed_claims(session: AsyncSession, scene: Scene, file_storage: FileStorage) 
         claim = VenueClaim(
             venue_id=scene.venues[record["name"]].id,
             user_id=scene.users[record["manager"]].id,
+            proof_key=_build_proof_key(record),
             state=state,
             reason=REJECTION_REASON if state == ClaimState.REJECTED else None,
             created_at=build_instant(day_offset),
             decided_at=None if state == ClaimState.PENDING else build_instant(day_offset + 1),
         )
-        # The approved claims are older than the retention period of proof files.
-        if state != ClaimState.APPROVED:
-            claim.proof_key = f"proofs/{claim.venue_id}.png"
-            _draw_proof(record, file_storage.get_path(claim.proof_key))
         session.add(claim)
+
+
+def write_missing_proof_files(file_storage: FileStorage) -> None:
+    for record in read_records("venues.csv"):
+        proof_key = _build_proof_key(record)
+        if proof_key and not file_storage.get_path(proof_key).exists():
+            _draw_proof(record, file_storage.get_path(proof_key))
+
+
+def _build_proof_key(venue_record: Record) -> str | None:
+    """The approved claims have no file, because they are older than its retention period."""
+    has_file = venue_record["claim"] in (ClaimState.PENDING, ClaimState.REJECTED)
+    return f"proofs/{build_demo_id(venue_record['name'])}.png" if has_file else None
 
 
 def _draw_proof(venue_record: Record, path: Path) -> None:
