@@ -1,7 +1,10 @@
+import math
 from dataclasses import dataclass
 from typing import Literal
 
 POINTS_PER_CHECK_IN = 10
+
+BadgeMetric = Literal["gigs", "styles"]
 
 
 @dataclass(frozen=True)
@@ -9,8 +12,14 @@ class BadgeRule:
     id: str
     name: str
     description: str
-    metric: Literal["gigs", "styles"]
+    metric: BadgeMetric
     required_count: int
+
+
+@dataclass(frozen=True)
+class RankTier:
+    name: str
+    min_points: int
 
 
 BADGE_RULES = (
@@ -19,3 +28,17 @@ BADGE_RULES = (
     BadgeRule("explorer", "Explorer", "Check in at gigs of 5 different styles", "styles", 5),
     BadgeRule("front_row", "Front row", "Check in at 25 gigs", "gigs", 25),
 )
+
+RANK_TIERS = (RankTier("Newcomer", 0), RankTier("Regular", 50), RankTier("Legend", 200))
+
+
+def get_rank_tier(points: int) -> RankTier:
+    return next(tier for tier in reversed(RANK_TIERS) if points >= tier.min_points)
+
+
+def find_next_rank_tier(points: int) -> RankTier | None:
+    return next((tier for tier in RANK_TIERS if points < tier.min_points), None)
+
+
+def count_check_ins_to_tier(points: int, tier: RankTier) -> int:
+    return math.ceil((tier.min_points - points) / POINTS_PER_CHECK_IN)
