@@ -2,6 +2,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import queryClient from "../lib/queryClient";
 import * as followApi from "../services/followApi";
 import { useUserId } from "../stores/authStore";
+import { useAskNotificationPermission } from "./useNotificationPermission";
 import usePagedQuery from "./usePagedQuery";
 import useRequireAccount from "./useRequireAccount";
 
@@ -19,15 +20,17 @@ export function useFollowedBandsQuery() {
 
 /**
  * `isFollowing` and `followerCount` change at once, and revert if the request fails.
- * `followerCount` is undefined for a guest and until the status has loaded.
+ * `followerCount` is undefined for a guest and until the status has loaded. Pass `knownStatus`
+ * in a list, so that each row does not request its own.
  */
-export function useFollow(bandId) {
+export function useFollow(bandId, knownStatus) {
   const userId = useUserId();
   const requireAccount = useRequireAccount();
-  const { data: status } = useQuery({
+  const askNotificationPermission = useAskNotificationPermission();
+  const { data: status = knownStatus } = useQuery({
     queryKey: ["followStatus", userId, bandId],
     queryFn: () => followApi.getFollowStatus(bandId),
-    enabled: userId !== null,
+    enabled: userId !== null && !knownStatus,
   });
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (change) =>
@@ -38,6 +41,7 @@ export function useFollow(bandId) {
       const queryKey = ["followStatus", userId, savedStatus.bandId];
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, savedStatus);
+      if (savedStatus.isFollowing) askNotificationPermission();
     },
     // A scope sends rapid changes in order.
     scope: { id: "follows" },

@@ -2,6 +2,7 @@ import { useMutation, useMutationState } from "@tanstack/react-query";
 import queryClient from "../lib/queryClient";
 import * as planApi from "../services/planApi";
 import { useUserId } from "../stores/authStore";
+import { useAskNotificationPermission } from "./useNotificationPermission";
 import usePagedQuery from "./usePagedQuery";
 import useRequireAccount from "./useRequireAccount";
 
@@ -69,9 +70,10 @@ export function usePlan(gig) {
   const { plans } = usePlans();
   const { mutate } = usePlanChangeMutation();
   const requireAccount = useRequireAccount();
+  const askNotificationPermission = useAskNotificationPermission();
+
   const isPlanned = plans.some((plan) => plan.gig.id === gig.id);
-  return {
-    isPlanned,
-    togglePlan: () => requireAccount(() => mutate({ gig, isPlanned: !isPlanned })),
-  };
+  const addPlan = () => mutate({ gig, isPlanned: true }, { onSuccess: askNotificationPermission });
+  const removePlan = () => mutate({ gig, isPlanned: false });
+  return { isPlanned, togglePlan: () => requireAccount(isPlanned ? removePlan : addPlan) };
 }

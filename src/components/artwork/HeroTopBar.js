@@ -11,9 +11,10 @@ import Text from "../ui/Text";
 
 /**
  * The back button and the round actions (`children`) that stay above an ArtworkHero. With
- * `isSolid`, from `useHeroScroll`, it becomes a white header that shows `title`.
+ * `isSolid`, from `useHeroScroll`, it becomes a white header that shows `title`. With `isInline`
+ * it takes up space instead of covering the page.
  */
-export default function HeroTopBar({ title, isSolid, children }) {
+export default function HeroTopBar({ title, isSolid, isInline = false, children }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
@@ -22,7 +23,7 @@ export default function HeroTopBar({ title, isSolid, children }) {
   }));
 
   return (
-    <Row style={[styles.bar, !isSolid && styles.transparent, { paddingTop: insets.top + 10 }]}>
+    <Row style={[styles.bar, !isInline && styles.overlay, !isSolid && styles.transparent, { paddingTop: insets.top + 10 }]}>
       {isFocused && !isSolid && <StatusBar style="light" />}
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, fadeStyle]} />
       <IconButton
@@ -41,14 +42,11 @@ export default function HeroTopBar({ title, isSolid, children }) {
 
 const styles = StyleSheet.create({
   bar: {
-    position: "absolute",
-    top: 0,
-    left: 0,
-    right: 0,
     zIndex: 1,
     paddingHorizontal: sizes.gutter,
     paddingBottom: 10,
   },
+  overlay: { position: "absolute", top: 0, left: 0, right: 0 },
   transparent: { pointerEvents: "box-none" },
   background: {
     pointerEvents: "none",

@@ -1,2 +1,9 @@
-// SCAFFOLD
-export default [];
+import CheckInHistoryScreen from "../../screens/stack/CheckInHistoryScreen";
+import FollowedBandsScreen from "../../screens/stack/FollowedBandsScreen";
+import GigDetailScreen from "../../screens/stack/GigDetailScreen";
+
+export default [
+  { name: "GigDetail", component: GigDetailScreen, path: "gigs/:gigId" },
+  { name: "CheckInHistory", component: CheckInHistoryScreen, path: "check-ins", isPrivate: true },
+  { name: "FollowedBands", component: FollowedBandsScreen, path: "following", isPrivate: true },
+];

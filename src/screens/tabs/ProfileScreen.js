@@ -1,13 +1,61 @@
-// SCAFFOLD
+import Trophy from "lucide-react-native/icons/trophy";
 import AccountGate from "../../components/account/AccountGate";
+import ListenerCard from "../../components/account/ListenerCard";
+import RoleSection from "../../components/account/RoleSection";
+import BadgeGrid from "../../components/rank/BadgeGrid";
+import RankCard from "../../components/rank/RankCard";
+import RankSkeleton from "../../components/skeletons/RankSkeleton";
+import QueryView from "../../components/ui/QueryView";
 import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
+import ScreenScrollView from "../../components/ui/ScreenScrollView";
+import SectionLabel from "../../components/ui/SectionLabel";
+import { useCurrentUserQuery } from "../../hooks/useAccount";
+import { useProgressQuery } from "../../hooks/useCheckIns";
 
 export default function ProfileScreen() {
   return (
     <Screen>
       <ScreenHeader isTab title="Profile" />
-      <AccountGate />
+      <AccountGate
+        icon={Trophy}
+        title="Make every gig count"
+        message="Sign in to check in at gigs, earn badges and follow the bands you love."
+      >
+        <AccountProfile />
+      </AccountGate>
     </Screen>
+  );
+}
+
+/** Joins the user and the progress into the one query that QueryView expects. */
+function useProfileQuery() {
+  const userQuery = useCurrentUserQuery();
+  const progressQuery = useProgressQuery();
+  const [user, progress] = [userQuery.data, progressQuery.data];
+  return {
+    data: user && progress && { user, progress },
+    dataUpdatedAt: progressQuery.dataUpdatedAt,
+    error: userQuery.error ?? progressQuery.error,
+    isFetching: userQuery.isFetching || progressQuery.isFetching,
+    refetch: () => Promise.all([userQuery.refetch(), progressQuery.refetch()]),
+  };
+}
+
+function AccountProfile() {
+  const query = useProfileQuery();
+  return (
+    <QueryView query={query} skeleton={<RankSkeleton />}>
+      {({ user, progress }) => (
+        <ScreenScrollView onRefresh={query.refetch}>
+          <RankCard displayName={user.displayName} progress={progress} />
+          <SectionLabel>Badges</SectionLabel>
+          <BadgeGrid badges={progress.badges} />
+          <RoleSection roles={user.roles} />
+          <SectionLabel>About you</SectionLabel>
+          <ListenerCard user={user} />
+        </ScreenScrollView>
+      )}
+    </QueryView>
   );
 }
