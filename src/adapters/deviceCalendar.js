@@ -25,7 +25,9 @@ function convertToNativeEvent({ startsAt, endsAt, alertMinutesBefore, ...fields 
 async function listWritableCalendars() {
   const calendars = await Calendar.getCalendars(Calendar.EntityTypes.EVENT);
   // Android fires no alerts for a hidden calendar. iOS does not report visibility.
-  return calendars.filter((calendar) => calendar.allowsModifications && calendar.isVisible !== false);
+  return calendars.filter(
+    (calendar) => calendar.allowsModifications && calendar.isVisible !== false,
+  );
 }
 
 async function findDefaultCalendar() {

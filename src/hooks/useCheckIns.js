@@ -22,7 +22,10 @@ export function useProgressQuery() {
 
 export function useCheckInHistoryQuery() {
   const userId = useUserId();
-  return usePagedQuery({ queryKey: ["checkInHistory", userId], fetchPage: checkInApi.listCheckIns });
+  return usePagedQuery({
+    queryKey: ["checkInHistory", userId],
+    fetchPage: checkInApi.listCheckIns,
+  });
 }
 
 /** `result` holds a successful check-in's CheckInResult until `dismissResult` is called. */

@@ -103,7 +103,14 @@ export function getPositionStatus(gig, position) {
  *
  * @returns {CheckInStatus}
  */
-export function getCheckInStatus({ gig, nowMs, isCheckedIn, isOffline, isPermissionGranted, position }) {
+export function getCheckInStatus({
+  gig,
+  nowMs,
+  isCheckedIn,
+  isOffline,
+  isPermissionGranted,
+  position,
+}) {
   if (gig.state === "cancelled") return CANCELLED_STATUS;
   if (isCheckedIn) return CHECKED_IN_STATUS;
   if (!gig.checkIn) return isOffline ? OFFLINE_STATUS : NOT_LOADED_STATUS;

@@ -23,7 +23,14 @@ export default function HeroTopBar({ title, isSolid, isInline = false, children 
   }));
 
   return (
-    <Row style={[styles.bar, !isInline && styles.overlay, !isSolid && styles.transparent, { paddingTop: insets.top + 10 }]}>
+    <Row
+      style={[
+        styles.bar,
+        !isInline && styles.overlay,
+        !isSolid && styles.transparent,
+        { paddingTop: insets.top + 10 },
+      ]}
+    >
       {isFocused && !isSolid && <StatusBar style="light" />}
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, fadeStyle]} />
       <IconButton

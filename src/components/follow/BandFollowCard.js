@@ -17,7 +17,11 @@ function FilledHeart(props) {
 /** Links to a band's profile, beside a button that follows or unfollows the band. */
 export default function BandFollowCard({ band, knownStatus }) {
   const navigation = useNavigation();
-  const { isFollowing, followerCount = band.followerCount, toggleFollow } = useFollow(band.id, knownStatus);
+  const {
+    isFollowing,
+    followerCount = band.followerCount,
+    toggleFollow,
+  } = useFollow(band.id, knownStatus);
   return (
     <Card style={styles.card}>
       <Touchable

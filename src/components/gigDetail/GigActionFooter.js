@@ -19,7 +19,12 @@ export default function GigActionFooter({ gig, checkIn, isOver }) {
       <ScreenFooter>
         <Row>
           {isPlanned && (
-            <Button label="Remove plan" variant="secondary" style={styles.button} onPress={togglePlan} />
+            <Button
+              label="Remove plan"
+              variant="secondary"
+              style={styles.button}
+              onPress={togglePlan}
+            />
           )}
           <Button
             label="Find a gig"
@@ -39,7 +44,11 @@ export default function GigActionFooter({ gig, checkIn, isOver }) {
         </Text>
       )}
       <Row>
-        <PlanButton gig={gig} variant={code === "ready" ? "secondary" : "primary"} style={styles.button} />
+        <PlanButton
+          gig={gig}
+          variant={code === "ready" ? "secondary" : "primary"}
+          style={styles.button}
+        />
         <CheckInButton checkIn={checkIn} style={styles.button} />
       </Row>
     </ScreenFooter>

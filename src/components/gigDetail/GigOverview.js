@@ -17,7 +17,9 @@ const COUNTDOWN_MINUTES = 60;
 
 function describeStart(gig, nowMs) {
   const minuteCount = Math.ceil((Date.parse(gig.startsAt) - nowMs) / millisecondsInMinute);
-  return minuteCount <= COUNTDOWN_MINUTES ? `Starts in ${minuteCount} min` : formatGigDay(gig, nowMs);
+  return minuteCount <= COUNTDOWN_MINUTES
+    ? `Starts in ${minuteCount} min`
+    : formatGigDay(gig, nowMs);
 }
 
 /** The content of Gig detail. `gig` is a GigDetail, or a cached GigSummary until that loads. */

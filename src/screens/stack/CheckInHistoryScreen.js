@@ -17,7 +17,10 @@ function buildRows(checkIns) {
 function renderRow({ item }) {
   if (item.sectionLabel) return <SectionLabel>{item.sectionLabel}</SectionLabel>;
   return (
-    <GigRow gig={item.gig} trailing={<StatusPill label={`+${item.points} points`} tone="success" />} />
+    <GigRow
+      gig={item.gig}
+      trailing={<StatusPill label={`+${item.points} points`} tone="success" />}
+    />
   );
 }
 

@@ -13,7 +13,9 @@ function useGigOrPlannedGig(gigId) {
   const { data, dataUpdatedAt } = usePlans().query;
   const plannedGig = data?.items.find((plan) => plan.gigId === gigId)?.gig;
   const hasNewerDetail = gigQuery.data?.checkIn && gigQuery.dataUpdatedAt >= dataUpdatedAt;
-  return plannedGig && !hasNewerDetail ? { ...gigQuery, data: plannedGig, dataUpdatedAt } : gigQuery;
+  return plannedGig && !hasNewerDetail
+    ? { ...gigQuery, data: plannedGig, dataUpdatedAt }
+    : gigQuery;
 }
 
 export default function GigDetailScreen({ route }) {
