@@ -9,7 +9,9 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from earshot.bookings.models import Application
+from earshot.core.clock import get_current_time
 from earshot.core.models import Base, CreationTime, UuidPrimaryKey
+from earshot.gigs.models import GIG_DURATION
 
 
 class Party(StrEnum):
@@ -55,6 +57,23 @@ class Agreement(Base):
 
     application: Mapped[Application] = relationship(lazy="raise")
 
+    @property
+    def current_state(self) -> AgreementState:
+        """`state`, including a completion or expiry that a background job has not stored yet."""
+        has_ended = self.starts_at + GIG_DURATION < get_current_time()
+        if self.state == AgreementState.ACTIVE and has_ended:
+            return AgreementState.COMPLETED
+        if self.application.current_closure_reason:
+            return AgreementState.CANCELLED
+        return self.state
+
+    @property
+    def is_fully_signed(self) -> bool:
+        return all(self.is_signed_by(party) for party in Party)
+
+    def is_signed_by(self, party: Party) -> bool:
+        return (self.band_signed_at if party == Party.BAND else self.venue_signed_at) is not None
+
 
 class TimelineEntryMixin:
     """Messages, proposals and signatures share one gapless sequence per application."""
@@ -88,12 +107,16 @@ class Proposal(TimelineEntryMixin, Base):
 
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     version: Mapped[int]
+    previous_proposal_id: Mapped[UUID | None] = mapped_column(ForeignKey("proposals.id"))
     date: Mapped[datetime]
     fee: Mapped[Decimal]
     cancel_notice_days: Mapped[int]
     created_at: Mapped[CreationTime]
 
     application: Mapped[Application] = relationship(lazy="raise")
+    previous_proposal: Mapped["Proposal | None"] = relationship(
+        lazy="raise", remote_side="Proposal.id"
+    )
 
 
 class Signature(TimelineEntryMixin, Base):

@@ -21,10 +21,14 @@ from earshot.gigs.models import GIG_DURATION, Gig
 
 def select_proposals() -> Select[Proposal]:
     """Select proposals with the relationships that `build_proposal_response` reads."""
-    return select(Proposal).options(joinedload(Proposal.application).joinedload(Application.slot))
+    return select(Proposal).options(
+        joinedload(Proposal.application).joinedload(Application.slot),
+        joinedload(Proposal.previous_proposal),
+    )
 
 
-def _select_agreements(viewer_id: UUID) -> Select[Agreement, UUID]:
+def select_agreements(viewer_id: UUID) -> Select[Agreement, UUID]:
+    """Select agreements and gig ids, loaded with their application, band, slot and venue."""
     application = contains_eager(Agreement.application)
     return (
         select(Agreement, Gig.id.label("gig_id"))
@@ -46,15 +50,14 @@ def _build_responses(rows: Sequence[Any], viewer_id: UUID) -> list[AgreementResp
 async def find_agreements(
     session: AsyncSession, viewer_id: UUID, condition: ColumnElement[bool]
 ) -> list[AgreementResponse]:
-    result = await session.execute(_select_agreements(viewer_id).where(condition))
+    result = await session.execute(select_agreements(viewer_id).where(condition))
     return _build_responses(result.all(), viewer_id)
 
 
 async def get_agreement_detail(
-    session: AsyncSession, viewer_id: UUID, condition: ColumnElement[bool]
+    session: AsyncSession, agreement_id: UUID, viewer_id: UUID
 ) -> AgreementDetail:
-    """Return the one agreement that `condition` identifies, with every proposal."""
-    agreements = await find_agreements(session, viewer_id, condition)
+    agreements = await find_agreements(session, viewer_id, Agreement.id == agreement_id)
     if not agreements:
         raise NotFoundError("agreement")
     [agreement] = agreements
@@ -77,7 +80,7 @@ async def list_agreements(
     venue_id: UUID | None,
 ) -> Page[AgreementResponse]:
     """List pending and active agreements, earliest first, and then the others, latest first."""
-    statement = _select_agreements(viewer_id)
+    statement = select_agreements(viewer_id)
     if band_id:
         statement = statement.where(Agreement.band_id == band_id)
     if venue_id:

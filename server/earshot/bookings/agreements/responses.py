@@ -4,15 +4,12 @@ from datetime import datetime
 from uuid import UUID
 
 from earshot.bands.schemas import BandSummary
-from earshot.bookings.agreements.rules import (
-    calculate_cancel_deadline,
-    calculate_current_state,
-    get_signature_time,
-)
+from earshot.bookings.agreements.deadlines import calculate_cancel_deadline
 from earshot.bookings.agreements.schemas import (
     AgreementAction,
     AgreementResponse,
     ProposalResponse,
+    ProposalTerms,
 )
 from earshot.bookings.negotiation_models import Agreement, AgreementState, Party, Proposal
 from earshot.bookings.parties import get_party
@@ -23,24 +20,32 @@ from earshot.venues.schemas import VenueSummary
 
 def build_proposal_response(proposal: Proposal) -> ProposalResponse:
     slot = proposal.application.slot
+    previous_proposal = proposal.previous_proposal
     cancel_deadline = calculate_cancel_deadline(proposal.date, proposal.cancel_notice_days)
     return ProposalResponse(
+        **dict(_build_terms(proposal, slot.time_zone)),
         id=proposal.id,
         application_id=proposal.application_id,
         sequence_number=proposal.sequence_number,
         version=proposal.version,
         author_id=proposal.author_id,
         author_party=get_party(proposal.application, proposal.author_id),
-        date=proposal.date,
-        date_local=convert_to_local_time(proposal.date, slot.time_zone),
         time_zone=slot.time_zone,
-        fee=proposal.fee,
         currency=slot.currency,
-        cancel_notice_days=proposal.cancel_notice_days,
         cancel_deadline=cancel_deadline,
         cancel_deadline_local=convert_to_local_time(cancel_deadline, slot.time_zone),
         created_at=proposal.created_at,
         created_at_local=convert_to_local_time(proposal.created_at, slot.time_zone),
+        previous_terms=previous_proposal and _build_terms(previous_proposal, slot.time_zone),
+    )
+
+
+def _build_terms(proposal: Proposal, time_zone: str) -> ProposalTerms:
+    return ProposalTerms(
+        date=proposal.date,
+        date_local=convert_to_local_time(proposal.date, time_zone),
+        fee=proposal.fee,
+        cancel_notice_days=proposal.cancel_notice_days,
     )
 
 
@@ -51,7 +56,7 @@ def build_agreement_response(
     slot = application.slot
     cancel_deadline = calculate_cancel_deadline(agreement.starts_at, agreement.cancel_notice_days)
     cancelled_by = agreement.cancelled_by
-    now = get_current_time()
+    viewer_party = get_party(application, viewer_id)
 
     def convert_optional_time(instant: datetime | None) -> datetime | None:
         return convert_to_local_time(instant, slot.time_zone) if instant else None
@@ -65,7 +70,7 @@ def build_agreement_response(
         gig_id=gig_id,
         band=BandSummary.model_validate(application.band),
         venue=VenueSummary.model_validate(slot.venue),
-        state=calculate_current_state(agreement, slot, now),
+        state=agreement.current_state,
         starts_at=agreement.starts_at,
         time_zone=slot.time_zone,
         duration_minutes=slot.duration_minutes,
@@ -84,28 +89,24 @@ def build_agreement_response(
         cancelled_at_local=convert_optional_time(agreement.cancelled_at),
         cancel_reason=agreement.cancel_reason,
         late_cancel=agreement.late_cancel,
-        viewer_party=get_party(application, viewer_id),
-        allowed_actions=_list_allowed_actions(agreement, viewer_id, now),
+        viewer_party=viewer_party,
+        allowed_actions=_list_allowed_actions(agreement, viewer_party),
     )
 
 
-def _list_allowed_actions(
-    agreement: Agreement, viewer_id: UUID, now: datetime
-) -> list[AgreementAction]:
+def _list_allowed_actions(agreement: Agreement, party: Party) -> list[AgreementAction]:
     slot = agreement.application.slot
-    party = get_party(agreement.application, viewer_id)
-    state = calculate_current_state(agreement, slot, now)
-    is_pending = state == AgreementState.PENDING_SIGNATURES
-    is_upcoming = agreement.starts_at > now
-    was_signed = agreement.band_signed_at is not None and agreement.venue_signed_at is not None
-    owns_venue = party == Party.VENUE and slot.venue.verified and slot.venue.claimed_by == viewer_id
+    is_pending = agreement.current_state == AgreementState.PENDING_SIGNATURES
+    is_upcoming = agreement.starts_at > get_current_time()
+    manages_venue = party == Party.VENUE and slot.venue.is_owned_by(
+        agreement.application.venue_user_id
+    )
+    is_date_free = agreement.is_fully_signed and slot.is_reopenable
     conditions = {
-        AgreementAction.MESSAGE: is_pending or was_signed,
+        AgreementAction.MESSAGE: is_pending or agreement.is_fully_signed,
         AgreementAction.COUNTER: is_pending,
-        AgreementAction.SIGN: is_pending
-        and is_upcoming
-        and not get_signature_time(agreement, party),
-        AgreementAction.CANCEL: state == AgreementState.ACTIVE,
-        AgreementAction.REOPEN: was_signed and owns_venue and slot.is_reopenable,
+        AgreementAction.SIGN: is_pending and is_upcoming and not agreement.is_signed_by(party),
+        AgreementAction.CANCEL: agreement.current_state == AgreementState.ACTIVE,
+        AgreementAction.REOPEN: manages_venue and is_date_free,
     }
     return [action for action, is_allowed in conditions.items() if is_allowed]

@@ -1,11 +1,10 @@
 from datetime import datetime
-from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
 from earshot.bands.schemas import BandSummary
 from earshot.bookings.negotiation_models import AgreementState, Party
-from earshot.core.field_types import LongText
+from earshot.core.field_types import LongText, Money
 from earshot.core.schemas import ApiModel, StartTimeModel
 from earshot.venues.schemas import VenueSummary
 
@@ -23,26 +22,30 @@ class SignRequest(ApiModel):
 
 
 class CancelRequest(ApiModel):
-    reason: LongText | None = None
+    reason: LongText = ""
 
 
-class ProposalResponse(ApiModel):
+class ProposalTerms(ApiModel):
+    date: datetime
+    date_local: datetime
+    fee: Money
+    cancel_notice_days: int
+
+
+class ProposalResponse(ProposalTerms):
     id: UUID
     application_id: UUID
     sequence_number: int
     version: int
     author_id: UUID
     author_party: Party
-    date: datetime
-    date_local: datetime
     time_zone: str
-    fee: Decimal
     currency: str
-    cancel_notice_days: int
     cancel_deadline: datetime
     cancel_deadline_local: datetime
     created_at: datetime
     created_at_local: datetime
+    previous_terms: ProposalTerms | None
 
 
 class AgreementResponse(StartTimeModel):
@@ -56,7 +59,7 @@ class AgreementResponse(StartTimeModel):
     venue: VenueSummary
     state: AgreementState
     duration_minutes: int
-    fee: Decimal
+    fee: Money
     currency: str
     cancel_notice_days: int
     cancel_deadline: datetime

@@ -16,3 +16,10 @@ class PartyUnavailableError(ForbiddenError):
 class MessageIdConflictError(ConflictError):
     code = "message_id_conflict"
     message = "That message was already sent in another conversation."
+
+
+class ProposalLimitError(ConflictError):
+    code = "proposal_limit_reached"
+
+    def __init__(self, max_count: int) -> None:
+        super().__init__(f"A negotiation can have at most {max_count} proposals.")

@@ -9,7 +9,7 @@ from earshot.bookings.agreements.queries import get_agreement_detail, select_pro
 from earshot.bookings.agreements.responses import build_proposal_response
 from earshot.bookings.agreements.schemas import AgreementDetail, ProposalResponse
 from earshot.bookings.models import Application
-from earshot.bookings.negotiation_models import Agreement, Message, Proposal
+from earshot.bookings.negotiation_models import Message, Proposal
 from earshot.bookings.negotiations.messages import build_message_response
 from earshot.bookings.negotiations.schemas import MessageResponse
 from earshot.bookings.parties import build_party_condition
@@ -40,4 +40,4 @@ async def load_proposal(
 async def load_agreement(
     session: AsyncSession, agreement_id: UUID, recipient_id: UUID
 ) -> AgreementDetail:
-    return await get_agreement_detail(session, recipient_id, Agreement.id == agreement_id)
+    return await get_agreement_detail(session, agreement_id, recipient_id)

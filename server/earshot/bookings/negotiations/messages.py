@@ -70,5 +70,5 @@ async def _create_message(
     )
     session.add(message)
     await session.flush()
-    await notify_message(session, application, message)
+    await notify_message(session, application, sender_id)
     return message

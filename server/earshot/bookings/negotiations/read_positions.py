@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bookings.models import Application
 from earshot.bookings.negotiation_models import Message, ReadPosition
+from earshot.notifications.inbox import mark_thread_notifications_read
 
 
 def build_unread_count(viewer_id: UUID) -> ScalarSelect[int]:
@@ -44,3 +45,5 @@ async def advance_read_position(
             where=ReadPosition.sequence_number < position,
         )
     )
+    if position == application.last_sequence_number:
+        await mark_thread_notifications_read(session, user_id, application.id)

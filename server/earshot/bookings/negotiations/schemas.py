@@ -6,7 +6,8 @@ from pydantic import Field
 
 from earshot.bookings.agreements.schemas import AgreementResponse, ProposalResponse
 from earshot.bookings.negotiation_models import Party
-from earshot.core.field_types import RequiredLongText
+from earshot.bookings.slots.schemas import CancelNoticeDays
+from earshot.core.field_types import LocalDateTime, Money, RequiredLongText
 from earshot.core.schemas import ApiModel
 
 SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
@@ -16,6 +17,13 @@ class MessageSend(ApiModel):
     application_id: UUID
     client_message_id: UUID
     body: RequiredLongText
+
+
+class ProposalCreate(ApiModel):
+    application_id: UUID
+    date_local: LocalDateTime
+    fee: Money
+    cancel_notice_days: CancelNoticeDays
 
 
 class ReadPositionUpdate(ApiModel):
