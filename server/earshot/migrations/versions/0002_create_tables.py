@@ -585,6 +585,7 @@ def upgrade() -> None:
         "proposals",
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("previous_proposal_id", sa.Uuid(), nullable=True),
         sa.Column("date", sa.DateTime(timezone=True), nullable=False),
         sa.Column("fee", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column("cancel_notice_days", sa.Integer(), nullable=False),
@@ -596,6 +597,11 @@ def upgrade() -> None:
             ["application_id"], ["applications.id"], name=op.f("fk_proposals_application_id")
         ),
         sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_proposals_author_id")),
+        sa.ForeignKeyConstraint(
+            ["previous_proposal_id"],
+            ["proposals.id"],
+            name=op.f("fk_proposals_previous_proposal_id"),
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_proposals")),
         sa.UniqueConstraint(
             "application_id",

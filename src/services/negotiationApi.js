@@ -1,0 +1,24 @@
+import apiClient from "../lib/apiClient";
+
+/** @import { PageTimelineEntry, ProposalCreate, ProposalResponse } from "../lib/apiTypes" */
+
+/** @returns {Promise<PageTimelineEntry>} */
+export function listTimelineEntries(applicationId, cursor) {
+  return apiClient.get(`/applications/${encodeURIComponent(applicationId)}/timeline`, {
+    params: { cursor },
+  });
+}
+
+export function markThreadRead({ applicationId, sequenceNumber }) {
+  return apiClient.post(`/applications/${encodeURIComponent(applicationId)}/read`, {
+    sequenceNumber,
+  });
+}
+
+/**
+ * @param {ProposalCreate} proposal
+ * @returns {Promise<ProposalResponse>}
+ */
+export function createProposal(proposal) {
+  return apiClient.post("/proposals", proposal);
+}
