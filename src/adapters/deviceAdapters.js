@@ -2,6 +2,7 @@ import DeviceDatePicker from "./DeviceDatePicker";
 import DeviceMapView from "./DeviceMapView";
 import deviceCalendar from "./deviceCalendar";
 import deviceCrashReporter from "./deviceCrashReporter";
+import deviceDocumentViewer from "./deviceDocumentViewer";
 import deviceLocation from "./deviceLocation";
 import devicePushService from "./devicePushService";
 import deviceSecureStore from "./deviceSecureStore";
@@ -12,6 +13,7 @@ export default {
   MapView: DeviceMapView,
   calendar: deviceCalendar,
   crashReporter: deviceCrashReporter,
+  documentViewer: deviceDocumentViewer,
   location: deviceLocation,
   pushService: devicePushService,
   secureStore: deviceSecureStore,

@@ -24,6 +24,7 @@ export default function createTestAdapters() {
     MapView: FakeMapView,
     calendar: createFakeCalendar(),
     crashReporter: { reportError: jest.fn() },
+    documentViewer: { openDocument: jest.fn(), deleteDownloads: jest.fn() },
     location: createFakeLocation(),
     pushService: createFakePushService(),
     secureStore: createFakeSecureStore(),

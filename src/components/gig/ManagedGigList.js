@@ -1,0 +1,75 @@
+import { useNavigation } from "@react-navigation/native";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { useManagedGigsQuery } from "../../hooks/useListings";
+import CancelGigDialog from "../listing/CancelGigDialog";
+import ManagedGigCard from "../listing/ManagedGigCard";
+import Button from "../ui/Button";
+import Chip from "../ui/Chip";
+import ChipGroup from "../ui/ChipGroup";
+import EmptyResultView from "../ui/EmptyResultView";
+import PagedList from "../ui/PagedList";
+
+const PERIOD_LABELS = { upcoming: "Coming up", past: "Past" };
+
+function describeEmptyList(period, isBand) {
+  if (period === "past") {
+    return { title: "No past gigs", message: "Gigs move here once they've been played." };
+  }
+  const message = isBand
+    ? "Booked a show yourself? Publish it, and it goes on the map and out to your followers."
+    : "Signed bookings appear here, along with gigs that bands list at your venue.";
+  return { title: "No gigs coming up", message };
+}
+
+/** The gigs of the user's band or verified venue, below `header`. */
+export default function ManagedGigList({ bandId, venueId, header }) {
+  const navigation = useNavigation();
+  const [period, setPeriod] = useState("upcoming");
+  const [cancellation, setCancellation] = useState(null);
+  const query = useManagedGigsQuery({ bandId, venueId, period });
+  const isBand = Boolean(bandId);
+
+  const listHeader = (
+    <>
+      {header}
+      {isBand && (
+        <Button
+          label="Publish own gig"
+          icon={Plus}
+          onPress={() => navigation.navigate("GigEditor", { bandId })}
+        />
+      )}
+      <ChipGroup>
+        {Object.entries(PERIOD_LABELS).map(([value, label]) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={label}
+            isSelected={value === period}
+            onPress={() => setPeriod(value)}
+          />
+        ))}
+      </ChipGroup>
+    </>
+  );
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        header={listHeader}
+        emptyView={<EmptyResultView icon={CalendarDays} {...describeEmptyList(period, isBand)} />}
+        renderItem={({ item: gig }) => (
+          <ManagedGigCard
+            gig={gig}
+            title={isBand ? gig.placeName : gig.bandName}
+            onCancel={(action) => setCancellation({ gig, action })}
+          />
+        )}
+      />
+      {cancellation && <CancelGigDialog {...cancellation} onClose={() => setCancellation(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import useApiForm from "../../hooks/useApiForm";
+import { useSaveGigMutation } from "../../hooks/useListings";
+import { useAskNotificationPermission } from "../../hooks/useNotificationPermission";
+import { showToast } from "../../stores/toastStore";
+import { buildGigRequest, buildGigValues, buildNewGigValues } from "../../validation/gigForm";
+import FormScreen from "../form/FormScreen";
+import TextField from "../form/TextField";
+import Notice from "../ui/Notice";
+import GigLocationFields from "./GigLocationFields";
+import GigStartFields from "./GigStartFields";
+import GigStyleField from "./GigStyleField";
+
+const PUBLISH_NOTICE =
+  "It goes on the map as “Listed by the band”. We tell your followers, and the owner of a verified venue.";
+const EDIT_NOTICE = "If you change the time or place, we tell everyone who planned this gig.";
+
+/** Edits `gig`, or publishes a new one if it is null. `venue` preselects a new gig's venue. */
+export default function GigForm({ title, band, gig, venue }) {
+  const navigation = useNavigation();
+  const askNotificationPermission = useAskNotificationPermission();
+  const saving = useSaveGigMutation({ bandId: band.id, gigId: gig?.id });
+  const form = useApiForm({
+    defaultValues: gig ? buildGigValues(gig) : buildNewGigValues(band, venue),
+    inputNamesByField: { startsAtLocal: "time" },
+    onSubmit: (values) => saving.mutateAsync(buildGigRequest(values)),
+    onSuccess(savedGig) {
+      const openGig = () => navigation.navigate("GigDetail", { gigId: savedGig.id });
+      showToast(gig ? "Gig saved" : "Your gig is on the map", {
+        action: { label: "View", onPress: openGig },
+      });
+      askNotificationPermission();
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={title}
+      subtitle={band.name}
+      submitLabel={gig ? "Save changes" : "Publish gig"}
+    >
+      <GigLocationFields form={form} />
+      <GigStartFields control={form.control} />
+      <GigStyleField control={form.control} name="style" bandStyleIds={band.styles} />
+      <TextField
+        control={form.control}
+        name="priceNote"
+        label="Price note"
+        placeholder="Free entry"
+        hint="Optional. What it costs, or where to get tickets."
+      />
+      <Notice icon={Megaphone} message={gig ? EDIT_NOTICE : PUBLISH_NOTICE} />
+    </FormScreen>
+  );
+}

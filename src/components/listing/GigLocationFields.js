@@ -1,0 +1,55 @@
+import { useController, useWatch } from "react-hook-form";
+import TextField from "../form/TextField";
+import MapPointField from "../place/MapPointField";
+import TimeZoneField from "../place/TimeZoneField";
+import Segments from "../ui/Segments";
+import VenueField from "../venue/VenueField";
+
+const LOCATION_TYPES = [
+  { value: "venue", label: "At a venue" },
+  { value: "place", label: "Somewhere else" },
+];
+
+export default function GigLocationFields({ form }) {
+  const { control } = form;
+  const { field: locationType } = useController({ control, name: "locationType" });
+  const point = useWatch({ control, name: "point" });
+
+  function selectLocationType(value) {
+    form.clearErrors(["venue", "placeName", "point"]);
+    locationType.onChange(value);
+  }
+
+  function enterUnlistedPlace(placeName) {
+    if (placeName) form.setValue("placeName", placeName);
+    selectLocationType("place");
+  }
+
+  return (
+    <>
+      <Segments options={LOCATION_TYPES} value={locationType.value} onChange={selectLocationType} />
+      {locationType.value === "venue" ? (
+        <VenueField control={control} name="venue" onUnlistedPlace={enterUnlistedPlace} />
+      ) : (
+        <>
+          <TextField
+            control={control}
+            name="placeName"
+            label="Place name"
+            placeholder="A park, a shop, a back garden"
+            rules={{ required: "Name the place." }}
+            autoCapitalize="words"
+          />
+          <MapPointField
+            control={control}
+            name="point"
+            label="Map point"
+            hint="This point is public. Directions and check-ins use it."
+            rules={{ required: "Mark the place on the map." }}
+          />
+          <TimeZoneField control={control} name="timeZone" point={point} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import useApiForm from "../../hooks/useApiForm";
+import { useSaveVenueMutation } from "../../hooks/useVenues";
+import { deleteVenuePhoto, uploadVenuePhoto } from "../../services/venueApi";
+import { showToast } from "../../stores/toastStore";
+import { buildVenueRequest, buildVenueValues } from "../../validation/venueForm";
+import FormScreen from "../form/FormScreen";
+import PhotoField from "../upload/PhotoField";
+import VenueFields from "./VenueFields";
+
+export default function EditVenueForm({ venue }) {
+  const navigation = useNavigation();
+  const update = useSaveVenueMutation(venue.id);
+  const form = useApiForm({
+    defaultValues: buildVenueValues(venue),
+    onSubmit: (values) => update.mutateAsync(buildVenueRequest(values)),
+    onSuccess() {
+      showToast("Venue saved");
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen form={form} title="Edit venue" subtitle={venue.name} submitLabel="Save changes">
+      <PhotoField
+        photoUrl={venue.photoUrl}
+        uploadPhoto={(file, options) => uploadVenuePhoto(venue.id, file, options)}
+        deletePhoto={() => deleteVenuePhoto(venue.id)}
+      />
+      <VenueFields
+        control={form.control}
+        isIdentityFrozen={!venue.allowedActions.includes("edit_identity")}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+import useApiForm from "../../hooks/useApiForm";
+import { useFindNamesakesMutation, useSaveVenueMutation } from "../../hooks/useVenues";
+import ApiError from "../../lib/ApiError";
+import { showToast } from "../../stores/toastStore";
+import { buildNewVenueValues, buildVenueRequest } from "../../validation/venueForm";
+import FormScreen from "../form/FormScreen";
+import NamesakeSheet from "./NamesakeSheet";
+import VenueFields from "./VenueFields";
+
+export default function NewVenueForm({ initialName }) {
+  const navigation = useNavigation();
+  const namesakeSearch = useFindNamesakesMutation();
+  const creation = useSaveVenueMutation();
+  const [namesakes, setNamesakes] = useState([]);
+  const isWarningOpen = namesakes.length > 0;
+
+  const form = useApiForm({
+    defaultValues: buildNewVenueValues(initialName),
+    async onSubmit(values) {
+      const request = buildVenueRequest(values);
+      // A submit from the open warning confirms that the venue is a different one.
+      if (!isWarningOpen) await requireNoNamesakes(request);
+      return creation.mutateAsync(request);
+    },
+    onSuccess(venue) {
+      showToast("Venue added");
+      navigation.replace("VenueClaim", { venueId: venue.id });
+    },
+  });
+
+  async function requireNoNamesakes(request) {
+    const { items } = await namesakeSearch.mutateAsync(request);
+    if (items.length === 0) return;
+    Keyboard.dismiss();
+    setNamesakes(items);
+    throw new ApiError({
+      code: "venue_has_namesake",
+      message: "A venue with a similar name is already listed nearby.",
+    });
+  }
+
+  function confirmNewVenue() {
+    form.submitForm();
+    setNamesakes([]);
+  }
+
+  function claimNamesake(venue) {
+    setNamesakes([]);
+    navigation.navigate("VenueClaim", { venueId: venue.id });
+  }
+
+  return (
+    <FormScreen form={form} title="Add a venue" subtitle="Free to list" submitLabel="Add venue">
+      <VenueFields control={form.control} />
+      {isWarningOpen && (
+        <NamesakeSheet
+          namesakes={namesakes}
+          onSelect={claimNamesake}
+          onConfirm={confirmNewVenue}
+          onClose={() => setNamesakes([])}
+        />
+      )}
+    </FormScreen>
+  );
+}

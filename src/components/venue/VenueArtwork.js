@@ -1,0 +1,13 @@
+import { getVenuePaletteId } from "../../utils/venueFormats";
+import Artwork from "../artwork/Artwork";
+
+export default function VenueArtwork({ venue, ...artworkProps }) {
+  return (
+    <Artwork
+      seed={venue.id}
+      styleId={getVenuePaletteId(venue.id)}
+      photoUrl={venue.photoUrl}
+      {...artworkProps}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import Lock from "lucide-react-native/icons/lock";
+import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { parseCapacity } from "../../validation/venueForm";
+import CurrencyField from "../form/CurrencyField";
+import TextField from "../form/TextField";
+import MapPointField from "../place/MapPointField";
+import TimeZoneField from "../place/TimeZoneField";
+import Notice from "../ui/Notice";
+import Row from "../ui/Row";
+import VenueGearFields from "./VenueGearFields";
+
+const CAPACITY_RULES = {
+  validate: (text) => parseCapacity(text) !== null || "Enter a number, such as 180.",
+};
+
+export default function VenueFields({ control, isIdentityFrozen = false }) {
+  const point = useWatch({ control, name: "point" });
+  const identityProps = isIdentityFrozen ? { readOnly: true, icon: Lock } : {};
+
+  return (
+    <>
+      {isIdentityFrozen && (
+        <Notice
+          tone="warning"
+          icon={Lock}
+          message="The name, address and map point are locked while a claim is in review."
+        />
+      )}
+      <TextField
+        control={control}
+        name="name"
+        label="Venue name"
+        rules={{ required: "Enter the venue's name." }}
+        autoCapitalize="words"
+        {...identityProps}
+      />
+      <TextField
+        control={control}
+        name="address"
+        label="Address"
+        placeholder="Street and number"
+        rules={{ required: "Enter the address." }}
+        autoCapitalize="words"
+        autoComplete="street-address"
+        {...identityProps}
+      />
+      <MapPointField
+        control={control}
+        name="point"
+        label="Map point"
+        hint="Put the pin on the door. Directions and check-ins use it."
+        rules={{ required: "Mark the venue on the map." }}
+        disabled={isIdentityFrozen}
+      />
+      <TimeZoneField control={control} name="timeZone" point={point} />
+      <Row gap={12} style={styles.columns}>
+        <TextField
+          control={control}
+          name="capacity"
+          label="Capacity"
+          hint="People it holds"
+          rules={CAPACITY_RULES}
+          inputMode="numeric"
+          style={styles.column}
+        />
+        <CurrencyField
+          control={control}
+          name="currency"
+          hint="For the fees you offer"
+          style={styles.column}
+        />
+      </Row>
+      <VenueGearFields control={control} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { alignItems: "flex-start" },
+  column: { flex: 1 },
+});

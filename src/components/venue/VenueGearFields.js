@@ -1,0 +1,97 @@
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import Plus from "lucide-react-native/icons/plus";
+import X from "lucide-react-native/icons/x";
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { colors, sizes } from "../../constants/theme";
+import { useParseGearMutation } from "../../hooks/useVenues";
+import FieldFrame from "../form/FieldFrame";
+import Input from "../form/Input";
+import Button from "../ui/Button";
+import ChipGroup from "../ui/ChipGroup";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+import GearEntryLabel from "./GearEntryLabel";
+import GearPickerSheet from "./GearPickerSheet";
+
+/** Holds `gear`, an array of `{text, gearId}`, and `gearText`, which is not yet split into it. */
+export default function VenueGearFields({ control }) {
+  const { field: gear, fieldState } = useController({ control, name: "gear" });
+  const { field: gearText } = useController({ control, name: "gearText" });
+  const parsing = useParseGearMutation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const error = fieldState.error ?? parsing.error;
+
+  function addTypedGear() {
+    parsing.mutate([...gear.value.map((entry) => entry.text), gearText.value], {
+      onSuccess({ items }) {
+        gear.onChange(items);
+        gearText.onChange("");
+      },
+    });
+  }
+
+  return (
+    <>
+      <FieldFrame label="Gear">
+        <Text>Bands see how much of their rider you cover before they apply.</Text>
+        <ChipGroup>
+          {gear.value.map((entry) => (
+            <Touchable
+              key={entry.text}
+              aria-label={`Remove ${entry.text}`}
+              style={styles.entry}
+              onPress={() => gear.onChange(gear.value.filter(({ text }) => text !== entry.text))}
+            >
+              <GearEntryLabel entry={entry}>
+                <X size={14} color={colors.textMuted} />
+              </GearEntryLabel>
+            </Touchable>
+          ))}
+        </ChipGroup>
+        <Button
+          label="Choose gear"
+          icon={LayoutGrid}
+          variant="secondary"
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </FieldFrame>
+      <FieldFrame
+        label="Or type or paste a list"
+        hint="One item a line, or separated by commas."
+        error={error?.message}
+      >
+        <Input
+          multiline
+          aria-label="Gear list"
+          placeholder="4 x wedges, drum kit, 2 DI boxes"
+          readOnly={parsing.isPending}
+          hasError={Boolean(error)}
+          value={gearText.value}
+          onChangeText={gearText.onChange}
+        />
+      </FieldFrame>
+      {gearText.value.trim() !== "" && (
+        <Button
+          label="Add to gear"
+          icon={Plus}
+          variant="secondary"
+          isBusy={parsing.isPending}
+          onPress={addTypedGear}
+        />
+      )}
+      {isPickerOpen && (
+        <GearPickerSheet
+          entries={gear.value}
+          onChange={gear.onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { maxWidth: "100%", minHeight: sizes.touchTarget, justifyContent: "center" },
+});

@@ -1,0 +1,31 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../constants/theme";
+import { formatDistance } from "../../utils/numberFormats";
+import { formatVenueAddress } from "../../utils/venueFormats";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+import VenueName from "../ui/VenueName";
+import VenueArtwork from "./VenueArtwork";
+
+/** A venue's picture, name and address. A search result also shows its distance. */
+export default function VenueRow({ venue, onPress }) {
+  const distance = Number.isFinite(venue.distanceKm) && formatDistance(venue.distanceKm);
+  return (
+    <Touchable style={styles.row} onPress={onPress}>
+      <VenueArtwork venue={venue} size={52} />
+      <View style={styles.lines}>
+        <VenueName name={venue.name} isVerified={venue.verified} numberOfLines={3} />
+        <Text variant="caption">
+          {[formatVenueAddress(venue), distance].filter(Boolean).join(" · ")}
+        </Text>
+      </View>
+      <ChevronRight size={18} color={colors.textMuted} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 12 },
+  lines: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,59 @@
+import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useAdapters } from "../adapters/AdapterContext";
+import queryClient from "../lib/queryClient";
+import * as claimApi from "../services/claimApi";
+import usePagedQuery from "./usePagedQuery";
+import useUpload from "./useUpload";
+
+/** These refusals mean that the claim was decided or withdrawn after the screen loaded. */
+function refetchOutdatedClaims(error) {
+  if (error.status === 404 || error.status === 409) queryClient.invalidateQueries();
+}
+
+export function useClaimUpload(venueId) {
+  return useUpload((file, options) => claimApi.submitClaim(venueId, file, options));
+}
+
+export function useWithdrawClaimMutation() {
+  return useMutation({ mutationFn: claimApi.withdrawClaim, onError: refetchOutdatedClaims });
+}
+
+export function useModerationClaimsQuery(state) {
+  return usePagedQuery({
+    queryKey: ["moderationClaims", state],
+    fetchPage: (cursor) => claimApi.listClaims({ state, cursor }),
+  });
+}
+
+export function useApproveClaimMutation() {
+  return useMutation({ mutationFn: claimApi.approveClaim, onError: refetchOutdatedClaims });
+}
+
+export function useRejectClaimMutation() {
+  return useMutation({
+    mutationFn: claimApi.rejectClaim,
+    onError: refetchOutdatedClaims,
+    meta: { showsErrorInline: true },
+  });
+}
+
+/** Opens a claim's proof in the phone's viewer. The download is deleted when the caller unmounts. */
+export function useOpenProofMutation() {
+  const { documentViewer } = useAdapters();
+  const mutation = useMutation({
+    mutationFn: (claim) =>
+      documentViewer.openDocument({
+        ...claimApi.getProofSource(claim.proofUrl),
+        mimeType: claim.proofMediaType,
+        title: "Proof",
+      }),
+    meta: { invalidates: [] },
+  });
+
+  useEffect(() => {
+    if (!mutation.isIdle) return () => documentViewer.deleteDownloads();
+  }, [documentViewer, mutation.isIdle]);
+
+  return mutation;
+}

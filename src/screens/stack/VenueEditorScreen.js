@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import Lock from "lucide-react-native/icons/lock";
+import EmptyResultView from "../../components/ui/EmptyResultView";
+import QueryView from "../../components/ui/QueryView";
+import Screen from "../../components/ui/Screen";
+import ScreenHeader from "../../components/ui/ScreenHeader";
+import EditVenueForm from "../../components/venue/EditVenueForm";
+import NewVenueForm from "../../components/venue/NewVenueForm";
+import { useManagedVenueQuery } from "../../hooks/useVenues";
+
+export default function VenueEditorScreen({ route }) {
+  const { venueId, name } = route.params ?? {};
+  return venueId ? <SavedVenueEditor venueId={venueId} /> : <NewVenueForm initialName={name} />;
+}
+
+function SavedVenueEditor({ venueId }) {
+  const navigation = useNavigation();
+  const query = useManagedVenueQuery(venueId);
+
+  if (query.data?.allowedActions.includes("edit")) return <EditVenueForm venue={query.data} />;
+  return (
+    <Screen>
+      <ScreenHeader title="Edit venue" subtitle={query.data?.name} />
+      <QueryView query={query}>
+        {() => (
+          <EmptyResultView
+            icon={Lock}
+            title="You can't edit this venue"
+            message="You can change its details once a moderator has approved your claim."
+            action={{
+              label: "See claim status",
+              onPress: () => navigation.replace("VenueClaim", { venueId }),
+            }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
