@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import Clock from "lucide-react-native/icons/clock";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../constants/theme";
+import { getAgreementStatus, getOtherPartyName } from "../../utils/agreementText";
+import { formatLocal, formatLocalDateTime } from "../../utils/dateFormats";
+import { formatFee } from "../../utils/numberFormats";
+import Card from "../ui/Card";
+import DateTile from "../ui/DateTile";
+import IconLabel from "../ui/IconLabel";
+import Row from "../ui/Row";
+import StatusPill from "../ui/StatusPill";
+import Text from "../ui/Text";
+
+export default function AgreementCard({ agreement }) {
+  const navigation = useNavigation();
+  const { id, state, startsAtLocal, viewerParty } = agreement;
+  const name = getOtherPartyName(agreement);
+  const fee = formatFee(agreement.fee, agreement.currency);
+  const status = getAgreementStatus(agreement);
+
+  return (
+    <Card
+      aria-label={[name, formatLocalDateTime(startsAtLocal), fee, status.label].join(", ")}
+      onPress={() => navigation.navigate("AgreementDetail", { agreementId: id })}
+    >
+      <Row gap={12}>
+        <DateTile localDateTime={startsAtLocal} />
+        <View style={styles.details}>
+          <Row>
+            <Text variant="subheading" numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
+            <Text
+              variant="heading"
+              color={state === "cancelled" ? colors.textMuted : colors.primary}
+            >
+              {fee}
+            </Text>
+          </Row>
+          <Text variant="caption" numberOfLines={1}>
+            {viewerParty === "band" ? "as" : "at"} {agreement[viewerParty].name}
+          </Text>
+          <Row wraps style={styles.statusRow}>
+            <IconLabel icon={Clock} label={formatLocal(startsAtLocal, "time")} />
+            <StatusPill {...status} />
+          </Row>
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flex: 1 },
+  name: { flex: 1 },
+  statusRow: { justifyContent: "space-between", marginTop: 4 },
+});

@@ -1,0 +1,62 @@
+import { formatLocal } from "./dateFormats";
+
+/** @import { AgreementResponse, ProposalResponse } from "../lib/apiTypes" */
+
+export const PARTY_LABELS = { band: "Band", venue: "Venue" };
+
+/** @param {AgreementResponse} agreement */
+export function getOtherParty({ viewerParty }) {
+  return viewerParty === "band" ? "venue" : "band";
+}
+
+/** @param {AgreementResponse} agreement */
+export function getOtherPartyName(agreement) {
+  return agreement[getOtherParty(agreement)].name;
+}
+
+/** @param {AgreementResponse} agreement */
+export function hasSigned({ bandSignedAt, venueSignedAt }, party) {
+  return (party === "band" ? bandSignedAt : venueSignedAt) !== null;
+}
+
+/**
+ * Returns the props of the agreement's StatusPill.
+ *
+ * @param {AgreementResponse} agreement
+ */
+export function getAgreementStatus(agreement) {
+  const { state, cancelledBy, lateCancel, allowedActions, viewerParty } = agreement;
+  if (state === "active") return { label: "Active", tone: "success" };
+  if (state === "completed") return { label: "Completed", tone: "neutral" };
+  if (cancelledBy) return { label: lateCancel ? "Cancelled late" : "Cancelled", tone: "danger" };
+  if (state === "cancelled") return { label: "Not signed", tone: "neutral" };
+  if (allowedActions.includes("sign")) return { label: "Your turn", tone: "warning" };
+  if (hasSigned(agreement, viewerParty)) return { label: "Their turn", tone: "info" };
+  return { label: "Date passed", tone: "warning" };
+}
+
+/** @param {ProposalResponse} proposal */
+export function describeProposalSource({ version, authorParty }) {
+  return version === 1 ? "Opening terms" : `From the ${authorParty}`;
+}
+
+export function formatNotice(cancelNoticeDays) {
+  return `${cancelNoticeDays} days’ notice`;
+}
+
+/** `May 14, 2027, 9:00 PM` */
+export function formatRecordTime(localDateTime) {
+  return `${formatLocal(localDateTime, "dateWithYear")}, ${formatLocal(localDateTime, "time")}`;
+}
+
+/** Cancelling exactly at the deadline is on time. */
+export function isPastCancelDeadline({ cancelDeadline }, nowMs) {
+  return nowMs > Date.parse(cancelDeadline);
+}
+
+/** @param {AgreementResponse} agreement An agreement with a `cancelledByParty`. */
+export function describeCancellation(agreement) {
+  const { cancelledByParty, cancelledAtLocal, lateCancel } = agreement;
+  const timing = lateCancel ? "after the deadline" : "with the agreed notice";
+  return `${agreement[cancelledByParty].name} cancelled on ${formatRecordTime(cancelledAtLocal)}, ${timing}.`;
+}
