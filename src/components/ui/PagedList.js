@@ -29,18 +29,24 @@ export default function PagedList({
     }
   }
 
+  function wrapPlaceholder(placeholder) {
+    return (
+      <ScreenScrollView
+        onRefresh={query.refetch}
+        onScroll={listProps.onScroll}
+        scrollEventThrottle={listProps.scrollEventThrottle}
+      >
+        {header}
+        <View style={styles.placeholder}>{placeholder}</View>
+      </ScreenScrollView>
+    );
+  }
+
   return (
-    <QueryView query={query} skeleton={skeleton}>
+    <QueryView query={query} skeleton={skeleton} wrapPlaceholder={wrapPlaceholder}>
       {({ items }) =>
         items.length === 0 ? (
-          <ScreenScrollView
-            onRefresh={query.refetch}
-            onScroll={listProps.onScroll}
-            scrollEventThrottle={listProps.scrollEventThrottle}
-          >
-            {header}
-            {emptyView}
-          </ScreenScrollView>
+          wrapPlaceholder(emptyView)
         ) : (
           <FlashList
             data={buildRows(items)}
@@ -80,6 +86,8 @@ function NextPageStatus({ query }) {
 const styles = StyleSheet.create({
   content: { padding: sizes.gutter, paddingBottom: 40 },
   header: { gap: 12, marginBottom: 12 },
+  // A skeleton or an EmptyResultView has its own padding.
+  placeholder: { flexGrow: 1, margin: -sizes.gutter },
   separator: { height: 12 },
   footer: { minHeight: sizes.touchTarget, marginTop: 12 },
 });

@@ -15,21 +15,26 @@ function describeLoadError(error) {
  * Renders a query's loading, error and offline states, and otherwise `children(data)`.
  * Loaded data outlives a failed refetch, unless the server now refuses it.
  */
-export default function QueryView({ query, skeleton = <CardListSkeleton />, children }) {
+export default function QueryView({
+  query,
+  skeleton = <CardListSkeleton />,
+  wrapPlaceholder = (placeholder) => placeholder,
+  children,
+}) {
   const { data, error } = query;
   const isRefused = error?.status === 403 || error?.status === 404;
 
   if (error && (data === undefined || isRefused)) {
-    return (
+    return wrapPlaceholder(
       <EmptyResultView
         {...describeLoadError(error)}
         isError
         message={error.message}
         action={{ label: "Try again", isBusy: query.isFetching, onPress: () => query.refetch() }}
-      />
+      />,
     );
   }
-  if (data === undefined) return skeleton;
+  if (data === undefined) return wrapPlaceholder(skeleton);
   return (
     <>
       <ConnectivityBanner updatedAtMs={query.dataUpdatedAt} />
