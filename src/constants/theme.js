@@ -3,6 +3,7 @@ export const colors = {
   primaryDark: "#064E3B",
   accent: "#059669",
   mint: "#6EE7B7",
+  amber: "#FBBF24",
   tint: "#ECFDF5",
   textStrong: "#0F172A",
   textBody: "#475569",

@@ -14,12 +14,21 @@ export default function Input({ icon: Icon, suffix, hasError, onBlur, style, ...
   }
 
   return (
-    <InputBox isFocused={isFocused} hasError={hasError} style={style}>
+    <InputBox
+      isFocused={isFocused}
+      hasError={hasError}
+      isDisabled={inputProps.readOnly}
+      style={style}
+    >
       {Icon && <Icon size={18} color={colors.textMuted} />}
       <TextInput
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          inputProps.readOnly && styles.readOnly,
+        ]}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         {...inputProps}
@@ -41,5 +50,6 @@ const styles = StyleSheet.create({
     fontSize: 16,
     color: colors.textStrong,
   },
+  readOnly: { color: colors.textBody },
   multiline: { minHeight: 96, paddingVertical: 12, textAlignVertical: "top" },
 });

@@ -6,16 +6,12 @@ import InputBox from "./InputBox";
 
 /** Looks like an input, and opens a picker. */
 export default function PickerButton({ icon: Icon, label, text, placeholder, hasError, ...props }) {
-  const isMuted = !text || props.disabled;
+  const textColor = props.disabled ? colors.textBody : colors.textStrong;
   return (
     <Touchable aria-label={label} aria-valuetext={text || placeholder} {...props}>
-      <InputBox hasError={hasError}>
+      <InputBox hasError={hasError} isDisabled={props.disabled}>
         <Icon size={18} color={colors.textMuted} />
-        <Text
-          variant="bodyLarge"
-          color={isMuted ? colors.textMuted : colors.textStrong}
-          style={styles.text}
-        >
+        <Text variant="bodyLarge" color={text ? textColor : colors.textMuted} style={styles.text}>
           {text || placeholder}
         </Text>
       </InputBox>

@@ -29,7 +29,7 @@ export default function PagedList({
     }
   }
 
-  function wrapPlaceholder(placeholder) {
+  function renderBelowHeader(content) {
     return (
       <ScreenScrollView
         onRefresh={query.refetch}
@@ -37,16 +37,22 @@ export default function PagedList({
         scrollEventThrottle={listProps.scrollEventThrottle}
       >
         {header}
-        <View style={styles.placeholder}>{placeholder}</View>
+        {content}
       </ScreenScrollView>
     );
   }
 
   return (
-    <QueryView query={query} skeleton={skeleton} wrapPlaceholder={wrapPlaceholder}>
+    <QueryView
+      query={query}
+      skeleton={skeleton}
+      wrapPlaceholder={(placeholder) =>
+        renderBelowHeader(<View style={styles.placeholder}>{placeholder}</View>)
+      }
+    >
       {({ items }) =>
         items.length === 0 ? (
-          wrapPlaceholder(emptyView)
+          renderBelowHeader(emptyView)
         ) : (
           <FlashList
             data={buildRows(items)}
@@ -86,7 +92,7 @@ function NextPageStatus({ query }) {
 const styles = StyleSheet.create({
   content: { padding: sizes.gutter, paddingBottom: 40 },
   header: { gap: 12, marginBottom: 12 },
-  // A skeleton or an EmptyResultView has its own padding.
+  // A skeleton or an error view has its own padding.
   placeholder: { flexGrow: 1, margin: -sizes.gutter },
   separator: { height: 12 },
   footer: { minHeight: sizes.touchTarget, marginTop: 12 },
