@@ -33,5 +33,5 @@ export const expoAudioMock = {
 
 /** Sends a `playbackStatusUpdate` event, with `fields` merged over a loaded, paused status. */
 export function emitAudioStatus(fields) {
-  return act(async () => listeners.forEach((listener) => listener({ ...READY_STATUS, ...fields })));
+  act(() => listeners.forEach((listener) => listener({ ...READY_STATUS, ...fields })));
 }
