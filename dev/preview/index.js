@@ -9,6 +9,7 @@ import createFakePushService from "../fakes/createFakePushService";
 import PreviewDatePicker from "./PreviewDatePicker";
 import PreviewMapView from "./PreviewMapView";
 import installPreviewUploads from "./installPreviewUploads";
+import previewDocumentViewer from "./previewDocumentViewer";
 import previewSharing from "./previewSharing";
 
 const adapters = {
@@ -16,6 +17,7 @@ const adapters = {
   MapView: PreviewMapView,
   calendar: createFakeCalendar(),
   crashReporter: { reportError: console.error },
+  documentViewer: previewDocumentViewer,
   location: createFakeLocation(),
   pushService: createFakePushService(),
   secureStore: AsyncStorage,

@@ -13,7 +13,9 @@ const output = createAudioOutput(handleAudioStatus);
 /** Pauses or resumes `track` if it is loaded, and otherwise starts it. */
 export function toggleTrack(track) {
   const { currentTrack, status, isFetchingQueue } = getState();
-  if (currentTrack?.id !== track.id || status === "idle") {
+  if (currentTrack?.id !== track.id || (status === "idle" && !isRadioTrack(track))) {
+    interruptRadio(track);
+  } else if (status === "idle") {
     startTrack(track);
   } else if (isFetchingQueue) {
     stopPlayback();
@@ -103,6 +105,14 @@ export function isRadioTrack(track) {
 
 function cueTracks([currentTrack = null, ...upcomingTracks]) {
   setState({ currentTrack, upcomingTracks });
+}
+
+/** Starts a picked track. The interrupted radio track returns to the front of the queue. */
+function interruptRadio(track) {
+  const { currentTrack, upcomingTracks } = getState();
+  const radioTracks = [currentTrack, ...upcomingTracks].filter(isRadioTrack);
+  setState({ upcomingTracks: radioTracks });
+  startTrack(track);
 }
 
 function startTrack(track) {

@@ -21,7 +21,10 @@ async function startTrack(track) {
 }
 
 function startRadio(titles) {
-  playback.setRadioQueue(titles.map((title) => buildTrack(title)), null);
+  playback.setRadioQueue(
+    titles.map((title) => buildTrack(title)),
+    null,
+  );
   return startTrack(getPlayerState().currentTrack);
 }
 

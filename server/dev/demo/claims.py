@@ -1,63 +1,88 @@
-"""Seeds venue claims in every state, with a drawn proof document."""
+"""Seeds venue claims in every state, with drawn proof documents."""
 
 from pathlib import Path
+from typing import NamedTuple
 
 from PIL import Image, ImageDraw
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.demo.content import Record, build_demo_id, read_records
+from dev.demo.content import build_demo_id
 from dev.demo.scene import Scene, build_instant
 from earshot.core.file_storage import FileStorage
 from earshot.venues.models import ClaimState, VenueClaim
 
-SUBMISSION_DAY_OFFSETS = {
-    ClaimState.APPROVED: -110,
-    ClaimState.REJECTED: -4,
-    ClaimState.PENDING: -1,
-}
-REJECTION_REASON = "This permit has expired. Please send the current one."
+# Older than the retention period, so an approved claim has no proof file.
+APPROVAL_DAY_OFFSET = -110
+
+
+class RecentClaim(NamedTuple):
+    venue_name: str
+    claimant_name: str
+    day_offset: int
+    proof_extension: str
+    rejection_reason: str | None = None
+
+    @property
+    def proof_key(self) -> str:
+        file_id = build_demo_id(f"{self.venue_name}/{self.claimant_name}")
+        return f"proofs/{file_id}.{self.proof_extension}"
+
+
+RECENT_CLAIMS = [
+    RecentClaim(
+        "Sundial Garden",
+        "Rafa Ortega",
+        -4,
+        "png",
+        "This permit has expired. Please send the current one.",
+    ),
+    RecentClaim("Larch Street Chapel", "Edith Calloway", -3, "png"),
+    RecentClaim("Blue Moth Tavern", "Rafa Ortega", -2, "pdf"),
+    RecentClaim("Blue Moth Tavern", "Gus Tanner", -1, "png"),
+]
 
 
 def seed_claims(session: AsyncSession, scene: Scene) -> None:
-    for record in read_records("venues.csv"):
-        if not record["claim"]:
-            continue
-        state = ClaimState(record["claim"])
-        day_offset = SUBMISSION_DAY_OFFSETS[state]
-        claim = VenueClaim(
-            venue_id=scene.venues[record["name"]].id,
-            user_id=scene.users[record["manager"]].id,
-            proof_key=_build_proof_key(record),
-            state=state,
-            reason=REJECTION_REASON if state == ClaimState.REJECTED else None,
-            created_at=build_instant(day_offset),
-            decided_at=None if state == ClaimState.PENDING else build_instant(day_offset + 1),
+    session.add_all(
+        VenueClaim(
+            venue_id=venue.id,
+            user_id=venue.claimed_by,
+            state=ClaimState.APPROVED,
+            created_at=build_instant(APPROVAL_DAY_OFFSET - 1),
+            decided_at=build_instant(APPROVAL_DAY_OFFSET),
         )
-        session.add(claim)
+        for venue in scene.venues.values()
+        if venue.verified
+    )
+    session.add_all(
+        VenueClaim(
+            venue_id=scene.venues[claim.venue_name].id,
+            user_id=scene.users[claim.claimant_name].id,
+            proof_key=claim.proof_key,
+            state=ClaimState.REJECTED if claim.rejection_reason else ClaimState.PENDING,
+            reason=claim.rejection_reason,
+            created_at=build_instant(claim.day_offset),
+            decided_at=build_instant(claim.day_offset + 1) if claim.rejection_reason else None,
+        )
+        for claim in RECENT_CLAIMS
+    )
 
 
 def write_missing_proof_files(file_storage: FileStorage) -> None:
-    for record in read_records("venues.csv"):
-        proof_key = _build_proof_key(record)
-        if proof_key and not file_storage.get_path(proof_key).exists():
-            _draw_proof(record, file_storage.get_path(proof_key))
+    for claim in RECENT_CLAIMS:
+        path = file_storage.get_path(claim.proof_key)
+        if not path.exists():
+            _draw_proof(claim, path)
 
 
-def _build_proof_key(venue_record: Record) -> str | None:
-    """The approved claims have no file, because they are older than its retention period."""
-    has_file = venue_record["claim"] in (ClaimState.PENDING, ClaimState.REJECTED)
-    return f"proofs/{build_demo_id(venue_record['name'])}.png" if has_file else None
-
-
-def _draw_proof(venue_record: Record, path: Path) -> None:
+def _draw_proof(claim: RecentClaim, path: Path) -> None:
     image = Image.new("RGB", (900, 600), "ivory")
     drawing = ImageDraw.Draw(image)
     drawing.rectangle((24, 24, 876, 576), outline="darkslategray", width=4)
     lines = [
-        ("LIVE MUSIC PERMIT", 30, 120),
-        (venue_record["name"], 64, 250),
-        (f"{venue_record['address']}, {venue_record['town']}", 30, 330),
-        (f"Issued to {venue_record['manager']}", 30, 420),
+        ("LIVE MUSIC PERMIT", 30, 130),
+        (claim.venue_name, 64, 270),
+        (f"Issued to {claim.claimant_name}", 30, 380),
         ("Sample document", 20, 530),
     ]
     for text, font_size, y in lines:

@@ -1,16 +1,19 @@
 """Seeds the gigs that bands list themselves."""
 
-from collections import defaultdict
 from datetime import datetime
 from itertools import cycle
 from random import Random
+from uuid import UUID
 
+from sqlalchemy import select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.content import read_records
-from dev.demo.scene import TIME_ZONE, Scene, build_instant
+from dev.demo.scene import TIME_ZONE, Scene, build_instant, get_local_date
 from earshot.bands.models import Band
+from earshot.bookings.models import Application, Slot
 from earshot.core.clock import get_current_time
+from earshot.core.local_time import convert_to_local_time
 from earshot.gigs.models import GIG_DURATION, Gig, GigSource, GigState
 from earshot.venues.models import Venue
 
@@ -27,12 +30,12 @@ OUTDOOR_GIGS = [
 ]
 
 
-def seed_gigs(session: AsyncSession, scene: Scene) -> None:
-    session.add_all(_build_venue_schedules(scene))
+async def seed_gigs(session: AsyncSession, scene: Scene) -> None:
     for band_name, place_name, lat, lng, day_offset in OUTDOOR_GIGS:
         gig = _build_gig(scene.bands[band_name], build_instant(day_offset, "17:00"), "Free")
         gig.place_name, gig.lat, gig.lng = place_name, lat, lng
         session.add(gig)
+    session.add_all(_build_venue_schedules(scene, await _load_taken_days(session)))
 
 
 def build_venue_gig(band: Band, venue: Venue, starts_at: datetime, price_note: str) -> Gig:
@@ -54,10 +57,25 @@ def _build_gig(band: Band, starts_at: datetime, price_note: str) -> Gig:
     )
 
 
-def _build_venue_schedules(scene: Scene) -> list[Gig]:
-    """Fill each venue's calendar from its styles. A band plays at most once a day."""
+async def _load_taken_days(session: AsyncSession) -> set[tuple[UUID, int]]:
+    """Return a band or venue id and a day offset for each existing gig and slot."""
+    rows = await session.execute(
+        union(
+            select(Gig.band_id, Gig.starts_at),
+            select(Gig.venue_id, Gig.starts_at),
+            select(Slot.venue_id, Slot.starts_at),
+            select(Application.band_id, Slot.starts_at).join(Application.slot),
+        )
+    )
+    return {
+        (profile_id, (convert_to_local_time(starts_at, TIME_ZONE).date() - get_local_date()).days)
+        for profile_id, starts_at in rows
+    }
+
+
+def _build_venue_schedules(scene: Scene, taken_days: set[tuple[UUID, int]]) -> list[Gig]:
+    """Fill each venue's calendar from its styles. No band or venue has two gigs in a day."""
     random = Random(0)
-    busy_band_ids = defaultdict(set)
     gigs = []
     for venue_index, record in enumerate(read_records("venues.csv")):
         venue = scene.venues[record["name"]]
@@ -67,11 +85,11 @@ def _build_venue_schedules(scene: Scene) -> list[Gig]:
             available_bands = [
                 band
                 for band in scene.bands.values()
-                if band.styles[0] == style and band.id not in busy_band_ids[day_offset]
+                if band.styles[0] == style and (band.id, day_offset) not in taken_days
             ]
-            if available_bands:
+            if available_bands and (venue.id, day_offset) not in taken_days:
                 band = random.choice(available_bands)
-                busy_band_ids[day_offset].add(band.id)
+                taken_days.add((band.id, day_offset))
                 starts_at = build_instant(day_offset, random.choice(START_TIMES))
                 gigs.append(build_venue_gig(band, venue, starts_at, random.choice(PRICE_NOTES)))
     return gigs

@@ -23,6 +23,7 @@ from sqlalchemy.schema import CreateSchema
 
 from dev.demo.scene import get_local_date
 from earshot.accounts.models import User
+from earshot.bands.models import Follow
 from earshot.core.models import Base
 
 metadata = MetaData(schema="demo")
@@ -47,7 +48,7 @@ async def has_table(session: AsyncSession, table: Table) -> bool:
 
 
 async def mark_database(session: AsyncSession) -> None:
-    """Create the mark, and record every existing row that has a timestamp as seeded."""
+    """Create the mark, and record the existing rows of the dated tables as seeded."""
     await session.flush()
     await session.execute(CreateSchema(metadata.schema))
     connection = await session.connection()
@@ -59,7 +60,12 @@ async def mark_database(session: AsyncSession) -> None:
 
 
 def list_dated_tables() -> list[Table]:
-    return [table for table in Base.metadata.tables.values() if list_timestamp_columns(table)]
+    """Omit users and follows: they are most of the rows, and their age does not date the demo."""
+    return [
+        table
+        for table in Base.metadata.tables.values()
+        if list_timestamp_columns(table) and table not in (User.__table__, Follow.__table__)
+    ]
 
 
 def list_timestamp_columns(table: Table) -> list[Column]:

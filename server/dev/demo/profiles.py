@@ -11,7 +11,7 @@ from dev.demo.scene import TIME_ZONE, Scene, build_instant
 from earshot.accounts.models import Role, User
 from earshot.bands.models import Band
 from earshot.core.geography import Point
-from earshot.venues.models import ClaimState, Venue
+from earshot.venues.models import Venue
 
 DOWNTOWN = Point(30.2672, -97.7431)
 CREATION_DAY_OFFSET = -120
@@ -49,7 +49,7 @@ def build_user(display_name: str, role: str, email: str | None = None) -> User:
 
 
 def _build_venue(record: Record, manager: User) -> Venue:
-    is_verified = record["claim"] == ClaimState.APPROVED
+    is_verified = record["verified"] == "true"
     return Venue(
         id=build_demo_id(record["name"]),
         name=record["name"],

@@ -79,6 +79,8 @@ async def _release_used_rows(session: AsyncSession) -> None:
         *(
             select(slot_id).select_from(table).where(~build_seeded_condition(table))
             for table, slot_id in SLOT_ID_EXPRESSIONS.items()
+            # Reading a notification changes its fingerprint, but is no action on the booking.
+            if table is not Notification.__table__
         ),
     )
     used_slot_ids = (await session.scalars(used_slots)).all()

@@ -27,9 +27,13 @@ def get_local_date() -> date:
     return convert_to_local_time(get_current_time(), TIME_ZONE).date()
 
 
-def build_instant(day_offset: int, local_time: str = "12:00") -> datetime:
-    """Return the instant of `local_time` in Austin, `day_offset` days from today."""
-    day = get_local_date() + timedelta(days=day_offset)
-    return datetime.combine(day, time.fromisoformat(local_time), ZoneInfo(TIME_ZONE)).astimezone(
-        UTC
-    )
+def build_local_time(day_offset: int, time_of_day: str, today: date) -> datetime:
+    return datetime.combine(today + timedelta(days=day_offset), time.fromisoformat(time_of_day))
+
+
+def build_instant(
+    day_offset: int, time_of_day: str = "12:00", today: date | None = None
+) -> datetime:
+    """Return the instant of `time_of_day` in Austin, `day_offset` days from today."""
+    local_time = build_local_time(day_offset, time_of_day, today or get_local_date())
+    return local_time.replace(tzinfo=ZoneInfo(TIME_ZONE)).astimezone(UTC)

@@ -1,8 +1,9 @@
 """Creates the demo in an empty database, or brings an earlier demo up to date."""
 
+from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.demo.audience import seed_audience
+from dev.demo.audience import seed_fan, seed_other_followers
 from dev.demo.bookings import seed_bookings
 from dev.demo.claims import seed_claims
 from dev.demo.gigs import seed_gigs
@@ -10,8 +11,11 @@ from dev.demo.live_gig import ensure_live_gig
 from dev.demo.mark import has_table, mark_database, mark_table, refuse_unmarked_database
 from dev.demo.profiles import seed_profiles
 from dev.demo.redating import redate_demo
+from dev.demo.scene import build_instant
 from dev.demo.tracks import seed_tracks
+from earshot.core.rate_limits import RateLimitCounter
 from earshot.migrations.runner import migrate_database
+from earshot.notifications.models import EmailDelivery, Notification
 
 
 async def prepare_demo(session: AsyncSession) -> None:
@@ -30,6 +34,20 @@ async def _seed_demo(session: AsyncSession) -> None:
     scene = await seed_profiles(session)
     seed_claims(session, scene)
     seed_tracks(session)
-    seed_gigs(session, scene)
-    await seed_audience(session, scene)
+    await seed_fan(session, scene)
     await seed_bookings(session, scene)
+    await seed_gigs(session, scene)
+    # After the bookings, whose gigs would otherwise notify thousands of followers.
+    await seed_other_followers(session, scene)
+    await _settle_side_effects(session)
+
+
+async def _settle_side_effects(session: AsyncSession) -> None:
+    """Make the replayed actions look like history: nothing to email, and old notices read."""
+    await session.execute(delete(EmailDelivery))
+    await session.execute(delete(RateLimitCounter))
+    await session.execute(
+        update(Notification)
+        .where(Notification.created_at < build_instant(-1, "00:00"))
+        .values(read_at=Notification.created_at)
+    )

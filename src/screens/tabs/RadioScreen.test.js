@@ -124,7 +124,9 @@ test("Follow follows the track's band", async () => {
 
   await pressButton("Follow");
 
-  await waitFor(() => expect(server.getRequests("PUT /follows/{band_id}")).toMatchObject([{ params: { band_id: "first-band" } }]));
+  await waitFor(() =>
+    expect(server.getRequests("POST /follows")).toMatchObject([{ body: { bandId: "first-band" } }]),
+  );
 });
 
 test("Add to plans saves the band's next gig", async () => {
@@ -132,7 +134,9 @@ test("Add to plans saves the band's next gig", async () => {
 
   await pressButton("Add to plans");
 
-  await waitFor(() => expect(server.getRequests("POST /plans")).toMatchObject([{ body: { gigId: "next-gig" } }]));
+  await waitFor(() =>
+    expect(server.getRequests("POST /plans")).toMatchObject([{ body: { gigId: "next-gig" } }]),
+  );
 });
 
 test("the compact bar on another tab returns to the radio", async () => {
