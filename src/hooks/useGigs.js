@@ -22,14 +22,22 @@ function findCachedSummary(gigId) {
   return null;
 }
 
-/** Queries a GigDetail. Until it has loaded, `data` is the gig's cached GigSummary, if any. */
-export function useGig(gigId) {
-  const query = useQuery({
+function buildGigQuery(gigId) {
+  return {
     queryKey: ["gigs", "detail", gigId],
     queryFn: () => getGig(gigId),
     gcTime: Infinity,
     meta: { isPublic: true, isPersisted: true },
-  });
+  };
+}
+
+export function fetchGig(gigId) {
+  return queryClient.fetchQuery(buildGigQuery(gigId));
+}
+
+/** Queries a GigDetail. Until it has loaded, `data` is the gig's cached GigSummary, if any. */
+export function useGig(gigId) {
+  const query = useQuery(buildGigQuery(gigId));
   return query.data ? query : { ...query, ...findCachedSummary(gigId) };
 }
 

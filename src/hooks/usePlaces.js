@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { getNearestPlace, listNearbyTimeZones, searchPlaces } from "../services/placeApi";
+import { formatPlaceName } from "../utils/placeFormats";
 
 const PLACE_QUERY_OPTIONS = { staleTime: 60 * 60_000, meta: { isPublic: true } };
 
@@ -22,6 +23,13 @@ export function useNearestPlace(point) {
     queryFn: () => getNearestPlace(point),
     enabled: Boolean(point),
   });
+}
+
+/** @param {import("../stores/mapStore").Area | null} area */
+export function useAreaName(area) {
+  const { data: nearestPlace } = useNearestPlace(area);
+  if (!area) return "Town or postcode";
+  return area.name ?? (nearestPlace ? formatPlaceName(nearestPlace) : "This area");
 }
 
 export function useNearbyTimeZones(point) {

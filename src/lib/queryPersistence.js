@@ -1,12 +1,65 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 
+// The cache is one AsyncStorage row, and Android cannot read a row over 2 MB. A UTF-16 code unit
+// takes at most 3 bytes in UTF-8.
+const MAX_CACHE_LENGTH = 600_000;
+
+/** Returns `query` as it is stored: stale, with no error, and cut to `meta.maxPersistedPages`. */
+function convertToStoredQuery(query) {
+  const pageCount = query.meta.maxPersistedPages;
+  const { data } = query.state;
+  const state = {
+    ...query.state,
+    data: pageCount
+      ? { pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount) }
+      : data,
+    status: "success",
+    error: null,
+    fetchFailureReason: null,
+    isInvalidated: true,
+  };
+  return { ...query, state };
+}
+
+/** Orders the user's own data before public data, and newer data before older. */
+function comparePriority(first, second) {
+  return (
+    Number(Boolean(first.meta.isPublic)) - Number(Boolean(second.meta.isPublic)) ||
+    second.state.dataUpdatedAt - first.state.dataUpdatedAt
+  );
+}
+
+function selectQueriesWithinLimit(queries) {
+  const selectedQueries = [];
+  let remainingLength = MAX_CACHE_LENGTH;
+  for (const query of queries.map(convertToStoredQuery).sort(comparePriority)) {
+    const { length } = JSON.stringify(query);
+    if (length > remainingLength) continue;
+    selectedQueries.push(query);
+    remainingLength -= length;
+  }
+  return selectedQueries;
+}
+
+function serializeCache(cache) {
+  const queries = selectQueriesWithinLimit(cache.clientState.queries);
+  return JSON.stringify({ ...cache, clientState: { ...cache.clientState, queries } });
+}
+
+/** A failed refetch keeps the data that an offline start needs, unless the server refused it. */
+function shouldDehydrateQuery({ meta, state }) {
+  const isRefused = state.error?.status === 403 || state.error?.status === 404;
+  return Boolean(meta?.isPersisted) && state.data !== undefined && !isRefused;
+}
+
 export const persistOptions = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "query-cache.v1" }),
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: "query-cache.v1",
+    serialize: serializeCache,
+  }),
   maxAge: Infinity,
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
-  dehydrateOptions: {
-    // A query whose refetch failed still holds the data that an offline start needs.
-    shouldDehydrateQuery: (query) => query.meta?.isPersisted && query.state.data !== undefined,
-  },
+  dehydrateOptions: { shouldDehydrateQuery },
 };

@@ -1,2 +1,3 @@
-// SCAFFOLD
-export default [];
+import GigListScreen from "../../screens/stack/GigListScreen";
+
+export default [{ name: "GigList", component: GigListScreen }];

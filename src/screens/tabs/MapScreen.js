@@ -1,13 +1,86 @@
-// SCAFFOLD
-import AccountGate from "../../components/account/AccountGate";
+import { useIsFocused } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import AreaPicker from "../../components/map/AreaPicker";
+import GigCardSheet from "../../components/map/GigCardSheet";
+import GigMap from "../../components/map/GigMap";
+import MapFooter from "../../components/map/MapFooter";
+import MapHeader from "../../components/map/MapHeader";
+import MapStatus from "../../components/map/MapStatus";
+import SearchAreaButton from "../../components/map/SearchAreaButton";
 import Screen from "../../components/ui/Screen";
-import ScreenHeader from "../../components/ui/ScreenHeader";
+import useGigFocus from "../../hooks/useGigFocus";
+import { useGigSearch, useRemainingPages } from "../../hooks/useGigSearch";
+import useLayoutSize from "../../hooks/useLayoutSize";
+import useMapCamera from "../../hooks/useMapCamera";
+import useNearMe from "../../hooks/useNearMe";
+import { clearSelection, useMapStore } from "../../stores/mapStore";
+import { getPointId } from "../../utils/gigPins";
 
-export default function MapScreen() {
+const NO_GIGS = [];
+
+/** Accepts a `gigId` parameter, which moves the map to that gig. */
+export default function MapScreen({ route }) {
+  const focusedGigId = route.params?.gigId;
+  const isFocused = useIsFocused();
+  const [size, updateSize] = useLayoutSize();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [isAreaPickerOpen, setIsAreaPickerOpen] = useState(false);
+  const openAreaPicker = () => setIsAreaPickerOpen(true);
+
+  const search = useGigSearch({ isEnabled: isFocused });
+  const { area } = search.filters;
+  const mapCamera = useMapCamera(area, search.data?.radiusKm);
+  const nearMe = useNearMe({
+    isMapVisible: isFocused,
+    skipsFirstSearch: Boolean(focusedGigId),
+    onAreaNeeded: openAreaPicker,
+  });
+  useRemainingPages(search);
+  useGigFocus(focusedGigId);
+
+  const gigs = search.data?.items ?? NO_GIGS;
+  const selectedPointIds = useMapStore((state) => state.selectedPointIds);
+  const selectedGigs = useMemo(
+    () => gigs.filter((gig) => selectedPointIds.includes(getPointId(gig))),
+    [gigs, selectedPointIds],
+  );
+  const hasSelection = selectedGigs.length > 0;
+  const bottomInset = hasSelection ? sheetHeight : 0;
+
   return (
-    <Screen>
-      <ScreenHeader isTab title="Map" />
-      <AccountGate />
+    <Screen style={styles.screen} onLayout={updateSize}>
+      <GigMap
+        gigs={gigs}
+        selectedGigs={selectedGigs}
+        mapCamera={mapCamera}
+        size={size}
+        bottomInset={bottomInset}
+      />
+      <MapHeader search={search} onAreaPress={openAreaPicker}>
+        {mapCamera.hasUserMoved && <SearchAreaButton camera={mapCamera.camera} size={size} />}
+      </MapHeader>
+      <MapFooter search={search} nearMe={nearMe} bottomInset={bottomInset}>
+        {!hasSelection && (
+          <MapStatus search={search} nearMe={nearMe} onChooseArea={openAreaPicker} />
+        )}
+      </MapFooter>
+      {hasSelection && (
+        <GigCardSheet
+          key={selectedPointIds[0]}
+          gigs={selectedGigs}
+          mapHeight={size.height}
+          onHeightChange={setSheetHeight}
+          onClose={clearSelection}
+        />
+      )}
+      {isAreaPickerOpen && isFocused && (
+        <AreaPicker area={area} nearMe={nearMe} onClose={() => setIsAreaPickerOpen(false)} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { overflow: "hidden" },
+});

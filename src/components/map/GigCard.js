@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../constants/theme";
+import useCurrentTime from "../../hooks/useCurrentTime";
+import { useDistanceKm } from "../../hooks/useUserPosition";
+import { formatGigStart } from "../../utils/gigTiming";
+import { formatDistance } from "../../utils/numberFormats";
+import Artwork from "../artwork/Artwork";
+import Row from "../ui/Row";
+import StyleTag from "../ui/StyleTag";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+import VenueName from "../ui/VenueName";
+
+/** A gig in the map's sheet. It is smaller with `isCompact`, for a pin with several gigs. */
+export default function GigCard({ gig, isCompact }) {
+  const navigation = useNavigation();
+  const nowMs = useCurrentTime();
+  const distanceKm = useDistanceKm(gig);
+
+  return (
+    <Touchable
+      style={styles.card}
+      onPress={() => navigation.navigate("GigDetail", { gigId: gig.id })}
+    >
+      <Artwork
+        seed={gig.bandId}
+        styleId={gig.style}
+        photoUrl={gig.bandPhotoUrl}
+        size={isCompact ? 84 : 108}
+      />
+      <View style={[styles.lines, !isCompact && styles.spacedLines]}>
+        <Text variant="overline" color={colors.primary}>
+          {formatGigStart(gig, nowMs)}
+        </Text>
+        <Text variant={isCompact ? "subheading" : "heading"} numberOfLines={2}>
+          {gig.bandName}
+        </Text>
+        <Row gap={4}>
+          <VenueName name={gig.placeName} isVerified={gig.venueVerified} variant="body" />
+          {distanceKm !== null && (
+            <Text style={styles.fixed}>{`· ${formatDistance(distanceKm)}`}</Text>
+          )}
+        </Row>
+        <Row>
+          <StyleTag styleId={gig.style} />
+          <Text variant="label" numberOfLines={1} style={styles.lines}>
+            {gig.priceNote}
+          </Text>
+          <ChevronRight size={18} color={colors.textMuted} />
+        </Row>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: 14 },
+  lines: { flex: 1 },
+  spacedLines: { gap: 4 },
+  fixed: { flexShrink: 0 },
+});

@@ -1,0 +1,68 @@
+import BottomSheet, { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { useFocusEffect } from "@react-navigation/native";
+import X from "lucide-react-native/icons/x";
+import { useCallback } from "react";
+import { BackHandler, Platform, StyleSheet } from "react-native";
+import { MAX_SHEET_HEIGHT_RATIO } from "../../constants/mapDefaults";
+import { colors, radii, shadows, sizes } from "../../constants/theme";
+import { formatCount } from "../../utils/numberFormats";
+import IconButton from "../ui/IconButton";
+import Row from "../ui/Row";
+import Text from "../ui/Text";
+import GigCard from "./GigCard";
+
+function useAndroidBackButton(onPress) {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== "android") return;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onPress();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onPress]),
+  );
+}
+
+/** The gigs of the selected pin. Unlike a Sheet it is not modal, so the map stays usable. */
+export default function GigCardSheet({ gigs, mapHeight, onHeightChange, onClose }) {
+  const hasSeveralGigs = gigs.length > 1;
+  useAndroidBackButton(onClose);
+
+  return (
+    <BottomSheet
+      accessible={false}
+      enablePanDownToClose
+      maxDynamicContentSize={mapHeight * MAX_SHEET_HEIGHT_RATIO}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onAnimate={(fromIndex, toIndex, fromY, toY) => onHeightChange(mapHeight - toY)}
+      onChange={(index, y) => onHeightChange(mapHeight - y)}
+      onClose={onClose}
+    >
+      <BottomSheetFlatList
+        data={gigs}
+        keyExtractor={(gig) => gig.id}
+        renderItem={({ item }) => <GigCard gig={item} isCompact={hasSeveralGigs} />}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          hasSeveralGigs ? (
+            <Row style={styles.header}>
+              <Text role="heading" variant="heading">
+                {formatCount(gigs.length, "gig")} here
+              </Text>
+              <IconButton icon={X} label="Close" variant="plain" onPress={onClose} />
+            </Row>
+          ) : null
+        }
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: radii.card, boxShadow: shadows.floating },
+  handle: { width: 40, backgroundColor: colors.borderStrong },
+  content: { gap: 12, paddingHorizontal: sizes.gutter, paddingBottom: 28 },
+  header: { justifyContent: "space-between", marginRight: -12, marginBottom: -8 },
+});

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { selectPoints, updateFilters } from "../stores/mapStore";
+import { showErrorToast } from "../stores/toastStore";
+import { getPointId } from "../utils/gigPins";
+import { getGigDate } from "../utils/gigTiming";
+import { fetchGig } from "./useGigs";
+
+const FOCUS_RADIUS_KM = 10;
+const FOCUS_ZOOM = 13.5;
+
+function focusGig(gig) {
+  const area = { lat: gig.lat, lng: gig.lng, radiusKm: FOCUS_RADIUS_KM, zoom: FOCUS_ZOOM };
+  updateFilters({ area, day: getGigDate(gig), styleIds: [] });
+  selectPoints([getPointId(area)]);
+}
+
+/** Moves the map to the place and day of the route's `gigId`, and opens that gig's card. */
+export default function useGigFocus(gigId) {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!gigId) return;
+    fetchGig(gigId)
+      .then(focusGig, showErrorToast)
+      .finally(() => navigation.setParams({ gigId: undefined }));
+  }, [gigId, navigation]);
+}

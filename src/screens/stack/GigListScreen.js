@@ -1,0 +1,67 @@
+import SearchX from "lucide-react-native/icons/search-x";
+import GigRow from "../../components/gig/GigRow";
+import StyleChips from "../../components/map/StyleChips";
+import WhenFilter from "../../components/map/WhenFilter";
+import EmptyResultView from "../../components/ui/EmptyResultView";
+import PagedList from "../../components/ui/PagedList";
+import Screen from "../../components/ui/Screen";
+import ScreenHeader from "../../components/ui/ScreenHeader";
+import SectionLabel from "../../components/ui/SectionLabel";
+import StyleTag from "../../components/ui/StyleTag";
+import useCurrentTime from "../../hooks/useCurrentTime";
+import { useGigSearch } from "../../hooks/useGigSearch";
+import { useAreaName } from "../../hooks/usePlaces";
+import { clearFilters, hasActiveFilters } from "../../stores/mapStore";
+import { formatGigDate, getGigDate } from "../../utils/gigTiming";
+import { formatCount, formatDistance } from "../../utils/numberFormats";
+
+/** Inserts a `{dayLabel}` row before the first gig of each day. */
+function insertDayLabels(gigs, nowMs) {
+  return gigs.flatMap((gig, index) => {
+    if (index > 0 && getGigDate(gigs[index - 1]) === getGigDate(gig)) return [gig];
+    return [{ id: `day-${gig.id}`, dayLabel: formatGigDate(gig, nowMs, "longDate") }, gig];
+  });
+}
+
+function renderRow({ item }) {
+  if (item.dayLabel) return <SectionLabel>{item.dayLabel}</SectionLabel>;
+  return <GigRow gig={item} trailing={<StyleTag styleId={item.style} />} />;
+}
+
+/** The map's results as a list. */
+export default function GigListScreen({ navigation }) {
+  const search = useGigSearch();
+  const { data, filters } = search;
+  const areaName = useAreaName(filters.area);
+  const nowMs = useCurrentTime();
+  const emptyAction = hasActiveFilters(filters)
+    ? { label: "Clear filters", onPress: clearFilters }
+    : { label: "Back to the map", onPress: () => navigation.goBack() };
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={data ? formatCount(data.totalCount, "gig") : "Gigs"}
+        subtitle={data ? `${areaName} · ${formatDistance(data.radiusKm)}` : areaName}
+      >
+        <WhenFilter filters={filters} />
+      </ScreenHeader>
+      <StyleChips search={search} />
+      <PagedList
+        key={JSON.stringify(data?.filters)}
+        query={search}
+        buildRows={(gigs) => insertDayLabels(gigs, nowMs)}
+        getItemType={(row) => (row.dayLabel ? "day" : "gig")}
+        renderItem={renderRow}
+        emptyView={
+          <EmptyResultView
+            icon={SearchX}
+            title="No gigs to list"
+            message="Try another day, style or area."
+            action={emptyAction}
+          />
+        }
+      />
+    </Screen>
+  );
+}
