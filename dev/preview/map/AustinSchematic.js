@@ -4,7 +4,7 @@ import { getKmPerDp, projectPoint } from "../../../src/utils/mapProjection";
 import * as austin from "./austinFeatures";
 
 const PALETTE = {
-  land: "#EBEEF1",
+  land: "#E9EDF1",
   street: "#FFFFFF",
   highwayEdge: "#DCE1E7",
   park: "#D0E7D2",
@@ -14,8 +14,6 @@ const PALETTE = {
 const CITY_BLOCK_KM = 0.11;
 const MIN_BLOCK_SIZE = 26;
 const BLOCKS_PER_AVENUE = 4;
-const MIN_DISTRICT_ZOOM = 10.5;
-const MIN_TOWN_ZOOM = 7;
 
 /** Draws Austin's river, parks and highways over a street grid that repeats everywhere. */
 export default memo(function AustinSchematic({ camera, size }) {
@@ -24,7 +22,7 @@ export default memo(function AustinSchematic({ camera, size }) {
   const getStrokeWidth = (widthKm, minimumDp) => Math.max(widthKm, minimumDp / dpPerKm);
   const riverWidth = getStrokeWidth(0.2, Math.max(2, (camera.zoom - 7) * 2.6));
   const highwayWidth = getStrokeWidth(0.04, Math.max(2, (camera.zoom - 6) * 1.1));
-  const labels = camera.zoom >= MIN_DISTRICT_ZOOM ? austin.DISTRICTS : austin.TOWNS;
+  const labels = austin.LABELS.filter(([, , , minimumZoom]) => camera.zoom >= minimumZoom);
 
   return (
     <svg aria-hidden width={size.width} height={size.height} display="block">
@@ -52,17 +50,11 @@ export default memo(function AustinSchematic({ camera, size }) {
         />
         <path d={austin.HIGHWAYS.join("")} stroke={PALETTE.street} strokeWidth={highwayWidth} />
       </g>
-      {camera.zoom >= MIN_TOWN_ZOOM &&
-        labels.map(([name, x, y]) => (
-          <text
-            key={name}
-            x={origin.x + x * dpPerKm}
-            y={origin.y + y * dpPerKm}
-            style={LABEL_STYLE}
-          >
-            {name}
-          </text>
-        ))}
+      {labels.map(([name, x, y]) => (
+        <text key={name} x={origin.x + x * dpPerKm} y={origin.y + y * dpPerKm} style={LABEL_STYLE}>
+          {name}
+        </text>
+      ))}
     </svg>
   );
 });

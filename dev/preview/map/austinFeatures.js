@@ -53,33 +53,31 @@ export const HIGHWAYS = [
   "M-0.2 -13.6 L-4.4 -10.4 L-8 -4.4 L-6.6 -0.4 L-4.2 4",
 ];
 
-/** `[name, x, y]` */
-export const DISTRICTS = [
-  ["Downtown", 0.1, -0.35],
-  ["East Austin", 3.6, -0.2],
-  ["Hyde Park", 1, -4.7],
-  ["Tarrytown", -2.6, -3.5],
-  ["Zilker", -2.6, 1.7],
-  ["South Congress", -1.4, 4],
-  ["Riverside", 2.6, 4.5],
-  ["Crestview", 1.4, -8.6],
-  ["West Lake Hills", -6.6, -2.8],
-  ["Windsor Park", 5.6, -5.9],
-  ["Sunset Valley", -6.8, 5.2],
-  ["McKinney Falls", 2, 9.5],
-];
-
-/** `[name, x, y]` */
-export const TOWNS = [
-  ["Austin", 0, -2.6],
-  ["Round Rock", 6, -27],
-  ["Georgetown", 6, -42],
-  ["Lakeway", -23, -10],
-  ["Buda", -9, 20],
-  ["San Marcos", -19, 43],
-  ["Bastrop", 41, 17],
-  ["Manor", 18, -10],
-  ["Temple", 38, -92],
-  ["San Antonio", -72, 94],
-  ["Johnson City", -64, -4],
+/** `[name, x, y, minimumZoom]`. Central districts wait until the pins no longer cover them. */
+export const LABELS = [
+  ["Downtown", 0.1, 0.3, 13],
+  ["East Austin", 3.6, -0.2, 12],
+  ["Hyde Park", 1, -4.7, 12],
+  ["Tarrytown", -2.6, -3.5, 12],
+  ["Zilker", -2.6, 1.7, 12],
+  ["South Congress", -1.4, 4, 12],
+  ["Riverside", 2.6, 4.5, 12],
+  ["Crestview", 1.4, -8.6, 12],
+  ["West Lake Hills", -6.6, -2.8, 12],
+  ["Windsor Park", 5.6, -5.9, 12],
+  ["North Austin", 2.6, -12.4, 10.5],
+  ["Northwest Hills", -5.4, -11.8, 11],
+  ["Sunset Valley", -7.6, 6.6, 10.5],
+  ["McKinney Falls", 2, 9.5, 11],
+  ["Del Valle", 8, 8.4, 10.5],
+  ["Round Rock", 6, -27, 9],
+  ["Georgetown", 6, -42, 7],
+  ["Lakeway", -22, -9, 9],
+  ["Buda", -9, 20, 9],
+  ["Manor", 18, -10, 9],
+  ["San Marcos", -19, 43, 7],
+  ["Bastrop", 41, 17, 7],
+  ["Temple", 38, -92, 7],
+  ["San Antonio", -72, 94, 7],
+  ["Johnson City", -64, -4, 7],
 ];

@@ -15,7 +15,8 @@ import PositionRadar, { buildPositionMarker } from "./PositionRadar";
 // Zooming cannot separate the points of a smaller cluster, so a press lists its gigs.
 const MIN_CLUSTER_RADIUS_KM = 0.04;
 const CLUSTER_FIT_WIDTH_RATIO = 0.7;
-const SELECTED_PIN_MARGIN = 16;
+// The height of the buttons above the sheet.
+const FOOTER_HEIGHT = 88;
 
 /** The map with its pins and the user's position. `mapCamera` is a `useMapCamera`. */
 export default function GigMap({ gigs, selectedGigs, mapCamera, size, bottomInset }) {
@@ -31,7 +32,7 @@ export default function GigMap({ gigs, selectedGigs, mapCamera, size, bottomInse
 
   function selectPin(pin) {
     selectPoints([...new Set(pin.gigs.map(getPointId))]);
-    const lowestVisibleY = size.height * (1 - MAX_SHEET_HEIGHT_RATIO) - SELECTED_PIN_MARGIN;
+    const lowestVisibleY = size.height * (1 - MAX_SHEET_HEIGHT_RATIO) - FOOTER_HEIGHT;
     const hiddenDistance = projectPoint(pin.point, camera, size).y - lowestVisibleY;
     if (hiddenDistance > 0) moveCamera(translateCamera(camera, { y: hiddenDistance }));
   }

@@ -12,19 +12,12 @@ import useCurrentTime from "../../hooks/useCurrentTime";
 import { useGigSearch } from "../../hooks/useGigSearch";
 import { useAreaName } from "../../hooks/usePlaces";
 import { clearFilters, hasActiveFilters } from "../../stores/mapStore";
-import { formatGigDate, getGigDate } from "../../utils/gigTiming";
+import { formatGigDate } from "../../utils/gigTiming";
 import { formatCount, formatDistance } from "../../utils/numberFormats";
-
-/** Inserts a `{dayLabel}` row before the first gig of each day. */
-function insertDayLabels(gigs, nowMs) {
-  return gigs.flatMap((gig, index) => {
-    if (index > 0 && getGigDate(gigs[index - 1]) === getGigDate(gig)) return [gig];
-    return [{ id: `day-${gig.id}`, dayLabel: formatGigDate(gig, nowMs, "longDate") }, gig];
-  });
-}
+import { getRowType, insertSectionLabels } from "../../utils/sectionRows";
 
 function renderRow({ item }) {
-  if (item.dayLabel) return <SectionLabel>{item.dayLabel}</SectionLabel>;
+  if (item.sectionLabel) return <SectionLabel>{item.sectionLabel}</SectionLabel>;
   return <GigRow gig={item} trailing={<StyleTag styleId={item.style} />} />;
 }
 
@@ -34,6 +27,7 @@ export default function GigListScreen({ navigation }) {
   const { data, filters } = search;
   const areaName = useAreaName(filters.area);
   const nowMs = useCurrentTime();
+  const getDayLabel = (gig) => formatGigDate(gig, nowMs, "longDate");
   const emptyAction = hasActiveFilters(filters)
     ? { label: "Clear filters", onPress: clearFilters }
     : { label: "Back to the map", onPress: () => navigation.goBack() };
@@ -50,8 +44,8 @@ export default function GigListScreen({ navigation }) {
       <PagedList
         key={JSON.stringify(data?.filters)}
         query={search}
-        buildRows={(gigs) => insertDayLabels(gigs, nowMs)}
-        getItemType={(row) => (row.dayLabel ? "day" : "gig")}
+        buildRows={(gigs) => insertSectionLabels(gigs, getDayLabel)}
+        getItemType={getRowType}
         renderItem={renderRow}
         emptyView={
           <EmptyResultView
