@@ -7,6 +7,7 @@ import { fakeSocketServer } from "../../tests/support/fakeSocket";
 import { disconnectRealtime } from "../services/realtimeClient";
 import devicePushService from "./devicePushService";
 
+jest.mock("expo", () => ({ isRunningInExpoGo: () => false }));
 jest.mock("expo-notifications/build/NotificationChannelManager", () => ({
   setNotificationChannelAsync: jest.fn(),
 }));
