@@ -21,7 +21,9 @@ async def start_worker(database, monkeypatch):
 
     def start_runner(run_job, database=database):
         job_runner = JobRunner([Job("job", INTERVAL, run_job)])
-        tasks.append(asyncio.create_task(maintain_connection(database, job_runner.run_when_elected)))
+        tasks.append(
+            asyncio.create_task(maintain_connection(database, job_runner.run_when_elected))
+        )
         return tasks[-1]
 
     yield start_runner

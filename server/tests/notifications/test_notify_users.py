@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event, func, insert, select
+from sqlalchemy import func, insert, select
 
 from dev.fake_push_service import FakePushService
 from earshot.accounts.models import User, UserState
@@ -14,6 +14,7 @@ from earshot.notifications.models import EmailDelivery, NotificationType
 from earshot.notifications.service import MESSAGE_BURST_WINDOW, notify_users
 from tests.support.accounts import create_user
 from tests.support.notifications import build_content, list_notification_bodies, send_notification
+from tests.support.queries import record_statements
 
 THREAD_MESSAGE = {"type": NotificationType.MESSAGE, "application_id": uuid4()}
 
@@ -80,15 +81,10 @@ async def test_suspended_user_is_not_notified(database, session):
 async def test_query_count_is_independent_of_recipient_count(app, session, user_count):
     await session.execute(insert(User), [{"display_name": "Fan"}] * user_count)
     await session.commit()
-    statements = []
-    event.listen(
-        app.state.database.engine.sync_engine,
-        "before_cursor_execute",
-        lambda connection, cursor, statement, *arguments: statements.append(statement),
-    )
 
-    async with app.state.database.begin_transaction() as transaction:
-        await notify_users(transaction, select(User.id), build_content())
+    with record_statements(app.state.database) as statements:
+        async with app.state.database.begin_transaction() as transaction:
+            await notify_users(transaction, select(User.id), build_content())
 
     assert len(statements) == 3
     assert await session.scalar(select(func.count(EmailDelivery.notification_id))) == user_count

@@ -1,7 +1,10 @@
-from sqlalchemy import select
+from contextlib import asynccontextmanager
+
+from sqlalchemy import select, text
 
 from earshot.notifications.models import Notification, NotificationType
 from earshot.notifications.service import NotificationContent, notify_users
+from tests.support.waiting import wait_until
 
 
 def build_content(**overrides):
@@ -34,3 +37,15 @@ async def list_notifications(session, user_id):
 
 async def list_notification_types(session, user_id):
     return [notification.type for notification in await list_notifications(session, user_id)]
+
+
+@asynccontextmanager
+async def block_notification_inserts(database):
+    """Pause any action at its notification. Yield a function that waits for a paused action."""
+    waiting_lock_query = text(
+        "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+        " AND NOT granted"
+    )
+    async with database.begin_transaction() as session:
+        await session.execute(text("LOCK TABLE notifications IN SHARE MODE"))
+        yield lambda: wait_until(lambda: session.scalar(waiting_lock_query))
