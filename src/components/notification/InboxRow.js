@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, tones } from "../../constants/theme";
 import Card from "../ui/Card";
 import IconSquare from "../ui/IconSquare";
+import Row from "../ui/Row";
 import Text from "../ui/Text";
 import { getNotificationIcon } from "./notificationIcons";
 
@@ -16,15 +17,17 @@ export default function InboxRow({ notification, timeLabel, onPress }) {
     >
       <IconSquare {...getNotificationIcon(type)} />
       <View style={styles.text}>
+        <Row>
+          <Text variant="overline" color={isUnread && colors.primary} style={styles.time}>
+            {timeLabel}
+          </Text>
+          {isUnread && <View style={styles.unreadDot} />}
+        </Row>
         <Text variant="subheading" color={isUnread ? colors.textStrong : colors.textBody}>
           {title}
         </Text>
         <Text>{body}</Text>
-        <Text variant="caption" color={isUnread && colors.primary} style={styles.time}>
-          {timeLabel}
-        </Text>
       </View>
-      <View style={[styles.dot, isUnread && styles.unreadDot]} />
     </Card>
   );
 }
@@ -33,7 +36,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row" },
   unreadCard: { borderColor: tones.success.border },
   text: { flex: 1, gap: 2 },
-  time: { marginTop: 4 },
-  dot: { width: 10, height: 10, marginTop: 6, marginLeft: -4, borderRadius: radii.pill },
-  unreadDot: { backgroundColor: colors.accent },
+  time: { flex: 1 },
+  unreadDot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.accent },
 });
