@@ -7,6 +7,7 @@ from typing import TypeVarTuple
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from earshot.bookings.agreements.ending import complete_ended_agreements
 from earshot.bookings.slots.expiry import expire_slots
 from earshot.core.database import Database
 from earshot.core.file_storage import FileStorage
@@ -39,6 +40,7 @@ def build_jobs(database: Database, mailer: Mailer, file_storage: FileStorage) ->
     return [
         Job("send_due_emails", EMAIL_INTERVAL, partial(send_due_emails, database, mailer)),
         build_transaction_job(MINUTE, expire_slots),
+        build_transaction_job(MINUTE, complete_ended_agreements),
         build_transaction_job(MINUTE, complete_ended_gigs),
         build_transaction_job(MINUTE, cleanup.delete_expired_sign_in_codes),
         build_transaction_job(HOUR, cleanup.delete_expired_auth_sessions),

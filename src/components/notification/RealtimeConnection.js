@@ -1,3 +1,4 @@
+import useNegotiationSync from "../../hooks/useNegotiationSync";
 import usePushNotifications from "../../hooks/usePushNotifications";
 import useRealtimeRefetch from "../../hooks/useRealtimeRefetch";
 import useRealtimeSession from "../../hooks/useRealtimeSession";
@@ -6,6 +7,7 @@ import useRealtimeSession from "../../hooks/useRealtimeSession";
 export default function RealtimeConnection() {
   useRealtimeSession();
   useRealtimeRefetch();
+  useNegotiationSync();
   usePushNotifications();
   return null;
 }
