@@ -1,0 +1,46 @@
+import pytest
+
+from tests.support.accounts import create_token
+from tests.support.negotiations import create_negotiation
+from tests.support.smtp_server import SmtpServer
+
+
+@pytest.fixture
+async def booking(app, session):
+    return await create_negotiation(app, session)
+
+
+@pytest.fixture
+async def band_token(session, booking):
+    return await create_token(session, booking.band_actor.user)
+
+
+@pytest.fixture
+async def venue_token(session, booking):
+    return await create_token(session, booking.venue_actor.user)
+
+
+@pytest.fixture
+async def sign_agreement(booking):
+    """Return a function that signs the booking's first proposal through a running server."""
+    agreement = await booking.band_actor.get_agreement()
+
+    async def post_signature(server, token):
+        return await server.http.post(
+            f"/agreements/{agreement['id']}/sign",
+            json={"proposalId": agreement["proposals"][0]["id"]},
+            headers={"Authorization": f"Bearer {token}"},
+        )
+
+    return post_signature
+
+
+@pytest.fixture
+async def smtp_server():
+    async with SmtpServer() as smtp_server:
+        yield smtp_server
+
+
+@pytest.fixture
+def settings(settings, smtp_server):
+    return smtp_server.apply_to_settings(settings)

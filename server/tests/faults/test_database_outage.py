@@ -1,0 +1,130 @@
+import asyncio
+
+import pytest
+
+from earshot import main
+from tests.support.database_proxy import DatabaseProxy
+from tests.support.notifications import block_notification_inserts, send_notification
+from tests.support.responses import get_refusal
+from tests.support.servers import serve_app
+from tests.support.sockets import (
+    receive_closure,
+    receive_frame,
+    receive_message,
+    send_frame,
+    send_message_frame,
+)
+from tests.support.waiting import wait_until
+
+
+@pytest.fixture
+async def proxy(database, database_url):
+    async with DatabaseProxy(database_url) as proxy:
+        yield proxy
+
+
+@pytest.fixture
+def proxied_app(settings, mailer, proxy):
+    return main.create_app(settings.model_copy(update={"database_url": proxy.database_url}), mailer)
+
+
+@pytest.fixture
+async def server(proxied_app):
+    async with serve_app(proxied_app) as server:
+        yield server
+
+
+async def test_request_during_an_outage_gets_a_clear_error(server, proxy):
+    await server.http.get("/health")
+    proxy.start_outage()
+
+    assert get_refusal(await server.http.get("/health")) == (503, "database_unavailable")
+
+
+async def test_first_request_after_an_outage_succeeds(server, proxy):
+    await server.http.get("/health")
+    proxy.start_outage()
+    proxy.end_outage()
+
+    assert (await server.http.get("/health")).status_code == 200
+
+
+async def test_server_that_starts_during_an_outage_recovers(proxied_app, proxy, monkeypatch):
+    monkeypatch.setattr(main, "LIFESPAN_TIMEOUT_SECONDS", 0.1)
+    proxy.start_outage()
+
+    async with serve_app(proxied_app) as server:
+        proxy.end_outage()
+
+        assert (await server.http.get("/health")).status_code == 200
+
+
+async def test_outage_during_signing_gives_an_error_and_stores_nothing(
+    server, proxy, database, booking, band_token, sign_agreement
+):
+    await booking.venue_actor.sign_agreement()
+    expected_agreement = await booking.band_actor.get_agreement()
+
+    async with block_notification_inserts(database) as wait_for_blocked_insert:
+        request_task = asyncio.create_task(sign_agreement(server, band_token))
+        await wait_for_blocked_insert()
+        proxy.start_outage()
+
+    assert get_refusal(await request_task) == (503, "database_unavailable")
+    assert await booking.band_actor.get_agreement() == expected_agreement
+
+
+async def test_socket_authentication_during_an_outage_is_retryable(server, proxy, band_token):
+    proxy.start_outage()
+    socket = await server.open_socket()
+
+    await send_frame(socket, type="auth", token=band_token)
+
+    assert await receive_closure(socket) == (1013, "database_unavailable")
+
+
+async def test_message_during_an_outage_gets_a_clear_error(server, proxy, booking, band_token):
+    socket = await server.open_authenticated_socket(band_token)
+    proxy.start_outage()
+
+    client_message_id = await send_message_frame(socket, booking.application, "Hello")
+
+    frame = await receive_frame(socket, "error")
+    assert (frame["code"], frame["clientMessageId"]) == ("database_unavailable", client_message_id)
+
+
+async def test_delivery_resumes_on_open_sockets_after_an_outage(
+    server, proxy, booking, band_token, venue_token
+):
+    band_socket = await server.open_authenticated_socket(band_token)
+    venue_socket = await server.open_authenticated_socket(venue_token)
+    proxy.start_outage()
+    proxy.end_outage()
+    await receive_frame(venue_socket, "resync")
+
+    await send_message_frame(band_socket, booking.application, "After")
+
+    assert (await receive_message(venue_socket))["body"] == "After"
+
+
+async def test_session_revoked_during_an_outage_closes_its_socket(
+    server, proxy, client, band_token
+):
+    socket = await server.open_authenticated_socket(band_token)
+    proxy.start_outage()
+    await client.post("/auth/sign-out", headers={"Authorization": f"Bearer {band_token}"})
+
+    proxy.end_outage()
+
+    assert await receive_closure(socket) == (1008, "unauthenticated")
+
+
+async def test_jobs_resume_after_an_outage(server, proxy, database, mailer, booking):
+    proxy.start_outage()
+    await send_notification(database, booking.band_actor.user, title="During the outage")
+
+    proxy.end_outage()
+
+    assert await wait_until(
+        lambda: "During the outage" in [email.subject for email in mailer.sent_emails]
+    )
