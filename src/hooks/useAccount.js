@@ -20,6 +20,8 @@ export function useCurrentUserQuery() {
 export function useUpdateUserMutation({ showsErrorInline = false } = {}) {
   return useMutation({
     mutationFn: accountApi.updateCurrentUser,
+    // A scope sends overlapping updates one at a time, in order.
+    scope: { id: "currentUser" },
     onSuccess: (user) => queryClient.setQueryData(getCurrentUserKey(user.id), user),
     meta: { showsErrorInline },
   });

@@ -10,7 +10,13 @@ from sqlalchemy.exc import DBAPIError, SQLAlchemyError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from earshot.core.errors import ApiError, DatabaseUnavailableError, InternalError, InvalidInputError
+from earshot.core.errors import (
+    ApiError,
+    DatabaseUnavailableError,
+    InternalError,
+    InvalidInputError,
+    NotFoundError,
+)
 from earshot.core.schemas import ErrorResponse
 from earshot.core.validation_messages import describe_validation_errors
 
@@ -36,6 +42,8 @@ def convert_to_api_error(error: Exception) -> ApiError:
     if isinstance(error, ApiError):
         return error
     if isinstance(error, RequestValidationError):
+        if any(item["loc"][0] == "path" for item in error.errors()):
+            return NotFoundError("link")
         return InvalidInputError(describe_validation_errors(error.errors()))
     if isinstance(error, HTTPException):
         return HttpProtocolError(error)

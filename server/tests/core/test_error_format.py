@@ -9,6 +9,10 @@ async def test_unknown_route_uses_the_error_format(client):
     assert get_refusal(await client.get("/unknown")) == (404, "not_found")
 
 
+async def test_malformed_id_in_a_path_is_not_found(client):
+    assert get_refusal(await client.get("/gigs/not-a-uuid")) == (404, "not_found")
+
+
 async def test_malformed_json_uses_the_error_format(client):
     response = await client.post(
         "/auth/code", content="{", headers={"Content-Type": "application/json"}
