@@ -53,8 +53,8 @@ export function useShortlistMutation() {
   });
 }
 
-export function useOpenNegotiationMutation() {
-  return useMutation({ mutationFn: applicationApi.openNegotiation });
+export function useOpenNegotiationMutation({ onSuccess }) {
+  return useMutation({ mutationFn: applicationApi.openNegotiation, onSuccess });
 }
 
 export function useRejectApplicationMutation() {

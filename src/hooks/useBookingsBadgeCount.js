@@ -1,4 +1,7 @@
-// SCAFFOLD
+import { sumUnansweredCounts } from "../utils/bookingProfiles";
+import useBookingProfiles from "./useBookingProfiles";
+
+/** Returns how many applications need an answer, across the bands and venues that the tab shows. */
 export default function useBookingsBadgeCount() {
-  return 0;
+  return sumUnansweredCounts(useBookingProfiles().data?.profiles ?? []);
 }

@@ -13,10 +13,12 @@ export function useSlotsQuery(venueId, period) {
   });
 }
 
+/** The query is disabled without a `slotId`. */
 export function useSlotQuery(slotId) {
   return useQuery({
     queryKey: ["bookings", "slot", slotId],
     queryFn: () => slotApi.getSlot(slotId),
+    enabled: Boolean(slotId),
   });
 }
 

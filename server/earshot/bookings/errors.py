@@ -1,11 +1,6 @@
 """The refusals that several booking steps share."""
 
-from earshot.core.errors import ConflictError, ForbiddenError
-
-
-class VenueNotVerifiedError(ForbiddenError):
-    code = "venue_not_verified"
-    message = "Only a verified venue can book bands."
+from earshot.core.errors import ConflictError
 
 
 class SlotFilledError(ConflictError):

@@ -44,7 +44,7 @@ async def get_slot(session: AsyncSession, slot_id: UUID) -> Slot:
         select_slots().where(Slot.id == slot_id).execution_options(populate_existing=True)
     )
     if slot is None:
-        raise NotFoundError("date")
+        raise NotFoundError("slot")
     return slot
 
 
@@ -52,7 +52,7 @@ async def get_published_slot(session: AsyncSession, slot_id: UUID, publisher_id:
     """Return the slot, or raise NotFoundError unless `publisher_id` published it."""
     slot = await get_slot(session, slot_id)
     if slot.publisher_id != publisher_id:
-        raise NotFoundError("date")
+        raise NotFoundError("slot")
     return slot
 
 

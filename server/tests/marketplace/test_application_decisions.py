@@ -6,11 +6,7 @@ from earshot.core.clock import get_current_time
 from tests.support.bookings import create_application, create_slot
 from tests.support.notifications import list_notification_types
 from tests.support.responses import get_refusal
-from tests.support.slot_requests import list_items
-
-
-async def post_action(client, application, action):
-    return await client.post(f"/applications/{application.id}/{action}")
+from tests.support.slot_requests import list_items, post_application_action
 
 
 async def get_unanswered_counts(client):
@@ -20,7 +16,7 @@ async def get_unanswered_counts(client):
 async def test_shortlist_is_private_to_the_venue(session, venue_client, band_client, application):
     band_view = await list_items(band_client, "/applications")
 
-    response = await post_action(venue_client, application, "shortlist")
+    response = await post_application_action(venue_client, application, "shortlist")
 
     assert response.json()["state"] == "shortlisted"
     assert await list_items(band_client, "/applications") == band_view
@@ -28,26 +24,26 @@ async def test_shortlist_is_private_to_the_venue(session, venue_client, band_cli
 
 
 async def test_shortlisting_can_be_undone(venue_client, application):
-    await post_action(venue_client, application, "shortlist")
+    await post_application_action(venue_client, application, "shortlist")
 
-    response = await post_action(venue_client, application, "unshortlist")
+    response = await post_application_action(venue_client, application, "unshortlist")
 
     assert response.json()["state"] == "sent"
 
 
 async def test_repeated_rejection_notifies_the_band_once(session, venue_client, application):
-    await post_action(venue_client, application, "reject")
+    await post_application_action(venue_client, application, "reject")
 
-    response = await post_action(venue_client, application, "reject")
+    response = await post_application_action(venue_client, application, "reject")
 
     notification_types = await list_notification_types(session, application.band_user_id)
     assert (response.json()["state"], notification_types) == ("rejected", ["application_decision"])
 
 
 async def test_repeated_withdrawal_notifies_the_venue_once(session, band_client, application):
-    await post_action(band_client, application, "withdraw")
+    await post_application_action(band_client, application, "withdraw")
 
-    response = await post_action(band_client, application, "withdraw")
+    response = await post_application_action(band_client, application, "withdraw")
 
     notification_types = await list_notification_types(session, application.venue_user_id)
     assert (response.json()["state"], notification_types) == ("withdrawn", ["application_decision"])
@@ -57,16 +53,16 @@ async def test_repeated_withdrawal_notifies_the_venue_once(session, band_client,
 async def test_withdrawn_application_refuses_decisions(
     venue_client, band_client, application, action
 ):
-    await post_action(band_client, application, "withdraw")
+    await post_application_action(band_client, application, "withdraw")
 
-    response = await post_action(venue_client, application, action)
+    response = await post_application_action(venue_client, application, action)
 
     assert get_refusal(response) == (409, "application_closed")
 
 
 @pytest.mark.parametrize("action", ["shortlist", "unshortlist", "reject"])
 async def test_band_cannot_decide(band_client, application, action):
-    assert (await post_action(band_client, application, action)).status_code == 403
+    assert (await post_application_action(band_client, application, action)).status_code == 403
 
 
 async def test_application_is_absent_for_an_unrelated_user(unrelated_client, application):

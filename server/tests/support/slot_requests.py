@@ -26,6 +26,10 @@ async def send_application(client, slot, band, **overrides):
     return await client.post("/applications", json=defaults | overrides)
 
 
+async def post_application_action(client, application, action):
+    return await client.post(f"/applications/{application.id}/{action}")
+
+
 async def list_items(client, path, **params):
     response = await client.get(path, params=params)
     return response.raise_for_status().json()["items"]

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, exists, func, or_, select
+from sqlalchemy import Row, Select, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band
@@ -27,15 +27,25 @@ async def get_slot_detail(session: AsyncSession, slot_id: UUID, viewer_id: UUID)
         return _build_publisher_detail(row)
 
     slot = await get_slot(session, slot_id)
-    has_applied = exists().where(
+    band_id = await _find_viewer_band_id(session, slot, viewer_id)
+    if band_id is None:
+        raise NotFoundError("slot")
+    slot_fields = dict(SlotResponse.model_validate(slot))
+    return SlotDetail(**slot_fields, viewer_band_id=band_id, allowed_actions=[])
+
+
+async def _find_viewer_band_id(session: AsyncSession, slot: Slot, viewer_id: UUID) -> UUID | None:
+    """Return the viewer's band that applied, or else the one in reach with the lowest minimum."""
+    applicant = select(Application.band_id).where(
         Application.slot_id == slot.id, Application.band_user_id == viewer_id
     )
-    own_bands = select_bands_in_reach(slot.venue, slot.publisher_id, slot.styles).where(
-        Band.owner_id == viewer_id
+    band_in_reach = (
+        select_bands_in_reach(slot.venue, slot.publisher_id, slot.styles)
+        .with_only_columns(Band.id)
+        .where(Band.owner_id == viewer_id)
+        .order_by(Band.currency != slot.currency, Band.min_fee)
     )
-    if not await session.scalar(select(or_(has_applied, own_bands.exists()))):
-        raise NotFoundError("date")
-    return SlotDetail(**dict(SlotResponse.model_validate(slot)), allowed_actions=[])
+    return await session.scalar(applicant) or await session.scalar(band_in_reach)
 
 
 async def list_slots(

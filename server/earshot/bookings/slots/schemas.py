@@ -83,8 +83,9 @@ class SlotResponse(StartTimeModel):
 
 
 class SlotDetail(SlotResponse):
-    """Adds the fields that are private to the publisher. For a band they are null or empty."""
+    """A band's owner gets only `viewer_band_id`, and the publisher gets only the other fields."""
 
+    viewer_band_id: UUID | None = None
     application_count: int | None = None
     unanswered_count: int | None = None
     booked_band_name: str | None = None

@@ -1,0 +1,56 @@
+import Banknote from "lucide-react-native/icons/banknote";
+import Clock from "lucide-react-native/icons/clock";
+import { StyleSheet } from "react-native";
+import { formatLocal } from "../../utils/dateFormats";
+import { formatFee } from "../../utils/numberFormats";
+import NoteQuote from "../booking/NoteQuote";
+import VenueDateHeading from "../booking/VenueDateHeading";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import IconLabel from "../ui/IconLabel";
+import Row from "../ui/Row";
+import ApplicationPills from "./ApplicationPills";
+import ThreadButton from "./ThreadButton";
+
+/** Shows the latest negotiated date and fee, or else the slot's date and the asking fee. */
+export default function BandApplicationCard({ application, onWithdraw }) {
+  const { slot, agreement, askingFee, currency } = application;
+  const { startsAtLocal } = agreement ?? slot;
+  const canWithdraw = application.allowedActions.includes("withdraw");
+
+  return (
+    <Card>
+      <VenueDateHeading
+        venue={slot.venue}
+        startsAtLocal={startsAtLocal}
+        feeLabel={formatFee(agreement?.fee ?? askingFee, currency)}
+        isMuted={application.closureReason !== null}
+      >
+        <IconLabel icon={Clock} label={formatLocal(startsAtLocal, "time")} />
+        <IconLabel icon={Banknote} label={`${formatFee(slot.feeOffered, currency)} offered`} />
+        <Row wraps gap={6} style={styles.pills}>
+          <ApplicationPills application={application} />
+        </Row>
+      </VenueDateHeading>
+      {application.state === "sent" && <NoteQuote note={application.note} numberOfLines={3} />}
+      {(canWithdraw || agreement) && (
+        <Row wraps>
+          {canWithdraw && (
+            <Button
+              label="Withdraw"
+              variant="secondary"
+              style={styles.action}
+              onPress={onWithdraw}
+            />
+          )}
+          {agreement && <ThreadButton application={application} style={styles.action} />}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { width: "100%" },
+  action: { flexGrow: 1 },
+});

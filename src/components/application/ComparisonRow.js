@@ -1,0 +1,93 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { colors, radii } from "../../constants/theme";
+import LateCancelPill from "../booking/LateCancelPill";
+import ProfileArtwork from "../booking/ProfileArtwork";
+import Row from "../ui/Row";
+import StyleTag from "../ui/StyleTag";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+import ApplicationPills from "./ApplicationPills";
+import { FIGURE_COLUMNS } from "./comparisonColumns";
+
+const ARTWORK_SIZE = 44;
+const ARTWORK_GAP = 10;
+// Below this width, scaled by the text size, the artwork would leave too little for the name.
+const MIN_WIDTH_FOR_ARTWORK = 360;
+
+/** One band's figures. `children` show while the row is expanded. */
+export default function ComparisonRow({ application, isExpanded, isLast, onPress, children }) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasArtwork = width / fontScale >= MIN_WIDTH_FOR_ARTWORK;
+  const { band, slot, closureReason } = application;
+  const styleId = band.styles.find((id) => slot.styles.includes(id)) ?? band.styles[0];
+
+  return (
+    <View style={[styles.row, isExpanded && styles.expandedRow, isLast && styles.lastRow]}>
+      <Touchable aria-expanded={isExpanded} style={styles.summary} onPress={onPress}>
+        <Row gap={0} style={styles.cells}>
+          {hasArtwork && (
+            <ProfileArtwork
+              profile={band}
+              size={ARTWORK_SIZE}
+              isMuted={closureReason !== null}
+              style={styles.artwork}
+            />
+          )}
+          <View style={styles.name}>
+            <Text variant="label" numberOfLines={isExpanded ? undefined : 2}>
+              {band.name}
+            </Text>
+            <StyleTag styleId={styleId} />
+          </View>
+          {FIGURE_COLUMNS.map((column) => (
+            <FigureCell key={column.sort} column={column} application={application} />
+          ))}
+        </Row>
+        <Row wraps gap={6} style={hasArtwork && styles.indented}>
+          <ApplicationPills application={application} />
+          <LateCancelPill profile={band} />
+        </Row>
+      </Touchable>
+      {isExpanded && <View style={styles.details}>{children}</View>}
+    </View>
+  );
+}
+
+function FigureCell({ column, application }) {
+  const value = column.formatValue(application);
+  const isBest = application.bestColumns.includes(column.sort);
+  return (
+    <View style={[styles.figure, { minWidth: column.minWidth }]}>
+      <Text
+        aria-label={`${column.name} ${value}`}
+        variant="label"
+        color={isBest ? colors.primary : undefined}
+      >
+        {value}
+      </Text>
+      {isBest && (
+        <Text variant="captionStrong" color={colors.primary}>
+          Best
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  expandedRow: { backgroundColor: colors.tint },
+  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  summary: { gap: 4, padding: 12 },
+  cells: { alignItems: "flex-start" },
+  artwork: { marginRight: ARTWORK_GAP },
+  name: { flex: 1, gap: 2 },
+  figure: { alignItems: "flex-end", paddingLeft: 6 },
+  indented: { marginLeft: ARTWORK_SIZE + ARTWORK_GAP },
+  details: { gap: 12, padding: 12, paddingTop: 0 },
+});

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { useSlotApplicationsQuery } from "../../hooks/useApplications";
+import PagedList from "../ui/PagedList";
+import ApplicantDetails from "./ApplicantDetails";
+import ComparisonHeader from "./ComparisonHeader";
+import ComparisonRow from "./ComparisonRow";
+import DecisionButtons from "./DecisionButtons";
+import NoApplicationsView from "./NoApplicationsView";
+import RejectApplicationDialog from "./RejectApplicationDialog";
+import { DEFAULT_ORDER } from "./comparisonColumns";
+
+const HEADER_ROW = { id: "column-headers" };
+
+/** A slot's applications below `header`, sortable by column, with one row expanded at a time. */
+export default function ComparisonTable({ slot, initialExpandedId, header }) {
+  const [order, setOrder] = useState(DEFAULT_ORDER);
+  const [expandedId, setExpandedId] = useState(initialExpandedId);
+  const [applicationToReject, setApplicationToReject] = useState(null);
+  const query = useSlotApplicationsQuery(slot.id, order);
+
+  function renderRow({ item }) {
+    if (item === HEADER_ROW) {
+      return (
+        <ComparisonHeader bandCount={slot.applicationCount} order={order} onChange={setOrder} />
+      );
+    }
+    const isExpanded = item.id === expandedId;
+    return (
+      <ComparisonRow
+        application={item}
+        isExpanded={isExpanded}
+        isLast={item === query.data.items.at(-1)}
+        onPress={() => setExpandedId(isExpanded ? null : item.id)}
+      >
+        <ApplicantDetails application={item} />
+        <DecisionButtons application={item} onReject={() => setApplicationToReject(item)} />
+      </ComparisonRow>
+    );
+  }
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        header={header}
+        emptyView={<NoApplicationsView slot={slot} />}
+        buildRows={(applications) => [HEADER_ROW, ...applications]}
+        renderItem={renderRow}
+        ItemSeparatorComponent={null}
+      />
+      {applicationToReject && (
+        <RejectApplicationDialog
+          application={applicationToReject}
+          onClose={() => setApplicationToReject(null)}
+        />
+      )}
+    </>
+  );
+}

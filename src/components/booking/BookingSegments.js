@@ -1,0 +1,26 @@
+import { StyleSheet, View } from "react-native";
+import { sizes } from "../../constants/theme";
+import { selectProfile } from "../../stores/activeProfileStore";
+import Segments from "../ui/Segments";
+
+const COMMON_OPTIONS = [
+  { value: "agreements", label: "Agreements" },
+  { value: "gigs", label: "Gigs" },
+];
+
+/** `leadingOptions` are the segments that only a band, or only a venue, has. */
+export default function BookingSegments({ profileId, segment, leadingOptions }) {
+  return (
+    <View style={styles.bar}>
+      <Segments
+        options={[...leadingOptions, ...COMMON_OPTIONS]}
+        value={segment}
+        onChange={(value) => selectProfile(profileId, value)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: 12, paddingBottom: 2, paddingHorizontal: sizes.gutter },
+});

@@ -1,0 +1,9 @@
+import Artwork from "../artwork/Artwork";
+import VenueArtwork from "../venue/VenueArtwork";
+
+/** The picture of a band or a venue. Only a band has `styles`. */
+export default function ProfileArtwork({ profile, ...artworkProps }) {
+  const { id, styles, photoUrl } = profile;
+  if (!styles) return <VenueArtwork venue={profile} {...artworkProps} />;
+  return <Artwork seed={id} styleId={styles[0]} photoUrl={photoUrl} {...artworkProps} />;
+}

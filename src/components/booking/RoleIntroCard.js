@@ -1,0 +1,83 @@
+import { useNavigation } from "@react-navigation/native";
+import Check from "lucide-react-native/icons/check";
+import Guitar from "lucide-react-native/icons/guitar";
+import Store from "lucide-react-native/icons/store";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../constants/theme";
+import { useUpdateUserMutation } from "../../hooks/useAccount";
+import useRequireAccount from "../../hooks/useRequireAccount";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import DetailRow from "../ui/DetailRow";
+import Row from "../ui/Row";
+import Text from "../ui/Text";
+
+const ROLE_INTROS = {
+  band: {
+    icon: Guitar,
+    title: "For bands",
+    subtitle: "Let the gigs come to you",
+    benefits: [
+      "Offers that fit your style, area and fee",
+      "Your rider checked against each stage",
+      "Date, fee and notice signed in advance",
+    ],
+    setupLabel: "Set up your band",
+    setupScreen: "BandEditor",
+  },
+  venue: {
+    icon: Store,
+    title: "For venues and promoters",
+    subtitle: "Fill your open dates",
+    benefits: [
+      "Reach the right bands nearby at once",
+      "Hear and compare them side by side",
+      "Signed gigs go straight on the map",
+    ],
+    setupLabel: "Claim your venue",
+    setupScreen: "VenueSearch",
+  },
+};
+
+/** Starts the set-up of a band or venue, or turns the role back on if the user already has one. */
+export default function RoleIntroCard({ kind, roles, hasHiddenProfile }) {
+  const navigation = useNavigation();
+  const requireAccount = useRequireAccount();
+  const updateUser = useUpdateUserMutation();
+  const { benefits, setupLabel, setupScreen, ...heading } = ROLE_INTROS[kind];
+
+  function enableRole() {
+    updateUser.mutate({ roles: [kind, ...roles.filter((role) => role in ROLE_INTROS)] });
+  }
+
+  return (
+    <Card>
+      <DetailRow {...heading} />
+      <View style={styles.benefits}>
+        {benefits.map((benefit) => (
+          <Row key={benefit}>
+            <Check size={16} color={colors.primary} />
+            <Text style={styles.benefit}>{benefit}</Text>
+          </Row>
+        ))}
+      </View>
+      {hasHiddenProfile ? (
+        <Button
+          label={`Turn ${kind} tools on`}
+          isBusy={updateUser.isPending}
+          onPress={enableRole}
+        />
+      ) : (
+        <Button
+          label={setupLabel}
+          onPress={() => requireAccount(() => navigation.navigate(setupScreen))}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  benefits: { gap: 6 },
+  benefit: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../constants/theme";
+import DateTile from "../ui/DateTile";
+import Row from "../ui/Row";
+import Text from "../ui/Text";
+import VenueName from "../ui/VenueName";
+
+/** The top of an offer or application card: the date, venue and fee, above `children`. */
+export default function VenueDateHeading({ venue, startsAtLocal, feeLabel, isMuted, children }) {
+  return (
+    <Row gap={12} style={styles.heading}>
+      <DateTile localDateTime={startsAtLocal} />
+      <View style={styles.details}>
+        <Row wraps gap={0} style={styles.title}>
+          <VenueName name={venue.name} isVerified={venue.verified} />
+          <Text variant="heading" color={isMuted ? colors.textMuted : colors.primary}>
+            {feeLabel}
+          </Text>
+        </Row>
+        <Row wraps style={styles.facts}>
+          {children}
+        </Row>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: "flex-start" },
+  details: { flex: 1, gap: 2 },
+  title: { justifyContent: "space-between", columnGap: 8 },
+  facts: { rowGap: 4, columnGap: 10 },
+});

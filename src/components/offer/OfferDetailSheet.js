@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import Calendar from "lucide-react-native/icons/calendar";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import Ticket from "lucide-react-native/icons/ticket";
+import { colors } from "../../constants/theme";
+import { formatStyleNames } from "../../utils/bookingProfiles";
+import { formatLocalDateTime } from "../../utils/dateFormats";
+import { formatDistance, formatFee } from "../../utils/numberFormats";
+import NoteQuote from "../booking/NoteQuote";
+import ProfileRow from "../booking/ProfileRow";
+import ReliabilityMark from "../profile/ReliabilityMark";
+import GenerateRiderButton from "../rider/GenerateRiderButton";
+import RiderMatchSummary from "../rider/RiderMatchSummary";
+import DetailRow from "../ui/DetailRow";
+import Sheet from "../ui/Sheet";
+
+export default function OfferDetailSheet({ offer, bandId, onClose }) {
+  const navigation = useNavigation();
+  const { slot } = offer;
+  const { venue } = slot;
+
+  function openVenue() {
+    onClose();
+    navigation.navigate("VenueProfile", { venueId: venue.id });
+  }
+
+  return (
+    <Sheet
+      title={`${formatFee(slot.feeOffered, slot.currency)} offer`}
+      subtitle={`No commission · ${slot.cancelNoticeDays} days’ cancellation notice`}
+      onClose={onClose}
+    >
+      <ProfileRow
+        profile={venue}
+        subtitle={`${venue.address} · ${formatDistance(offer.distanceKm)} from home`}
+        onPress={openVenue}
+      >
+        <ChevronRight size={18} color={colors.textMuted} />
+      </ProfileRow>
+      <NoteQuote note={slot.note} />
+      <DetailRow
+        icon={Calendar}
+        title={formatLocalDateTime(slot.startsAtLocal)}
+        subtitle={`${slot.durationMinutes} minutes · ${formatStyleNames(slot.styles)}`}
+      />
+      <DetailRow
+        icon={Hourglass}
+        title={formatLocalDateTime(slot.applyByLocal)}
+        subtitle="Application deadline, in venue time"
+      />
+      {Boolean(slot.priceNote) && (
+        <DetailRow icon={Ticket} title={slot.priceNote} subtitle="What the audience pays" />
+      )}
+      <ReliabilityMark
+        lateCancelCount={venue.lateCancelCount}
+        agreementCount={venue.agreementCount}
+      />
+      <RiderMatchSummary riderMatch={offer.riderMatch} />
+      <GenerateRiderButton bandId={bandId} venueId={venue.id} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { useSlotsQuery } from "../../hooks/useSlots";
+import { formatLocal } from "../../utils/dateFormats";
+import { getRowType, insertSectionLabels } from "../../utils/sectionRows";
+import Button from "../ui/Button";
+import EmptyResultView from "../ui/EmptyResultView";
+import PagedList from "../ui/PagedList";
+import PeriodChips from "../ui/PeriodChips";
+import SectionLabel from "../ui/SectionLabel";
+import SlotCard from "./SlotCard";
+
+const EMPTY_STATES = {
+  upcoming: {
+    title: "No slots coming up",
+    message: "Publish an open date, and the bands that fit it hear about it at once.",
+  },
+  past: { title: "No past slots", message: "Slots move here once their date has passed." },
+};
+
+function buildRows(slots) {
+  return insertSectionLabels(slots, (slot) => formatLocal(slot.startsAtLocal, "monthYear"));
+}
+
+export default function SlotList({ venueId, header }) {
+  const navigation = useNavigation();
+  const [period, setPeriod] = useState("upcoming");
+  const query = useSlotsQuery(venueId, period);
+
+  function renderRow({ item: row }) {
+    if (row.sectionLabel) return <SectionLabel>{row.sectionLabel}</SectionLabel>;
+    return (
+      <SlotCard
+        slot={row}
+        onPress={() => navigation.navigate("SlotApplications", { slotId: row.id })}
+      />
+    );
+  }
+
+  return (
+    <PagedList
+      query={query}
+      header={
+        <>
+          {header}
+          <Button
+            label="Publish slot"
+            icon={Plus}
+            onPress={() => navigation.navigate("SlotEditor", { venueId })}
+          />
+          <PeriodChips period={period} onChange={setPeriod} />
+        </>
+      }
+      emptyView={<EmptyResultView icon={CalendarPlus} {...EMPTY_STATES[period]} />}
+      buildRows={buildRows}
+      getItemType={getRowType}
+      renderItem={renderRow}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { lightFormat } from "date-fns/lightFormat";
+import Calendar from "lucide-react-native/icons/calendar";
+import { useEffect, useState } from "react";
+import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { shiftDate, SLOT_RULES, suggestDeadlineDate } from "../../validation/slotForm";
+import DateField from "../form/DateField";
+import TextField from "../form/TextField";
+import Card from "../ui/Card";
+import DetailRow from "../ui/DetailRow";
+import Row from "../ui/Row";
+
+/** With `suggestsDeadline`, the deadline follows the start until the user picks a deadline. */
+export default function SlotScheduleFields({
+  form: { control, setValue },
+  town,
+  suggestsDeadline = false,
+  areTermsFrozen = false,
+  children,
+}) {
+  const [date, time] = useWatch({ control, name: ["date", "time"] });
+  const [followsStart, setFollowsStart] = useState(suggestsDeadline);
+  const today = lightFormat(new Date(), "yyyy-MM-dd");
+  // The venue's date can be a day behind the phone's.
+  const minimumDate = shiftDate(today, -1);
+  const stopFollowing = () => setFollowsStart(false);
+
+  useEffect(() => {
+    if (!followsStart || !date) return;
+    setValue("deadlineDate", suggestDeadlineDate(date, today), { shouldValidate: true });
+    setValue("deadlineTime", time);
+  }, [followsStart, date, time, today, setValue]);
+
+  return (
+    <Card style={styles.card}>
+      <DetailRow icon={Calendar} title="When" subtitle={`Local time in ${town}`} />
+      <Row wraps gap={12} style={styles.fieldPair}>
+        <DateField
+          control={control}
+          name="date"
+          rules={SLOT_RULES.date}
+          label="Date"
+          initialValue={shiftDate(today, 14)}
+          minimumDate={minimumDate}
+          disabled={areTermsFrozen}
+          style={styles.date}
+        />
+        <DateField
+          control={control}
+          name="time"
+          mode="time"
+          label="Start time"
+          disabled={areTermsFrozen}
+          style={styles.time}
+        />
+      </Row>
+      <TextField
+        control={control}
+        name="durationMinutes"
+        rules={SLOT_RULES.durationMinutes}
+        label="Set length"
+        inputMode="numeric"
+        suffix="minutes"
+        readOnly={areTermsFrozen}
+      />
+      <Row wraps gap={12} style={styles.fieldPair}>
+        <DateField
+          control={control}
+          name="deadlineDate"
+          rules={{ ...SLOT_RULES.deadlineDate, onChange: stopFollowing }}
+          label="Apply by"
+          initialValue={shiftDate(today, 7)}
+          minimumDate={minimumDate}
+          style={styles.date}
+        />
+        <DateField
+          control={control}
+          name="deadlineTime"
+          rules={{ onChange: stopFollowing }}
+          mode="time"
+          label="Closing time"
+          style={styles.time}
+        />
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 16 },
+  fieldPair: { alignItems: "flex-start" },
+  date: { flexGrow: 1, flexBasis: 164 },
+  time: { flexGrow: 1, flexBasis: 132 },
+});
