@@ -48,6 +48,8 @@ class Band(PublicProfileMixin, Base):
 
 class Track(Base):
     __tablename__ = "tracks"
+    # The radio samples a style by seeking to a random id.
+    __table_args__ = (Index(None, "style", "id"),)
 
     id: Mapped[UuidPrimaryKey]
     band_id: Mapped[UUID] = mapped_column(ForeignKey("bands.id"), index=True)

@@ -8,9 +8,9 @@ from dataclasses import dataclass
 from typing import Any, BinaryIO
 
 from fastapi import UploadFile
-from mutagen.mp3 import MP3
+from mutagen.mp3 import MPEGInfo
 from mutagen.mp4 import MP4
-from mutagen.wave import WAVE
+from mutagen.wave import WaveStreamInfo
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.core.errors import InvalidInputError
@@ -20,7 +20,13 @@ from earshot.core.uploads import UploadRule, identify_upload
 TRACK_DIRECTORY = "tracks"
 # Many recorders write M4A files with the generic MP4 signature.
 AUDIO_RULE = UploadRule("audio", 60, frozenset({"mp3", "m4a", "mp4", "wav"}), "MP3, M4A or WAV")
-AUDIO_READERS: dict[str, Callable[[BinaryIO], Any]] = {"mp3": MP3, "m4a": MP4, "wav": WAVE}
+# The MP3 and WAV readers skip the tags, which can hold large pictures.
+STREAM_READERS: dict[str, Callable[["HeaderReader"], Any]] = {
+    "mp3": MPEGInfo,
+    "wav": WaveStreamInfo,
+    "m4a": lambda source: MP4(source).info,  # type: ignore[no-untyped-call]
+}
+MAX_HEADER_READS = 50_000
 # No file within the size limit plays for longer, so a larger value comes from a corrupt header.
 MAX_DURATION_SECONDS = 24 * 60 * 60
 MP4_HANDLER_PATH = (b"moov", b"trak", b"mdia", b"hdlr")
@@ -32,12 +38,28 @@ class StoredAudio:
     duration_sec: int
 
 
+class HeaderReader:
+    """Limits the read count, because mutagen keeps an object for each chunk of a file."""
+
+    def __init__(self, source: BinaryIO) -> None:
+        self._source = source
+        self._read_count = 0
+        self.seek = source.seek
+        self.tell = source.tell
+
+    def read(self, size: int = -1) -> bytes:
+        self._read_count += 1
+        if self._read_count > MAX_HEADER_READS:
+            raise ValueError(f"Reading the headers exceeds {MAX_HEADER_READS=}")
+        return self._source.read(size)
+
+
 async def save_audio(
     session: AsyncSession, storage: FileStorage, upload: UploadFile
 ) -> StoredAudio:
     """Validate and store `upload`. Call this before locking rows."""
     extension = (await identify_upload(upload, AUDIO_RULE)).replace("mp4", "m4a")
-    duration_sec = await asyncio.to_thread(_inspect_audio, upload.file, extension)
+    duration_sec = await asyncio.to_thread(_inspect_audio, HeaderReader(upload.file), extension)
     await upload.seek(0)
     file_key = await storage.save_file(
         session, upload, directory_name=TRACK_DIRECTORY, extension=extension
@@ -45,7 +67,7 @@ async def save_audio(
     return StoredAudio(file_key, duration_sec)
 
 
-def _inspect_audio(source: BinaryIO, extension: str) -> int:
+def _inspect_audio(source: HeaderReader, extension: str) -> int:
     """Return the duration in seconds, or refuse a video or a file with no playable audio."""
     size_bytes = source.seek(0, os.SEEK_END)
     try:
@@ -61,9 +83,9 @@ def _inspect_audio(source: BinaryIO, extension: str) -> int:
     return max(1, round(duration))
 
 
-def _read_duration(source: BinaryIO, extension: str, size_bytes: int) -> float:
+def _read_duration(source: HeaderReader, extension: str, size_bytes: int) -> float:
     source.seek(0)
-    stream = AUDIO_READERS[extension](source).info
+    stream = STREAM_READERS[extension](source)
     if extension == "mp3" and stream.sketchy:
         return 0.0
     if extension == "wav":
@@ -73,7 +95,7 @@ def _read_duration(source: BinaryIO, extension: str, size_bytes: int) -> float:
 
 
 def _read_mp4_handler_types(
-    source: BinaryIO, offset: int, end_offset: int, depth: int = 0
+    source: HeaderReader, offset: int, end_offset: int, depth: int = 0
 ) -> Iterator[bytes]:
     """Yield each track's type, such as b"soun" or b"vide", which mutagen does not expose."""
     while offset + 20 <= end_offset:

@@ -9,18 +9,26 @@ from importlib.resources import files
 from earshot.riders.categories import GearCategory
 from earshot.riders.phrases import build_phrase_key, split_words
 
-# Leading words that do not change what an item is: model numbers, qualities and manufacturers.
-# Any other word prevents a match, so "pool table" is not an equipment table.
-DESCRIPTOR = re.compile(
-    r"\w*\d\w*|a|an|the|and|our|house|full|small|large|big|good|new|basic|standard|professional"
-    r"|powered|active|passive|stereo|mono|digital|analog|analogue|valve|tube|wired|led"
-    r"|channel|ch|piece|inch|watt|w|kw"
-    r"|akg|allen|heath|ampeg|ashdown|behringer|bose|bss|chauvet|dw|ev|fender|gretsch|hartke|jbl"
-    r"|korg|ludwig|mackie|mapex|markbass|marshall|midas|orange|pearl|peavey|pioneer|presonus"
-    r"|qsc|radial|rcf|roland|sennheiser|shure|sonor|soundcraft|steinway|tama|vox|yamaha"
+MAX_ALIAS_WORDS = 6
+
+# Leading words that do not change what an item is. Any other word prevents a match, so "pool
+# table" is not an equipment table. The patterns apply to the output of split_words.
+MANUFACTURER = (
+    r"(?:akg|allen and heath|ampeg|ashdown|behringer|bose|chauvet|dw|ev|fender|gretsch|hartke|jbl"
+    r"|korg|ludwig|mackie|mapex|markbass|marshall|midas?|orange|pearl|peavey|pioneer|presonus?"
+    r"|qsc|radial|rcf|roland|sennheiser|shure|sonor|soundcraft|steinway|tama|vox|yamaha)"
 )
+QUALITY = (
+    r"(?:an?|the|our|house|full|small|large|big|good|new|basic|standard|professional"
+    r"|powered|active|passive|stereo|mono|digital|analog|analogue|valve|tube|wired|led)"
+)
+MODEL_NUMBER = r"(?:(?!no )[a-z]{1,2} )?[a-z]*\d\w*"
+MEASUREMENT_UNIT = r"(?:channel|ch|piece|inch|way|gang|string|key|watt|w|kw)"
+DESCRIPTOR = re.compile(rf"(?:\w+ {MEASUREMENT_UNIT}|{MANUFACTURER}|{QUALITY}|{MODEL_NUMBER}) ")
+# "Ampeg SVT" or "Pearl Export". It is accepted only before an alias of several words.
+PRODUCT_NAME = re.compile(rf"{MANUFACTURER} (?:(?!(?:no|for|without) )\w+ ){{1,3}}")
 NAME_WITH_NOTE = re.compile(r"(?P<name>.+?)(?:\(|:|\s[-–—]\s)(?P<note>.+)")
-UNAVAILABLE_NOTE = re.compile(r"^\W*(no|none|n/a)\W*$|\b(not|unavailable|broken)\b", re.IGNORECASE)
+UNAVAILABLE_NOTE = re.compile(r"\W*(?:no\W*$|(?:none|n/a|not|unavailable|broken)\b)", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -67,7 +75,7 @@ def find_gear_item(text: str) -> GearItem | None:
     if item := _find_described_gear(text):
         return item
     parts = NAME_WITH_NOTE.fullmatch(text)
-    if parts is None or UNAVAILABLE_NOTE.search(parts["note"]):
+    if parts is None or UNAVAILABLE_NOTE.match(parts["note"]):
         return None
     # A note can select another item: "Piano (digital)" is a digital piano, not an acoustic one.
     qualified_item = find_gear_by_alias(f"{parts['note']} {parts['name']}")
@@ -75,11 +83,13 @@ def find_gear_item(text: str) -> GearItem | None:
 
 
 def _find_described_gear(text: str) -> GearItem | None:
+    """Return the item of the longest alias that ends `text`, if only descriptors precede it."""
     words = split_words(text)
-    for index, word in enumerate(words):
-        if item := _index_gear_by_phrase().get("".join(words[index:])):
-            return item
-        # split_words removes the final "s" of a manufacturer such as Midas.
-        if not (DESCRIPTOR.fullmatch(word) or DESCRIPTOR.fullmatch(f"{word}s")):
-            break
+    for index in range(len(words))[-MAX_ALIAS_WORDS:]:
+        alias_words = words[index:]
+        if item := _index_gear_by_phrase().get("".join(alias_words)):
+            prefix = "".join(f"{word} " for word in words[:index])
+            has_only_descriptors = DESCRIPTOR.sub("", prefix) == ""
+            is_product = len(alias_words) > 1 and PRODUCT_NAME.fullmatch(prefix)
+            return item if has_only_descriptors or is_product else None
     return None

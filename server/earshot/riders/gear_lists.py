@@ -10,10 +10,11 @@ from earshot.core.field_types import MAX_LINE_LENGTH, normalize_line
 from earshot.riders.parsing import parse_gear_text
 
 MAX_GEAR_ENTRIES = 200
+MAX_GEAR_LIST_LENGTH = 50_000
 
 # A comma separates entries unless it is in brackets, in a number, or before a trailing count.
 ENTRY_SEPARATOR = re.compile(
-    r"[•·▪●|]|(?:;|(?<!\d),|,(?!\d))(?![^()]{0,200}\))(?!\s?[x×]?\s?\d{1,3}\s?(?:[,;]|$))"
+    r"[•·▪●|]|(?:;|(?<!\d),|,(?!\d{3}))(?![^()]{0,200}\))(?!\s?[x×]?\s?\d{1,3}\s?(?:[,;]|$))"
 )
 LIST_MARKER = re.compile(r"^(?:[-–—*+>✓✔]+\s*|\d{1,3}[.)]\s+|and\s+)")
 SECTION_HEADING = re.compile(
@@ -47,8 +48,11 @@ def _split_catalogue_items(entry: str) -> list[str]:
 
 def normalize_gear_entries(texts: list[str]) -> list[str]:
     """Split each of `texts`, and drop the entries that repeat an earlier one."""
+    gear_list = "\n".join(texts)
+    if len(gear_list) > MAX_GEAR_LIST_LENGTH:
+        raise ValueError(f"Use {MAX_GEAR_LIST_LENGTH:,} characters or fewer for the gear list.")
     entries: dict[str, str] = {}
-    for entry in split_gear_list("\n".join(texts)):
+    for entry in split_gear_list(gear_list):
         entries.setdefault(entry.casefold(), entry)
         if len(entries) > MAX_GEAR_ENTRIES:
             raise ValueError(f"The limit is {MAX_GEAR_ENTRIES} gear items.")

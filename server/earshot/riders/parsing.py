@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 from functools import lru_cache
 
-from earshot.riders.catalogue import GearItem, find_gear_by_alias, find_gear_item
+from earshot.riders.catalogue import MEASUREMENT_UNIT, GearItem, find_gear_by_alias, find_gear_item
 from earshot.riders.phrases import build_phrase_key
 
 COUNT_WORDS = {
@@ -23,15 +23,14 @@ COUNT_WORDS = {
 }
 COUNT = r"(?P<count>[0-9]{1,3})"
 # A number before a unit or a speaker size is a measurement: "16 channel mixer", "2 x 12 cab".
-MEASUREMENT = r"(?:channel|ch|piece|inch|way|gang|string|key|watt|w|kw)\b"
 SPEAKER_SIZE = r"\s*[x×]\s*1[0258]\W*(?:$|cab|combo|guitar|bass)"
 COUNT_PATTERNS = [
     re.compile(pattern, re.IGNORECASE | re.ASCII)
     for pattern in (
         rf"{COUNT}(?!{SPEAKER_SIZE})\s*(?:x\s|[×*]|pcs?\b\.?)\s*(?P<name>.+)",
-        rf"{COUNT}(?!{SPEAKER_SIZE})\s+(?!{MEASUREMENT})(?P<name>\S.*)",
+        rf"{COUNT}(?!{SPEAKER_SIZE})\s+(?!{MEASUREMENT_UNIT}\b)(?P<name>\S.*)",
         rf"{COUNT}x(?P<name>[a-z].+)",
-        rf"(?P<count>{'|'.join(COUNT_WORDS)})\s+(?!{MEASUREMENT})(?P<name>\S.*)",
+        rf"(?P<count>{'|'.join(COUNT_WORDS)})\s+(?!{MEASUREMENT_UNIT}\b)(?P<name>\S.*)",
         rf"(?P<name>.+?)[\s,:-]*(?:\bx|[×*])\s*{COUNT}",
         rf"(?P<name>.+?)\s*\(\s*[x×]?\s*{COUNT}\s*[x×]?\s*\)",
         rf"(?P<name>.+?)\s*(?:[:,=]|\s[-–—])\s*{COUNT}",

@@ -374,6 +374,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tracks")),
     )
     op.create_index(op.f("ix_tracks_band_id"), "tracks", ["band_id"], unique=False)
+    op.create_index(op.f("ix_tracks_style_id"), "tracks", ["style", "id"], unique=False)
     op.create_table(
         "venue_claims",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -780,6 +781,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("proof_key IS NOT NULL"),
     )
     op.drop_table("venue_claims")
+    op.drop_index(op.f("ix_tracks_style_id"), table_name="tracks")
     op.drop_index(op.f("ix_tracks_band_id"), table_name="tracks")
     op.drop_table("tracks")
     op.drop_index(op.f("ix_slots_venue_id_starts_at"), table_name="slots")

@@ -1,0 +1,71 @@
+import pytest
+
+from earshot.riders.gear_lists import normalize_gear_entries
+from tests.support.accounts import create_auth_headers, create_user
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_entries"),
+    [
+        ("PA, 4 x Wedges; D.I.\r\n\r\nDrum kit,", ["PA", "4 x Wedges", "D.I.", "Drum kit"]),
+        ("- PA\n• 2 subs • hazer\n* Riser", ["PA", "2 subs", "hazer", "Riser"]),
+        ("1. PA\n2) 3.5mm input", ["PA", "3.5mm input"]),
+        ("Sound:\nPA\nBackline: drums and bass amp", ["PA", "drums", "bass amp"]),
+        ("PA, mixer, and lights", ["PA", "mixer", "lights"]),
+        ("4 x SM58,2 x SM57", ["4 x SM58", "2 x SM57"]),
+        ("PA, pa", ["PA"]),
+        (" \n ,", []),
+    ],
+)
+def test_pasted_list_is_split_into_entries(text, expected_entries):
+    assert normalize_gear_entries([text]) == expected_entries
+
+
+@pytest.mark.parametrize(
+    "entry",
+    [
+        "Drum kit (kick, rack, floor)",
+        "2,000 W PA",
+        "guitar amp and cab",
+        "Allen & Heath Qu-16",
+        "Monitors: 4",
+        "wedges, 4",
+    ],
+)
+def test_single_entry_is_kept_as_typed(entry):
+    assert normalize_gear_entries([entry]) == [entry]
+
+
+async def post_gear_list(client, session, text):
+    headers = await create_auth_headers(session, await create_user(session))
+    return await client.post("/gear/parse", json={"gear": [text]}, headers=headers)
+
+
+async def test_parse_route_resolves_each_entry(client, session):
+    response = await post_gear_list(client, session, "4 x Wedges, theremin")
+
+    assert response.json()["items"] == [
+        {"text": "4 x Wedges", "name": "Wedges", "count": 4, "gearId": "floor_monitor"},
+        {"text": "theremin", "name": "theremin", "count": None, "gearId": None},
+    ]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_message"),
+    [
+        ("\n".join(f"item {index}" for index in range(201)), "The limit is 200 gear items."),
+        ("n" * 201, "Use 200 characters or fewer for each gear item."),
+        ("PA," * 20_000, "Use 50,000 characters or fewer for the gear list."),
+    ],
+    ids=["entry count", "entry length", "list length"],
+)
+async def test_list_beyond_a_limit_is_refused(client, session, text, expected_message):
+    response = await post_gear_list(client, session, text)
+
+    assert response.json()["fields"] == {"gear": expected_message}
+
+
+async def test_catalogue_route_includes_the_starter_riders(client):
+    starters = (await client.get("/gear")).json()["starterRiders"]
+
+    assert [starter["name"] for starter in starters] == ["Solo", "Duo", "Rock band", "DJ"]
