@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import * as bandApi from "../services/bandApi";
+import { removeTrack } from "../services/playback";
 import { useUserId } from "../stores/authStore";
 import usePagedQuery from "./usePagedQuery";
 
@@ -38,5 +39,8 @@ export function useSaveBandMutation(bandId) {
 }
 
 export function useDeleteTrackMutation() {
-  return useMutation({ mutationFn: bandApi.deleteTrack });
+  return useMutation({
+    mutationFn: bandApi.deleteTrack,
+    onSuccess: (response, track) => removeTrack(track.id),
+  });
 }

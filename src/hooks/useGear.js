@@ -1,5 +1,5 @@
-import { useQuery } from "@tanstack/react-query";
-import { getGearCatalogue } from "../services/gearApi";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { getGearCatalogue, parseGearList } from "../services/gearApi";
 
 export function useGearCatalogueQuery() {
   return useQuery({
@@ -8,4 +8,8 @@ export function useGearCatalogueQuery() {
     staleTime: "static",
     meta: { isPublic: true },
   });
+}
+
+export function useParseGearMutation() {
+  return useMutation({ mutationFn: parseGearList, meta: { invalidates: [] } });
 }

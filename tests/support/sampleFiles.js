@@ -28,3 +28,10 @@ export const SAMPLE_PDF = {
   mimeType: "application/pdf",
   content: Buffer.from("%PDF-1.7\n%%EOF\n"),
 };
+
+/** HEIC content under a JPEG name and type. */
+export const SAMPLE_HEIC_PHOTO = {
+  name: "licence.jpg",
+  mimeType: "image/jpeg",
+  content: Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic"),
+};

@@ -10,7 +10,7 @@ const MAX_SEGMENT_COUNT = 12;
 
 /** @param {{riderMatch: import("../../lib/apiTypes").RiderMatch}} props */
 export default function RiderMatchSummary({ riderMatch }) {
-  const { coveredCount, requiredCount, shortages } = riderMatch;
+  const { coveredCount, requiredCount, percent, shortages } = riderMatch;
   const segmentCount = Math.min(requiredCount, MAX_SEGMENT_COUNT);
   const filledCount = Math.floor((segmentCount * coveredCount) / requiredCount);
 
@@ -23,6 +23,7 @@ export default function RiderMatchSummary({ riderMatch }) {
             <View key={index} style={[styles.segment, index < filledCount && styles.filled]} />
           ))}
         </Row>
+        <Text variant="captionStrong">{percent}%</Text>
       </Row>
       <Text variant="caption">{describeMissingItems(riderMatch)}</Text>
       {shortages.map((shortage) => (
@@ -44,7 +45,7 @@ function describeMissingItems({ requiredCount, missingItems }) {
 
 const styles = StyleSheet.create({
   summary: { gap: 4, padding: 12, borderRadius: radii.nested, backgroundColor: colors.page },
-  segments: { flex: 1, minWidth: 80 },
+  segments: { flex: 1, minWidth: 56 },
   segment: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.border },
   filled: { backgroundColor: colors.accent },
 });

@@ -1,0 +1,34 @@
+import StylesField from "../form/StylesField";
+import TextField from "../form/TextField";
+
+const MAX_STYLE_COUNT = 3;
+
+const NAME_RULES = { validate: (name) => name.trim() !== "" || "Enter your band's name." };
+const STYLE_RULES = {
+  required: "Choose at least one style.",
+  validate: (styleIds) =>
+    styleIds.length <= MAX_STYLE_COUNT || `Choose no more than ${MAX_STYLE_COUNT} styles.`,
+};
+
+export default function BandIdentityFields({ control }) {
+  return (
+    <>
+      <TextField
+        control={control}
+        name="name"
+        rules={NAME_RULES}
+        label="Band name"
+        placeholder="Your band or artist name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <StylesField
+        control={control}
+        name="styles"
+        rules={STYLE_RULES}
+        label={`Styles (up to ${MAX_STYLE_COUNT})`}
+        hint="Your first choice colours your poster."
+      />
+    </>
+  );
+}

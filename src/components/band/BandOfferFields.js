@@ -1,0 +1,49 @@
+import Lock from "lucide-react-native/icons/lock";
+import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import CurrencyField from "../form/CurrencyField";
+import FeeField from "../form/FeeField";
+import MapPointField from "../place/MapPointField";
+import Notice from "../ui/Notice";
+import Row from "../ui/Row";
+import TravelRadiusField from "./TravelRadiusField";
+
+const HOME_RULES = { required: "Choose where your band is based." };
+
+/** The private settings that decide which slots reach a band. */
+export default function BandOfferFields({ control }) {
+  const radiusKm = useWatch({ control, name: "radiusKm" });
+  return (
+    <>
+      <MapPointField
+        control={control}
+        name="homePoint"
+        rules={HOME_RULES}
+        label="Home area"
+        radiusKm={radiusKm}
+      />
+      <TravelRadiusField control={control} name="radiusKm" />
+      <Row gap={12} style={styles.feeRow}>
+        <FeeField
+          control={control}
+          name="minFee"
+          label="Minimum fee"
+          hint="Enter 0 to see every offer."
+          style={styles.fee}
+        />
+        <CurrencyField control={control} name="currency" style={styles.currency} />
+      </Row>
+      <Notice
+        tone="neutral"
+        icon={Lock}
+        message="Your home point and minimum fee stay private. People see only your town."
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  feeRow: { alignItems: "flex-start" },
+  fee: { flex: 4 },
+  currency: { flex: 3 },
+});
