@@ -9,7 +9,7 @@ const MAX_DISPLAY_TITLE_LENGTH = 28;
 
 /**
  * The poster at the top of a gig, band or venue. It extends over the padding of a ScreenScrollView
- * or a PagedList header, so it must be the first child. HeroTopBar holds the buttons above it.
+ * or a PagedList header, so it must be the first child. HeroScreen holds the buttons above it.
  */
 export default function ArtworkHero({ seed, styleId, photoUrl, isMuted, overline, title }) {
   const insets = useSafeAreaInsets();
@@ -23,7 +23,7 @@ export default function ArtworkHero({ seed, styleId, photoUrl, isMuted, overline
         isMuted={isMuted}
         style={StyleSheet.absoluteFill}
       />
-      <ArtworkScrim color={palette.deep} />
+      <ArtworkScrim color={palette.deep} isOverPhoto={Boolean(photoUrl)} />
       <View style={styles.titles}>
         <Text variant="overline" color={palette.highlight}>
           {overline}

@@ -1,12 +1,16 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet } from "react-native";
 
-/** Darkens the lower part of artwork with a `#RRGGBB` colour, so that white text is legible. */
-export default function ArtworkScrim({ color }) {
+/**
+ * Darkens the lower part of artwork with a `#RRGGBB` colour, so that light text is legible. A photo
+ * may be light anywhere, so its upper part is dimmed too.
+ */
+export default function ArtworkScrim({ color, isOverPhoto = false }) {
+  const upperAlpha = isOverPhoto ? "4D" : "00";
   return (
     <LinearGradient
-      colors={[`${color}66`, `${color}00`, `${color}B3`, `${color}F2`]}
-      locations={[0, 0.3, 0.68, 1]}
+      colors={[`${color}${upperAlpha}`, `${color}B3`, `${color}E6`]}
+      locations={[0.36, 0.68, 1]}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -66,12 +66,15 @@ test.each([
 });
 
 test("a plan shows before the server answers", async () => {
-  server.setResponse("POST /plans", () => new Promise(() => {}));
+  const pendingResponses = [];
+  server.setResponse("POST /plans", () => new Promise((resolve) => pendingResponses.push(resolve)));
   await openGig();
 
   await pressButton("Add to plans");
+  await waitFor(() => expect(pendingResponses).toHaveLength(1));
 
   expect(await screen.findByRole("button", { name: "In your plans" })).toBeOnTheScreen();
+  pendingResponses.forEach((sendResponse) => sendResponse());
 });
 
 test("a refused plan rolls back and shows the reason", async () => {
