@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { differenceInHours } from "date-fns/differenceInHours";
 import { Linking } from "react-native";
 import { useAdapters } from "../adapters/AdapterContext";
 import ApiError from "../lib/ApiError";
@@ -27,6 +28,13 @@ export function useRemindersQuery({ refetchOnMount = false } = {}) {
 function showPermissionToast(message) {
   const action = { label: "Settings", onPress: () => Linking.openSettings() };
   showToast(message, { tone: "warning", action });
+}
+
+function describeNewReminder({ startsAt }) {
+  const leadHours = reminders.REMINDER_LEAD_HOURS;
+  return differenceInHours(startsAt, Date.now()) >= leadHours
+    ? `In your calendar, with an alert ${leadHours} hours before.`
+    : "In your calendar. It starts too soon for an alert.";
 }
 
 function useCalendarMutation(mutationFn) {
@@ -62,7 +70,7 @@ export function useReminder(gig) {
     const gigIds = await reminders.addReminder(calendar, userId, plan.gig);
     queryClient.setQueryData(getRemindersKey(userId), gigIds);
     if (gigIds.includes(gig.id)) {
-      showToast(`In your calendar, with an alert ${reminders.REMINDER_LEAD_HOURS} hours before.`);
+      showToast(describeNewReminder(plan.gig));
     } else {
       showToast("Saved to your plans. Set up a calendar on this phone to get a reminder.", {
         tone: "warning",

@@ -63,12 +63,12 @@ const IMPRECISE_STATUS = {
   reason: "Check-in needs a precise location",
 };
 
-function describeTooEarly({ opensAtLocal, radiusMeters, points }) {
+function describeTooEarly({ opensAtLocal, points }) {
   const openingTime = formatLocal(opensAtLocal, "time");
   return {
     code: "tooEarly",
     title: `Earn ${points} points at this gig`,
-    message: `Check in within ${radiusMeters} m of the venue, from ${openingTime}.`,
+    message: `Check in at the venue from ${openingTime}.`,
     reason: `Check-in opens ${formatLocal(opensAtLocal, "shortDate")} at ${openingTime}`,
   };
 }

@@ -1,8 +1,9 @@
 import asyncio
+from datetime import timedelta
 
 from earshot.core.clock import get_current_time
 from tests.support.accounts import create_auth_headers, create_user
-from tests.support.factories import create_band
+from tests.support.factories import create_band, create_venue
 from tests.support.responses import get_refusal
 
 
@@ -55,6 +56,23 @@ async def test_count_matches_the_state_after_mixed_parallel_requests(client, hea
     await asyncio.gather(*(action(client, headers, band) for action in actions))
 
     assert await get_status(client, headers, band) in [(True, 1), (False, 0)]
+
+
+async def test_follower_is_notified_of_a_new_gig(client, session, user, headers, other_headers):
+    band = await create_band(session, user)
+    venue = await create_venue(session, user)
+    await follow_band(client, other_headers, band)
+
+    body = {
+        "bandId": str(band.id),
+        "venueId": str(venue.id),
+        "startsAtLocal": f"{(get_current_time() + timedelta(days=3)).date()}T21:00:00",
+        "style": "rock",
+    }
+    gig = (await client.post("/gigs", json=body, headers=headers)).json()
+
+    notifications = (await client.get("/notifications", headers=other_headers)).json()["items"]
+    assert [item["gigId"] for item in notifications] == [gig["id"]]
 
 
 async def test_guest_cannot_follow(client, band):

@@ -14,8 +14,9 @@ const MAX_DISPLAY_TITLE_LENGTH = 28;
 export default function ArtworkHero({ seed, styleId, photoUrl, isMuted, overline, title }) {
   const insets = useSafeAreaInsets();
   const palette = isMuted ? { ...mutedPalette, deep: colors.textStrong } : stylePalettes[styleId];
+  const textTop = insets.top + 176;
   return (
-    <View style={[styles.hero, { paddingTop: insets.top + 176 }]}>
+    <View style={[styles.hero, { paddingTop: textTop }]}>
       <Artwork
         seed={seed}
         styleId={styleId}
@@ -23,7 +24,7 @@ export default function ArtworkHero({ seed, styleId, photoUrl, isMuted, overline
         isMuted={isMuted}
         style={StyleSheet.absoluteFill}
       />
-      <ArtworkScrim color={palette.deep} isOverPhoto={Boolean(photoUrl)} />
+      <ArtworkScrim color={palette.deep} textTop={textTop} isOverPhoto={Boolean(photoUrl)} />
       <View style={styles.titles}>
         <Text variant="overline" color={palette.highlight}>
           {overline}

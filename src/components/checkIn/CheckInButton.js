@@ -1,4 +1,3 @@
-import Check from "lucide-react-native/icons/check";
 import MapPinCheck from "lucide-react-native/icons/map-pin-check";
 import Button from "../ui/Button";
 import CheckInCelebration from "./CheckInCelebration";
@@ -11,7 +10,7 @@ export default function CheckInButton({ checkIn, ...buttonProps }) {
     <>
       <Button
         label={isCheckedIn ? "Checked in" : "Check in"}
-        icon={isCheckedIn ? Check : MapPinCheck}
+        icon={isCheckedIn ? null : MapPinCheck}
         accessibilityHint={status.reason}
         disabled={status.code !== "ready"}
         isBusy={isSubmitting}

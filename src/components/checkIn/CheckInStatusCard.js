@@ -28,7 +28,12 @@ const STATUS_APPEARANCES = {
   tooFar: { icon: Footprints, tone: "info", locateLabel: "Update my location" },
   noPosition: { icon: Locate, tone: "warning", locateLabel: "Try again" },
   imprecise: { icon: Locate, tone: "warning", locateLabel: "Try again", linksToSettings: true },
-  noPermission: { icon: LocateOff, tone: "warning", locateLabel: "Allow", linksToSettings: true },
+  noPermission: {
+    icon: LocateOff,
+    tone: "warning",
+    locateLabel: "Allow access",
+    linksToSettings: true,
+  },
 };
 
 /** @param {{status: import("../../utils/checkInStatus").CheckInStatus}} props */
@@ -44,7 +49,7 @@ export default function CheckInStatusCard({ status }) {
           {status.message}
         </Text>
         {locateLabel && (
-          <Row gap={20} style={styles.actions}>
+          <Row wraps gap={0} style={styles.actions}>
             <LocateButton label={locateLabel} color={text} />
             {linksToSettings && (
               <TextButton label="Settings" color={text} onPress={() => Linking.openSettings()} />
@@ -75,5 +80,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row" },
   icon: { backgroundColor: colors.card },
   lines: { flex: 1, justifyContent: "center" },
-  actions: { marginBottom: -12 },
+  actions: { columnGap: 20, marginBottom: -12 },
 });

@@ -13,6 +13,8 @@ import StatusPill from "../ui/StatusPill";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
+const TEXT_TOP = 112;
+
 /** The poster of a planned gig that is on now, with its check-in. */
 export default function OnNowCard({ gig }) {
   const navigation = useNavigation();
@@ -33,7 +35,7 @@ export default function OnNowCard({ gig }) {
             photoUrl={gig.bandPhotoUrl}
             style={StyleSheet.absoluteFill}
           />
-          <ArtworkScrim color={stylePalettes[gig.style].deep} />
+          <ArtworkScrim color={stylePalettes[gig.style].deep} textTop={TEXT_TOP} />
           <StatusPill label="On now" tone="success" style={styles.pill} />
         </Touchable>
         <Row gap={12} style={styles.footer}>
@@ -55,7 +57,7 @@ export default function OnNowCard({ gig }) {
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: "hidden", padding: 16, paddingTop: 112, borderRadius: radii.card },
+  card: { overflow: "hidden", padding: 16, paddingTop: TEXT_TOP, borderRadius: radii.card },
   pill: { position: "absolute", top: 12, right: 16 },
   // Touches on the text reach the poster behind it.
   footer: { pointerEvents: "box-none", alignItems: "flex-end" },
