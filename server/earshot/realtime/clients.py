@@ -3,7 +3,6 @@
 import asyncio
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
-from typing import NoReturn
 from uuid import UUID
 
 from earshot.core.errors import ApiError
@@ -18,24 +17,30 @@ class Client:
     def __init__(self, user_id: UUID, auth_session_id: UUID) -> None:
         self.user_id = user_id
         self.auth_session_id = auth_session_id
-        self._frames: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_FRAME_COUNT)
-        self._close_error: asyncio.Future[ApiError] = asyncio.Future()
+        # A list and an event take a third of the memory of an asyncio.Queue.
+        self._frames: list[str] = []
+        self._change_event = asyncio.Event()
+        self._close_error: ApiError | None = None
 
     def queue_frame(self, frame: str) -> None:
-        try:
-            self._frames.put_nowait(frame)
-        except asyncio.QueueFull:
+        if len(self._frames) < MAX_QUEUED_FRAME_COUNT:
+            self._frames.append(frame)
+            self._change_event.set()
+        else:
             self.close(ClientTooSlowError())
 
-    async def dequeue_frame(self) -> str:
-        return await self._frames.get()
-
     def close(self, error: ApiError) -> None:
-        if not self._close_error.done():
-            self._close_error.set_result(error)
+        self._close_error = error
+        self._change_event.set()
 
-    async def raise_on_close(self) -> NoReturn:
-        raise await self._close_error
+    async def dequeue_frame(self) -> str:
+        """Wait for the next frame, or raise the error with which the client was closed."""
+        while not self._frames and not self._close_error:
+            self._change_event.clear()
+            await self._change_event.wait()
+        if self._close_error:
+            raise self._close_error
+        return self._frames.pop(0)
 
 
 class ClientRegistry:

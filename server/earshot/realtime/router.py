@@ -1,12 +1,13 @@
 from fastapi import APIRouter, WebSocket
 
-from earshot.accounts.dependencies import JwtSecret
 from earshot.realtime.socket_handler import SocketHandler
 
 router = APIRouter(tags=["realtime"])
 
 
-@router.websocket("/ws")
-async def serve_socket(websocket: WebSocket, jwt_secret: JwtSecret) -> None:
+# A plain Starlette route, because FastAPI's dependency state adds memory to every idle socket.
+@router.websocket_route("/ws")
+async def serve_socket(websocket: WebSocket) -> None:
     state = websocket.app.state
+    jwt_secret = state.settings.jwt_secret.get_secret_value()
     await SocketHandler(websocket, state.database, state.client_registry, jwt_secret).serve_socket()

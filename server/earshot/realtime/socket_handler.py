@@ -19,11 +19,11 @@ from earshot.core.error_handlers import convert_to_api_error
 from earshot.core.errors import ApiError, InvalidInputError, UnauthenticatedError
 from earshot.core.validation_messages import describe_validation_errors
 from earshot.realtime.clients import Client, ClientRegistry
-from earshot.realtime.errors import AuthTimeoutError, InvalidFrameError
+from earshot.realtime.errors import AuthTimeoutError, ClientTooSlowError, InvalidFrameError
 from earshot.realtime.frames import AuthFrame, parse_frame, serialize_error, serialize_frame
 
 AUTH_TIMEOUT_SECONDS = 10
-CLOSE_TIMEOUT_SECONDS = 5
+SEND_TIMEOUT_SECONDS = 10
 
 logger = structlog.get_logger()
 
@@ -68,8 +68,7 @@ class SocketHandler:
             try:
                 async with asyncio.timeout(remaining_seconds), asyncio.TaskGroup() as tasks:
                     tasks.create_task(self._read_frames(token))
-                    tasks.create_task(self._write_frames(client))
-                    await client.raise_on_close()
+                    await self._write_frames(client)
             except TimeoutError as error:
                 raise UnauthenticatedError from error
 
@@ -79,7 +78,12 @@ class SocketHandler:
 
     async def _write_frames(self, client: Client) -> None:
         while True:
-            await self._websocket.send_text(await client.dequeue_frame())
+            frame = await client.dequeue_frame()
+            try:
+                async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+                    await self._websocket.send_text(frame)
+            except TimeoutError as error:
+                raise ClientTooSlowError from error
 
     async def _read_frames(self, token: str) -> None:
         while True:
@@ -122,7 +126,7 @@ class SocketHandler:
         code = status.WS_1013_TRY_AGAIN_LATER if is_retryable else status.WS_1008_POLICY_VIOLATION
         # The peer may be stalled (TimeoutError) or already disconnected (the other two).
         with suppress(TimeoutError, WebSocketDisconnect, RuntimeError):
-            async with asyncio.timeout(CLOSE_TIMEOUT_SECONDS):
+            async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
                 await self._websocket.send_text(serialize_error(error))
                 await self._websocket.close(code)
 
