@@ -1,0 +1,52 @@
+import openApiDocument from "../../server/openapi.json";
+import { getNotificationRoute, isNotificationScreen } from "./notificationRoutes";
+
+const IDS = {
+  gigId: "gig",
+  bandId: "band",
+  venueId: "venue",
+  slotId: "slot",
+  applicationId: "application",
+  agreementId: "agreement",
+};
+
+const EXPECTED_ROUTES = {
+  matching_offer: ["Bookings", { slotId: "slot", segment: "offers" }],
+  slot_reopened: ["Bookings", { slotId: "slot", segment: "offers" }],
+  slot_changed: ["Bookings", { bandId: "band", segment: "applied" }],
+  new_application: ["SlotApplications", { slotId: "slot" }],
+  application_decision: ["SlotApplications", { slotId: "slot" }],
+  message: ["Negotiation", { applicationId: "application" }],
+  proposal: ["Negotiation", { applicationId: "application" }],
+  signature: ["Negotiation", { applicationId: "application" }],
+  agreement_active: ["AgreementDetail", { agreementId: "agreement" }],
+  agreement_cancelled: ["AgreementDetail", { agreementId: "agreement" }],
+  claim_submitted: ["ModerationClaims", {}],
+  claim_decision: ["VenueClaim", { venueId: "venue" }],
+  gig_listed_at_venue: ["Bookings", { venueId: "venue", segment: "gigs" }],
+  gig_changed: ["GigDetail", { gigId: "gig" }],
+  gig_cancelled: ["GigDetail", { gigId: "gig" }],
+  followed_band_gig: ["GigDetail", { gigId: "gig" }],
+  content_removed: ["Inbox", {}],
+};
+
+test.each(openApiDocument.components.schemas.NotificationType.enum)("%s has a route", (type) => {
+  const { name, params } = getNotificationRoute({ type, ...IDS });
+
+  expect([name, params]).toEqual(EXPECTED_ROUTES[type]);
+});
+
+test("a decision for a band opens the band's applications", () => {
+  const route = getNotificationRoute({ type: "application_decision", ...IDS, venueId: null });
+
+  expect(route).toEqual({ name: "Bookings", params: { bandId: "band", segment: "applied" } });
+});
+
+test.each([
+  ["application", true],
+  ["other", false],
+])("the thread with applicationId=%s is a message's screen: %s", (applicationId, expected) => {
+  const route = { name: "Negotiation", params: { applicationId } };
+
+  expect(isNotificationScreen(route, { type: "message", ...IDS })).toBe(expected);
+});
