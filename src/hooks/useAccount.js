@@ -45,14 +45,18 @@ export function useVerifyCodeMutation() {
   });
 }
 
+/** Sends a request that revokes the session, and then clears the account's data on the phone. */
+async function endSession(sendRequest) {
+  // Read first, because the socket can report the revocation before the response arrives.
+  const { userId } = useAuthStore.getState();
+  await sendRequest();
+  clearToken();
+  await clearAccountStorage(userId);
+}
+
 export function useSignOutMutation() {
-  const userId = useUserId();
   return useMutation({
-    mutationFn: accountApi.revokeSession,
-    async onSuccess() {
-      clearToken();
-      await clearAccountStorage(userId);
-    },
+    mutationFn: () => endSession(accountApi.revokeSession),
     meta: { invalidates: [] },
   });
 }
