@@ -64,6 +64,12 @@ async def test_counter_proposal_clears_signatures(negotiation):
     assert (await negotiation.venue_actor.get_agreement())["venueSignedAt"] is None
 
 
+async def test_counter_proposal_with_unchanged_terms_is_refused(negotiation):
+    response = await negotiation.band_actor.send_counter_proposal()
+
+    assert get_refusal(response) == (409, "unchanged_terms")
+
+
 async def test_proposed_date_is_wall_clock_time_at_venue(negotiation):
     response = await negotiation.band_actor.send_counter_proposal(dateLocal="2090-07-17T21:00:00")
 

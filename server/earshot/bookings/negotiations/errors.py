@@ -23,3 +23,10 @@ class ProposalLimitError(ConflictError):
 
     def __init__(self, max_count: int) -> None:
         super().__init__(f"A negotiation can have at most {max_count} proposals.")
+
+
+class UnchangedTermsError(ConflictError):
+    """Stops a repeated request from clearing the signatures of the proposal that it created."""
+
+    code = "unchanged_terms"
+    message = "These are already the latest terms. Change the fee, date or notice."

@@ -12,6 +12,7 @@ from earshot.bookings.negotiations.errors import (
     NegotiationClosedError,
     PartyUnavailableError,
     ProposalLimitError,
+    UnchangedTermsError,
 )
 from earshot.bookings.negotiations.notifications import notify_proposal
 from earshot.bookings.negotiations.schemas import ProposalCreate
@@ -78,6 +79,9 @@ async def create_counter_proposal(
     if date <= get_current_time():
         raise InvalidInputError({"dateLocal": "Choose a date and time in the future."})
     latest_proposal = await get_latest_proposal(session, application.id)
+    latest_terms = (latest_proposal.date, latest_proposal.fee, latest_proposal.cancel_notice_days)
+    if (date, request.fee, request.cancel_notice_days) == latest_terms:
+        raise UnchangedTermsError
     if latest_proposal.version >= MAX_PROPOSAL_COUNT:
         raise ProposalLimitError(MAX_PROPOSAL_COUNT)
 
