@@ -119,6 +119,9 @@ function handleFrame(frame) {
     removeMessage(frame.message.clientMessageId);
   } else if (frame.type === "error" && frame.clientMessageId === inFlightMessageId) {
     handleSendError(frame);
+  } else if (frame.type === "resync") {
+    // The server missed events, which may include the acknowledgement.
+    restartSending();
   }
 }
 

@@ -1,16 +1,17 @@
 import apiClient from "../lib/apiClient";
+import { getApplicationPath } from "./applicationApi";
 
 /** @import { PageTimelineEntry, ProposalCreate, ProposalResponse } from "../lib/apiTypes" */
 
 /** @returns {Promise<PageTimelineEntry>} */
 export function listTimelineEntries(applicationId, cursor) {
-  return apiClient.get(`/applications/${encodeURIComponent(applicationId)}/timeline`, {
+  return apiClient.get(`${getApplicationPath(applicationId)}/timeline`, {
     params: { cursor },
   });
 }
 
 export function markThreadRead({ applicationId, sequenceNumber }) {
-  return apiClient.post(`/applications/${encodeURIComponent(applicationId)}/read`, {
+  return apiClient.post(`${getApplicationPath(applicationId)}/read`, {
     sequenceNumber,
   });
 }

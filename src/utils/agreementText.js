@@ -14,6 +14,15 @@ export function getOtherPartyName(agreement) {
   return agreement[getOtherParty(agreement)].name;
 }
 
+/** `as Paper Lanterns` or `at The Copper Heron` */
+export function describeViewerRole({ viewerParty, band, venue }) {
+  return viewerParty === "band" ? `as ${band.name}` : `at ${venue.name}`;
+}
+
+export function isCurrentAgreement({ state }) {
+  return state === "pending_signatures" || state === "active";
+}
+
 /** @param {AgreementResponse} agreement */
 export function hasSigned({ bandSignedAt, venueSignedAt }, party) {
   return (party === "band" ? bandSignedAt : venueSignedAt) !== null;

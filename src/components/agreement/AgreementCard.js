@@ -2,7 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import Clock from "lucide-react-native/icons/clock";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
-import { getAgreementStatus, getOtherPartyName } from "../../utils/agreementText";
+import {
+  describeViewerRole,
+  getAgreementStatus,
+  getOtherPartyName,
+} from "../../utils/agreementText";
 import { formatLocal, formatLocalDateTime } from "../../utils/dateFormats";
 import { formatFee } from "../../utils/numberFormats";
 import Card from "../ui/Card";
@@ -14,7 +18,7 @@ import Text from "../ui/Text";
 
 export default function AgreementCard({ agreement }) {
   const navigation = useNavigation();
-  const { id, state, startsAtLocal, viewerParty } = agreement;
+  const { id, state, startsAtLocal } = agreement;
   const name = getOtherPartyName(agreement);
   const fee = formatFee(agreement.fee, agreement.currency);
   const status = getAgreementStatus(agreement);
@@ -39,7 +43,7 @@ export default function AgreementCard({ agreement }) {
             </Text>
           </Row>
           <Text variant="caption" numberOfLines={1}>
-            {viewerParty === "band" ? "as" : "at"} {agreement[viewerParty].name}
+            {describeViewerRole(agreement)}
           </Text>
           <Row wraps style={styles.statusRow}>
             <IconLabel icon={Clock} label={formatLocal(startsAtLocal, "time")} />

@@ -1,13 +1,14 @@
 import Signature from "lucide-react-native/icons/signature";
 import { useAgreementsQuery } from "../../hooks/useAgreements";
+import { isCurrentAgreement } from "../../utils/agreementText";
 import { getRowType, insertSectionLabels } from "../../utils/sectionRows";
 import EmptyResultView from "../ui/EmptyResultView";
 import PagedList from "../ui/PagedList";
 import SectionLabel from "../ui/SectionLabel";
 import AgreementCard from "./AgreementCard";
 
-function getSectionLabel({ state }) {
-  return state === "active" || state === "pending_signatures" ? "Coming up" : "On record";
+function getSectionLabel(agreement) {
+  return isCurrentAgreement(agreement) ? "Coming up" : "On record";
 }
 
 function renderRow({ item }) {

@@ -1,0 +1,75 @@
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useCancelAgreementMutation } from "../../hooks/useAgreements";
+import useApiForm from "../../hooks/useApiForm";
+import useCurrentTime from "../../hooks/useCurrentTime";
+import { showToast } from "../../stores/toastStore";
+import {
+  formatRecordTime,
+  getOtherPartyName,
+  isPastCancelDeadline,
+} from "../../utils/agreementText";
+import FormSheet from "../form/FormSheet";
+import TextField from "../form/TextField";
+import Notice from "../ui/Notice";
+import Text from "../ui/Text";
+
+export default function CancelAgreementSheet({ agreement, onClose }) {
+  const cancelAgreement = useCancelAgreementMutation();
+  const form = useApiForm({
+    defaultValues: { reason: "" },
+    onSubmit: ({ reason }) => cancelAgreement.mutateAsync({ agreementId: agreement.id, reason }),
+    onSuccess() {
+      showToast("The gig is cancelled.");
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title="Cancel this gig?"
+      submitLabel="Cancel the gig"
+      submitVariant="danger"
+      onClose={onClose}
+    >
+      <DeadlineNotice agreement={agreement} />
+      <Text>
+        The gig leaves the map, and we tell {getOtherPartyName(agreement)} and everyone who planned
+        to go. This can’t be undone.
+      </Text>
+      <TextField
+        control={form.control}
+        name="reason"
+        label="Reason (optional)"
+        hint="Only the two of you see it."
+        multiline
+      />
+    </FormSheet>
+  );
+}
+
+function DeadlineNotice({ agreement }) {
+  // The deadline can pass while the sheet is open.
+  const nowMs = useCurrentTime(1000);
+  const deadline = formatRecordTime(agreement.cancelDeadlineLocal);
+
+  if (isPastCancelDeadline(agreement, nowMs)) {
+    return (
+      <Notice
+        tone="warning"
+        icon={ShieldAlert}
+        title="This is a late cancellation"
+        message={`The deadline was ${deadline}. It will show on the public profile of ${agreement[agreement.viewerParty].name}.`}
+      />
+    );
+  }
+  return (
+    <Notice
+      tone="success"
+      icon={ShieldCheck}
+      title="You're giving the agreed notice"
+      message={`Cancelling by ${deadline}, venue time, leaves no mark.`}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { StyleSheet } from "react-native";
+import useApiForm from "../../hooks/useApiForm";
+import { useCreateProposalMutation } from "../../hooks/useNegotiations";
+import { showToast } from "../../stores/toastStore";
+import { formatFeeInput, parseFee } from "../../validation/fee";
+import CancelNoticeField from "../form/CancelNoticeField";
+import DateField from "../form/DateField";
+import FeeField from "../form/FeeField";
+import FormSheet from "../form/FormSheet";
+import Row from "../ui/Row";
+
+export default function CounterSheet({ agreement, proposal, onClose }) {
+  const createProposal = useCreateProposalMutation();
+  const [date, time] = proposal.dateLocal.split("T");
+  const form = useApiForm({
+    defaultValues: {
+      date,
+      time: time.slice(0, 5),
+      fee: formatFeeInput(proposal.fee),
+      cancelNoticeDays: String(proposal.cancelNoticeDays),
+    },
+    inputNamesByField: { dateLocal: "date" },
+    onSubmit: (values) =>
+      createProposal.mutateAsync({
+        applicationId: agreement.applicationId,
+        dateLocal: `${values.date}T${values.time}:00`,
+        fee: parseFee(values.fee),
+        cancelNoticeDays: Number(values.cancelNoticeDays),
+      }),
+    onSuccess() {
+      showToast("Proposal sent. It needs both signatures.");
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title="Counter-proposal"
+      subtitle="New terms clear both signatures."
+      submitLabel="Send proposal"
+      onClose={onClose}
+    >
+      <FeeField control={form.control} name="fee" label="Fee" currency={proposal.currency} />
+      <Row wraps gap={12} style={styles.schedule}>
+        <DateField control={form.control} name="date" label="Date" style={styles.date} />
+        <DateField
+          control={form.control}
+          name="time"
+          mode="time"
+          label="Venue time"
+          style={styles.time}
+        />
+      </Row>
+      <CancelNoticeField control={form.control} />
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  schedule: { alignItems: "flex-start" },
+  date: { flexGrow: 1, flexBasis: 164 },
+  time: { flexGrow: 1, flexBasis: 132 },
+});

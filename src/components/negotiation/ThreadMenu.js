@@ -1,0 +1,76 @@
+import { useNavigation } from "@react-navigation/native";
+import CircleX from "lucide-react-native/icons/circle-x";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import FileText from "lucide-react-native/icons/file-text";
+import Guitar from "lucide-react-native/icons/guitar";
+import Store from "lucide-react-native/icons/store";
+import { useState } from "react";
+import RejectApplicationDialog from "../application/RejectApplicationDialog";
+import WithdrawApplicationDialog from "../application/WithdrawApplicationDialog";
+import DetailRow from "../ui/DetailRow";
+import IconButton from "../ui/IconButton";
+import Sheet from "../ui/Sheet";
+
+const CLOSING_ACTIONS = {
+  band: { action: "withdraw", title: "Withdraw", Confirmation: WithdrawApplicationDialog },
+  venue: { action: "reject", title: "Reject", Confirmation: RejectApplicationDialog },
+};
+
+export default function ThreadMenu({ application }) {
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { id: agreementId, band, venue, viewerParty } = application.agreement;
+  const { action, title, Confirmation } = CLOSING_ACTIONS[viewerParty];
+
+  function closeMenu() {
+    setIsConfirming(false);
+    setIsOpen(false);
+  }
+
+  function openScreen(name, params) {
+    closeMenu();
+    navigation.navigate(name, params, { pop: true });
+  }
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label="More options" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title="This booking" onClose={closeMenu}>
+          <DetailRow
+            icon={FileText}
+            title="Agreement"
+            subtitle="Terms, signatures and PDF"
+            onPress={() => openScreen("AgreementDetail", { agreementId })}
+          />
+          {viewerParty === "band" ? (
+            <DetailRow
+              icon={Store}
+              title="Venue profile"
+              subtitle={venue.name}
+              onPress={() => openScreen("VenueProfile", { venueId: venue.id })}
+            />
+          ) : (
+            <DetailRow
+              icon={Guitar}
+              title="Band profile"
+              subtitle={band.name}
+              onPress={() => openScreen("BandProfile", { bandId: band.id })}
+            />
+          )}
+          {application.allowedActions.includes(action) && (
+            <DetailRow
+              icon={CircleX}
+              tone="danger"
+              title={title}
+              subtitle="End the negotiation without signing"
+              onPress={() => setIsConfirming(true)}
+            />
+          )}
+          {isConfirming && <Confirmation application={application} onClose={closeMenu} />}
+        </Sheet>
+      )}
+    </>
+  );
+}
