@@ -8,11 +8,11 @@ export function getNotificationRoute(notification) {
     case "slot_reopened":
       return { name: "Bookings", params: { slotId, segment: "offers" } };
     case "new_application":
-      return { name: "SlotApplications", params: { slotId } };
+      return { name: "SlotApplications", params: { slotId, applicationId } };
     case "application_decision":
       // Only the venue's notification, which reports a withdrawal, has a venueId.
       return venueId
-        ? { name: "SlotApplications", params: { slotId } }
+        ? { name: "SlotApplications", params: { slotId, applicationId } }
         : { name: "Bookings", params: { bandId, segment: "applied" } };
     case "slot_changed":
       return { name: "Bookings", params: { bandId, segment: "applied" } };
