@@ -8,6 +8,7 @@ import { disconnectRealtime } from "../services/realtimeClient";
 import devicePushService from "./devicePushService";
 
 jest.mock("expo", () => ({ isRunningInExpoGo: () => false }));
+jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
 jest.mock("expo-notifications/build/NotificationChannelManager", () => ({
   setNotificationChannelAsync: jest.fn(),
 }));
