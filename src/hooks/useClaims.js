@@ -6,13 +6,18 @@ import * as claimApi from "../services/claimApi";
 import usePagedQuery from "./usePagedQuery";
 import useUpload from "./useUpload";
 
-/** These refusals mean that the claim was decided or withdrawn after the screen loaded. */
+/** These refusals mean that a claim was sent, decided or withdrawn after the screen loaded. */
 function refetchOutdatedClaims(error) {
   if (error.status === 404 || error.status === 409) queryClient.invalidateQueries();
 }
 
 export function useClaimUpload(venueId) {
-  return useUpload((file, options) => claimApi.submitClaim(venueId, file, options));
+  return useUpload((file, options) =>
+    claimApi.submitClaim(venueId, file, options).catch((error) => {
+      refetchOutdatedClaims(error);
+      throw error;
+    }),
+  );
 }
 
 export function useWithdrawClaimMutation() {

@@ -1,8 +1,6 @@
 """Finds venues by name as typed, and by distance."""
 
-from typing import Any
-
-from sqlalchemy import ColumnElement, Select, func, null, or_, select
+from sqlalchemy import ColumnElement, and_, func, null, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.core.geography import Point, build_distance_expression, build_radius_condition
@@ -22,14 +20,16 @@ async def search_venues(
     session: AsyncSession, query: str, origin: Point | None, page: PageRequest
 ) -> Page[VenueSearchResult]:
     """List the venues that match `query`, or those near `origin` if `query` is blank."""
-    words = normalize_venue_name(query).split()
-    if words:
-        conditions = _build_word_conditions(words)
-    elif origin:
-        conditions = [build_radius_condition(Venue.lat, Venue.lng, origin, NEARBY_RADIUS_KM)]
-    else:
-        return Page(items=[], next_cursor=None)
-    return await _fetch_results(session, select(Venue).where(*conditions), origin, page)
+    search_name = normalize_venue_name(query)
+    if not search_name:
+        return await _list_nearby_venues(session, origin, page)
+
+    results = await _fetch_results(session, _build_words_condition(search_name), origin, page)
+    has_trigrams = any(character.isalnum() for character in search_name)
+    if results.items or not has_trigrams:
+        return results
+    # `%>` is the indexed word similarity operator of pg_trgm, which tolerates a misspelling.
+    return await _fetch_results(session, Venue.search_name.bool_op("%>")(search_name), origin, page)
 
 
 async def list_namesakes(
@@ -41,21 +41,30 @@ async def list_namesakes(
         func.strict_word_similarity(search_name, Venue.search_name),
         func.strict_word_similarity(Venue.search_name, search_name),
     )
-    statement = select(Venue).where(
+    condition = and_(
         build_radius_condition(Venue.lat, Venue.lng, origin, NAMESAKE_RADIUS_KM),
         or_(Venue.search_name == search_name, similarity >= MIN_NAMESAKE_SIMILARITY),
     )
-    return await _fetch_results(session, statement, origin, page)
+    return await _fetch_results(session, condition, origin, page)
 
 
-def _build_word_conditions(words: list[str]) -> list[ColumnElement[bool]]:
+async def _list_nearby_venues(
+    session: AsyncSession, origin: Point | None, page: PageRequest
+) -> Page[VenueSearchResult]:
+    if origin is None:
+        return Page(items=[], next_cursor=None)
+    condition = build_radius_condition(Venue.lat, Venue.lng, origin, NEARBY_RADIUS_KM)
+    return await _fetch_results(session, condition, origin, page)
+
+
+def _build_words_condition(search_name: str) -> ColumnElement[bool]:
     """The first word must be in the name. A later word may be in the name or the town."""
-    first_word, *later_words = words
+    first_word, *later_words = search_name.split()
     name_and_town = Venue.search_name + " " + func.lower(func.unaccent(Venue.town))
-    return [
+    return and_(
         _build_first_word_condition(first_word),
         *(name_and_town.contains(word, autoescape=True) for word in later_words),
-    ]
+    )
 
 
 def _build_first_word_condition(word: str) -> ColumnElement[bool]:
@@ -68,14 +77,14 @@ def _build_first_word_condition(word: str) -> ColumnElement[bool]:
 
 
 async def _fetch_results(
-    session: AsyncSession, statement: Select[Any], origin: Point | None, page: PageRequest
+    session: AsyncSession, condition: ColumnElement[bool], origin: Point | None, page: PageRequest
 ) -> Page[VenueSearchResult]:
     """Order by distance from `origin`, or by name if there is none."""
     distance = build_distance_expression(Venue.lat, Venue.lng, origin) if origin else null()
     sort_column: SortColumn = distance if origin else Venue.search_name
     rows, next_cursor = await fetch_page(
         session,
-        statement.add_columns(distance.label("distance_km")).where(Venue.removed_at.is_(None)),
+        select(Venue, distance.label("distance_km")).where(condition, Venue.removed_at.is_(None)),
         page,
         sort_columns=(sort_column, Venue.id),
     )

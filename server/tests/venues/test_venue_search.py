@@ -24,6 +24,7 @@ async def list_names(client, path="/venues", **params):
         ("The Copper Heron", "heron copper"),
         ("The Copper Heron", "h"),
         ("The Copper Heron", "copper heron, Austin"),
+        ("The Copper Heron", "coper heron"),
         ("Copper Heron", "the copper"),
         ("Café Málaga", "cafe malaga"),
         ("Cafe Malaga", "CAFÉ MÁLAGA"),

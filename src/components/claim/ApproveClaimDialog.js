@@ -6,9 +6,9 @@ import Dialog from "../ui/Dialog";
 
 export default function ApproveClaimDialog({ claim, onClose }) {
   const approval = useApproveClaimMutation();
-  const { claimant, venue, rivals } = claim;
+  const { claimant, venue, rivalCount } = claim;
   const rivalClause =
-    rivals.length > 0 ? ` and rejects ${formatCount(rivals.length, "rival claim")}` : "";
+    rivalCount > 0 ? ` and rejects ${formatCount(rivalCount, "rival claim")}` : "";
 
   function approveClaim() {
     approval.mutate(claim.id, {

@@ -40,15 +40,19 @@ const STATUSES = {
 /** @param {{venue: import("../../lib/apiTypes").ManagedVenue}} props */
 export default function ClaimStatusPanel({ venue, children }) {
   const { tone, icon, title, message } = STATUSES[venue.claimStatus];
+  const { fill, text } =
+    tone === "warning"
+      ? { fill: colors.amber, text: colors.textStrong }
+      : { fill: tones[tone].text, text: colors.textInverse };
   return (
-    <View style={[styles.panel, { backgroundColor: tones[tone].text }]}>
+    <View style={[styles.panel, { backgroundColor: fill }]}>
       <Row gap={12}>
         <IconSquare icon={icon} tone={tone} />
-        <Text role="heading" variant="heading" color={colors.textInverse} style={styles.title}>
+        <Text role="heading" variant="heading" color={text} style={styles.title}>
           {title}
         </Text>
       </Row>
-      <Text color={colors.textInverse}>{message ?? venue.claim.reason}</Text>
+      <Text color={text}>{message ?? venue.claim.reason}</Text>
       {children}
     </View>
   );

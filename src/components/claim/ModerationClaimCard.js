@@ -26,19 +26,6 @@ export default function ModerationClaimCard({ claim, onApprove, onReject }) {
         onPress={() => navigation.navigate("VenueProfile", { venueId: claim.venueId })}
       />
       <ClaimEvidence claim={claim} />
-      {claim.state === "pending" && claim.rivals.length > 0 && (
-        <View style={styles.rivals}>
-          <IconLabel
-            icon={Users}
-            label={`${formatCount(claim.rivals.length, "rival claim")} for this venue`}
-            color={tones.warning.text}
-            variant="label"
-          />
-          {claim.rivals.map((rival) => (
-            <ClaimEvidence key={rival.id} claim={rival} />
-          ))}
-        </View>
-      )}
       {claim.canDecide ? (
         <Row>
           <Button label="Reject" variant="secondary" style={styles.action} onPress={onReject} />
@@ -47,17 +34,30 @@ export default function ModerationClaimCard({ claim, onApprove, onReject }) {
       ) : (
         <Notice {...describeDecision(claim)} />
       )}
+      {claim.state === "pending" && claim.rivalCount > 0 && (
+        <View style={styles.rivals}>
+          <IconLabel
+            icon={Users}
+            label={`${formatCount(claim.rivalCount, "rival claim")} for this venue`}
+            color={tones.warning.text}
+            variant="label"
+          />
+          {claim.rivals.map((rival) => (
+            <ClaimEvidence key={rival.id} claim={rival} isCompact />
+          ))}
+        </View>
+      )}
     </Card>
   );
 }
 
-function ClaimEvidence({ claim }) {
+function ClaimEvidence({ claim, isCompact }) {
   const { displayName, email } = claim.claimant;
   const details = [email, `Sent ${formatInstant(claim.createdAt)}`].filter(Boolean);
   return (
     <>
       <DetailRow icon={User} tone="neutral" title={displayName} subtitle={details.join("\n")} />
-      <ProofPreview key={claim.id} claim={claim} />
+      <ProofPreview key={claim.id} claim={claim} isCompact={isCompact} />
     </>
   );
 }

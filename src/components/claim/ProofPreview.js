@@ -12,8 +12,8 @@ import IconLabel from "../ui/IconLabel";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
-/** Opens a claim's proof in the phone's viewer. A photo also shows inline. */
-export default function ProofPreview({ claim }) {
+/** Opens a claim's proof in the phone's viewer. A photo also shows inline, unless `isCompact`. */
+export default function ProofPreview({ claim, isCompact = false }) {
   const opening = useOpenProofMutation();
   if (!claim.proofUrl) return <IconLabel icon={FileX} label="The proof has been deleted." />;
 
@@ -26,7 +26,7 @@ export default function ProofPreview({ claim }) {
       style={styles.frame}
       onPress={() => opening.mutate(claim)}
     >
-      {isPhoto && <ProofPhoto key={claim.id} proofUrl={claim.proofUrl} />}
+      {isPhoto && !isCompact && <ProofPhoto proofUrl={claim.proofUrl} />}
       <View style={styles.caption}>
         <DetailRow
           icon={isPhoto ? FileImage : FileText}

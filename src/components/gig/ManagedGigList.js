@@ -5,13 +5,11 @@ import { useState } from "react";
 import { useManagedGigsQuery } from "../../hooks/useListings";
 import CancelGigDialog from "../listing/CancelGigDialog";
 import ManagedGigCard from "../listing/ManagedGigCard";
+import BookingListSkeleton from "../skeletons/BookingListSkeleton";
 import Button from "../ui/Button";
-import Chip from "../ui/Chip";
-import ChipGroup from "../ui/ChipGroup";
 import EmptyResultView from "../ui/EmptyResultView";
 import PagedList from "../ui/PagedList";
-
-const PERIOD_LABELS = { upcoming: "Coming up", past: "Past" };
+import PeriodChips from "../ui/PeriodChips";
 
 function describeEmptyList(period, isBand) {
   if (period === "past") {
@@ -41,17 +39,7 @@ export default function ManagedGigList({ bandId, venueId, header }) {
           onPress={() => navigation.navigate("GigEditor", { bandId })}
         />
       )}
-      <ChipGroup>
-        {Object.entries(PERIOD_LABELS).map(([value, label]) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={label}
-            isSelected={value === period}
-            onPress={() => setPeriod(value)}
-          />
-        ))}
-      </ChipGroup>
+      <PeriodChips period={period} onChange={setPeriod} />
     </>
   );
 
@@ -59,6 +47,7 @@ export default function ManagedGigList({ bandId, venueId, header }) {
     <>
       <PagedList
         query={query}
+        skeleton={<BookingListSkeleton />}
         header={listHeader}
         emptyView={<EmptyResultView icon={CalendarDays} {...describeEmptyList(period, isBand)} />}
         renderItem={({ item: gig }) => (

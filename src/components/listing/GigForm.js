@@ -49,7 +49,7 @@ export default function GigForm({ title, band, gig, venue }) {
         control={form.control}
         name="priceNote"
         label="Price note"
-        placeholder="Free entry"
+        placeholder="e.g. Free entry"
         hint="Optional. What it costs, or where to get tickets."
       />
       <Notice icon={Megaphone} message={gig ? EDIT_NOTICE : PUBLISH_NOTICE} />

@@ -49,6 +49,8 @@ export default function NewVenueForm({ initialName }) {
 
   function claimNamesake(venue) {
     setNamesakes([]);
+    // Keeps the input, but lets the claim screen pop this one without a discard confirmation.
+    form.reset(form.getValues());
     navigation.navigate("VenueClaim", { venueId: venue.id });
   }
 

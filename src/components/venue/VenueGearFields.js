@@ -65,7 +65,7 @@ export default function VenueGearFields({ control }) {
         <Input
           multiline
           aria-label="Gear list"
-          placeholder="4 x wedges, drum kit, 2 DI boxes"
+          placeholder="e.g. 4 x wedges, drum kit"
           readOnly={parsing.isPending}
           hasError={Boolean(error)}
           value={gearText.value}

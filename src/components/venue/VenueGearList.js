@@ -4,7 +4,7 @@ import Text from "../ui/Text";
 import TextButton from "../ui/TextButton";
 import GearEntryLabel from "./GearEntryLabel";
 
-const COLLAPSED_ENTRY_COUNT = 8;
+const COLLAPSED_ENTRY_COUNT = 6;
 
 export default function VenueGearList({ entries }) {
   const [isExpanded, setIsExpanded] = useState(false);

@@ -30,7 +30,7 @@ export default function VenuePickerSheet({ onSelect, onUnlistedPlace, onClose })
 
   return (
     <Sheet title="Choose a venue" isFullHeight onClose={onClose}>
-      <VenueSearchInput autoFocus value={text} onChangeText={setText} />
+      <VenueSearchInput value={text} onChangeText={setText} />
       <QueryView query={query}>{renderResults}</QueryView>
       {query.hasNextPage && <TextButton label="Show more" onPress={() => query.fetchNextPage()} />}
     </Sheet>

@@ -8,7 +8,8 @@ import { useManagedVenueQuery } from "../../hooks/useVenues";
 export default function VenueClaimScreen({ route }) {
   const query = useManagedVenueQuery(route.params.venueId);
 
-  if (query.data?.allowedActions.includes("claim")) return <ClaimForm venue={query.data} />;
+  if (query.data?.allowedActions.includes("claim"))
+    return <ClaimForm key={query.data.id} venue={query.data} />;
   return (
     <Screen>
       <ScreenHeader title="Claim venue" subtitle={query.data?.name} />

@@ -17,7 +17,8 @@ function SavedVenueEditor({ venueId }) {
   const navigation = useNavigation();
   const query = useManagedVenueQuery(venueId);
 
-  if (query.data?.allowedActions.includes("edit")) return <EditVenueForm venue={query.data} />;
+  if (query.data?.allowedActions.includes("edit"))
+    return <EditVenueForm key={venueId} venue={query.data} />;
   return (
     <Screen>
       <ScreenHeader title="Edit venue" subtitle={query.data?.name} />

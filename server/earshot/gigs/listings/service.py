@@ -42,6 +42,10 @@ from earshot.venues.service import lock_venue
 LISTING_LIMIT = RateLimit(
     "gig_listing", 50, timedelta(days=1), "A band can publish up to 50 gigs a day."
 )
+# Each move notifies every planner.
+MOVE_LIMIT = RateLimit(
+    "gig_move", 50, timedelta(days=1), "A band can change a gig's time or place 50 times a day."
+)
 
 
 async def create_listing(session: AsyncSession, user: User, fields: GigCreate) -> Gig:
@@ -81,6 +85,7 @@ async def update_listing(
 
     if await _find_duplicate(session, draft) not in (None, gig):
         raise DuplicateGigError
+    await consume_rate_limit(session, MOVE_LIMIT, band.id)
     gig.starts_at = draft.starts_at
     set_gig_location(gig, get_gig_location(draft))
     await lifecycle.notify_gig_changed(session, gig, band)

@@ -11,12 +11,13 @@ from earshot.moderation.claims.schemas import ClaimWithClaimant, ModerationClaim
 from earshot.venues.models import ClaimState, Venue, VenueClaim
 from earshot.venues.schemas import ClaimResponse
 
+MAX_LISTED_RIVALS = 5
+
 
 async def list_claims(
     session: AsyncSession, state: ClaimState, moderator_id: UUID, page: PageRequest
 ) -> Page[ModerationClaim]:
     """List pending claims oldest first, or decided claims newest first."""
-    is_pending = state == ClaimState.PENDING
     statement = (
         _select_claims(state)
         .add_columns(Venue)
@@ -28,19 +29,11 @@ async def list_claims(
         statement,
         page,
         sort_columns=(VenueClaim.created_at, VenueClaim.id),
-        descending=not is_pending,
+        descending=state != ClaimState.PENDING,
     )
     pending_claims = await _group_pending_claims(session, {row.Venue.id for row in rows})
     items = [
-        ModerationClaim(
-            **dict(_build_claim(row)),
-            venue=row.Venue,
-            rivals=[
-                rival for rival in pending_claims[row.Venue.id] if rival.user_id != row.User.id
-            ],
-            can_decide=is_pending and row.User.id != moderator_id,
-        )
-        for row in rows
+        _build_moderation_claim(row, pending_claims[row.Venue.id], moderator_id) for row in rows
     ]
     return Page(items=items, next_cursor=next_cursor)
 
@@ -70,3 +63,17 @@ async def _group_pending_claims(
 def _build_claim(row: Row[*tuple[Any, ...]]) -> ClaimWithClaimant:
     claim = ClaimResponse.model_validate(row.VenueClaim)
     return ClaimWithClaimant(**dict(claim), claimant=row.User)
+
+
+def _build_moderation_claim(
+    row: Row[*tuple[Any, ...]], pending_claims: list[ClaimWithClaimant], moderator_id: UUID
+) -> ModerationClaim:
+    claim = _build_claim(row)
+    rivals = [rival for rival in pending_claims if rival.user_id != claim.user_id]
+    return ModerationClaim(
+        **dict(claim),
+        venue=row.Venue,
+        rival_count=len(rivals),
+        rivals=rivals[:MAX_LISTED_RIVALS],
+        can_decide=claim.state == ClaimState.PENDING and claim.user_id != moderator_id,
+    )

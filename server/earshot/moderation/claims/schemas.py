@@ -21,6 +21,7 @@ class ClaimWithClaimant(ClaimResponse):
 
 class ModerationClaim(ClaimWithClaimant):
     venue: VenueSummary
-    # The other pending claims for the same venue, oldest first.
+    # Rivals are the other pending claims for the same venue. `rivals` holds the oldest few.
+    rival_count: int
     rivals: list[ClaimWithClaimant]
     can_decide: bool

@@ -1,0 +1,101 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { requestCameraPermissionsAsync } from "expo-image-picker";
+import { pressButton } from "../../../tests/support/interactions";
+import { setPickedFile } from "../../../tests/support/mocks/fileMocks";
+import { renderApp } from "../../../tests/support/renderApp";
+import { SAMPLE_PDF } from "../../../tests/support/sampleFiles";
+import { setUpStubServer } from "../../../tests/support/servers";
+
+const VENUE_ID = "5bb82081-a80c-4bd3-9be0-c6109e08f74d";
+const SUBMIT_ROUTE = "POST /venues/{venue_id}/claims";
+const server = setUpStubServer();
+
+function setVenue(claimStatus, allowedActions = []) {
+  const claim = server.buildFixture("ClaimResponse", {
+    proofUrl: "/claims/1/proof",
+    proofMediaType: "application/pdf",
+  });
+  const venue = { id: VENUE_ID, claim, claimStatus, allowedActions };
+  server.setResponse("GET /me/venues/{venue_id}", venue);
+}
+
+function openClaim(claimStatus, allowedActions) {
+  setVenue(claimStatus, allowedActions);
+  const { token } = server.buildFixture("SessionResponse");
+  return renderApp({ token, path: `venues/${VENUE_ID}/claim` });
+}
+
+async function submitProof() {
+  setPickedFile(SAMPLE_PDF);
+  await pressButton("Choose a document");
+  await screen.findByText(SAMPLE_PDF.name);
+  await pressButton("Send claim");
+}
+
+test("a claim without proof is not sent", async () => {
+  await openClaim("unclaimed", ["claim"]);
+
+  await pressButton("Send claim");
+
+  expect(await screen.findByText("Add a document or a photo.")).toBeOnTheScreen();
+  expect(server.getRequests(SUBMIT_ROUTE)).toEqual([]);
+});
+
+test("denied camera access says how to allow it", async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  await openClaim("unclaimed", ["claim"]);
+
+  await pressButton("Take photo");
+
+  expect(await screen.findByText(/Allow camera access/)).toBeOnTheScreen();
+});
+
+test("a refused upload keeps the chosen file", async () => {
+  server.setRefusal(SUBMIT_ROUTE, 503, { code: "storage_unavailable", message: "Try later." });
+  await openClaim("unclaimed", ["claim"]);
+
+  await submitProof();
+
+  await screen.findByText("Try later.");
+  expect(screen.getByText(SAMPLE_PDF.name)).toBeOnTheScreen();
+});
+
+test("a venue that another account won in the meantime shows as claimed", async () => {
+  server.setRefusal(SUBMIT_ROUTE, 409, { code: "venue_already_verified", message: "Verified." });
+  await openClaim("unclaimed", ["claim"]);
+  await screen.findByText("Verify your venue");
+  setVenue("owned_by_other");
+
+  await submitProof();
+
+  expect(await screen.findByText("Already claimed")).toBeOnTheScreen();
+});
+
+test("withdrawing a pending claim returns to the form", async () => {
+  await openClaim("pending");
+  await pressButton("Withdraw claim");
+  setVenue("unclaimed", ["claim"]);
+
+  await pressButton("Withdraw");
+
+  await screen.findByText("Send claim");
+  expect(server.getRequests("DELETE /claims/{claim_id}")).toHaveLength(1);
+});
+
+test("leaving the screen deletes a downloaded proof", async () => {
+  const { documentViewer } = await openClaim("pending");
+  await pressButton("Open proof");
+  await waitFor(() => expect(documentViewer.openDocument).toHaveBeenCalled());
+
+  await pressButton("Back");
+
+  await waitFor(() => expect(documentViewer.deleteDownloads).toHaveBeenCalled());
+});
+
+test("a pending claim locks the name in the editor", async () => {
+  await openClaim("pending", ["edit"]);
+
+  await pressButton(/Add a photo and your gear/);
+
+  expect(await screen.findByLabelText("Venue name")).toHaveProp("readOnly", true);
+});
