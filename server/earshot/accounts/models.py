@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from earshot.core.models import Base, CreationTime, UuidPrimaryKey
@@ -25,6 +25,7 @@ class User(Base):
     """An account. Deletion keeps the row for agreement records, and erases its personal data."""
 
     __tablename__ = "users"
+    __table_args__ = (Index(None, "roles", postgresql_using="gin"),)
 
     id: Mapped[UuidPrimaryKey]
     email: Mapped[str | None] = mapped_column(unique=True)

@@ -94,6 +94,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(
+        op.f("ix_users_roles"), "users", ["roles"], unique=False, postgresql_using="gin"
+    )
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -829,6 +832,7 @@ def downgrade() -> None:
     op.drop_table("bands")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_users_roles"), table_name="users", postgresql_using="gin")
     op.drop_table("users")
     op.drop_table("styles")
     op.drop_table("sign_in_codes")
