@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: 10,
+    paddingHorizontal: 7,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.pill,

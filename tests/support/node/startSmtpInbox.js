@@ -14,6 +14,10 @@ module.exports = async function startSmtpInbox() {
       callback();
     },
   });
+  smtpServer.on("error", (error) => {
+    // Stopping the API server during a delivery resets its connection.
+    if (error.code !== "ECONNRESET" && error.code !== "EPIPE") throw error;
+  });
   const listener = smtpServer.listen(0, "127.0.0.1");
   await once(listener, "listening");
 
