@@ -165,7 +165,7 @@ describe("My plans", () => {
     const adapters = await openTab("plans");
     await waitFor(async () => {
       const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-      expect(entries.join()).toContain("410 Alder St");
+      expect(entries.join()).toContain(`"gigId":"${gig.id}"`);
     });
     unreachableServer.setSwitches({ isUnreachable: true });
     apiClient.defaults.baseURL = unreachableServer.url;
