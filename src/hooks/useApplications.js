@@ -1,4 +1,5 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
+import queryClient from "../lib/queryClient";
 import * as applicationApi from "../services/applicationApi";
 import { useUserId } from "../stores/authStore";
 import { showToast } from "../stores/toastStore";
@@ -42,6 +43,10 @@ export function useUnansweredCounts() {
 export function useApplyMutation() {
   return useMutation({
     mutationFn: applicationApi.createApplication,
+    // A refusal can mean that the offer is gone, and no notification reports that.
+    onError(error) {
+      if (error.status === 409) queryClient.invalidateQueries({ queryKey: ["bookings"] });
+    },
     meta: { showsErrorInline: true, invalidates: [["bookings"]] },
   });
 }

@@ -1,6 +1,7 @@
 import Banknote from "lucide-react-native/icons/banknote";
 import Clock from "lucide-react-native/icons/clock";
 import { StyleSheet } from "react-native";
+import { colors } from "../../constants/theme";
 import { formatLocal } from "../../utils/dateFormats";
 import { formatFee } from "../../utils/numberFormats";
 import NoteQuote from "../booking/NoteQuote";
@@ -9,6 +10,8 @@ import Button from "../ui/Button";
 import Card from "../ui/Card";
 import IconLabel from "../ui/IconLabel";
 import Row from "../ui/Row";
+import Text from "../ui/Text";
+import TextButton from "../ui/TextButton";
 import ApplicationPills from "./ApplicationPills";
 import ThreadButton from "./ThreadButton";
 
@@ -33,7 +36,7 @@ export default function BandApplicationCard({ application, onWithdraw }) {
         </Row>
       </VenueDateHeading>
       {application.state === "sent" && <NoteQuote note={application.note} numberOfLines={3} />}
-      {(canWithdraw || agreement) && (
+      {agreement && (
         <Row wraps>
           {canWithdraw && (
             <Button
@@ -43,7 +46,15 @@ export default function BandApplicationCard({ application, onWithdraw }) {
               onPress={onWithdraw}
             />
           )}
-          {agreement && <ThreadButton application={application} style={styles.action} />}
+          <ThreadButton application={application} style={styles.action} />
+        </Row>
+      )}
+      {!agreement && canWithdraw && (
+        <Row style={styles.footer}>
+          <Text variant="caption" style={styles.footerText}>
+            Waiting for the venue to answer
+          </Text>
+          <TextButton label="Withdraw" color={colors.danger} onPress={onWithdraw} />
         </Row>
       )}
     </Card>
@@ -53,4 +64,6 @@ export default function BandApplicationCard({ application, onWithdraw }) {
 const styles = StyleSheet.create({
   pills: { width: "100%" },
   action: { flexGrow: 1 },
+  footer: { marginBottom: -14, borderTopWidth: 1, borderTopColor: colors.border },
+  footerText: { flex: 1 },
 });

@@ -44,7 +44,7 @@ export default function ComparisonRow({ application, isExpanded, isLast, onPress
           ))}
         </Row>
         <Row wraps gap={6} style={hasArtwork && styles.indented}>
-          <ApplicationPills application={application} />
+          {application.state !== "sent" && <ApplicationPills application={application} />}
           <LateCancelPill profile={band} />
         </Row>
       </Touchable>
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   },
   expandedRow: { backgroundColor: colors.tint },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  summary: { gap: 4, padding: 12 },
+  summary: { gap: 4, padding: 12, paddingBottom: 10 },
   cells: { alignItems: "flex-start" },
   artwork: { marginRight: ARTWORK_GAP },
   name: { flex: 1, gap: 2 },

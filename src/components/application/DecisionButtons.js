@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import Star from "lucide-react-native/icons/star";
-import StarOff from "lucide-react-native/icons/star-off";
 import { StyleSheet } from "react-native";
 import { colors } from "../../constants/theme";
 import { useOpenNegotiationMutation, useShortlistMutation } from "../../hooks/useApplications";
@@ -8,6 +7,10 @@ import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import ThreadButton from "./ThreadButton";
+
+function FilledStar(props) {
+  return <Star {...props} fill={props.color} />;
+}
 
 /** The venue's actions on an application. */
 export default function DecisionButtons({ application, onReject }) {
@@ -27,7 +30,7 @@ export default function DecisionButtons({ application, onReject }) {
       )}
       {(isShortlisted || allowedActions.includes("shortlist")) && (
         <IconButton
-          icon={isShortlisted ? StarOff : Star}
+          icon={isShortlisted ? FilledStar : Star}
           label={isShortlisted ? "Remove from shortlist" : "Shortlist"}
           variant="outlined"
           color={colors.primary}

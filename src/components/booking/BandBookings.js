@@ -16,7 +16,7 @@ export default function BandBookings({ band, segment }) {
         segment={segment}
         leadingOptions={[
           { value: "offers", label: "Offers", count: offerCount },
-          { value: "applied", label: "Applied", count: band.unansweredCount },
+          { value: "applied", label: "Applied" },
         ]}
       />
       {segment === "offers" && (

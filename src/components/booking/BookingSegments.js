@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { sizes } from "../../constants/theme";
+import { colors, sizes } from "../../constants/theme";
 import { selectProfile } from "../../stores/activeProfileStore";
 import Segments from "../ui/Segments";
 
@@ -22,5 +22,14 @@ export default function BookingSegments({ profileId, segment, leadingOptions }) 
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: 12, paddingBottom: 2, paddingHorizontal: sizes.gutter },
+  // Covers the header's bottom border, so that the two read as one surface.
+  bar: {
+    zIndex: 2,
+    marginTop: -1,
+    paddingBottom: 12,
+    paddingHorizontal: sizes.gutter,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.card,
+  },
 });

@@ -15,7 +15,7 @@ export default function VenueBookings({ venue, segment }) {
       <BookingSegments
         profileId={venue.id}
         segment={segment}
-        leadingOptions={[{ value: "slots", label: "Slots", count: venue.unansweredCount }]}
+        leadingOptions={[{ value: "slots", label: "Slots" }]}
       />
       {segment === "slots" && isOwner && (
         <SlotList

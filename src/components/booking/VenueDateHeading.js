@@ -11,15 +11,13 @@ export default function VenueDateHeading({ venue, startsAtLocal, feeLabel, isMut
     <Row gap={12} style={styles.heading}>
       <DateTile localDateTime={startsAtLocal} />
       <View style={styles.details}>
-        <Row wraps gap={0} style={styles.title}>
-          <VenueName name={venue.name} isVerified={venue.verified} />
+        <Row style={styles.title}>
+          <VenueName name={venue.name} isVerified={venue.verified} numberOfLines={2} />
           <Text variant="heading" color={isMuted ? colors.textMuted : colors.primary}>
             {feeLabel}
           </Text>
         </Row>
-        <Row wraps style={styles.facts}>
-          {children}
-        </Row>
+        <View style={styles.facts}>{children}</View>
       </View>
     </Row>
   );
@@ -28,6 +26,6 @@ export default function VenueDateHeading({ venue, startsAtLocal, feeLabel, isMut
 const styles = StyleSheet.create({
   heading: { alignItems: "flex-start" },
   details: { flex: 1, gap: 2 },
-  title: { justifyContent: "space-between", columnGap: 8 },
-  facts: { rowGap: 4, columnGap: 10 },
+  title: { alignItems: "flex-start", justifyContent: "space-between" },
+  facts: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", rowGap: 4, columnGap: 10 },
 });

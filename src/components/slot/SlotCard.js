@@ -1,5 +1,4 @@
 import Guitar from "lucide-react-native/icons/guitar";
-import Hourglass from "lucide-react-native/icons/hourglass";
 import Users from "lucide-react-native/icons/users";
 import { StyleSheet, View } from "react-native";
 import { colors, tones } from "../../constants/theme";
@@ -16,6 +15,9 @@ import Text from "../ui/Text";
 
 /** A slot as its publisher sees it. */
 export default function SlotCard({ slot, onPress }) {
+  const nowMs = useCurrentTime();
+  const styleNames = formatStyleNames(slot.styles);
+  const isUnfilled = slot.state === "open" || slot.state === "negotiating";
   return (
     <Card style={styles.card} onPress={onPress}>
       <DateTile localDateTime={slot.startsAtLocal} />
@@ -25,52 +27,29 @@ export default function SlotCard({ slot, onPress }) {
           <StatusPill {...SLOT_STATUSES[slot.state]} />
         </Row>
         <Text variant="caption" numberOfLines={1}>
-          {formatStyleNames(slot.styles)}
+          {isUnfilled ? `${describeDeadline(slot, nowMs)} · ${styleNames}` : styleNames}
         </Text>
-        <Row wraps style={styles.facts}>
-          <ApplicationCount slot={slot} />
-          <SlotOutcome slot={slot} />
-        </Row>
+        <IconLabel variant="captionStrong" {...describeApplications(slot)} />
       </View>
     </Card>
   );
 }
 
-function ApplicationCount({ slot: { applicationCount, unansweredCount } }) {
-  const label = formatCount(applicationCount, "application");
-  if (unansweredCount === 0) return <IconLabel icon={Users} label={label} />;
-  return (
-    <IconLabel
-      icon={Users}
-      label={`${label}, ${unansweredCount} to answer`}
-      variant="captionStrong"
-      color={tones.warning.text}
-    />
-  );
-}
+function describeApplications({ state, bookedBandName, applicationCount, unansweredCount }) {
+  if (state === "filled") return { icon: Guitar, label: bookedBandName, color: colors.primary };
+  if (bookedBandName) return { icon: Guitar, label: `Cancelled: ${bookedBandName}` };
 
-function SlotOutcome({ slot }) {
-  const nowMs = useCurrentTime();
-  const { state, bookedBandName } = slot;
-  if (state === "open" || state === "negotiating") {
-    return <IconLabel icon={Hourglass} label={describeDeadline(slot, nowMs)} />;
-  }
-  if (state === "filled") {
-    return (
-      <IconLabel
-        icon={Guitar}
-        label={bookedBandName}
-        variant="captionStrong"
-        color={colors.primary}
-      />
-    );
-  }
-  return bookedBandName && <IconLabel icon={Guitar} label="Booking cancelled" />;
+  const label = formatCount(applicationCount, "application");
+  if (unansweredCount === 0) return { icon: Users, label };
+  return {
+    icon: Users,
+    label: `${label}, ${unansweredCount} to answer`,
+    color: tones.warning.text,
+  };
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "flex-start", padding: 12 },
   details: { flex: 1, gap: 3 },
   title: { justifyContent: "space-between" },
-  facts: { rowGap: 3, columnGap: 10 },
 });

@@ -11,6 +11,7 @@ export default function SlotApplicationsScreen({ navigation, route }) {
   const { slotId, applicationId } = route.params;
   const slotQuery = useSlotQuery(slotId);
   const slot = slotQuery.data;
+  const isPublisher = slot?.viewerBandId === null;
 
   return (
     <Screen>
@@ -25,7 +26,7 @@ export default function SlotApplicationsScreen({ navigation, route }) {
           initialExpandedId={applicationId}
           header={
             <>
-              <SlotCard slot={slot} />
+              {isPublisher && <SlotCard slot={slot} />}
               {slot.allowedActions.includes("reopen") && (
                 <ReopenSlotButton
                   slotId={slot.id}
