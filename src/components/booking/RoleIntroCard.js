@@ -18,7 +18,7 @@ const ROLE_INTROS = {
     title: "For bands",
     subtitle: "Let the gigs come to you",
     benefits: [
-      "Offers that fit your style, area and fee",
+      "Offers by your style, area and fee",
       "Your rider checked against each stage",
       "Date, fee and notice signed in advance",
     ],

@@ -11,8 +11,8 @@ export default function VenueDateHeading({ venue, startsAtLocal, feeLabel, isMut
     <Row gap={12} style={styles.heading}>
       <DateTile localDateTime={startsAtLocal} />
       <View style={styles.details}>
-        <Row style={styles.title}>
-          <VenueName name={venue.name} isVerified={venue.verified} numberOfLines={2} />
+        <Row wraps gap={2} style={styles.title}>
+          <VenueName name={venue.name} isVerified={venue.verified} />
           <Text variant="heading" color={isMuted ? colors.textMuted : colors.primary}>
             {feeLabel}
           </Text>
@@ -26,6 +26,6 @@ export default function VenueDateHeading({ venue, startsAtLocal, feeLabel, isMut
 const styles = StyleSheet.create({
   heading: { alignItems: "flex-start" },
   details: { flex: 1, gap: 2 },
-  title: { alignItems: "flex-start", justifyContent: "space-between" },
+  title: { justifyContent: "space-between" },
   facts: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", rowGap: 4, columnGap: 10 },
 });

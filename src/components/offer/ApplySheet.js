@@ -2,7 +2,7 @@ import useApiForm from "../../hooks/useApiForm";
 import { useApplyMutation } from "../../hooks/useApplications";
 import { useAskNotificationPermission } from "../../hooks/useNotificationPermission";
 import { showToast } from "../../stores/toastStore";
-import { formatLocalDateTime } from "../../utils/dateFormats";
+import { formatLocal } from "../../utils/dateFormats";
 import { formatFee } from "../../utils/numberFormats";
 import { formatFeeInput, parseFee } from "../../validation/fee";
 import FeeField from "../form/FeeField";
@@ -28,8 +28,8 @@ export default function ApplySheet({ offer, band, onClose }) {
   return (
     <FormSheet
       form={form}
-      title={`Apply to ${slot.venue.name}`}
-      subtitle={`${formatLocalDateTime(slot.startsAtLocal)} · as ${band.name}`}
+      title={`Apply for ${formatLocal(slot.startsAtLocal, "shortDate")}`}
+      subtitle={`${formatLocal(slot.startsAtLocal, "time")} at ${slot.venue.name} · as ${band.name}`}
       submitLabel="Send application"
       onClose={onClose}
     >
