@@ -17,7 +17,7 @@ from earshot.core.local_time import convert_to_local_time
 from earshot.gigs.models import GIG_DURATION, Gig, GigSource, GigState
 from earshot.venues.models import Venue
 
-SCHEDULE_DAY_COUNT = 35
+SCHEDULE_DAY_COUNT = 38
 DAYS_BETWEEN_VENUE_GIGS = 6
 START_TIMES = ["19:00", "19:30", "20:00", "20:30", "21:00", "22:00"]
 PRICE_NOTES = ["Free", "$8 at the door", "$12 at the door", "$15, all ages", "Pay what you can"]
@@ -27,6 +27,7 @@ OUTDOOR_GIGS = [
     ("Prairie Almanac", "Hilltop Farmers’ Market", 30.2730, -97.8330, 1),
     ("Peach Arcade", "Airfield Night Market", 30.2200, -97.6720, 2),
     ("Paper Lanterns", "Millpond Bandstand", 30.0850, -97.8400, 12),
+    ("Larkspur Strings", "Lakeside Sculpture Park", 30.3900, -97.9000, 4),
 ]
 
 
