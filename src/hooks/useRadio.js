@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { setRadioQueue } from "../services/playback";
 import { getRadioQueue } from "../services/radioApi";
 import { useUserId } from "../stores/authStore";
+import { useMapStore } from "../stores/mapStore";
 import { usePlayerStore } from "../stores/playerStore";
 import { useUserPosition } from "./useUserPosition";
 
@@ -12,7 +13,8 @@ const roundCoordinate = (degrees) => Math.round(degrees * 10) / 10;
 /** Fetches a queue and hands it to the player, which fetches the following queues itself. */
 export function useRadioQueueQuery() {
   const userId = useUserId();
-  const point = useUserPosition();
+  const mapArea = useMapStore((state) => state.area);
+  const point = useUserPosition() ?? mapArea;
   const area = point && { lat: roundCoordinate(point.lat), lng: roundCoordinate(point.lng) };
   const query = useQuery({
     queryKey: ["radioQueue", userId, area],

@@ -40,12 +40,9 @@ def build_queue(
     previous_band_id: UUID | None,
     random: Random,
 ) -> list[Candidate]:
-    """Return the next tracks to play. Recent tracks repeat only when no other is left."""
-    unheard = [item for item in candidates if item.track_id not in recent_track_ids]
-    repeatable = [item for item in candidates if item.track_id not in recent_track_ids[-1:]]
-    has_other_band = any(item.band_id != previous_band_id for item in unheard)
+    """Return the next tracks to play. A band follows itself only when there is no other band."""
     ranked = sorted(
-        unheard if has_other_band else repeatable,
+        _exclude_recent_tracks(candidates, recent_track_ids, previous_band_id),
         key=lambda item: _calculate_score(item, taste) + random.random(),
         reverse=True,
     )
@@ -64,6 +61,16 @@ def describe_reason(candidate: Candidate, taste: Taste) -> str:
     if candidate.has_nearby_gig:
         return "Because they play near you soon"
     return "Something new to try"
+
+
+def _exclude_recent_tracks(
+    candidates: Sequence[Candidate], recent_track_ids: Sequence[UUID], previous_band_id: UUID | None
+) -> Sequence[Candidate]:
+    """Recent tracks repeat only when no other band has an unheard track."""
+    unheard = [item for item in candidates if item.track_id not in recent_track_ids]
+    if any(item.band_id != previous_band_id for item in unheard):
+        return unheard
+    return [item for item in candidates if item.track_id not in recent_track_ids[-1:]] or candidates
 
 
 def _calculate_score(candidate: Candidate, taste: Taste) -> float:

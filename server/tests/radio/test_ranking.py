@@ -71,6 +71,12 @@ def test_queue_repeats_tracks_when_all_are_recent():
     assert rank_candidates([older, latest], recent=[older, latest]) == [older]
 
 
+def test_queue_repeats_the_only_track():
+    track = build_candidate()
+
+    assert rank_candidates([track], recent=[track]) == [track]
+
+
 def test_queue_varies_between_requests():
     candidates = [build_candidate() for _ in range(QUEUE_LENGTH)]
 

@@ -43,9 +43,17 @@ function ScheduledGigCard({ gig }) {
       >
         <DetailRow
           icon={CalendarHeart}
-          title={<Text variant="label">{start}</Text>}
-          subtitle={
-            distanceKm === null ? gig.placeName : `${gig.placeName} · ${formatDistance(distanceKm)}`
+          title={
+            <>
+              <Text variant="overline" color={colors.primary}>
+                Next gig
+              </Text>
+              <Text variant="label">{start}</Text>
+              <Text variant="caption" numberOfLines={1}>
+                {gig.placeName}
+                {distanceKm !== null && ` · ${formatDistance(distanceKm)}`}
+              </Text>
+            </>
           }
         />
       </Touchable>

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, radii, shadows, sizes } from "../../constants/theme";
+import { isRadioTrack } from "../../services/playback";
 import Artwork from "../artwork/Artwork";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -38,7 +39,7 @@ export default function NowPlaying({ track }) {
       </Touchable>
       <SeekBar key={track.id} track={track} />
       <RadioControls track={track} />
-      <NextGigCard gig={track.nextGig} />
+      {isRadioTrack(track) && <NextGigCard gig={track.nextGig} />}
     </ScrollView>
   );
 }

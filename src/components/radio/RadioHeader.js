@@ -3,6 +3,8 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes } from "../../constants/theme";
+import { useCurrentUserQuery } from "../../hooks/useAccount";
+import PreferredStylesSheet from "../account/PreferredStylesSheet";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
@@ -11,7 +13,9 @@ import RadioQueueSheet from "./RadioQueueSheet";
 /** With a `track`, the header says why it was chosen and opens the queue. */
 export default function RadioHeader({ track }) {
   const insets = useSafeAreaInsets();
-  const [isQueueOpen, setIsQueueOpen] = useState(false);
+  const { data: user } = useCurrentUserQuery();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
   return (
     <Row style={[styles.header, { paddingTop: insets.top + 16 }]}>
       <View style={styles.titles}>
@@ -27,10 +31,18 @@ export default function RadioHeader({ track }) {
           icon={ListMusic}
           label="Up next"
           style={styles.queueButton}
-          onPress={() => setIsQueueOpen(true)}
+          onPress={() => setOpenSheet("queue")}
         />
       )}
-      {isQueueOpen && <RadioQueueSheet onClose={() => setIsQueueOpen(false)} />}
+      {openSheet === "queue" && (
+        <RadioQueueSheet
+          onChooseStyles={user && (() => setOpenSheet("styles"))}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === "styles" && user && (
+        <PreferredStylesSheet preferredStyles={user.preferredStyles} onClose={closeSheet} />
+      )}
     </Row>
   );
 }

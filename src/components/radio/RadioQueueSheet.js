@@ -1,13 +1,15 @@
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { StyleSheet } from "react-native";
 import { playUpcomingTrack } from "../../services/playback";
 import { usePlayerStore } from "../../stores/playerStore";
 import { formatTrackTime } from "../../utils/trackTime";
 import TrackSummary from "../player/TrackSummary";
+import Button from "../ui/Button";
 import Sheet from "../ui/Sheet";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
-export default function RadioQueueSheet({ onClose }) {
+export default function RadioQueueSheet({ onChooseStyles, onClose }) {
   const upcomingTracks = usePlayerStore((state) => state.upcomingTracks);
 
   function playTrack(index) {
@@ -17,6 +19,14 @@ export default function RadioQueueSheet({ onClose }) {
 
   return (
     <Sheet title="Up next" subtitle="From your styles, check-ins and nearby gigs" onClose={onClose}>
+      {onChooseStyles && (
+        <Button
+          label="Choose your styles"
+          icon={SlidersHorizontal}
+          variant="secondary"
+          onPress={onChooseStyles}
+        />
+      )}
       {upcomingTracks.map((track, index) => (
         <Touchable
           key={track.id}

@@ -2,17 +2,21 @@ import { LinearGradient } from "expo-linear-gradient";
 import Radio from "lucide-react-native/icons/radio";
 import { StyleSheet } from "react-native";
 import AccountGate from "../../components/account/AccountGate";
+import CompactPlayerBar from "../../components/player/CompactPlayerBar";
 import NowPlaying from "../../components/radio/NowPlaying";
 import RadioHeader from "../../components/radio/RadioHeader";
 import NowPlayingSkeleton from "../../components/skeletons/NowPlayingSkeleton";
+import ConnectivityBanner from "../../components/ui/ConnectivityBanner";
 import EmptyResultView from "../../components/ui/EmptyResultView";
 import QueryView from "../../components/ui/QueryView";
 import Screen from "../../components/ui/Screen";
 import { colors, stylePalettes } from "../../constants/theme";
 import { useRadioQueueQuery } from "../../hooks/useRadio";
+import { useUserId } from "../../stores/authStore";
 import { useCurrentTrack } from "../../stores/playerStore";
 
 export default function RadioScreen() {
+  const isGuest = useUserId() === null;
   const track = useCurrentTrack();
   const tint = track ? stylePalettes[track.style].tint : colors.tint;
   return (
@@ -22,7 +26,7 @@ export default function RadioScreen() {
         locations={[0.1, 0.65]}
         style={StyleSheet.absoluteFill}
       />
-      <RadioHeader track={track} />
+      <RadioHeader track={isGuest ? null : track} />
       <AccountGate
         icon={Radio}
         title="Find your next favourite band"
@@ -30,15 +34,24 @@ export default function RadioScreen() {
       >
         <RadioContent track={track} />
       </AccountGate>
+      {isGuest && <CompactPlayerBar />}
     </Screen>
   );
 }
 
 function RadioContent({ track }) {
   const query = useRadioQueueQuery();
+  if (track) {
+    return (
+      <>
+        <ConnectivityBanner style={styles.banner} />
+        <NowPlaying track={track} />
+      </>
+    );
+  }
 
   function renderQueue({ tracks }) {
-    if (track) return <NowPlaying track={track} />;
+    // The player cues the first track after this render.
     if (tracks.length > 0) return <NowPlayingSkeleton />;
     return (
       <EmptyResultView
@@ -56,3 +69,7 @@ function RadioContent({ track }) {
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: 12 },
+});
