@@ -8,6 +8,7 @@ import createFakeLocation from "../fakes/createFakeLocation";
 import createFakePushService from "../fakes/createFakePushService";
 import PreviewDatePicker from "./PreviewDatePicker";
 import PreviewMapView from "./PreviewMapView";
+import ignoreMediaPlayRejections from "./ignoreMediaPlayRejections";
 import installPreviewUploads from "./installPreviewUploads";
 import previewDocumentViewer from "./previewDocumentViewer";
 import previewSharing from "./previewSharing";
@@ -24,6 +25,7 @@ const adapters = {
   sharing: previewSharing,
 };
 
+ignoreMediaPlayRejections();
 installPreviewUploads();
 registerRootComponent(() => (
   <App adapters={adapters}>

@@ -35,7 +35,7 @@ export default function NowPlaying({ track }) {
         <Text variant="subheading" color={colors.primary} numberOfLines={1} style={styles.bandName}>
           {track.bandName}
         </Text>
-        <ChevronRight size={16} color={colors.primary} />
+        <ChevronRight size={16} color={colors.primary} style={styles.chevron} />
       </Touchable>
       <SeekBar key={track.id} track={track} />
       <RadioControls track={track} />
@@ -64,4 +64,5 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   bandName: { flexShrink: 1 },
+  chevron: { flexShrink: 0 },
 });
