@@ -10,6 +10,6 @@ export function useGearCatalogueQuery() {
   });
 }
 
-export function useParseGearMutation() {
-  return useMutation({ mutationFn: parseGearList, meta: { invalidates: [] } });
+export function useParseGearMutation({ showsErrorInline = false } = {}) {
+  return useMutation({ mutationFn: parseGearList, meta: { showsErrorInline, invalidates: [] } });
 }

@@ -1,5 +1,5 @@
 import { GEAR_CATEGORIES } from "../constants/gear";
-import { getMusicStyle } from "../constants/musicStyles";
+import { formatStyleNames } from "./bookingProfiles";
 import { convertToPhoneTime, formatLocal } from "./dateFormats";
 import { buildHtmlDocument, html } from "./htmlDocument";
 import { formatCount } from "./numberFormats";
@@ -11,7 +11,6 @@ import { formatRiderCoverage, formatShortage } from "./riderFormats";
  */
 export function buildRiderPdf(rider) {
   const { band, items, venueName } = rider;
-  const styleNames = band.styles.map((styleId) => getMusicStyle(styleId).name);
   const today = formatLocal(convertToPhoneTime(Date.now()), "dateWithYear");
   const tables = GEAR_CATEGORIES.map((category) => renderCategory(category, items, venueName));
 
@@ -20,7 +19,7 @@ export function buildRiderPdf(rider) {
     html: buildHtmlDocument({
       overline: "Technical rider",
       title: band.name,
-      subtitle: `${styleNames.join(", ")} · ${band.town}`,
+      subtitle: `${formatStyleNames(band.styles)} · ${band.town}`,
       body: html`${renderSummary(rider)}${tables}`,
       footer: `Made with Earshot on ${today}.`,
     }),

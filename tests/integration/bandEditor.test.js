@@ -78,6 +78,15 @@ describe("the profile", () => {
     expect(await saveChanges()).toMatchObject({ minFee: "1250.00", biography: "One van." });
   });
 
+  test("an invalid fee keeps its section open", async () => {
+    await openEditor(await createBand(account), "Offers");
+    await fillField("Minimum fee", "12,3,4");
+
+    await pressControl("tab", "Rider");
+
+    expect(await screen.findByText(/^Enter an amount/)).toBeOnTheScreen();
+  });
+
   test("a refused field in a hidden section becomes visible", async () => {
     await openEditor(await createBand(account), "Offers");
     await fillField("Minimum fee", "9".repeat(14));

@@ -35,8 +35,8 @@ export default function BandEditForm({ band, initialSection }) {
   if (invalidSection && invalidSection.value !== section) setSection(invalidSection.value);
 
   // Unmounted fields are not validated on submit, so a section must be valid before it unmounts.
-  async function openSection(value) {
-    if (await form.trigger()) setSection(value);
+  function openSection(value) {
+    if (!form.isSubmitting) form.handleSubmit(() => setSection(value))();
   }
 
   function closeEditor() {

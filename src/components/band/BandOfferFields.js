@@ -28,7 +28,7 @@ export default function BandOfferFields({ control }) {
           control={control}
           name="minFee"
           label="Minimum fee"
-          hint="Enter 0 to see every offer."
+          hint="Enter 0 for no minimum."
           style={styles.fee}
         />
         <CurrencyField control={control} name="currency" style={styles.currency} />

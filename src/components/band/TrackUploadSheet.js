@@ -9,8 +9,7 @@ import { showErrorToast, showToast } from "../../stores/toastStore";
 import FieldFrame from "../form/FieldFrame";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
-import Chip from "../ui/Chip";
-import ChipGroup from "../ui/ChipGroup";
+import RadioChips from "../ui/RadioChips";
 import UploadTile from "../upload/UploadTile";
 
 const MAX_TITLE_LENGTH = 80;
@@ -83,19 +82,11 @@ function TrackStyleField({ control, styleIds }) {
   const { field } = useController({ control, name: "style" });
   return (
     <FieldFrame label="Style">
-      <ChipGroup>
-        {styleIds.map(getMusicStyle).map(({ id, name, icon, palette }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={name}
-            icon={icon}
-            color={palette.base}
-            isSelected={id === field.value}
-            onPress={() => field.onChange(id)}
-          />
-        ))}
-      </ChipGroup>
+      <RadioChips
+        options={styleIds.map(getMusicStyle)}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </FieldFrame>
   );
 }

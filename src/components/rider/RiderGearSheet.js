@@ -1,13 +1,9 @@
-import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { showToast } from "../../stores/toastStore";
 import { isSameGearName } from "../../utils/gearSearch";
 import { formatCount } from "../../utils/numberFormats";
 import { findRiderError, mergeRiderItems } from "../../utils/riderItems";
-import Input from "../form/Input";
-import GearCataloguePicker from "../gear/GearCataloguePicker";
-import Button from "../ui/Button";
-import Sheet from "../ui/Sheet";
+import GearCatalogueSheet from "../gear/GearCatalogueSheet";
 import TypedGearCard from "./TypedGearCard";
 
 /** Adds catalogue items or typed text to `items`. Each change applies at once. */
@@ -36,23 +32,17 @@ export default function RiderGearSheet({ items, onChange, onClose }) {
   }
 
   return (
-    <Sheet
+    <GearCatalogueSheet
       title="Add gear"
       subtitle={`${formatCount(items.length, "item")} in your rider`}
-      isFullHeight
+      searchLabel="Search or type gear"
+      searchText={searchText}
+      onSearchTextChange={setSearchText}
+      isSelected={isListed}
+      onToggle={toggleGear}
       onClose={onClose}
     >
-      <Input
-        icon={Search}
-        aria-label="Search or type gear"
-        placeholder="Search, or type your own"
-        autoCorrect={false}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-      <GearCataloguePicker searchText={searchText} isSelected={isListed} onToggle={toggleGear} />
       {searchText.trim() !== "" && <TypedGearCard text={searchText.trim()} onAdd={addTypedItems} />}
-      <Button label="Done" onPress={onClose} />
-    </Sheet>
+    </GearCatalogueSheet>
   );
 }

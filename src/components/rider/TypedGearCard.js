@@ -6,8 +6,7 @@ import { convertToRiderItem } from "../../utils/riderItems";
 import FieldFrame from "../form/FieldFrame";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
-import Chip from "../ui/Chip";
-import ChipGroup from "../ui/ChipGroup";
+import RadioChips from "../ui/RadioChips";
 import Text from "../ui/Text";
 
 /** Converts `text`, such as "2 x wedges, theremin", to rider items and passes them to `onAdd`. */
@@ -26,18 +25,7 @@ export default function TypedGearCard({ text, onAdd }) {
         “{text}”
       </Text>
       <FieldFrame label="List it under" hint="Gear that we recognise goes to its usual section.">
-        <ChipGroup>
-          {GEAR_CATEGORIES.map(({ id, name, icon }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={name}
-              icon={icon}
-              isSelected={id === category}
-              onPress={() => setCategory(id)}
-            />
-          ))}
-        </ChipGroup>
+        <RadioChips options={GEAR_CATEGORIES} value={category} onChange={setCategory} />
       </FieldFrame>
       <Button
         label="Add as typed"

@@ -36,7 +36,13 @@ export default function PhotoField({ photoUrl, uploadPhoto, deletePhoto }) {
         icon={ImagePlus}
         title="Add a photo"
         hint={`JPEG, PNG, WebP or HEIC, up to ${MAX_DOCUMENT_MEGABYTES} MB`}
-        file={photoUrl && { uri: resolveApiUrl(photoUrl), name: "Photo", mimeType: "image/jpeg" }}
+        file={
+          photoUrl && {
+            uri: resolveApiUrl(photoUrl),
+            name: "Current photo",
+            mimeType: "image/jpeg",
+          }
+        }
         progress={upload.progress}
         hasError={errorMessage !== null}
         onPress={replacePhoto}

@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.icon,
     backgroundColor: colors.fill,
   },
-  content: { flex: 1, gap: 2 },
+  content: { flex: 1, minWidth: 0, gap: 2 },
   track: { marginTop: 6, borderRadius: radii.pill, backgroundColor: colors.border },
   bar: { height: 6, borderRadius: radii.pill, backgroundColor: colors.accent },
 });
