@@ -5,10 +5,7 @@ const MEDIA_PLAY_ERROR_NAMES = ["AbortError", "NotSupportedError"];
  * quick skip or a broken track. The player reports the broken track in a status event as well.
  */
 export default function ignoreMediaPlayRejections() {
-  function handleRejection(event) {
-    if (!MEDIA_PLAY_ERROR_NAMES.includes(event.reason?.name)) return;
-    event.preventDefault();
-    event.stopImmediatePropagation();
-  }
-  window.addEventListener("unhandledrejection", handleRejection, { capture: true });
+  window.addEventListener("unhandledrejection", (event) => {
+    if (MEDIA_PLAY_ERROR_NAMES.includes(event.reason?.name)) event.preventDefault();
+  });
 }

@@ -25,6 +25,7 @@ async def prepare_demo(session: AsyncSession) -> None:
     if await has_table(session, mark_table):
         await redate_demo(session)
     else:
+        print("Creating the demo scene...")
         await _seed_demo(session)
         await mark_database(session)
     await ensure_live_gig(session)
