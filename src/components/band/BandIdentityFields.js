@@ -4,11 +4,7 @@ import TextField from "../form/TextField";
 const MAX_STYLE_COUNT = 3;
 
 const NAME_RULES = { validate: (name) => name.trim() !== "" || "Enter your band's name." };
-const STYLE_RULES = {
-  required: "Choose at least one style.",
-  validate: (styleIds) =>
-    styleIds.length <= MAX_STYLE_COUNT || `Choose no more than ${MAX_STYLE_COUNT} styles.`,
-};
+const STYLE_RULES = { required: "Choose at least one style." };
 
 export default function BandIdentityFields({ control }) {
   return (
@@ -26,6 +22,7 @@ export default function BandIdentityFields({ control }) {
         control={control}
         name="styles"
         rules={STYLE_RULES}
+        maxCount={MAX_STYLE_COUNT}
         label={`Styles (up to ${MAX_STYLE_COUNT})`}
         hint="Your first choice colours your poster."
       />

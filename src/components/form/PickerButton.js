@@ -11,7 +11,12 @@ export default function PickerButton({ icon: Icon, label, text, placeholder, has
     <Touchable aria-label={label} aria-valuetext={text || placeholder} {...props}>
       <InputBox hasError={hasError} isDisabled={props.disabled}>
         <Icon size={18} color={colors.textMuted} />
-        <Text variant="bodyLarge" color={text ? textColor : colors.textMuted} style={styles.text}>
+        <Text
+          variant="bodyLarge"
+          numberOfLines={1}
+          color={text ? textColor : colors.textMuted}
+          style={styles.text}
+        >
           {text || placeholder}
         </Text>
       </InputBox>

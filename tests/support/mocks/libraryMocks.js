@@ -43,3 +43,12 @@ jest.mock("@react-native-documents/viewer", () => ({
   viewDocument: jest.fn(),
   errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: "UNABLE_TO_OPEN_FILE_TYPE" },
 }));
+
+// A throttled write from one test would otherwise reach AsyncStorage during the next test.
+jest.mock("@tanstack/query-async-storage-persister", () => {
+  const library = jest.requireActual("@tanstack/query-async-storage-persister");
+  return {
+    createAsyncStoragePersister: (options) =>
+      library.createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+  };
+});
