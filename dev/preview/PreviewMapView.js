@@ -11,10 +11,10 @@ export default function PreviewMapView({
   isInteractive = true,
   ...callbacks
 }) {
-  const { camera, pointerHandlers } = usePreviewCamera(targetCamera, callbacks);
+  const { camera, pointerHandlers, handleWheel } = usePreviewCamera(targetCamera, callbacks);
 
   return (
-    <View style={styles.map}>
+    <View style={styles.map} onWheel={isInteractive ? handleWheel : undefined}>
       <div
         style={isInteractive ? INTERACTIVE_STYLE : undefined}
         {...(isInteractive && pointerHandlers)}

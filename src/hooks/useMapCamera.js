@@ -1,18 +1,21 @@
 import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { WORLD_CAMERA } from "../constants/mapDefaults";
-import { fitCameraToRadius, projectPoint } from "../utils/mapProjection";
+import { fitCameraToRadius, projectPoint, translateCamera } from "../utils/mapProjection";
 
 const INITIAL_RADIUS_KM = 10;
 // Keeps a pin at the edge of the radius on screen.
 const FIT_MARGIN = 18;
+// Centres the area between the filters and the buttons.
+const HEADER_OFFSET = { y: -36 };
 const MIN_PAN_DISTANCE = 48;
 const MIN_ZOOM_CHANGE = 0.5;
 
 function getAreaCamera(area, radiusKm, width) {
   if (!area) return WORLD_CAMERA;
   if (area.zoom) return { lat: area.lat, lng: area.lng, zoom: area.zoom };
-  return fitCameraToRadius(area, radiusKm, width - 2 * FIT_MARGIN);
+  const camera = fitCameraToRadius(area, radiusKm, width - 2 * FIT_MARGIN);
+  return translateCamera(camera, HEADER_OFFSET);
 }
 
 function differsVisibly(first, second) {

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { shallow } from "zustand/shallow";
 import { updateFilters, useMapStore } from "../stores/mapStore";
 import { calculateDistanceKm } from "../utils/geography";
 import { useLocateUser } from "./useUserPosition";
@@ -34,8 +35,10 @@ export default function useNearMe({ isMapVisible, skipsFirstSearch, onAreaNeeded
     setIsLocating(true);
     setLocationError(null);
     try {
-      const position = await locateUser();
-      if (isAreaUnchanged()) updateFilters({ area: buildArea(position, area) });
+      const nearbyArea = buildArea(await locateUser(), area);
+      // A late fix for the area on screen must not undo a pan or close a gig card.
+      const isRedundant = isAutomatic && shallow(nearbyArea, area);
+      if (isAreaUnchanged() && !isRedundant) updateFilters({ area: nearbyArea });
     } catch (error) {
       if (!isAreaUnchanged()) return;
       setLocationError(error);

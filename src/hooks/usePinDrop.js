@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
+import { useReducedMotion } from "react-native-reanimated";
 import { PIN_DROP_TOTAL_MS } from "../constants/mapDefaults";
 
 /**
@@ -7,7 +8,8 @@ import { PIN_DROP_TOTAL_MS } from "../constants/mapDefaults";
  */
 export default function usePinDrop(pins, gigs, isSettled) {
   const [landedGigIds, setLandedGigIds] = useState(() => new Set());
-  const hasLanded = (pin) => pin.gigs.some((gig) => landedGigIds.has(gig.id));
+  const isMotionReduced = useReducedMotion();
+  const hasLanded = (pin) => isMotionReduced || pin.gigs.some((gig) => landedGigIds.has(gig.id));
   const droppingPins = isSettled ? pins.filter((pin) => !hasLanded(pin)) : [];
   const isDropping = droppingPins.length > 0;
 

@@ -16,18 +16,19 @@ export function usePlaceSearch(query, origin) {
   });
 }
 
-export function useNearestPlace(point) {
+export function useNearestPlace(point, { isPersisted = false } = {}) {
   return useQuery({
     ...PLACE_QUERY_OPTIONS,
     queryKey: ["places", "nearest", point?.lat, point?.lng],
     queryFn: () => getNearestPlace(point),
     enabled: Boolean(point),
+    meta: { isPublic: true, isPersisted },
   });
 }
 
 /** @param {import("../stores/mapStore").Area | null} area */
 export function useAreaName(area) {
-  const { data: nearestPlace } = useNearestPlace(area);
+  const { data: nearestPlace } = useNearestPlace(area, { isPersisted: true });
   if (!area) return "Town or postcode";
   return area.name ?? (nearestPlace ? formatPlaceName(nearestPlace) : "This area");
 }

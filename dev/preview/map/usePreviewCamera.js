@@ -89,9 +89,9 @@ export default function usePreviewCamera(targetCamera, { onMoveStart, onMoveEnd,
       else onPress?.();
       drag.current = null;
     },
-    onWheel: (event) => changeZoom(event, -event.deltaY / WHEEL_DISTANCE_PER_ZOOM),
     onDoubleClick: (event) => changeZoom(event, 1),
   };
+  const handleWheel = (event) => changeZoom(event, -event.deltaY / WHEEL_DISTANCE_PER_ZOOM);
 
-  return { camera, pointerHandlers };
+  return { camera, pointerHandlers, handleWheel };
 }

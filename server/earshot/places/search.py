@@ -4,7 +4,7 @@ import re
 import sys
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, literal, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.core.geography import Point, SqlPoint, build_distance_expression
@@ -19,6 +19,7 @@ MAX_RESULT_COUNT = 8
 MAX_CANDIDATE_COUNT = 200
 # Added to each distance, so that a village next door does not outrank a nearby city.
 RANKING_DISTANCE_OFFSET_KM = 20
+WHOLE_NAME_WEIGHT = 30.0
 
 # GeoNames lists only the first part of these postcodes. Each pattern captures that part.
 POSTCODE_STEM_PATTERNS = (
@@ -66,23 +67,37 @@ async def _search_towns(
     query_key = "".join(words)
     leading_keys = ["".join(words[:word_count]) for word_count in range(1, len(words) + 1)]
     is_whole_name = PlaceName.search_key.in_(leading_keys)
-    distance_km = (
-        build_distance_expression(Place.lat, Place.lng, origin) if origin else literal(0.0)
-    )
     candidates = await session.execute(
-        select(Place, PlaceName.search_key)
+        select(Place, PlaceName)
         .join(PlaceName, PlaceName.place_id == Place.id)
         .where(or_(is_whole_name, _build_prefix_condition(PlaceName.search_key, query_key)))
-        .order_by(
-            (PlaceName.search_key == query_key).desc(),
-            is_whole_name.desc(),
-            PlaceName.is_alternate,
-            (Place.population / (distance_km + RANKING_DISTANCE_OFFSET_KM)).desc(),
-        )
+        .order_by(_build_relevance_expression(is_whole_name, origin).desc())
         .limit(MAX_CANDIDATE_COUNT)
     )
-    towns = [town for town, key in candidates if _matches_qualifier(town, query_key[len(key) :])]
-    return list(dict.fromkeys(towns))[:MAX_RESULT_COUNT]
+    matches = [
+        (town, name)
+        for town, name in candidates
+        if _matches_qualifier(town, query_key[len(name.search_key) :])
+    ]
+    current_keys = {name.search_key for _, name in matches if not name.is_alternate}
+
+    def is_secondary(name: PlaceName) -> bool:
+        """An alternate name ranks last, unless it is typed in full and no town has it now."""
+        is_unambiguous = name.search_key in leading_keys and name.search_key not in current_keys
+        return name.is_alternate and not is_unambiguous
+
+    matches.sort(key=lambda match: is_secondary(match[1]))
+    return list(dict.fromkeys(town for town, _ in matches))[:MAX_RESULT_COUNT]
+
+
+def _build_relevance_expression(
+    is_whole_name: ColumnElement[bool], origin: Point | None
+) -> ColumnElement[Any]:
+    weight = Place.population * case((is_whole_name, WHOLE_NAME_WEIGHT), else_=1.0)
+    if origin is None:
+        return weight
+    distance_km = build_distance_expression(Place.lat, Place.lng, origin)
+    return weight / (distance_km + RANKING_DISTANCE_OFFSET_KM)
 
 
 async def _search_postcodes(

@@ -58,6 +58,12 @@ async def test_nearby_town_outranks_a_larger_distant_one(client):
     assert await find_first_place(client, "portland", lat=43.7, lng=-70.3) == "Portland, Maine"
 
 
+async def test_prefix_of_a_nearby_city_outranks_the_whole_name_of_a_distant_village(client):
+    first_place = await find_first_place(client, "san a", lat=AUSTIN.lat, lng=AUSTIN.lng)
+
+    assert first_place == "San Antonio, Texas"
+
+
 async def test_current_name_outranks_a_historical_name(client):
     places = await search_places(client, "waterloo", lat=AUSTIN.lat, lng=AUSTIN.lng)
 

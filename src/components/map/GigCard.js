@@ -13,7 +13,7 @@ import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import VenueName from "../ui/VenueName";
 
-/** A gig in the map's sheet. It is smaller with `isCompact`, for a pin with several gigs. */
+/** A gig in the map's sheet. It opens Gig detail. */
 export default function GigCard({ gig, isCompact }) {
   const navigation = useNavigation();
   const nowMs = useCurrentTime();
@@ -44,10 +44,12 @@ export default function GigCard({ gig, isCompact }) {
           )}
         </Row>
         <Row>
-          <StyleTag styleId={gig.style} />
-          <Text variant="label" numberOfLines={1} style={styles.lines}>
-            {gig.priceNote}
-          </Text>
+          <View style={styles.tags}>
+            <StyleTag styleId={gig.style} />
+            <Text variant="label" numberOfLines={1}>
+              {gig.priceNote}
+            </Text>
+          </View>
           <ChevronRight size={18} color={colors.textMuted} />
         </Row>
       </View>
@@ -59,5 +61,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: 14 },
   lines: { flex: 1 },
   spacedLines: { gap: 4 },
+  tags: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
   fixed: { flexShrink: 0 },
 });

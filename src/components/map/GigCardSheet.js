@@ -11,6 +11,8 @@ import Row from "../ui/Row";
 import Text from "../ui/Text";
 import GigCard from "./GigCard";
 
+const MIN_LARGE_CARD_WIDTH = 360;
+
 function useAndroidBackButton(onPress) {
   useFocusEffect(
     useCallback(() => {
@@ -25,25 +27,26 @@ function useAndroidBackButton(onPress) {
 }
 
 /** The gigs of the selected pin. Unlike a Sheet it is not modal, so the map stays usable. */
-export default function GigCardSheet({ gigs, mapHeight, onHeightChange, onClose }) {
+export default function GigCardSheet({ gigs, mapSize, onHeightChange, onClose }) {
   const hasSeveralGigs = gigs.length > 1;
+  const isCompact = hasSeveralGigs || mapSize.width < MIN_LARGE_CARD_WIDTH;
   useAndroidBackButton(onClose);
 
   return (
     <BottomSheet
       accessible={false}
       enablePanDownToClose
-      maxDynamicContentSize={mapHeight * MAX_SHEET_HEIGHT_RATIO}
+      maxDynamicContentSize={mapSize.height * MAX_SHEET_HEIGHT_RATIO}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      onAnimate={(fromIndex, toIndex, fromY, toY) => onHeightChange(mapHeight - toY)}
-      onChange={(index, y) => onHeightChange(mapHeight - y)}
+      onAnimate={(fromIndex, toIndex, fromY, toY) => onHeightChange(mapSize.height - toY)}
+      onChange={(index, y) => onHeightChange(mapSize.height - y)}
       onClose={onClose}
     >
       <BottomSheetFlatList
         data={gigs}
         keyExtractor={(gig) => gig.id}
-        renderItem={({ item }) => <GigCard gig={item} isCompact={hasSeveralGigs} />}
+        renderItem={({ item }) => <GigCard gig={item} isCompact={isCompact} />}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           hasSeveralGigs ? (

@@ -32,10 +32,12 @@ export default function MapHeader({ search, onAreaPress, children }) {
               <Search size={20} color={colors.textMuted} />
             )}
           </View>
-          <Text variant="subheading" numberOfLines={1} style={styles.areaName}>
-            {areaName}
-          </Text>
-          {radius && <Text variant="caption" style={styles.radius}>{`· ${radius}`}</Text>}
+          <View style={styles.areaLabel}>
+            <Text variant="subheading" numberOfLines={1}>
+              {areaName}
+            </Text>
+            {radius && <Text variant="caption">{radius}</Text>}
+          </View>
         </Touchable>
         <WhenFilter filters={search.filters} />
       </Row>
@@ -59,8 +61,13 @@ const styles = StyleSheet.create({
   },
   areaButton: { flex: 1, minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center" },
   icon: { width: 38, alignItems: "center" },
-  areaName: { flexShrink: 1 },
-  radius: { flexShrink: 0, marginLeft: 4 },
+  areaLabel: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: 6,
+  },
   notices: {
     alignItems: "center",
     gap: 8,

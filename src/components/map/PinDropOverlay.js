@@ -42,6 +42,7 @@ export default function PinDropOverlay({ pins, origin, camera, size, onPinPress 
   ));
 }
 
+/** Hidden from screen readers, which would lose their focus when the marker replaces it. */
 function DroppingPin({ marker, position, initialDelayMs }) {
   const [delayMs] = useState(initialDelayMs);
   const progress = useSharedValue(0);
@@ -56,8 +57,8 @@ function DroppingPin({ marker, position, initialDelayMs }) {
   const top = position.y - marker.size.height * marker.anchorY;
 
   return (
-    <Animated.View exiting={HANDOVER_ANIMATION} style={[styles.pin, { left, top }]}>
-      <Touchable aria-label={marker.label} onPress={marker.onPress}>
+    <Animated.View aria-hidden exiting={HANDOVER_ANIMATION} style={[styles.pin, { left, top }]}>
+      <Touchable focusable={false} onPress={marker.onPress}>
         <Animated.View style={dropStyle}>{marker.content}</Animated.View>
       </Touchable>
     </Animated.View>

@@ -2,7 +2,7 @@ import Clock from "lucide-react-native/icons/clock";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useDebounce } from "use-debounce";
 import { radii } from "../../constants/theme";
@@ -19,6 +19,8 @@ import Row from "../ui/Row";
 import SectionLabel from "../ui/SectionLabel";
 import Sheet from "../ui/Sheet";
 
+// The sheet finishes opening before the keyboard resizes it.
+const FOCUS_DELAY_MS = 300;
 const DEBOUNCE_MS = 200;
 const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 200;
@@ -31,6 +33,13 @@ export default function AreaSearchSheet({ title, origin, onSelect, onClose, chil
   const [text, setText] = useState("");
   const [query] = useDebounce(text.trim(), DEBOUNCE_MS);
   const recentPlaces = useRecentPlacesStore((state) => state.places);
+  const inputRef = useRef(null);
+
+  useEffect(() => {
+    const focusInput = () => inputRef.current?.focus({ preventScroll: true });
+    const timeoutId = setTimeout(focusInput, FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   function selectPlace(place) {
     addRecentPlace(place);
@@ -40,10 +49,10 @@ export default function AreaSearchSheet({ title, origin, onSelect, onClose, chil
   return (
     <Sheet title={title} isFullHeight onClose={onClose}>
       <Input
+        ref={inputRef}
         icon={Search}
         aria-label="Town or postcode"
         placeholder="Town or postcode"
-        autoFocus
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}

@@ -69,7 +69,7 @@ export default function MapScreen({ route }) {
         <GigCardSheet
           key={selectedPointIds[0]}
           gigs={selectedGigs}
-          mapHeight={size.height}
+          mapSize={size}
           onHeightChange={setSheetHeight}
           onClose={clearSelection}
         />
