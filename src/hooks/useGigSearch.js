@@ -66,13 +66,16 @@ export function useGigSearch({ isEnabled = true } = {}) {
     [hasData, filters],
   );
   const { data, dataUpdatedAt } = cachedSearch ?? query;
+  const isShowingOtherResults = Boolean(data) && hashKey([data.filters]) !== hashKey([filters]);
+  // Unlike `isError`, this stays true during a retry.
+  const hasFailed = query.errorUpdateCount > 0;
 
   return {
     ...query,
     data: useResultsWithoutEndedGigs(data),
     dataUpdatedAt,
-    filters: query.isError && data ? data.filters : filters,
-    isShowingOtherResults: data !== undefined && hashKey([data.filters]) !== hashKey([filters]),
+    filters: hasFailed && isShowingOtherResults ? data.filters : filters,
+    isShowingOtherResults,
   };
 }
 

@@ -22,7 +22,7 @@ export default function usePinDrop(pins, gigs, isSettled) {
     if (!isDropping) return;
     const timeoutId = setTimeout(() => handleTimeout(), PIN_DROP_TOTAL_MS);
     return () => clearTimeout(timeoutId);
-  }, [isDropping]);
+  }, [isDropping, landedGigIds]);
 
   return { landedPins: pins.filter(hasLanded), droppingPins, finishDrop };
 }

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, select
+from sqlalchemy import ColumnElement, Row, Select, Text, select, type_coerce
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band
@@ -29,8 +29,9 @@ GIG_SUMMARY_COLUMNS = (
     Gig.time_zone,
     Gig.style,
     Gig.price_note,
-    Gig.source,
-    Gig.state,
+    # Read as text, because the schema converts them to enums faster than SQLAlchemy does.
+    type_coerce(Gig.source, Text).label("source"),
+    type_coerce(Gig.state, Text).label("state"),
 )
 
 

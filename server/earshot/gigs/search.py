@@ -62,7 +62,9 @@ async def _fetch_search_page(
         if search.cursor
         else (window.starts_from, UUID(int=0))
     )
-    result = await session.execute(
+    # The connection skips the per-row work of the ORM, and Pydantic reads dicts fastest.
+    connection = await session.connection()
+    result = await connection.execute(
         SELECT_PAGE_WITH_COUNTS,
         {
             **build_parameters(search, window, radius_km),

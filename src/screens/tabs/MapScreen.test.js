@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
@@ -17,8 +18,8 @@ let jazzGig;
 
 beforeEach(() => {
   const gig = server.buildFixture("GigSummary", { ...DOWNTOWN_AUSTIN, placeName: "Lantern Yard" });
-  rockGig = { ...gig, id: "rock", bandName: "Amber Keys", style: "rock" };
-  jazzGig = { ...gig, id: "jazz", bandName: "Marlowe Quartet", style: "jazz", lat: 30.32 };
+  rockGig = { ...gig, id: randomUUID(), bandName: "Amber Keys", style: "rock" };
+  jazzGig = { ...gig, id: randomUUID(), bandName: "Marlowe Quartet", style: "jazz", lat: 30.32 };
   server.setResponse("GET /gigs", buildPage([rockGig, jazzGig]));
 });
 
@@ -42,7 +43,9 @@ async function renderLoadedMap() {
 
 async function storeSearchResults() {
   await renderLoadedMap();
-  await waitFor(async () => expect(await AsyncStorage.getItem("query-cache.v1")).toMatch("Amber"));
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem("query-cache.v1")).toMatch(rockGig.id),
+  );
 }
 
 function getMarkerLabels() {
