@@ -14,7 +14,7 @@ export function useFollowedBandsQuery() {
     queryKey: [...FOLLOWED_BANDS_KEY, userId],
     fetchPage: followApi.listFollowedBands,
     gcTime: Infinity,
-    meta: { isPersisted: true },
+    meta: { isPersisted: true, maxPersistedPages: 1 },
   });
 }
 

@@ -38,7 +38,7 @@ export function usePlans() {
     fetchPage: planApi.listPlans,
     enabled: userId !== null,
     gcTime: Infinity,
-    meta: { isPersisted: true },
+    meta: { isPersisted: true, maxPersistedPages: 1 },
   });
   const pendingChanges = useMutationState({
     filters: { mutationKey: PLAN_CHANGE_KEY, status: "pending" },
