@@ -1,7 +1,6 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useDebounce } from "use-debounce";
-import { parseGearList } from "../services/gearApi";
 import * as venueApi from "../services/venueApi";
 import { useUserId } from "../stores/authStore";
 import usePagedQuery from "./usePagedQuery";
@@ -66,13 +65,6 @@ export function useSaveVenueMutation(venueId) {
 export function useFindNamesakesMutation() {
   return useMutation({
     mutationFn: venueApi.listNamesakes,
-    meta: { showsErrorInline: true, invalidates: [] },
-  });
-}
-
-export function useParseGearMutation() {
-  return useMutation({
-    mutationFn: parseGearList,
     meta: { showsErrorInline: true, invalidates: [] },
   });
 }

@@ -85,6 +85,16 @@ test("a time that a clock change skips is refused with the reason", async () => 
   expect(screen.getByLabelText("Place name")).toHaveDisplayValue("Wren Court");
 });
 
+test("the confirmation opens the published gig", async () => {
+  await openGigEditor(MADRID);
+  await enterCurrentPosition("Plaza del Mirlo");
+  await submitStart("2038-07-17", "21:00");
+
+  await pressButton("View");
+
+  expect(await screen.findByText("Listed by the band")).toBeOnTheScreen();
+});
+
 test("a band edits the time of its gig", async () => {
   await publishGig(bandOwner, band, { startsAtLocal: "2038-07-17T21:00:00" });
   await openGigList(bandOwner);

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Speaker from "lucide-react-native/icons/speaker";
-import { convertToPhoneTime, formatLocalDateTime } from "../../utils/dateFormats";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import DetailRow from "../ui/DetailRow";
@@ -69,7 +68,7 @@ function PendingClaimDetails({ claim }) {
       <DetailRow
         icon={BellRing}
         title="We'll tell you the decision"
-        subtitle={`Sent ${formatLocalDateTime(convertToPhoneTime(claim.createdAt))}`}
+        subtitle="It comes to your Earshot inbox"
       />
       <ProofPreview claim={claim} />
       <WithdrawClaimButton claimId={claim.id} />

@@ -11,7 +11,7 @@ const getPhoneDate = (instant) => convertToPhoneTime(instant).split("T")[0];
 export default function GigStartFields({ control }) {
   const nowMs = useCurrentTime();
   const [locationType, venue] = useWatch({ control, name: ["locationType", "venue"] });
-  const zoneName = locationType === "venue" && venue?.timeZone.split("/").at(-1);
+  const zoneName = locationType === "venue" && venue?.timeZone.replaceAll("_", " ");
 
   return (
     <Row wraps gap={12} style={styles.columns}>
@@ -30,7 +30,7 @@ export default function GigStartFields({ control }) {
         name="time"
         mode="time"
         label="Start time"
-        hint={zoneName ? `${zoneName.replaceAll("_", " ")} time` : "Local time at the gig"}
+        hint={zoneName ? `Venue time (${zoneName})` : "Local time at the gig"}
         rules={{ required: "Choose a time." }}
         initialValue="20:00"
         style={styles.column}

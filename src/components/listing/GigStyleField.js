@@ -2,8 +2,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { MUSIC_STYLES } from "../../constants/musicStyles";
 import FieldFrame from "../form/FieldFrame";
-import Chip from "../ui/Chip";
-import ChipGroup from "../ui/ChipGroup";
+import RadioChips from "../ui/RadioChips";
 import TextButton from "../ui/TextButton";
 
 /** Holds one style id. Styles outside `bandStyleIds` show on request. */
@@ -14,22 +13,11 @@ export default function GigStyleField({ control, name, bandStyleIds }) {
 
   return (
     <FieldFrame label="Style" error={fieldState.error?.message}>
-      <ChipGroup>
-        {options.map(({ id, name: label, icon, palette }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={label}
-            icon={icon}
-            color={palette.base}
-            isSelected={id === field.value}
-            onPress={() => field.onChange(id)}
-          />
-        ))}
+      <RadioChips options={options} value={field.value} onChange={field.onChange}>
         {!showsAllStyles && (
           <TextButton label="Other styles" onPress={() => setShowsAllStyles(true)} />
         )}
-      </ChipGroup>
+      </RadioChips>
     </FieldFrame>
   );
 }

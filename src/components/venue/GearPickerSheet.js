@@ -1,10 +1,6 @@
-import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { formatCount } from "../../utils/numberFormats";
-import Input from "../form/Input";
-import GearCataloguePicker from "../gear/GearCataloguePicker";
-import Button from "../ui/Button";
-import Sheet from "../ui/Sheet";
+import GearCatalogueSheet from "../gear/GearCatalogueSheet";
 import Text from "../ui/Text";
 
 /** Toggles catalogue items in a venue's gear `entries`. */
@@ -21,23 +17,16 @@ export default function GearPickerSheet({ entries, onChange, onClose }) {
   }
 
   return (
-    <Sheet
+    <GearCatalogueSheet
       title="What do you have?"
       subtitle={`${formatCount(entries.length, "item")} on your list`}
-      isFullHeight
+      searchText={searchText}
+      onSearchTextChange={setSearchText}
+      isSelected={isSelected}
+      onToggle={toggleItem}
       onClose={onClose}
     >
-      <Input
-        icon={Search}
-        aria-label="Search gear"
-        placeholder="Search gear"
-        autoCorrect={false}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-      <GearCataloguePicker searchText={searchText} isSelected={isSelected} onToggle={toggleItem} />
       <Text variant="caption">Not here? Go back and type it in your own words.</Text>
-      <Button label="Done" onPress={onClose} />
-    </Sheet>
+    </GearCatalogueSheet>
   );
 }

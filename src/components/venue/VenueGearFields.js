@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { colors, sizes } from "../../constants/theme";
-import { useParseGearMutation } from "../../hooks/useVenues";
+import { useParseGearMutation } from "../../hooks/useGear";
 import FieldFrame from "../form/FieldFrame";
 import Input from "../form/Input";
 import Button from "../ui/Button";
@@ -19,7 +19,7 @@ import GearPickerSheet from "./GearPickerSheet";
 export default function VenueGearFields({ control }) {
   const { field: gear, fieldState } = useController({ control, name: "gear" });
   const { field: gearText } = useController({ control, name: "gearText" });
-  const parsing = useParseGearMutation();
+  const parsing = useParseGearMutation({ showsErrorInline: true });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const error = fieldState.error ?? parsing.error;
 
