@@ -183,6 +183,17 @@ describe("tracks", () => {
     expect(await screen.findByText(/^PDF files aren't supported/)).toBeOnTheScreen();
   });
 
+  test("replacing the file replaces its suggested title", async () => {
+    await openEditor(await createBand(account), "Tracks");
+    setPickedFile(SAMPLE_AUDIO);
+    await pressButton("Add a track");
+    setPickedFile({ ...SAMPLE_AUDIO, name: "Porch_Light.wav" });
+
+    await pressButton("Replace");
+
+    expect(await screen.findByDisplayValue("Porch Light")).toBeOnTheScreen();
+  });
+
   test("a track is deleted after a confirmation", async () => {
     const band = await createBand(account);
     await uploadTrack(account, band);

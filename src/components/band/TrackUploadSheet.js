@@ -19,12 +19,14 @@ const TITLE_RULES = {
   validate: (title) => title.trim() !== "" || "Enter the track's title.",
 };
 
+const suggestTitle = (file) => removeFileExtension(file.name).replaceAll("_", " ");
+
 export default function TrackUploadSheet({ band, initialFile, onClose }) {
   const upload = useUpload((track, options) => uploadTrack(band.id, track, options));
   const form = useApiForm({
     defaultValues: {
       audio: initialFile,
-      title: removeFileExtension(initialFile.name).replaceAll("_", " "),
+      title: suggestTitle(initialFile),
       style: band.styles[0],
     },
     onSubmit: upload.startUpload,
@@ -49,19 +51,22 @@ export default function TrackUploadSheet({ band, initialFile, onClose }) {
       submitLabel="Upload track"
       onClose={closeSheet}
     >
-      <AudioFileField control={form.control} upload={upload} />
+      <AudioFileField form={form} upload={upload} />
       <TextField control={form.control} name="title" rules={TITLE_RULES} label="Title" />
       {band.styles.length > 1 && <TrackStyleField control={form.control} styleIds={band.styles} />}
     </FormSheet>
   );
 }
 
-function AudioFileField({ control, upload }) {
-  const { field, fieldState } = useController({ control, name: "audio" });
+function AudioFileField({ form, upload }) {
+  const { field, fieldState } = useController({ control: form.control, name: "audio" });
 
   async function replaceFile() {
     const file = await pickAudio().catch(showErrorToast);
-    if (file) field.onChange(file);
+    if (!file) return;
+    const isTitleSuggested = form.getValues("title") === suggestTitle(field.value);
+    if (isTitleSuggested) form.setValue("title", suggestTitle(file));
+    field.onChange(file);
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { showToast } from "../../stores/toastStore";
-import { isSameGearName } from "../../utils/gearSearch";
+import { hasGearName } from "../../utils/gearSearch";
 import { formatCount } from "../../utils/numberFormats";
 import { findRiderError, mergeRiderItems } from "../../utils/riderItems";
 import GearCatalogueSheet from "../gear/GearCatalogueSheet";
@@ -9,7 +9,7 @@ import TypedGearCard from "./TypedGearCard";
 /** Adds catalogue items or typed text to `items`. Each change applies at once. */
 export default function RiderGearSheet({ items, onChange, onClose }) {
   const [searchText, setSearchText] = useState("");
-  const isListed = (gear) => items.some((item) => isSameGearName(item.name, gear.name));
+  const isListed = (gear) => items.some((item) => hasGearName(gear, item.name));
 
   /** Returns false, after showing the reason, if the rider cannot take `newItems`. */
   function addItems(newItems) {
@@ -26,9 +26,9 @@ export default function RiderGearSheet({ items, onChange, onClose }) {
     showToast(`${formatCount(newItems.length, "item")} added`);
   }
 
-  function toggleGear({ category, name }) {
-    if (isListed({ name })) onChange(items.filter((item) => !isSameGearName(item.name, name)));
-    else addItems([{ category, name, required: true, quantity: 1 }]);
+  function toggleGear(gear) {
+    if (isListed(gear)) onChange(items.filter((item) => !hasGearName(gear, item.name)));
+    else addItems([{ category: gear.category, name: gear.name, required: true, quantity: 1 }]);
   }
 
   return (
