@@ -7,6 +7,7 @@ from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from typing import Any, BinaryIO
 
+import filetype
 from fastapi import UploadFile
 from mutagen.mp3 import MPEGInfo
 from mutagen.mp4 import MP4
@@ -30,6 +31,16 @@ MAX_HEADER_READS = 50_000
 # No file within the size limit plays for longer, so a larger value comes from a corrupt header.
 MAX_DURATION_SECONDS = 24 * 60 * 60
 MP4_HANDLER_PATH = (b"moov", b"trak", b"mdia", b"hdlr")
+
+
+class UntaggedMp3(filetype.Type):  # type: ignore[misc]
+    """Matches any Layer III frame header. filetype's own matcher omits CRC and MPEG 2.5 frames."""
+
+    def match(self, header: bytes) -> bool:
+        return len(header) > 1 and header[0] == 0xFF and header[1] & 0xE6 == 0xE2
+
+
+filetype.add_type(UntaggedMp3("audio/mpeg", "mp3"))
 
 
 @dataclass(frozen=True)

@@ -45,9 +45,10 @@ async def test_truncated_wav_has_the_duration_that_plays(post_track):
     [
         (WAV_CONTENT, "audio/wav"),
         (EMPTY_ID3_TAG + build_mp3(), "audio/mpeg"),
+        (build_mp3().replace(b"\xff\xfb", b"\xff\xfa"), "audio/mpeg"),
         (build_mp4(brand=b"mp42"), "audio/mp4"),
     ],
-    ids=["WAV", "tagged MP3", "audio-only MP4"],
+    ids=["WAV", "tagged MP3", "MP3 with CRC", "audio-only MP4"],
 )
 async def test_track_is_served_with_the_type_of_its_content(
     client, post_track, content, expected_type
