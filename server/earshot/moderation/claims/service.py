@@ -55,7 +55,7 @@ async def approve_claim(session: AsyncSession, claim_id: UUID, moderator: User) 
             claim_id=claim.id,
         ),
     )
-    await _reject_pending_claims(session, venue, VenueClaim.id != claim.id, RIVAL_REJECTION_REASON)
+    await reject_pending_claims(session, venue, VenueClaim.id != claim.id, RIVAL_REJECTION_REASON)
     return claim
 
 
@@ -63,7 +63,7 @@ async def reject_claim(
     session: AsyncSession, claim_id: UUID, moderator: User, reason: str
 ) -> VenueClaim:
     claim, _, venue = await _lock_pending_claim(session, claim_id, moderator)
-    await _reject_pending_claims(session, venue, VenueClaim.id == claim.id, reason)
+    await reject_pending_claims(session, venue, VenueClaim.id == claim.id, reason)
     return claim
 
 
@@ -91,7 +91,7 @@ async def _find_previous_owner_id(session: AsyncSession, venue: Venue) -> UUID |
     )
 
 
-async def _reject_pending_claims(
+async def reject_pending_claims(
     session: AsyncSession, venue: Venue, condition: ColumnElement[bool], reason: str
 ) -> None:
     claimant_ids = await session.scalars(
