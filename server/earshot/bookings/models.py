@@ -113,6 +113,10 @@ class Slot(Base):
             and self.starts_at > get_current_time()
         )
 
+    def get_shared_style(self, band: Band) -> str:
+        """Return the band's first style that this slot lists, or else its first style."""
+        return next((style for style in band.styles if style in self.styles), band.styles[0])
+
 
 # The states are SQL literals, so that prepared plans can use the partial index ix_slots_unfilled.
 IS_SLOT_UNFILLED = Slot.state.in_(

@@ -18,8 +18,7 @@ const MIN_WIDTH_FOR_ARTWORK = 360;
 export default function ComparisonRow({ application, isExpanded, isLast, onPress, children }) {
   const { width, fontScale } = useWindowDimensions();
   const hasArtwork = width / fontScale >= MIN_WIDTH_FOR_ARTWORK;
-  const { band, slot, closureReason } = application;
-  const styleId = band.styles.find((id) => slot.styles.includes(id)) ?? band.styles[0];
+  const { band, sharedStyle, closureReason } = application;
 
   return (
     <View style={[styles.row, isExpanded && styles.expandedRow, isLast && styles.lastRow]}>
@@ -37,7 +36,7 @@ export default function ComparisonRow({ application, isExpanded, isLast, onPress
             <Text variant="label" numberOfLines={isExpanded ? undefined : 2}>
               {band.name}
             </Text>
-            <StyleTag styleId={styleId} />
+            <StyleTag styleId={sharedStyle} />
           </View>
           {FIGURE_COLUMNS.map((column) => (
             <FigureCell key={column.sort} column={column} application={application} />

@@ -62,10 +62,11 @@ async def compare_applications(
         items=[
             ComparedApplication(
                 **dict(application),
+                shared_style=slot.get_shared_style(row.Application.band),
                 track=tracks.get(application.band_id),
                 best_columns=_list_best_columns(application, best_values),
             )
-            for application in applications
+            for row, application in zip(rows, applications, strict=True)
         ],
         next_cursor=next_cursor,
     )

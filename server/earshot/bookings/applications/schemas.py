@@ -9,6 +9,7 @@ from earshot.bookings.negotiations.schemas import NegotiationSummary
 from earshot.bookings.slots.schemas import SlotResponse
 from earshot.core.field_types import LongText, Money
 from earshot.core.schemas import ApiModel
+from earshot.styles.models import StyleId
 
 
 class ApplicationAction(StrEnum):
@@ -52,6 +53,7 @@ class ApplicationResponse(NegotiationSummary):
 
 
 class ComparedApplication(ApplicationResponse):
+    shared_style: StyleId
     track: TrackResponse | None
     best_columns: list[ComparisonColumn]
 

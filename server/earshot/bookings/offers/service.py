@@ -89,7 +89,7 @@ def _build_offer(band: Band, slot: Slot, distance_km: float, gigs: Sequence[Gig]
         slot=SlotResponse.model_validate(slot),
         distance_km=distance_km,
         rider_match=calculate_rider_match(band.rider_items, slot.venue.gear),
-        shared_style=next((style for style in band.styles if style in slot.styles), slot.styles[0]),
+        shared_style=slot.get_shared_style(band),
         is_other_currency=slot.currency != band.currency,
         is_own_venue=slot.publisher_id == band.owner_id,
         same_day_gig=SameDayGig.model_validate(same_day_gig) if same_day_gig else None,
