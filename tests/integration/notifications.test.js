@@ -1,7 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import createFakePushService from "../../dev/fakes/createFakePushService";
 import { isRealtimeConnected } from "../../src/services/realtimeClient";
 import { pressButton } from "../support/interactions";
 import { createAccount } from "../support/realAccounts";
+import { createNegotiation, sendMessage } from "../support/realAgreements";
 import { createBand } from "../support/realBands";
 import { publishGig } from "../support/realGigs";
 import { renderApp } from "../support/renderApp";
@@ -17,8 +19,10 @@ async function planGig() {
 }
 
 async function launchConnectedApp({ token }, path) {
-  await renderApp({ token, path });
+  const pushService = createFakePushService({ permission: "granted" });
+  await renderApp({ token, path, adapters: { pushService } });
   await waitFor(() => expect(isRealtimeConnected()).toBe(true));
+  return pushService;
 }
 
 test("a cancellation reaches the badge and the inbox of an open app", async () => {
@@ -43,6 +47,16 @@ test("a cancellation reaches a closed app through the link in its email", async 
   await renderApp({ token: fan.token, path });
 
   expect(await screen.findByText("$12 at the door")).toBeOnTheScreen();
+});
+
+test("a message in the open thread presents no push", async () => {
+  const { bandAccount, venueAccount, application } = await createNegotiation(server);
+  const pushService = await launchConnectedApp(bandAccount, `negotiations/${application.id}`);
+
+  await sendMessage(server, venueAccount, application, "Load-in at six?");
+
+  await waitFor(() => expect(pushService.sentNotifications).toHaveLength(1));
+  expect(pushService.presentedNotifications).toEqual([]);
 });
 
 test("revoking the session signs an open app out", async () => {

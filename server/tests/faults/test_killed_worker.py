@@ -57,5 +57,5 @@ async def test_repeated_signature_completes_the_booking_and_emails_the_venue(
     assert await count_gigs(session) == 1
     [notification] = await booking.venue_actor.list_notifications("agreement_active")
     assert await wait_until(
-        lambda: notification["title"] in [message["Subject"] for message in smtp_server.messages]
+        lambda: smtp_server.count_messages(booking.venue_actor.user.email, notification["title"])
     )

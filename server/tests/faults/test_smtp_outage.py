@@ -48,5 +48,4 @@ async def test_cancellation_email_is_sent_after_the_outage(
 
     await send_due_emails(database, mailer)
 
-    deliveries = [(message["To"], message["Subject"]) for message in smtp_server.messages]
-    assert deliveries.count((booking.venue_actor.user.email, notification["title"])) == 1
+    assert smtp_server.count_messages(booking.venue_actor.user.email, notification["title"]) == 1

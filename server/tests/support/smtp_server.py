@@ -21,6 +21,9 @@ class SmtpServer(LoopbackServer):
         address = {"smtp_host": "127.0.0.1", "smtp_port": self.port}
         return settings.model_copy(update={**address, "smtp_security": self._security, **overrides})
 
+    def count_messages(self, recipient, subject):
+        return [(item["To"], item["Subject"]) for item in self.messages].count((recipient, subject))
+
     async def serve_connection(self, reader, writer):
         writer.write(b"220 Ready\r\n")
         while line := await reader.readline():
