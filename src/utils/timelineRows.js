@@ -36,7 +36,10 @@ export function buildTimelineRows(entries, { unsentMessages, userId, latestPropo
   const entryRows = knownEntries.flatMap((entry, index) => {
     const row = buildEntryRow(entry, userId, latestProposal);
     const date = dates[index];
-    return date === dates[index - 1] ? [row] : [{ id: `day-${row.id}`, type: "day", date }, row];
+    // The top row anchors the scroll position while an earlier page loads, so it must not be a
+    // heading that the earlier page could remove.
+    const startsDay = index === 0 ? entry.sequenceNumber === 1 : date !== dates[index - 1];
+    return startsDay ? [{ id: `day-${row.id}`, type: "day", date }, row] : [row];
   });
 
   // After a lost acknowledgement, a message is in both the timeline and the outbox.

@@ -3,7 +3,8 @@ import { buildTimelineRows } from "./timelineRows";
 const CONTEXT = { userId: "viewer", unsentMessages: [], latestProposal: { version: 2 } };
 
 function buildMessageEntry(body, sentAt = "2030-05-01T12:00:00") {
-  return { message: { senderId: "viewer", clientMessageId: body, body, sentAt } };
+  const sequenceNumber = ["one", "two", "three"].indexOf(body) + 1;
+  return { sequenceNumber, message: { senderId: "viewer", clientMessageId: body, body, sentAt } };
 }
 
 function describeRows(rows) {
@@ -20,6 +21,10 @@ test("rows are oldest first, under a heading for each day on the phone", () => {
   const rows = buildTimelineRows(entries, CONTEXT);
 
   expect(describeRows(rows)).toEqual(["2030-05-01", "one", "two", "2030-05-02", "three"]);
+});
+
+test("a partly loaded thread does not start with a heading", () => {
+  expect(describeRows(buildTimelineRows([buildMessageEntry("two")], CONTEXT))).toEqual(["two"]);
 });
 
 test("a stored message that is still in the outbox has one row", () => {

@@ -32,7 +32,7 @@ export default function AgreementCard({ agreement }) {
         <DateTile localDateTime={startsAtLocal} />
         <View style={styles.details}>
           <Row>
-            <Text variant="subheading" numberOfLines={1} style={styles.name}>
+            <Text variant="subheading" numberOfLines={2} style={styles.name}>
               {name}
             </Text>
             <Text

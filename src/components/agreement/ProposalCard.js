@@ -42,7 +42,7 @@ export default function ProposalCard({ agreement, proposal, onRequest, style }) 
       </Row>
       <ProposalTerms agreement={agreement} proposal={proposal} showsChanges={isPending} />
       {isPending && (
-        <Row wraps gap={24} style={styles.signatures}>
+        <Row wraps style={styles.signatures}>
           <SignatureMark agreement={agreement} party={getOtherParty(agreement)} />
           <SignatureMark agreement={agreement} party={agreement.viewerParty} />
         </Row>
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   pendingCard: { borderColor: colors.accent },
   title: { flex: 1 },
   signatures: {
-    rowGap: 4,
+    justifyContent: "space-between",
     paddingTop: 12,
     paddingBottom: 2,
     borderTopWidth: 1,

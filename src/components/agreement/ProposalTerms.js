@@ -52,7 +52,7 @@ export default function ProposalTerms({ agreement, proposal, showsChanges = fals
 
   return (
     <>
-      <Row wraps style={styles.values}>
+      <Row wraps gap={6} style={styles.values}>
         <Text variant="display">{terms.fee}</Text>
         {renderPreviousValue("fee", "bodyLarge")}
         <Text variant="caption" style={styles.commission}>
@@ -63,7 +63,7 @@ export default function ProposalTerms({ agreement, proposal, showsChanges = fals
         icon={Calendar}
         subtitle={`Venue time · ${agreement.durationMinutes} min`}
         title={
-          <Row wraps style={styles.values}>
+          <Row wraps gap={6} style={styles.values}>
             <Text variant="subheading">{terms.date}</Text>
             {renderPreviousValue("date", "caption")}
           </Row>
@@ -74,7 +74,7 @@ export default function ProposalTerms({ agreement, proposal, showsChanges = fals
         tone={isLate ? "warning" : "success"}
         subtitle={describeDeadline(proposal, { isCurrent, isLate })}
         title={
-          <Row wraps style={styles.values}>
+          <Row wraps gap={6} style={styles.values}>
             <Text variant="subheading">{formatNotice(proposal.cancelNoticeDays)}</Text>
             {renderPreviousValue("notice", "caption")}
           </Row>
@@ -85,7 +85,7 @@ export default function ProposalTerms({ agreement, proposal, showsChanges = fals
 }
 
 const styles = StyleSheet.create({
-  values: { alignItems: "baseline", rowGap: 0 },
+  values: { alignItems: "baseline" },
   previous: { color: colors.textMuted, textDecorationLine: "line-through" },
   commission: { marginLeft: "auto" },
 });

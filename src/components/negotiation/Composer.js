@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fill,
     fontFamily: fonts.medium,
     fontSize: 16,
+    textAlignVertical: "top",
     color: colors.textStrong,
   },
   // A multiline input can keep its grown height after its text is cleared.

@@ -73,7 +73,7 @@ export default function MessageRow({ message, isOwn }) {
 
 function FailureActions({ message: { clientMessageId, failure } }) {
   return (
-    <Row gap={4}>
+    <Row gap={12}>
       <Text role="alert" variant="caption" color={colors.danger} style={styles.failureMessage}>
         {failure.message}
       </Text>

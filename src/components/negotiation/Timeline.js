@@ -28,7 +28,7 @@ export default function Timeline({ application, query, onDialogRequest }) {
   // The list follows new rows only while it is near its end, but a new own message always shows.
   const lastUnsentMessageId = unsentMessages.at(-1)?.clientMessageId;
   useEffect(() => {
-    if (lastUnsentMessageId) listRef.current.scrollToEnd();
+    if (lastUnsentMessageId) listRef.current.scrollToEnd({ animated: false });
   }, [lastUnsentMessageId]);
 
   function loadEarlierEntries() {
@@ -54,6 +54,7 @@ export default function Timeline({ application, query, onDialogRequest }) {
             <TextButton
               label={query.isFetchNextPageError ? "Couldn't load more. Try again" : "Show earlier"}
               disabled={query.isFetchingNextPage}
+              style={styles.earlierButton}
               onPress={loadEarlierEntries}
             />
           ) : null
@@ -73,5 +74,7 @@ export default function Timeline({ application, query, onDialogRequest }) {
 
 const styles = StyleSheet.create({
   timeline: { flex: 1 },
+  // Clears LatestTermsBar.
+  earlierButton: { marginTop: sizes.control },
   content: { paddingHorizontal: sizes.gutter, paddingVertical: 8 },
 });
