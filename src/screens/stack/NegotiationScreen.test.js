@@ -1,0 +1,213 @@
+import { randomUUID } from "node:crypto";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as Haptics from "expo-haptics";
+import { buildAgreement, buildProposal } from "../../../tests/support/agreementFixtures";
+import { fakeSocketServer } from "../../../tests/support/fakeSocket";
+import { fillField, pickDate, pressButton } from "../../../tests/support/interactions";
+import { renderApp, restartApp } from "../../../tests/support/renderApp";
+import { setUpStubServer } from "../../../tests/support/servers";
+import Timeline from "../../components/negotiation/Timeline";
+
+jest.mock("expo-haptics");
+jest.mock("../../components/negotiation/Timeline", () =>
+  jest.fn(jest.requireActual("../../components/negotiation/Timeline").default),
+);
+
+const APPLICATION_ID = randomUUID();
+const TIMELINE_ROUTE = "GET /applications/{application_id}/timeline";
+const SIGN_ROUTE = "POST /agreements/{agreement_id}/sign";
+const server = setUpStubServer();
+
+function buildEntry(fields) {
+  const { sequenceNumber } = fields.message ?? fields.proposal;
+  return server.buildFixture("TimelineEntry", { sequenceNumber, ...fields });
+}
+
+function buildMessage(sequenceNumber, overrides) {
+  const ids = { applicationId: APPLICATION_ID, clientMessageId: randomUUID() };
+  return server.buildFixture("MessageResponse", { ...ids, sequenceNumber, ...overrides });
+}
+
+function setApplication({ latestProposal = buildProposal(server), ...overrides } = {}) {
+  const application = { id: APPLICATION_ID, agreement: buildAgreement(server), latestProposal };
+  server.setResponse("GET /applications/{application_id}", { ...application, ...overrides });
+  server.setResponse(TIMELINE_ROUTE, { items: [buildEntry({ proposal: latestProposal })] });
+}
+
+function openThread() {
+  const { token } = server.buildFixture("SessionResponse");
+  return renderApp({ token, path: `negotiations/${APPLICATION_ID}` });
+}
+
+const getSentMessages = () =>
+  fakeSocketServer.sentFrames.filter(({ type }) => type === "message.send");
+
+/** Sends a message from the composer, and returns its frame. */
+async function submitMessage() {
+  await fillField("Message", "Load-in at six?");
+  await pressButton("Send");
+  await waitFor(() => expect(getSentMessages()).toHaveLength(1));
+  return getSentMessages()[0];
+}
+
+beforeEach(() => setApplication());
+
+test("the proposal card shows the previous value of changed terms only", async () => {
+  const previousTerms = server.buildFixture("ProposalTerms", {
+    fee: "500.00",
+    cancelNoticeDays: 7,
+  });
+  setApplication({
+    latestProposal: buildProposal(server, { version: 2, fee: "475.00", previousTerms }),
+  });
+
+  await openThread();
+
+  expect(await screen.findByText("$475")).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^was /)).toHaveTextContent("$500");
+});
+
+test("a counter-proposal sends the typed fee and the venue's wall-clock time", async () => {
+  await openThread();
+  await pressButton("Counter");
+  await fillField("Fee", "275,50");
+  await pickDate("Date", "2030-06-01");
+
+  await pressButton("Send proposal");
+
+  await screen.findByText(/^Proposal sent/);
+  expect(server.getRequests("POST /proposals")).toMatchObject([
+    { body: { fee: "275.50", dateLocal: "2030-06-01T21:00:00", cancelNoticeDays: 7 } },
+  ]);
+});
+
+test("a signature gives haptic feedback", async () => {
+  await openThread();
+  await pressButton("Accept and sign");
+
+  await pressButton("Sign");
+
+  await waitFor(() => expect(Haptics.notificationAsync).toHaveBeenCalledWith("success"));
+});
+
+test("signing without a connection keeps the confirmation open with a retry message", async () => {
+  await openThread();
+  await pressButton("Accept and sign");
+  server.setSwitches({ isUnreachable: true });
+
+  await pressButton("Sign");
+
+  expect(await screen.findByText(/Check your connection and try again/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Sign" })).toBeEnabled();
+});
+
+test("a refused signature shows the server's reason", async () => {
+  server.setRefusal(SIGN_ROUTE, 409, { code: "band_double_booked", message: "Already booked." });
+  await openThread();
+  await pressButton("Accept and sign");
+
+  await pressButton("Sign");
+
+  expect(await screen.findByText("Already booked.")).toBeOnTheScreen();
+});
+
+test("typing does not re-render the timeline", async () => {
+  await openThread();
+  const input = await screen.findByLabelText("Message");
+  Timeline.mockClear();
+
+  fireEvent.changeText(input, "Load-in at six?");
+
+  expect(input).toHaveDisplayValue("Load-in at six?");
+  expect(Timeline).not.toHaveBeenCalled();
+});
+
+test("a message over the limit names the limit and cannot be sent", async () => {
+  await openThread();
+
+  await fillField("Message", "🎸".repeat(2001));
+
+  expect(screen.getByText("The limit is 2,000 characters. Remove 1 character.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+test("a refused message shows its reason, and Retry resends it under the same id", async () => {
+  await openThread();
+  const frame = await submitMessage();
+  await fakeSocketServer.replayFrames({
+    ...frame,
+    type: "error",
+    code: "forbidden",
+    message: "Refused.",
+  });
+  expect(screen.getByText("Refused.")).toBeOnTheScreen();
+
+  await pressButton("Retry");
+
+  expect(getSentMessages()).toEqual([frame, frame]);
+});
+
+test("an unsent message outlives an expired token and goes out after the next sign-in", async () => {
+  await openThread();
+  const frame = await submitMessage();
+  await fakeSocketServer.replayFrames({ type: "error", code: "unauthenticated" });
+  await screen.findByRole("button", { name: "Sign in" });
+
+  await restartApp({ token: server.buildFixture("SessionResponse").token });
+
+  await waitFor(() => expect(getSentMessages()).toEqual([frame, frame]));
+});
+
+test("a gap in sequence numbers fetches the missing entries", async () => {
+  const messages = [buildMessage(3, { body: "Latest" }), buildMessage(2, { body: "Missed" })];
+  await openThread();
+  await screen.findByLabelText("Message");
+  server.setResponse(TIMELINE_ROUTE, { items: messages.map((message) => buildEntry({ message })) });
+
+  await fakeSocketServer.replayFrames({ type: "message.new", message: messages[0] });
+
+  expect(await screen.findByText("Missed")).toBeOnTheScreen();
+});
+
+test("an earlier page of the timeline can be loaded", async () => {
+  server.setResponse(TIMELINE_ROUTE, ({ query }) =>
+    query.cursor
+      ? { items: [buildEntry({ message: buildMessage(2, { body: "Earlier" }) })] }
+      : { items: [buildEntry({ message: buildMessage(3) })], nextCursor: "earlier" },
+  );
+  await openThread();
+
+  await pressButton("Show earlier");
+
+  expect(await screen.findByText("Earlier")).toBeOnTheScreen();
+});
+
+test("a removed message shows a placeholder", async () => {
+  const message = buildMessage(2, { body: "", removedAt: "2030-05-18T02:00:00Z" });
+  server.setResponse(TIMELINE_ROUTE, { items: [buildEntry({ message })] });
+
+  await openThread();
+
+  expect(await screen.findByText("This message was removed.")).toBeOnTheScreen();
+});
+
+test("a closed negotiation gives its reason instead of the composer", async () => {
+  const agreement = buildAgreement(server, { state: "cancelled", allowedActions: [] });
+  setApplication({ agreement, closureReason: "slot_filled" });
+
+  await openThread();
+
+  expect(await screen.findByText("Another band was booked for this date.")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Message")).not.toBeOnTheScreen();
+});
+
+test("a failed timeline load can be retried", async () => {
+  server.setRefusal(TIMELINE_ROUTE, 429, { code: "rate_limited", message: "Not now." });
+  await openThread();
+  await screen.findByText("Not now.");
+  setApplication();
+
+  await pressButton("Try again");
+
+  expect(await screen.findByLabelText("Message")).toBeOnTheScreen();
+});
