@@ -107,8 +107,6 @@ async def _activate_agreement(session: AsyncSession, agreement: Agreement) -> No
 def _build_gig(agreement: Agreement) -> Gig:
     band = agreement.application.band
     slot = agreement.application.slot
-    # The band may have changed its styles since it applied.
-    style = next((style for style in band.styles if style in slot.styles), band.styles[0])
     return Gig(
         band_id=band.id,
         venue_id=slot.venue_id,
@@ -117,7 +115,7 @@ def _build_gig(agreement: Agreement) -> Gig:
         lng=slot.venue.lng,
         time_zone=slot.time_zone,
         starts_at=agreement.starts_at,
-        style=style,
+        style=slot.get_shared_style(band),
         price_note=slot.price_note,
         source=GigSource.AGREEMENT,
         agreement_id=agreement.id,
