@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from earshot.core.models import Base, CreationTime, UuidPrimaryKey
@@ -65,11 +65,22 @@ class AuthSession(Base):
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
 
 
-class Block(Base):
-    __tablename__ = "blocks"
+class ProfileType(StrEnum):
+    BAND = "band"
+    VENUE = "venue"
 
-    blocker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
-    blocked_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
-    # The band or venue name under which the blocker knows the blocked user.
+
+class Block(Base):
+    """One row per blocked profile, so that the blocker cannot tell which ones share an owner."""
+
+    __tablename__ = "blocks"
+    __table_args__ = (UniqueConstraint("blocker_id", "blocked_id", "profile_id"),)
+
+    id: Mapped[UuidPrimaryKey]
+    blocker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    blocked_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # The band or venue under which the blocker knows the blocked user, and its name.
+    profile_type: Mapped[ProfileType]
+    profile_id: Mapped[UUID]
     label: Mapped[str]
     created_at: Mapped[CreationTime]

@@ -2,14 +2,13 @@ from datetime import timedelta
 
 import pytest
 
-from earshot.accounts.models import Block
 from earshot.bookings.models import SlotState
 from earshot.core.clock import get_current_time
+from tests.support.blocks import create_block
 from tests.support.bookings import create_slot
 from tests.support.factories import create_band
 from tests.support.notifications import list_notification_types
 from tests.support.responses import get_refusal
-from tests.support.rows import save_row
 from tests.support.slot_requests import send_application
 
 
@@ -54,8 +53,7 @@ async def test_band_cannot_apply_to_its_owners_venue(session, venue_client, venu
 
 
 async def test_block_stops_applications(session, band_client, slot, band):
-    block = Block(blocker_id=slot.publisher_id, blocked_id=band.owner_id, label=band.name)
-    await save_row(session, block)
+    await create_block(session, slot.publisher_id, band)
 
     response = await send_application(band_client, slot, band)
 

@@ -4,16 +4,16 @@ from decimal import Decimal
 import pytest
 from sqlalchemy import func, insert, select
 
-from earshot.accounts.models import Block, User, UserState
+from earshot.accounts.models import User, UserState
 from earshot.bands.models import Band
 from earshot.bookings.models import SlotState
 from earshot.core.clock import get_current_time
 from earshot.notifications.models import Notification
+from tests.support.blocks import create_block
 from tests.support.bookings import create_slot
 from tests.support.factories import AUSTIN, create_band
 from tests.support.notifications import list_notifications
 from tests.support.queries import record_statements
-from tests.support.rows import save_row
 from tests.support.slot_requests import list_offers, publish_slot
 
 # The default band's radius is 50 km, and 0.45 degrees of latitude is 50.04 km.
@@ -62,8 +62,8 @@ async def test_disabled_band_role_stops_offers(session, measure_matching, band_o
     assert await measure_matching(band) == (0, 0, 0)
 
 
-async def test_block_stops_offers(session, measure_matching, venue_owner, band):
-    await save_row(session, Block(blocker_id=band.owner_id, blocked_id=venue_owner.id, label="V"))
+async def test_block_stops_offers(session, measure_matching, venue, band):
+    await create_block(session, band.owner_id, venue)
 
     assert await measure_matching(band) == (0, 0, 0)
 

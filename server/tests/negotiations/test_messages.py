@@ -1,6 +1,5 @@
 import pytest
 
-from earshot.accounts.models import Block
 from earshot.bookings.negotiation_models import Message
 from earshot.bookings.negotiations.errors import (
     MessageIdConflictError,
@@ -11,8 +10,8 @@ from earshot.bookings.negotiations.messages import MESSAGE_RATE_LIMIT
 from earshot.core.clock import get_current_time
 from earshot.core.errors import RateLimitError
 from earshot.core.rate_limits import consume_rate_limit
+from tests.support.blocks import create_block
 from tests.support.negotiations import create_booking, create_negotiation
-from tests.support.rows import save_row
 
 
 async def list_bodies(actor, **params):
@@ -73,8 +72,7 @@ async def test_thread_stays_open_after_signing(signed_booking):
 
 
 async def test_block_stops_messages(negotiation, session):
-    band_user_id, venue_user_id = negotiation.application.party_ids
-    await save_row(session, Block(blocker_id=venue_user_id, blocked_id=band_user_id, label="Band"))
+    await create_block(session, negotiation.venue.claimed_by, negotiation.band)
 
     with pytest.raises(PartyUnavailableError):
         await negotiation.band_actor.send_message("Hello?")

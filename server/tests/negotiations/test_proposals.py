@@ -2,12 +2,11 @@ from datetime import datetime
 
 import pytest
 
-from earshot.accounts.models import Block
 from earshot.bookings.negotiations import proposals
 from earshot.core.clock import get_current_time
+from tests.support.blocks import create_block
 from tests.support.negotiations import create_booking
 from tests.support.responses import get_refusal
-from tests.support.rows import save_row
 
 
 async def test_first_proposal_has_slot_date_slot_notice_and_asking_fee(negotiation):
@@ -112,8 +111,7 @@ async def test_signed_terms_cannot_be_countered(signed_booking):
 
 
 async def test_block_stops_counter_proposals(negotiation, session):
-    band_user_id, venue_user_id = negotiation.application.party_ids
-    await save_row(session, Block(blocker_id=venue_user_id, blocked_id=band_user_id, label="Band"))
+    await create_block(session, negotiation.venue.claimed_by, negotiation.band)
 
     response = await negotiation.band_actor.send_counter_proposal(fee="900")
 

@@ -3,12 +3,13 @@ from uuid import uuid4
 
 import pytest
 
-from earshot.accounts.models import Block, UserState
+from earshot.accounts.models import UserState
 from earshot.bands.models import Track
 from earshot.checkins.models import CheckIn
 from earshot.core.clock import get_current_time
 from earshot.gigs.models import GigState
 from tests.support.accounts import create_auth_headers, create_user
+from tests.support.blocks import create_block
 from tests.support.factories import AUSTIN, create_band, create_gig
 from tests.support.rows import save_row
 
@@ -128,7 +129,7 @@ async def test_queue_omits_band_of_suspended_owner(session, fetch_queue):
 
 async def test_queue_omits_blocked_band(session, listener, fetch_queue):
     band = await create_band_with_track(session)
-    await save_row(session, Block(blocker_id=listener.id, blocked_id=band.owner_id, label="Band"))
+    await create_block(session, listener.id, band)
 
     assert await fetch_queue() == []
 

@@ -135,13 +135,26 @@ def upgrade() -> None:
     op.create_index(op.f("ix_bands_owner_id"), "bands", ["owner_id"], unique=False)
     op.create_table(
         "blocks",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "profile_type",
+            sa.Enum("band", "venue", name="profiletype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
         sa.Column("label", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
         sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
-        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blocks")),
+        sa.UniqueConstraint(
+            "blocker_id",
+            "blocked_id",
+            "profile_id",
+            name=op.f("uq_blocks_blocker_id_blocked_id_profile_id"),
+        ),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
@@ -208,6 +221,34 @@ def upgrade() -> None:
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
         ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "suspensions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "misleading",
+                "harassment",
+                "explicit",
+                "copyright",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_suspensions_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_suspensions")),
+    )
+    op.create_index(
+        op.f("ix_suspensions_created_at_user_id"),
+        "suspensions",
+        ["created_at", "user_id"],
         unique=False,
     )
     op.create_table(
@@ -287,6 +328,77 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "band_id", name=op.f("pk_follows")),
     )
     op.create_index(op.f("ix_follows_band_id"), "follows", ["band_id"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "gig",
+                "band",
+                "track",
+                "venue",
+                "message",
+                name="reporttargettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "misleading",
+                "harassment",
+                "explicit",
+                "copyright",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("band_id", sa.Uuid(), nullable=True),
+        sa.Column("venue_id", sa.Uuid(), nullable=True),
+        sa.Column("content_title", sa.Text(), nullable=False),
+        sa.Column("content_text", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "upheld", "dismissed", name="reportstate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("applied_actions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_reports_author_id")),
+        sa.ForeignKeyConstraint(["band_id"], ["bands.id"], name=op.f("fk_reports_band_id")),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_reports_venue_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_author_id"), "reports", ["author_id"], unique=False)
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_state_created_at_id"),
+        "reports",
+        ["state", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reports_target_id_reporter_id"),
+        "reports",
+        ["target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'open'"),
+    )
     op.create_table(
         "rider_items",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -797,6 +909,15 @@ def downgrade() -> None:
     op.drop_table("slots")
     op.drop_index(op.f("ix_rider_items_band_id"), table_name="rider_items")
     op.drop_table("rider_items")
+    op.drop_index(
+        op.f("ix_reports_target_id_reporter_id"),
+        table_name="reports",
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.drop_index(op.f("ix_reports_state_created_at_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_author_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_follows_band_id"), table_name="follows")
     op.drop_table("follows")
     op.drop_index(op.f("ix_email_deliveries_next_attempt_at"), table_name="email_deliveries")
@@ -812,6 +933,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_venues_claimed_by"), table_name="venues")
     op.drop_table("venues")
     op.drop_table("user_badges")
+    op.drop_index(op.f("ix_suspensions_created_at_user_id"), table_name="suspensions")
+    op.drop_table("suspensions")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_user_id"),

@@ -2,11 +2,11 @@ import asyncio
 
 import pytest
 
-from earshot.accounts.models import Block
 from earshot.bands.models import Follow
 from earshot.core.rate_limits import consume_rate_limit
 from earshot.gigs.listings.service import LISTING_LIMIT
 from tests.support.accounts import create_user
+from tests.support.blocks import create_block
 from tests.support.factories import create_band, create_venue, create_verified_venue
 from tests.support.listings import MADRID_GIG, list_recipient_ids
 from tests.support.responses import get_refusal
@@ -142,7 +142,6 @@ async def test_gig_at_the_callers_own_venue_notifies_no_owner(session, publish_g
 
 
 async def test_blocked_band_cannot_list_at_the_venue(session, publish_gig, band, venue):
-    block = Block(blocker_id=venue.claimed_by, blocked_id=band.owner_id, label=band.name)
-    await save_row(session, block)
+    await create_block(session, venue.claimed_by, band)
 
     assert get_refusal(await publish_gig(venueId=str(venue.id))) == (403, "listing_blocked")

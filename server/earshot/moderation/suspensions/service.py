@@ -1,0 +1,49 @@
+from uuid import UUID
+
+import structlog
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from earshot.accounts.deactivation import deactivate_user
+from earshot.accounts.models import User, UserState
+from earshot.bookings.withdrawals import withdraw_unsigned_bookings
+from earshot.core.database import lock_rows
+from earshot.core.errors import NotFoundError
+from earshot.core.pagination import Page, PageRequest, fetch_page
+from earshot.moderation.models import ReportReason, Suspension
+from earshot.moderation.suspensions.schemas import SuspensionResponse
+
+logger = structlog.get_logger()
+
+
+async def suspend_user(session: AsyncSession, user_id: UUID, reason: ReportReason) -> None:
+    """Suspend an active account under `lock_accounts`. Its signed agreements stay active."""
+    await deactivate_user(session, await session.get_one(User, user_id), UserState.SUSPENDED)
+    await withdraw_unsigned_bookings(session, user_id)
+    session.add(Suspension(user_id=user_id, reason=reason))
+
+
+async def lift_suspension(session: AsyncSession, user_id: UUID, moderator_id: UUID) -> None:
+    users = await lock_rows(session, User, [user_id])
+    if not users or users[0].state != UserState.SUSPENDED:
+        raise NotFoundError("suspension")
+    users[0].state = UserState.ACTIVE
+    await session.execute(delete(Suspension).where(Suspension.user_id == user_id))
+    logger.info("suspension_lifted", user_id=str(user_id), moderator_id=str(moderator_id))
+
+
+async def list_suspensions(session: AsyncSession, page: PageRequest) -> Page[SuspensionResponse]:
+    rows, next_cursor = await fetch_page(
+        session,
+        select(Suspension, User).join_from(Suspension, User),
+        page,
+        sort_columns=(Suspension.created_at, Suspension.user_id),
+        descending=True,
+    )
+    items = [
+        SuspensionResponse(
+            user=row.User, reason=row.Suspension.reason, created_at=row.Suspension.created_at
+        )
+        for row in rows
+    ]
+    return Page(items=items, next_cursor=next_cursor)

@@ -1,0 +1,111 @@
+import asyncio
+
+import pytest
+
+from earshot.bookings.negotiations.errors import PartyUnavailableError
+from tests.support.blocks import post_block
+from tests.support.factories import create_venue, create_verified_venue
+from tests.support.negotiations import create_negotiation, create_signed_booking
+from tests.support.responses import get_refusal
+
+
+async def list_block_labels(client):
+    return [block["label"] for block in (await client.get("/blocks")).json()["items"]]
+
+
+async def get_block(client, target_type, target):
+    params = {"targetType": target_type, "targetId": str(target.id)}
+    return (await client.get("/blocks/status", params=params)).json()["block"]
+
+
+async def test_block_response_has_no_user_id(fan_client, band):
+    response = await post_block(fan_client, "band", band)
+
+    assert response.json()["label"] == band.name
+    assert str(band.owner_id) not in response.text
+
+
+async def test_parallel_blocks_of_one_profile_create_one_block(fan_client, band):
+    await asyncio.gather(*(post_block(fan_client, "band", band) for _ in range(3)))
+
+    assert await list_block_labels(fan_client) == [band.name]
+
+
+async def test_profiles_of_one_owner_are_listed_separately(session, fan_client, author, band):
+    venue = await create_verified_venue(session, author)
+
+    await post_block(fan_client, "band", band)
+    await post_block(fan_client, "venue", venue)
+
+    assert await list_block_labels(fan_client) == [venue.name, band.name]
+
+
+async def test_status_hides_that_another_profile_has_the_same_owner(
+    session, fan_client, author, band
+):
+    venue = await create_verified_venue(session, author)
+
+    await post_block(fan_client, "band", band)
+
+    assert await get_block(fan_client, "venue", venue) is None
+
+
+async def test_block_from_a_thread_shows_on_the_profile(app, session):
+    booking = await create_negotiation(app, session)
+    client = booking.band_actor.client
+
+    block = (await post_block(client, "application", booking.application)).json()
+
+    assert await get_block(client, "venue", booking.venue) == block
+
+
+async def test_block_stops_messages(app, session):
+    booking = await create_negotiation(app, session)
+
+    await post_block(booking.venue_actor.client, "application", booking.application)
+
+    with pytest.raises(PartyUnavailableError):
+        await booking.band_actor.send_message("Hello?")
+
+
+async def test_unblock_restores_messages(app, session):
+    booking = await create_negotiation(app, session)
+    client = booking.venue_actor.client
+    block = (await post_block(client, "band", booking.band)).json()
+
+    await client.delete(f"/blocks/{block['id']}")
+
+    assert (await booking.band_actor.send_message("Hello")).body == "Hello"
+
+
+async def test_blocker_is_notified_of_a_cancellation(app, session):
+    booking = await create_signed_booking(app, session)
+    await post_block(booking.venue_actor.client, "band", booking.band)
+
+    await booking.band_actor.cancel_agreement()
+
+    assert len(await booking.venue_actor.list_notifications("agreement_cancelled")) == 1
+
+
+async def test_block_of_own_band_is_refused(author_client, band):
+    assert get_refusal(await post_block(author_client, "band", band)) == (409, "own_profile")
+
+
+async def test_block_of_unclaimed_venue_is_refused(session, fan_client, author):
+    response = await post_block(fan_client, "venue", await create_venue(session, author))
+
+    assert get_refusal(response) == (409, "venue_unclaimed")
+
+
+async def test_block_from_another_users_thread_is_refused(app, session, fan_client):
+    booking = await create_negotiation(app, session)
+
+    response = await post_block(fan_client, "application", booking.application)
+
+    assert get_refusal(response) == (404, "not_found")
+
+
+async def test_blocked_user_cannot_delete_the_block(fan_client, author_client, band):
+    block = (await post_block(fan_client, "band", band)).json()
+
+    assert get_refusal(await author_client.delete(f"/blocks/{block['id']}")) == (404, "not_found")

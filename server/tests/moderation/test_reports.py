@@ -1,0 +1,149 @@
+import asyncio
+from uuid import uuid4
+
+import pytest
+
+from earshot.moderation.models import ReportTargetType
+from earshot.moderation.reports.submission import REPORT_LIMIT
+from tests.support.factories import create_band, create_gig, create_venue, create_verified_venue
+from tests.support.negotiations import create_negotiation
+from tests.support.queries import record_statements
+from tests.support.reports import list_reports, post_decision, post_report
+from tests.support.responses import get_refusal
+from tests.support.user_clients import create_user_client
+
+
+@pytest.fixture
+async def report(fan_client, band):
+    return (await post_report(fan_client, "band", band.id)).json()
+
+
+async def post_dismissal(client, report):
+    return await client.post(f"/moderation/reports/{report['id']}/dismiss")
+
+
+async def test_moderator_sees_the_content_as_it_was_reported(
+    moderator_client, author_client, band, report
+):
+    await author_client.patch(f"/bands/{band.id}", json={"name": "Edited Name"})
+
+    [item] = await list_reports(moderator_client)
+
+    assert (item["contentTitle"], item["band"]["name"]) == ("Paper Lanterns", "Edited Name")
+
+
+async def test_moderator_sees_the_reported_message(app, session, moderator_client):
+    booking = await create_negotiation(app, session)
+    message = await booking.venue_actor.send_message("Pay to play")
+    await post_report(booking.band_actor.client, "message", message.id)
+
+    [item] = await list_reports(moderator_client)
+
+    assert (item["contentTitle"], item["contentText"]) == (booking.venue.name, "Pay to play")
+
+
+async def test_message_of_another_users_thread_cannot_be_reported(app, session, fan_client):
+    booking = await create_negotiation(app, session)
+    message = await booking.venue_actor.send_message("Private")
+
+    assert get_refusal(await post_report(fan_client, "message", message.id)) == (404, "not_found")
+
+
+@pytest.mark.parametrize("target_type", ReportTargetType)
+async def test_report_of_unknown_target_is_refused(fan_client, target_type):
+    assert get_refusal(await post_report(fan_client, target_type, uuid4())) == (404, "not_found")
+
+
+async def test_report_of_own_content_is_refused(author_client, band):
+    assert get_refusal(await post_report(author_client, "band", band.id)) == (409, "own_content")
+
+
+async def test_parallel_duplicate_reports_are_refused(fan_client, band):
+    responses = await asyncio.gather(*(post_report(fan_client, "band", band.id) for _ in range(2)))
+
+    assert set(map(get_refusal, responses)) == {(201, None), (409, "already_reported")}
+
+
+async def test_reports_are_rate_limited(session, fan_client, band):
+    for _ in range(REPORT_LIMIT.max_count):
+        await post_report(fan_client, "gig", (await create_gig(session, band)).id)
+
+    assert get_refusal(await post_report(fan_client, "band", band.id)) == (429, "rate_limited")
+
+
+async def test_dismissal_keeps_the_content(client, moderator_client, band, report):
+    response = await post_dismissal(moderator_client, report)
+
+    assert response.json()["state"] == "dismissed"
+    assert (await client.get(f"/bands/{band.id}")).status_code == 200
+
+
+async def test_decided_report_cannot_be_decided_again(moderator_client, report):
+    await post_dismissal(moderator_client, report)
+
+    response = await post_decision(moderator_client, report, "take_down")
+
+    assert get_refusal(response) == (409, "report_already_decided")
+
+
+async def test_takedown_closes_the_other_reports_of_the_content(
+    app, session, moderator_client, band, report
+):
+    await post_report(await create_user_client(app, session), "band", band.id)
+
+    await post_decision(moderator_client, report, "take_down")
+
+    assert len(await list_reports(moderator_client, "upheld")) == 2
+
+
+async def test_unavailable_action_refuses_the_whole_decision(
+    client, moderator_client, band, report
+):
+    response = await post_decision(moderator_client, report, "take_down", "revoke_verification")
+
+    assert get_refusal(response) == (409, "action_unavailable")
+    assert (await client.get(f"/bands/{band.id}")).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("create_target", "expected_actions"),
+    [
+        (create_venue, ["take_down", "suspend"]),
+        (create_verified_venue, ["take_down", "revoke_verification", "suspend"]),
+    ],
+)
+async def test_only_a_verified_venue_offers_revocation(
+    session, fan_client, moderator_client, author, create_target, expected_actions
+):
+    await post_report(fan_client, "venue", (await create_target(session, author)).id)
+
+    [item] = await list_reports(moderator_client)
+
+    assert item["allowedActions"] == expected_actions
+
+
+async def test_user_without_the_role_cannot_decide(fan_client, report):
+    assert get_refusal(await post_decision(fan_client, report, "suspend")) == (403, "forbidden")
+
+
+async def test_moderator_cannot_dismiss_a_report_of_own_content(
+    session, author, author_client, report
+):
+    author.roles = [*author.roles, "moderator"]
+    await session.commit()
+
+    assert get_refusal(await post_dismissal(author_client, report)) == (404, "not_found")
+
+
+async def test_report_list_has_a_constant_query_count(
+    app, session, fan_client, moderator_client, author, report
+):
+    with record_statements(app.state.database) as expected_statements:
+        await list_reports(moderator_client)
+    await post_report(fan_client, "band", (await create_band(session, author)).id)
+    await post_report(fan_client, "venue", (await create_venue(session, author)).id)
+
+    with record_statements(app.state.database) as statements:
+        await list_reports(moderator_client)
+
+    assert len(statements) == len(expected_statements)

@@ -1,0 +1,139 @@
+from earshot.venues.models import ClaimState
+from tests.support.accounts import create_user
+from tests.support.claims import create_claim
+from tests.support.factories import create_gig, create_venue
+from tests.support.media_files import build_wav, list_stored_files
+from tests.support.negotiations import create_negotiation, create_signed_booking
+from tests.support.notifications import list_notification_types, list_notifications
+
+
+async def test_removed_gig_is_absent(session, client, apply_actions, band):
+    gig = await create_gig(session, band)
+
+    await apply_actions("gig", gig.id, "take_down")
+
+    assert (await client.get(f"/gigs/{gig.id}")).status_code == 404
+
+
+async def test_gig_takedown_notifies_planners(session, fan_client, apply_actions, band):
+    gig = await create_gig(session, band)
+    await fan_client.post("/plans", json={"gigId": str(gig.id)})
+
+    await apply_actions("gig", gig.id, "take_down")
+
+    [notification] = (await fan_client.get("/notifications")).json()["items"]
+    assert notification["type"] == "gig_cancelled"
+
+
+async def test_takedown_of_a_booked_gig_keeps_the_agreement(app, session, apply_actions):
+    booking = await create_signed_booking(app, session)
+
+    await apply_actions("gig", (await booking.band_actor.get_agreement())["gigId"], "take_down")
+
+    assert (await booking.band_actor.get_agreement())["state"] == "active"
+    assert len(await booking.venue_actor.list_notifications("content_removed")) == 1
+
+
+async def test_removed_band_is_absent(client, apply_actions, band):
+    await apply_actions("band", band.id, "take_down")
+
+    assert (await client.get(f"/bands/{band.id}")).status_code == 404
+
+
+async def test_takedown_tells_the_author_what_was_removed(session, apply_actions, band):
+    await apply_actions("band", band.id, "take_down")
+
+    [notification] = await list_notifications(session, band.owner_id)
+    assert notification.body == "Paper Lanterns was taken down after a report."
+
+
+async def test_band_takedown_cancels_its_agreements(app, session, apply_actions):
+    booking = await create_signed_booking(app, session)
+
+    await apply_actions("band", booking.band.id, "take_down")
+
+    agreement = await booking.venue_actor.get_agreement()
+    assert (agreement["state"], agreement["cancelledByParty"]) == ("cancelled", "band")
+
+
+async def test_band_takedown_withdraws_its_applications(app, session, apply_actions):
+    booking = await create_negotiation(app, session)
+
+    await apply_actions("band", booking.band.id, "take_down")
+
+    assert (await booking.venue_actor.get_application())["state"] == "withdrawn"
+
+
+async def test_track_takedown_deletes_its_file(settings, author_client, apply_actions, band):
+    response = await author_client.post(
+        f"/bands/{band.id}/tracks",
+        data={"title": "Blue Hour", "style": "indie"},
+        files={"audio": ("track.wav", build_wav())},
+    )
+
+    await apply_actions("track", response.json()["id"], "take_down")
+
+    assert list_stored_files(settings) == []
+
+
+async def test_message_takedown_empties_the_message(app, session, apply_actions):
+    booking = await create_negotiation(app, session)
+    reporter = booking.venue_actor
+    message = await booking.band_actor.send_message("Abuse")
+
+    await apply_actions("message", message.id, "take_down", reporter_client=reporter.client)
+
+    assert [item["body"] for item in (await reporter.get_page("messages"))["items"]] == [""]
+
+
+async def test_venue_that_nobody_manages_can_be_removed(session, client, apply_actions, author):
+    venue = await create_venue(session, author, created_by=None)
+
+    await apply_actions("venue", venue.id, "take_down")
+
+    assert (await client.get(f"/venues/{venue.id}")).status_code == 404
+
+
+async def test_venue_takedown_with_every_action_cancels_its_agreements(app, session, apply_actions):
+    booking = await create_signed_booking(app, session)
+
+    await apply_actions("venue", booking.venue.id, "take_down", "revoke_verification", "suspend")
+
+    agreement = await booking.band_actor.get_agreement()
+    assert (agreement["state"], agreement["cancelledByParty"]) == ("cancelled", "venue")
+
+
+async def test_venue_takedown_notifies_bands_that_listed_a_gig_there(session, apply_actions, band):
+    venue = await create_venue(session, await create_user(session))
+    await create_gig(session, band, venue_id=venue.id)
+
+    await apply_actions("venue", venue.id, "take_down")
+
+    assert await list_notification_types(session, band.owner_id) == ["content_removed"]
+
+
+async def test_venue_takedown_rejects_pending_claims(session, apply_actions, author):
+    venue = await create_venue(session, author)
+    claim = await create_claim(session, venue, await create_user(session))
+
+    await apply_actions("venue", venue.id, "take_down")
+
+    await session.refresh(claim)
+    assert claim.state == ClaimState.REJECTED
+
+
+async def test_revocation_withdraws_open_slots(app, session, apply_actions):
+    booking = await create_negotiation(app, session)
+
+    await apply_actions("venue", booking.venue.id, "revoke_verification")
+
+    assert (await booking.band_actor.get_application())["closureReason"] == "slot_withdrawn"
+
+
+async def test_revoked_owner_can_only_claim_again(app, session, apply_actions):
+    booking = await create_negotiation(app, session)
+
+    await apply_actions("venue", booking.venue.id, "revoke_verification")
+
+    response = await booking.venue_actor.client.get(f"/me/venues/{booking.venue.id}")
+    assert response.json()["allowedActions"] == ["claim"]
