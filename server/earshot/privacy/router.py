@@ -1,3 +1,21 @@
 from fastapi import APIRouter
 
+from earshot.accounts.dependencies import CurrentUser
+from earshot.core.database import DatabaseSession
+from earshot.core.file_storage import AppFileStorage
+from earshot.privacy import deletion, export
+from earshot.privacy.schemas import AccountExport
+
 router = APIRouter(tags=["privacy"])
+
+
+@router.get("/me/export")
+async def export_account(user: CurrentUser, session: DatabaseSession) -> AccountExport:
+    return await export.export_account(session, user)
+
+
+@router.delete("/me", status_code=204)
+async def delete_account(
+    user: CurrentUser, session: DatabaseSession, storage: AppFileStorage
+) -> None:
+    await deletion.delete_account(session, storage, user)

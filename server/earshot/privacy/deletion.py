@@ -1,0 +1,142 @@
+"""Deletes an account. Its row stays, without personal data, for other users' agreement records."""
+
+from sqlalchemy import delete, or_, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from earshot.accounts.deactivation import deactivate_user
+from earshot.accounts.models import Block, Role, SignInCode, User, UserState
+from earshot.accounts.service import lock_active_user
+from earshot.badges.models import UserBadge
+from earshot.bands.models import Band, Follow
+from earshot.bookings.account_locking import lock_accounts
+from earshot.bookings.models import Application, Slot
+from earshot.bookings.negotiation_models import Agreement, Message, ReadPosition
+from earshot.bookings.parties import build_party_condition
+from earshot.bookings.withdrawals import cancel_future_agreements, withdraw_unsigned_bookings
+from earshot.checkins.models import CheckIn
+from earshot.core.clock import get_current_time
+from earshot.core.file_storage import FileStorage
+from earshot.core.rate_limits import RateLimitCounter
+from earshot.gigs.models import Plan
+from earshot.media.photos import set_profile_photo
+from earshot.moderation.band_erasure import erase_band
+from earshot.moderation.models import Report, ReportTargetType
+from earshot.notifications.models import Notification
+from earshot.venues.claims import delete_proof
+from earshot.venues.models import Venue, VenueClaim
+
+CANCEL_REASON = "This account was deleted."
+
+
+async def delete_account(session: AsyncSession, storage: FileStorage, user: User) -> None:
+    await lock_accounts(session, [user.id])
+    await lock_active_user(session, user)
+    await deactivate_user(session, user, UserState.DELETED)
+
+    # Erasure precedes the cancellations, so that their notifications carry no name.
+    for band in await session.scalars(select(Band).where(Band.owner_id == user.id)):
+        await erase_band(session, storage, band)
+    await _erase_booking_text(session, user)
+    await withdraw_unsigned_bookings(session, user.id)
+    for party_column in (Application.band_user_id, Application.venue_user_id):
+        await cancel_future_agreements(
+            session, party_column, party_column == user.id, CANCEL_REASON
+        )
+
+    await _release_venues(session, storage, user)
+    await _delete_claims(session, storage, user)
+    await _delete_follows(session, user)
+    await _erase_reports(session, user)
+    await _delete_private_rows(session, user)
+    _erase_user_fields(user)
+
+
+async def _erase_booking_text(session: AsyncSession, user: User) -> None:
+    await session.execute(
+        update(Message)
+        .where(Message.sender_id == user.id)
+        .values(body="", removed_at=get_current_time())
+    )
+    await session.execute(update(Slot).where(Slot.publisher_id == user.id).values(note=""))
+    await session.execute(
+        update(Agreement)
+        .where(
+            Agreement.application_id.in_(
+                select(Application.id).where(build_party_condition(user.id))
+            ),
+            Agreement.cancelled_by == user.id,
+        )
+        .values(cancel_reason="")
+    )
+
+
+async def _release_venues(session: AsyncSession, storage: FileStorage, user: User) -> None:
+    """A venue is a public place that other bands' gigs refer to, so it stays, unclaimed."""
+    venues = await session.scalars(
+        select(Venue).where(or_(Venue.claimed_by == user.id, Venue.created_by == user.id))
+    )
+    for venue in venues:
+        if venue.is_editable_by(user.id):
+            set_profile_photo(session, storage, venue, None)
+        if venue.created_by == user.id:
+            venue.created_by = None
+        if venue.claimed_by == user.id:
+            venue.claimed_by = None
+            venue.verified = False
+            venue.late_cancel_count = 0
+            venue.agreement_count = 0
+
+
+async def _delete_claims(session: AsyncSession, storage: FileStorage, user: User) -> None:
+    claims = select(VenueClaim).where(VenueClaim.user_id == user.id)
+    # The moderators' notifications of a claim name the claimant.
+    await session.execute(
+        delete(Notification).where(
+            Notification.user_id.in_(select(User.id).where(User.roles.contains([Role.MODERATOR]))),
+            Notification.claim_id.in_(claims.with_only_columns(VenueClaim.id)),
+        )
+    )
+    for claim in await session.scalars(claims):
+        delete_proof(session, storage, claim)
+        await session.delete(claim)
+
+
+async def _delete_follows(session: AsyncSession, user: User) -> None:
+    await session.execute(
+        update(Band)
+        .where(Band.id.in_(select(Follow.band_id).where(Follow.user_id == user.id)))
+        .values(follower_count=Band.follower_count - 1)
+    )
+    await session.execute(delete(Follow).where(Follow.user_id == user.id))
+
+
+async def _erase_reports(session: AsyncSession, user: User) -> None:
+    """Keep the reports whose content is still published, without a reference to `user`."""
+    is_author = Report.author_id == user.id
+    await session.execute(
+        delete(Report).where(is_author, Report.target_type != ReportTargetType.VENUE)
+    )
+    await session.execute(update(Report).where(is_author).values(author_id=None))
+    await session.execute(
+        update(Report).where(Report.reporter_id == user.id).values(reporter_id=None, note="")
+    )
+
+
+async def _delete_private_rows(session: AsyncSession, user: User) -> None:
+    for model in (Plan, CheckIn, UserBadge, ReadPosition, Notification):
+        await session.execute(delete(model).where(model.user_id == user.id))
+    await session.execute(
+        delete(Block).where(or_(Block.blocker_id == user.id, Block.blocked_id == user.id))
+    )
+    await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
+    await session.execute(delete(RateLimitCounter).where(RateLimitCounter.subject == user.email))
+
+
+def _erase_user_fields(user: User) -> None:
+    user.email = None
+    user.display_name = ""
+    user.birth_date = None
+    user.roles = []
+    user.preferred_styles = []
+    user.rank_points = 0
+    user.check_in_count = 0

@@ -1,0 +1,142 @@
+import re
+from datetime import timedelta
+
+from tests.support.accounts import create_token, create_user
+from tests.support.factories import create_band, create_gig, create_venue
+from tests.support.negotiations import create_negotiation, create_signed_booking
+from tests.support.responses import get_refusal
+from tests.support.servers import serve_app
+from tests.support.sockets import receive_closure
+from tests.support.user_clients import create_user_client
+
+
+async def sign_up(client, mailer, email):
+    await client.post("/auth/code", json={"email": email})
+    code = re.search(r"\d{6}", mailer.sent_emails[-1].text).group()
+    body = {"email": email, "code": code, "displayName": "Noor Vale", "birthDate": "1995-04-12"}
+    return (await client.post("/auth/verify", json=body)).json()
+
+
+async def test_deletion_revokes_the_tokens_of_other_devices(app, session):
+    user = await create_user(session)
+    phone_client = await create_user_client(app, session, user)
+    tablet_client = await create_user_client(app, session, user)
+
+    await phone_client.delete("/me")
+
+    assert get_refusal(await tablet_client.get("/me")) == (401, "unauthenticated")
+
+
+async def test_deletion_closes_sockets(app, session):
+    token = await create_token(session, await create_user(session))
+    async with serve_app(app) as server:
+        socket = await server.open_authenticated_socket(token)
+
+        await server.http.delete("/me", headers={"Authorization": f"Bearer {token}"})
+
+        _close_code, error_code = await receive_closure(socket)
+    assert error_code == "unauthenticated"
+
+
+async def test_email_can_sign_up_again_at_once(client, mailer):
+    first = await sign_up(client, mailer, "noor@example.com")
+    await client.delete("/me", headers={"Authorization": f"Bearer {first['token']}"})
+
+    second = await sign_up(client, mailer, "noor@example.com")
+
+    assert second["user"]["id"] != first["user"]["id"]
+
+
+async def test_other_party_keeps_an_anonymised_agreement(app, session):
+    booking = await create_signed_booking(app, session)
+
+    await booking.band_actor.client.delete("/me")
+
+    agreement = await booking.venue_actor.get_agreement()
+    assert (agreement["state"], agreement["fee"]) == ("cancelled", "400.00")
+    assert agreement["band"]["name"] == "Deleted band"
+
+
+async def test_other_party_is_notified_of_the_cancellation(app, session):
+    booking = await create_signed_booking(app, session)
+
+    await booking.venue_actor.client.delete("/me")
+
+    assert len(await booking.band_actor.list_notifications("agreement_cancelled")) == 1
+
+
+async def test_agreement_of_a_started_gig_is_not_cancelled(app, session, time_machine):
+    booking = await create_signed_booking(app, session)
+    time_machine.move_to(booking.slot.starts_at + timedelta(hours=2))
+
+    (await booking.venue_actor.client.delete("/me")).raise_for_status()
+
+    assert (await booking.band_actor.get_agreement())["state"] == "active"
+
+
+async def test_planner_is_notified_of_a_cancelled_listing(app, session):
+    owner = await create_user(session)
+    gig = await create_gig(session, await create_band(session, owner))
+    fan_client = await create_user_client(app, session)
+    await fan_client.post("/plans", json={"gigId": str(gig.id)})
+
+    await (await create_user_client(app, session, owner)).delete("/me")
+
+    [notification] = (await fan_client.get("/notifications")).json()["items"]
+    [plan] = (await fan_client.get("/plans")).json()["items"]
+    assert (notification["type"], plan["gig"]["state"]) == ("gig_cancelled", "cancelled")
+
+
+async def test_earlier_cancellation_stays_in_the_other_partys_inbox(app, session):
+    booking = await create_signed_booking(app, session)
+    await booking.band_actor.cancel_agreement()
+
+    await booking.band_actor.client.delete("/me")
+
+    [notification] = await booking.venue_actor.list_notifications("agreement_cancelled")
+    assert notification["title"] == "A gig was cancelled"
+
+
+async def test_band_deletion_returns_the_negotiated_slot_to_open(app, session):
+    booking = await create_negotiation(app, session)
+
+    await booking.band_actor.client.delete("/me")
+
+    application = await booking.venue_actor.get_application()
+    assert (application["state"], application["slot"]["state"]) == ("withdrawn", "open")
+
+
+async def test_venue_owner_deletion_withdraws_open_slots(app, session):
+    booking = await create_negotiation(app, session)
+
+    await booking.venue_actor.client.delete("/me")
+
+    assert (await booking.band_actor.get_application())["closureReason"] == "slot_withdrawn"
+
+
+async def test_deletion_releases_the_venue_without_its_reliability_mark(app, session, client):
+    booking = await create_signed_booking(app, session)
+
+    await booking.venue_actor.client.delete("/me")
+
+    venue = (await client.get(f"/venues/{booking.venue.id}")).json()
+    assert (venue["verified"], venue["agreementCount"]) == (False, 0)
+
+
+async def test_creator_deletion_keeps_another_owners_verification(app, session, client):
+    creator, owner = await create_user(session), await create_user(session)
+    venue = await create_venue(session, creator, claimed_by=owner.id, verified=True)
+
+    await (await create_user_client(app, session, creator)).delete("/me")
+
+    assert (await client.get(f"/venues/{venue.id}")).json()["verified"]
+
+
+async def test_deletion_lowers_the_follower_count(app, session, client):
+    band = await create_band(session, await create_user(session), follower_count=4)
+    fan_client = await create_user_client(app, session)
+    (await fan_client.post("/follows", json={"bandId": str(band.id)})).raise_for_status()
+
+    await fan_client.delete("/me")
+
+    assert (await client.get(f"/bands/{band.id}")).json()["followerCount"] == 4
