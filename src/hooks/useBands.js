@@ -3,6 +3,7 @@ import * as bandApi from "../services/bandApi";
 import { removeTrack } from "../services/playback";
 import { useUserId } from "../stores/authStore";
 import usePagedQuery from "./usePagedQuery";
+import useSaveProfileMutation from "./useSaveProfileMutation";
 
 export function useBandProfileQuery(bandId) {
   return useQuery({
@@ -32,9 +33,9 @@ export function useOwnedBandQuery(bandId) {
 
 /** Updates the band, or creates one if `bandId` is undefined. */
 export function useSaveBandMutation(bandId) {
-  return useMutation({
-    mutationFn: (band) => (bandId ? bandApi.updateBand(bandId, band) : bandApi.createBand(band)),
-    meta: { showsErrorInline: true },
+  return useSaveProfileMutation(bandId, {
+    createProfile: bandApi.createBand,
+    updateProfile: bandApi.updateBand,
   });
 }
 

@@ -4,6 +4,7 @@ import { useDebounce } from "use-debounce";
 import * as venueApi from "../services/venueApi";
 import { useUserId } from "../stores/authStore";
 import usePagedQuery from "./usePagedQuery";
+import useSaveProfileMutation from "./useSaveProfileMutation";
 import { useUserPosition } from "./useUserPosition";
 
 const SEARCH_DEBOUNCE_MS = 200;
@@ -55,10 +56,9 @@ export function useManagedVenueQuery(venueId) {
 
 /** Updates the venue, or creates one if `venueId` is undefined. */
 export function useSaveVenueMutation(venueId) {
-  return useMutation({
-    mutationFn: (venue) =>
-      venueId ? venueApi.updateVenue(venueId, venue) : venueApi.createVenue(venue),
-    meta: { showsErrorInline: true },
+  return useSaveProfileMutation(venueId, {
+    createProfile: venueApi.createVenue,
+    updateProfile: venueApi.updateVenue,
   });
 }
 

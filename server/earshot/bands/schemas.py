@@ -27,6 +27,8 @@ BandRadiusKm = Annotated[int, Field(ge=1, le=MAX_RADIUS_KM)]
 
 
 class BandCreate(ApiModel):
+    """A repeated `client_request_id` returns the first band unchanged."""
+
     name: Name
     styles: BandStyles
     home_lat: Latitude
@@ -36,6 +38,7 @@ class BandCreate(ApiModel):
     currency: Currency
     biography: LongText = ""
     rider_items: RiderItemList = Field(default_factory=list)
+    client_request_id: UUID | None = None
 
 
 class BandUpdate(ApiModel):

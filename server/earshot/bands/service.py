@@ -54,7 +54,11 @@ def _require_ownership(band: Band | None, user: User) -> Band:
 
 
 async def create_band(session: AsyncSession, user: User, request: BandCreate) -> Band:
+    # enable_role locks the user's row, so parallel repeats serialize.
     await enable_role(session, user, Role.BAND)
+    if created_band := await _find_created_band(session, user, request.client_request_id):
+        return created_band
+
     await consume_rate_limit(session, BAND_CREATION_LIMIT, user.id)
     band = Band(
         **request.model_dump(by_alias=False, exclude={"rider_items"}),
@@ -64,6 +68,18 @@ async def create_band(session: AsyncSession, user: User, request: BandCreate) ->
     await _update_town(session, band)
     session.add(band)
     return band
+
+
+async def _find_created_band(
+    session: AsyncSession, user: User, client_request_id: UUID | None
+) -> Band | None:
+    if client_request_id is None:
+        return None
+    return await session.scalar(
+        select(Band).filter_by(
+            owner_id=user.id, client_request_id=client_request_id, removed_at=None
+        )
+    )
 
 
 async def update_band(session: AsyncSession, band: Band, update: BandUpdate) -> None:

@@ -18,6 +18,8 @@ class PublicProfileMixin:
     # The reliability mark: late cancellations out of the agreements that became active.
     late_cancel_count: Mapped[int] = mapped_column(default=0)
     agreement_count: Mapped[int] = mapped_column(default=0)
+    # Identifies the create request, so that a retry after a lost response makes no duplicate.
+    client_request_id: Mapped[UUID | None]
     created_at: Mapped[CreationTime]
     # Set by a takedown or an account deletion. Public routes treat the row as absent.
     removed_at: Mapped[datetime | None]

@@ -39,6 +39,8 @@ class ClaimStatus(StrEnum):
 
 
 class VenueCreate(ApiModel):
+    """A repeated `client_request_id` returns the first venue unchanged."""
+
     name: Name
     address: TextLine
     lat: Latitude
@@ -47,6 +49,7 @@ class VenueCreate(ApiModel):
     capacity: Capacity
     currency: Currency
     gear: GearEntries = Field(default_factory=list)
+    client_request_id: UUID | None = None
 
 
 class VenueUpdate(ApiModel):

@@ -69,7 +69,11 @@ def build_pending_claim_condition() -> Exists:
 
 
 async def create_venue(session: AsyncSession, creator: User, fields: VenueCreate) -> Venue:
+    # enable_role locks the creator's row, so parallel repeats serialize.
     await enable_role(session, creator, Role.VENUE)
+    if created_venue := await _find_created_venue(session, creator, fields.client_request_id):
+        return created_venue
+
     await consume_rate_limit(session, VENUE_CREATION_LIMIT, creator.id)
     place = await find_nearest_place(session, Point(fields.lat, fields.lng))
     venue = Venue(
@@ -81,6 +85,18 @@ async def create_venue(session: AsyncSession, creator: User, fields: VenueCreate
     session.add(venue)
     await session.flush()
     return venue
+
+
+async def _find_created_venue(
+    session: AsyncSession, creator: User, client_request_id: UUID | None
+) -> Venue | None:
+    if client_request_id is None:
+        return None
+    return await session.scalar(
+        select(Venue).filter_by(
+            created_by=creator.id, client_request_id=client_request_id, removed_at=None
+        )
+    )
 
 
 async def update_venue(session: AsyncSession, venue: Venue, update: VenueUpdate) -> set[str]:
