@@ -59,7 +59,9 @@ class UserUpdate(ApiModel):
     display_name: Name | None = None
     preferred_styles: UniqueStyleIds | None = None
     email_notifications_enabled: bool | None = None
-    roles: list[Literal["audience", "band", "venue"]] | None = None
+    roles: Annotated[list[Literal["audience", "band", "venue"]], Field(fail_fast=True)] | None = (
+        None
+    )
 
 
 class UserFields(ApiModel):

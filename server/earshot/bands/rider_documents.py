@@ -1,3 +1,4 @@
+import asyncio
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -23,7 +24,8 @@ async def build_rider_document(
     if venue is None or venue.removed_at:
         raise NotFoundError("venue")
     document.venue_name = venue.name
-    document.rider_match = calculate_rider_match(items, venue.gear)
-    for item, coverage in zip(items, calculate_item_coverage(items, venue.gear), strict=True):
+    document.rider_match = await asyncio.to_thread(calculate_rider_match, items, venue.gear)
+    coverages = await asyncio.to_thread(calculate_item_coverage, items, venue.gear)
+    for item, coverage in zip(items, coverages, strict=True):
         item.coverage = coverage
     return document

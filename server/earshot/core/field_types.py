@@ -1,8 +1,10 @@
 """Validated request field types. Every user-supplied value uses one, or an equally strict type."""
 
+import re
 import unicodedata
 from datetime import datetime
 from decimal import Decimal
+from itertools import groupby
 from typing import Annotated
 from zoneinfo import available_timezones
 
@@ -15,18 +17,26 @@ MAX_TEXT_LENGTH = 2000
 MAX_RADIUS_KM = 500
 SUPPORTED_YEARS = range(2000, 2100)
 TIME_ZONE_NAMES = available_timezones()
+# Control characters other than tab and line feed, and unpaired surrogates.
+NON_TEXT_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f-\x9f\ud800-\udfff]")
+# Unicode normalization takes quadratic time in the length of a run of combining marks.
+MAX_CONSECUTIVE_MARKS = 30
 
 
 def normalize_text(value: object) -> object:
     """Trim, apply NFC, and drop the control characters and surrogates that are not text."""
     if not isinstance(value, str):
         return value
-    text = "".join(
-        character
-        for character in value
-        if character in "\n\t" or unicodedata.category(character) not in ("Cc", "Cs")
-    )
+    text = NON_TEXT_CHARACTERS.sub("", value)
+    if not text.isascii():
+        _validate_mark_runs(text)
     return unicodedata.normalize("NFC", text).strip()
+
+
+def _validate_mark_runs(text: str) -> None:
+    for is_mark, run in groupby(unicodedata.category(character)[0] == "M" for character in text):
+        if is_mark and len(list(run)) > MAX_CONSECUTIVE_MARKS:
+            raise ValueError(f"Use at most {MAX_CONSECUTIVE_MARKS} accents on one letter.")
 
 
 def normalize_line(value: object) -> object:

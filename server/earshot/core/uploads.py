@@ -22,6 +22,7 @@ from earshot.core.validation_messages import describe_validation_errors
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 SIGNATURE_BYTES = 8192
 MAX_FORM_FIELDS = 10
+MAX_TEXT_FIELD_BYTES = 64 * 1024
 
 FormT = TypeVar("FormT", bound=ApiModel)
 
@@ -70,7 +71,9 @@ async def read_upload_form(
     # End the read-only authorisation transaction, so that a slow client holds no connection.
     await session.commit()
     try:
-        form_data = await request.form(max_files=1, max_fields=MAX_FORM_FIELDS)
+        form_data = await request.form(
+            max_files=1, max_fields=MAX_FORM_FIELDS, max_part_size=MAX_TEXT_FIELD_BYTES
+        )
     except ClientDisconnect as error:
         raise InvalidInputError({"body": "The upload was interrupted."}) from error
     try:

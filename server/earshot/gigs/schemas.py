@@ -12,6 +12,7 @@ from earshot.gigs.check_in_terms import CheckInTerms, build_check_in_terms
 from earshot.gigs.models import GigSource, GigState
 from earshot.places.schemas import PlaceResponse
 from earshot.styles.models import StyleId
+from earshot.styles.schemas import StyleIds
 from earshot.venues.schemas import VenueSummary
 
 MAX_GIG_PAGE_SIZE = 200
@@ -55,7 +56,7 @@ class WhenFilter(StrEnum):
 class GigFilters(ApiModel):
     lat: Latitude
     lng: Longitude
-    style: list[StyleId] = Field(default=[], description="A gig may have any of these styles.")
+    style: StyleIds = Field(default=[], description="A gig may have any of these styles.")
     when: WhenFilter = WhenFilter.UPCOMING
     day: date | None = Field(
         default=None, lt=date.max, description="A date at the search point. Replaces `when`."

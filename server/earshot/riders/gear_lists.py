@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from typing import Annotated
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from earshot.core.field_types import MAX_LINE_LENGTH, normalize_line
 from earshot.riders.parsing import parse_gear_text
@@ -59,7 +59,6 @@ def normalize_gear_entries(texts: list[str]) -> list[str]:
     return list(entries.values())
 
 
-# The request type of a venue's gear. An element may be a whole pasted list.
-GearEntries = Annotated[
-    list[str], Field(max_length=MAX_GEAR_ENTRIES), AfterValidator(normalize_gear_entries)
-]
+# The request type of a venue's gear. An element may be a whole pasted list, so a route passes the
+# value to `split_gear_entries`.
+GearEntries = Annotated[list[str], Field(max_length=MAX_GEAR_ENTRIES)]

@@ -13,11 +13,14 @@ ABBREVIATIONS = {
 # Latin diacritics, and the punctuation inside "D.I." and "DI's".
 IGNORED_CHARACTERS = re.compile(r"[\u0300-\u036f.'’]")
 PLURAL_SUFFIX = re.compile(r"(?:(?<=x)|(?<=ss|sh|ch))es$|(?<=.[^s])s$")
+# NFKD turns one character into as many as 18.
+MAX_DECOMPOSED_LENGTH = 256
 
 
 def split_words(text: str) -> list[str]:
     """Return the words of `text` in lower case, singular and unabbreviated."""
-    folded_text = IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKD", text).casefold())
+    decomposed_text = unicodedata.normalize("NFKD", text)[:MAX_DECOMPOSED_LENGTH]
+    folded_text = IGNORED_CHARACTERS.sub("", decomposed_text.casefold())
     spaced_text = "".join(
         character if unicodedata.category(character)[0] in "LMN" else " "
         for character in folded_text.replace("&", " and ").replace("×", "x")

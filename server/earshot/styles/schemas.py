@@ -1,11 +1,13 @@
 from typing import Annotated
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field
 
 from earshot.core.schemas import ApiModel
 from earshot.styles.models import StyleId
 
-UniqueStyleIds = Annotated[list[StyleId], AfterValidator(lambda ids: list(dict.fromkeys(ids)))]
+# Without fail_fast, a long list of invalid ids would build one validation error for each.
+StyleIds = Annotated[list[StyleId], Field(fail_fast=True)]
+UniqueStyleIds = Annotated[StyleIds, AfterValidator(lambda ids: list(dict.fromkeys(ids)))]
 
 
 class StyleResponse(ApiModel):

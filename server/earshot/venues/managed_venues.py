@@ -12,8 +12,8 @@ from earshot.core.clock import get_current_time
 from earshot.core.errors import NotFoundError
 from earshot.core.pagination import Page, PageRequest, fetch_page
 from earshot.venues.models import ClaimState, Venue, VenueClaim
-from earshot.venues.schemas import ClaimStatus, ManagedVenue, VenueAction, VenueResponse
-from earshot.venues.service import build_pending_claim_condition
+from earshot.venues.schemas import ClaimStatus, ManagedVenue, VenueAction
+from earshot.venues.service import build_pending_claim_condition, build_venue_response
 
 # A venue stays in a claimant's list for this long after a rejection.
 REJECTED_CLAIM_VISIBILITY = timedelta(days=30)
@@ -36,7 +36,8 @@ async def list_managed_venues(
     rows, next_cursor = await fetch_page(
         session, statement, page, sort_columns=(Venue.search_name, Venue.id)
     )
-    return Page(items=[_build_managed_venue(row, user_id) for row in rows], next_cursor=next_cursor)
+    items = [await _build_managed_venue(row, user_id) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
 
 
 async def get_managed_venue(session: AsyncSession, venue_id: UUID, user_id: UUID) -> ManagedVenue:
@@ -44,7 +45,7 @@ async def get_managed_venue(session: AsyncSession, venue_id: UUID, user_id: UUID
     row = result.one_or_none()
     if row is None:
         raise NotFoundError("venue")
-    return _build_managed_venue(row, user_id)
+    return await _build_managed_venue(row, user_id)
 
 
 def _select_managed_venues(user_id: UUID) -> Select[*tuple[Any, ...]]:
@@ -64,7 +65,7 @@ def _select_managed_venues(user_id: UUID) -> Select[*tuple[Any, ...]]:
     )
 
 
-def _build_managed_venue(row: Row[*tuple[Any, ...]], user_id: UUID) -> ManagedVenue:
+async def _build_managed_venue(row: Row[*tuple[Any, ...]], user_id: UUID) -> ManagedVenue:
     venue: Venue = row.Venue
     claim_status = _get_claim_status(venue, row.claim, user_id)
     permissions = {
@@ -74,7 +75,7 @@ def _build_managed_venue(row: Row[*tuple[Any, ...]], user_id: UUID) -> ManagedVe
         VenueAction.PUBLISH_SLOT: claim_status == ClaimStatus.VERIFIED,
     }
     return ManagedVenue(
-        **dict(VenueResponse.model_validate(venue)),
+        **dict(await build_venue_response(venue)),
         claim=row.claim,
         claim_status=claim_status,
         allowed_actions=[action for action, is_allowed in permissions.items() if is_allowed],

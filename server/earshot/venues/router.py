@@ -55,7 +55,7 @@ async def create_venue(
 
 @router.get("/venues/{venue_id}")
 async def get_venue(venue_id: UUID, session: DatabaseSession) -> VenueResponse:
-    return VenueResponse.model_validate(await service.get_venue(session, venue_id))
+    return await service.build_venue_response(await service.get_venue(session, venue_id))
 
 
 @router.get("/me/venues")

@@ -1,17 +1,15 @@
-from dataclasses import asdict
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import Field, computed_field
+from pydantic import Field
 
 from earshot.core.field_types import Currency, Latitude, Longitude, Name, TextLine, TimeZoneName
 from earshot.core.public_profile import PublicProfileSummary
 from earshot.core.schemas import ApiModel
 from earshot.riders.gear_lists import GearEntries
-from earshot.riders.parsing import parse_gear_text
 from earshot.riders.schemas import GearEntryResponse
 from earshot.venues.models import ClaimState
 
@@ -83,10 +81,7 @@ class VenueResponse(VenueSummary):
     capacity: int
     currency: str
     gear: list[str]
-
-    @computed_field
-    def gear_entries(self) -> list[GearEntryResponse]:
-        return [GearEntryResponse(text=text, **asdict(parse_gear_text(text))) for text in self.gear]
+    gear_entries: list[GearEntryResponse]
 
 
 class ClaimForm(ApiModel):

@@ -11,9 +11,10 @@ from earshot.core.errors import ForbiddenError, NotFoundError
 from earshot.core.geography import Point
 from earshot.core.rate_limits import RateLimit, consume_rate_limit
 from earshot.places.service import find_nearest_place
+from earshot.riders.service import describe_gear_entries, split_gear_entries
 from earshot.venues.errors import VenueFrozenError, VenueNotVerifiedError
 from earshot.venues.models import ClaimState, Venue, VenueClaim
-from earshot.venues.schemas import VenueCreate, VenueUpdate
+from earshot.venues.schemas import VenueCreate, VenueResponse, VenueSummary, VenueUpdate
 
 VENUE_CREATION_LIMIT = RateLimit(
     "venue_creation", 20, timedelta(days=1), "You can add up to 20 venues a day."
@@ -69,6 +70,7 @@ def build_pending_claim_condition() -> Exists:
 
 
 async def create_venue(session: AsyncSession, creator: User, fields: VenueCreate) -> Venue:
+    gear = await split_gear_entries(fields.gear)
     # enable_role locks the creator's row, so parallel repeats serialize.
     await enable_role(session, creator, Role.VENUE)
     if created_venue := await _find_created_venue(session, creator, fields.client_request_id):
@@ -77,7 +79,8 @@ async def create_venue(session: AsyncSession, creator: User, fields: VenueCreate
     await consume_rate_limit(session, VENUE_CREATION_LIMIT, creator.id)
     place = await find_nearest_place(session, Point(fields.lat, fields.lng))
     venue = Venue(
-        **fields.model_dump(by_alias=False, exclude={"time_zone"}),
+        **fields.model_dump(by_alias=False, exclude={"gear", "time_zone"}),
+        gear=gear,
         town=place.name,
         time_zone=fields.time_zone or place.time_zone,
         created_by=creator.id,
@@ -102,6 +105,8 @@ async def _find_created_venue(
 async def update_venue(session: AsyncSession, venue: Venue, update: VenueUpdate) -> set[str]:
     """Apply `update` to a locked venue, and return the names of the attributes that changed."""
     values = update.model_dump(by_alias=False, exclude_none=True)
+    if update.gear is not None:
+        values["gear"] = await split_gear_entries(update.gear)
     point = Point(values.get("lat", venue.lat), values.get("lng", venue.lng))
     if point != Point(venue.lat, venue.lng):
         place = await find_nearest_place(session, point)
@@ -113,6 +118,16 @@ async def update_venue(session: AsyncSession, venue: Venue, update: VenueUpdate)
     for name in changed_fields:
         setattr(venue, name, values[name])
     return changed_fields
+
+
+async def build_venue_response(venue: Venue) -> VenueResponse:
+    return VenueResponse(
+        **dict(VenueSummary.model_validate(venue)),
+        capacity=venue.capacity,
+        currency=venue.currency,
+        gear=venue.gear,
+        gear_entries=await describe_gear_entries(venue.gear),
+    )
 
 
 async def _has_pending_claim(session: AsyncSession, venue: Venue) -> bool:

@@ -24,7 +24,7 @@ from earshot.core.errors import ForbiddenError
 from earshot.core.money import format_fee
 from earshot.notifications.models import NotificationType
 from earshot.notifications.service import NotificationContent, notify_users
-from earshot.riders.matching import calculate_rider_match
+from earshot.riders.service import calculate_rider_matches
 
 
 async def create_application(
@@ -37,7 +37,7 @@ async def create_application(
     await _require_eligibility(session, band, slot)
 
     await session.refresh(band, ["rider_items"])
-    rider_match = calculate_rider_match(band.rider_items, slot.venue.gear)
+    [rider_match] = await calculate_rider_matches(band.rider_items, [slot.venue.gear])
     application = Application(
         slot=slot,
         band=band,

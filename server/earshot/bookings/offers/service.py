@@ -17,7 +17,8 @@ from earshot.bookings.slots.schemas import SlotResponse
 from earshot.core.local_time import convert_to_local_time
 from earshot.core.pagination import PageRequest, fetch_page
 from earshot.gigs.models import GIG_DURATION, Gig, GigState
-from earshot.riders.matching import calculate_rider_match
+from earshot.riders.schemas import RiderMatch
+from earshot.riders.service import calculate_rider_matches
 
 # Two starts on one calendar day are less than this apart, across clock changes and time zones.
 SAME_DAY_SEARCH_MARGIN = timedelta(days=2)
@@ -42,8 +43,13 @@ async def list_offers(
     )
     await session.refresh(band, ["rider_items"])
     gigs = await _find_gigs_around(session, band, [row.Slot for row in rows])
+    gear_lists = [row.Slot.venue.gear for row in rows]
+    rider_matches = await calculate_rider_matches(band.rider_items, gear_lists)
     return OfferPage(
-        items=[_build_offer(band, row.Slot, row.distance_km, gigs) for row in rows],
+        items=[
+            _build_offer(band, row.Slot, row.distance_km, rider_match, gigs)
+            for row, rider_match in zip(rows, rider_matches, strict=True)
+        ],
         next_cursor=next_cursor,
         total_count=total_count,
     )
@@ -83,12 +89,14 @@ async def _find_gigs_around(
     return gigs.all()
 
 
-def _build_offer(band: Band, slot: Slot, distance_km: float, gigs: Sequence[Gig]) -> Offer:
+def _build_offer(
+    band: Band, slot: Slot, distance_km: float, rider_match: RiderMatch, gigs: Sequence[Gig]
+) -> Offer:
     same_day_gig = next((gig for gig in gigs if _is_same_day(gig, slot)), None)
     return Offer(
         slot=SlotResponse.model_validate(slot),
         distance_km=distance_km,
-        rider_match=calculate_rider_match(band.rider_items, slot.venue.gear),
+        rider_match=rider_match,
         shared_style=slot.get_shared_style(band),
         is_other_currency=slot.currency != band.currency,
         is_own_venue=slot.publisher_id == band.owner_id,

@@ -15,7 +15,7 @@ from earshot.bookings.slots.schemas import (
 )
 from earshot.core.database import DatabaseSession
 from earshot.core.pagination import Page, PageQuery
-from earshot.styles.models import StyleId
+from earshot.styles.schemas import StyleIds
 from earshot.venues.service import get_owned_venue
 
 router = APIRouter(tags=["slots"])
@@ -67,7 +67,7 @@ async def list_venue_slots(
 @router.get("/venues/{venue_id}/match-count")
 async def count_matching_bands(
     venue_id: UUID,
-    styles: Annotated[list[StyleId], Query(alias="style")],
+    styles: Annotated[StyleIds, Query(alias="style")],
     user: CurrentUser,
     session: DatabaseSession,
 ) -> MatchCount:

@@ -124,6 +124,7 @@ def upgrade() -> None:
         sa.Column("photo_key", sa.Text(), nullable=True),
         sa.Column("late_cancel_count", sa.Integer(), nullable=False),
         sa.Column("agreement_count", sa.Integer(), nullable=False),
+        sa.Column("client_request_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_bands_owner_id")),
@@ -279,6 +280,7 @@ def upgrade() -> None:
         sa.Column("photo_key", sa.Text(), nullable=True),
         sa.Column("late_cancel_count", sa.Integer(), nullable=False),
         sa.Column("agreement_count", sa.Integer(), nullable=False),
+        sa.Column("client_request_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
