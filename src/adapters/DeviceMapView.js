@@ -4,7 +4,7 @@ import MapView, { Marker, UrlTile } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 import MapboxAttribution from "../components/map/MapboxAttribution";
 import { CAMERA_ANIMATION_MS } from "../constants/mapDefaults";
-import { convertToCamera, convertToRegion } from "./mapRegions";
+import { convertToRegion, measureCamera } from "./nativeMapCamera";
 
 /**
  * @import { Camera, Point, Size } from "../utils/mapProjection"
@@ -47,8 +47,23 @@ export default function DeviceMapView({
   const mapRef = useRef(null);
   const moveEndTimeoutId = useRef(null);
   const markerPressTimeMs = useRef(0);
+  const moveCount = useRef(0);
 
-  const reportCamera = useEffectEvent(() => onMoveEnd?.(camera));
+  function startMove() {
+    moveCount.current += 1;
+    onMoveStart?.();
+  }
+
+  async function finishMove() {
+    if (!isReady) return;
+    clearTimeout(moveEndTimeoutId.current);
+    const moveNumber = moveCount.current;
+    // The measurement is rejected if the native view has been removed.
+    const settledCamera = await measureCamera(mapRef.current, size).catch(() => null);
+    if (settledCamera && moveNumber === moveCount.current) onMoveEnd?.(settledCamera);
+  }
+
+  const handleMoveTimeout = useEffectEvent(finishMove);
   const moveToCamera = useEffectEvent(() => {
     const durationMs = isMotionReduced || !isInteractive ? 0 : CAMERA_ANIMATION_MS;
     mapRef.current.animateToRegion(convertToRegion(camera, size), durationMs);
@@ -57,15 +72,9 @@ export default function DeviceMapView({
     if (!isReady) return;
     moveToCamera();
     // Apple Maps sends no completion event for a move that it does not animate.
-    moveEndTimeoutId.current = setTimeout(() => reportCamera(), MOVE_END_TIMEOUT_MS);
+    moveEndTimeoutId.current = setTimeout(() => handleMoveTimeout(), MOVE_END_TIMEOUT_MS);
     return () => clearTimeout(moveEndTimeoutId.current);
   }, [camera, isReady]);
-
-  function handleRegionChangeComplete(region) {
-    if (!isReady) return;
-    clearTimeout(moveEndTimeoutId.current);
-    onMoveEnd?.(convertToCamera(region, size));
-  }
 
   function handleMarkerPress(marker) {
     markerPressTimeMs.current = Date.now();
@@ -93,8 +102,8 @@ export default function DeviceMapView({
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         onMapReady={() => setIsReady(true)}
-        onRegionChangeStart={() => isReady && onMoveStart?.()}
-        onRegionChangeComplete={handleRegionChangeComplete}
+        onRegionChangeStart={startMove}
+        onRegionChangeComplete={finishMove}
         onPress={handleMapPress}
       >
         {Boolean(mapboxToken) && (

@@ -1,9 +1,9 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { translateCamera } from "../utils/mapProjection";
 import DeviceMapView from "./DeviceMapView";
 
-const mockAnimateToRegion = jest.fn();
+const mockNativeMap = { animateToRegion: jest.fn(), coordinateForPoint: getCoordinateForPoint };
 
 jest.mock("react-native-maps", () => {
   const { useImperativeHandle } = require("react");
@@ -11,7 +11,7 @@ jest.mock("react-native-maps", () => {
   return {
     __esModule: true,
     default: function MapView({ ref, ...props }) {
-      useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+      useImperativeHandle(ref, () => mockNativeMap);
       return <View testID="map" {...props} />;
     },
     Marker: View,
@@ -22,26 +22,23 @@ jest.mock("react-native-maps", () => {
 const CAMERA = { lat: 60, lng: 180, zoom: 6 };
 const SIZE = { width: 256, height: 800 };
 const LONGITUDE_DELTA = 360 / 2 ** CAMERA.zoom;
+// The view spans the antimeridian.
+const SETTLED_CAMERA = { lat: 61, lng: 179.9, zoom: 7 };
+
+async function getCoordinateForPoint({ x, y }) {
+  const offset = { x: x - SIZE.width / 2, y: y - SIZE.height / 2 };
+  const { lat, lng } = translateCamera(SETTLED_CAMERA, offset);
+  return { latitude: lat, longitude: lng };
+}
 
 function renderMap(props) {
   render(<DeviceMapView camera={CAMERA} size={SIZE} {...props} />);
   return screen.getByTestId("map");
 }
 
-/** Returns the region that the platform's map reports for CAMERA, which is on the antimeridian. */
-function buildNativeRegion() {
-  const north = translateCamera(CAMERA, { y: -SIZE.height / 2 }).lat;
-  const south = translateCamera(CAMERA, { y: SIZE.height / 2 }).lat;
-  const platformFields = Platform.select({
-    android: { latitude: (north + south) / 2, longitudeDelta: LONGITUDE_DELTA - 360 },
-    ios: { latitude: CAMERA.lat, longitudeDelta: LONGITUDE_DELTA },
-  });
-  return { ...platformFields, longitude: CAMERA.lng, latitudeDelta: north - south };
-}
-
 beforeEach(() => {
   jest.useFakeTimers();
-  mockAnimateToRegion.mockClear();
+  mockNativeMap.animateToRegion.mockClear();
   delete process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
 });
 
@@ -60,31 +57,48 @@ test("with a token, attributed Mapbox tiles replace the base map", () => {
 
 test("the camera moves only once the map is ready", () => {
   const map = renderMap();
-  expect(mockAnimateToRegion).not.toHaveBeenCalled();
+  expect(mockNativeMap.animateToRegion).not.toHaveBeenCalled();
 
   fireEvent(map, "mapReady");
 
-  const [region] = mockAnimateToRegion.mock.lastCall;
+  const [region] = mockNativeMap.animateToRegion.mock.lastCall;
   expect(region).toMatchObject({ latitude: 60, longitude: 180, longitudeDelta: LONGITUDE_DELTA });
 });
 
-test("a native region is reported as a camera", () => {
-  const onMoveEnd = jest.fn();
-  const map = renderMap({ onMoveEnd });
-  fireEvent(map, "mapReady");
+describe("the end of a move", () => {
+  const expectedCamera = {
+    lat: expect.closeTo(SETTLED_CAMERA.lat),
+    lng: expect.closeTo(SETTLED_CAMERA.lng),
+    zoom: expect.closeTo(SETTLED_CAMERA.zoom),
+  };
+  let onMoveEnd;
+  let map;
 
-  fireEvent(map, "regionChangeComplete", buildNativeRegion());
+  beforeEach(() => {
+    onMoveEnd = jest.fn();
+    map = renderMap({ onMoveEnd });
+    fireEvent(map, "mapReady");
+  });
 
-  expect(onMoveEnd).toHaveBeenCalledWith({ ...CAMERA, lat: expect.closeTo(CAMERA.lat, 6) });
-});
+  test("reports the measured camera", async () => {
+    await fireEvent(map, "regionChangeComplete");
 
-test("a move ends even if the map sends no completion event", () => {
-  const onMoveEnd = jest.fn();
-  fireEvent(renderMap({ onMoveEnd }), "mapReady");
+    expect(onMoveEnd).toHaveBeenCalledWith(expectedCamera);
+  });
 
-  act(() => jest.runOnlyPendingTimers());
+  test("is reported even if the map sends no completion event", async () => {
+    await jest.runOnlyPendingTimersAsync();
 
-  expect(onMoveEnd).toHaveBeenCalledWith(CAMERA);
+    expect(onMoveEnd).toHaveBeenCalledWith(expectedCamera);
+  });
+
+  test("is not reported once another move has started", async () => {
+    const measurement = fireEvent(map, "regionChangeComplete");
+    fireEvent(map, "regionChangeStart");
+    await measurement;
+
+    expect(onMoveEnd).not.toHaveBeenCalled();
+  });
 });
 
 test("a press on a marker is not also a press on the map", () => {

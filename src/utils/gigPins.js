@@ -10,11 +10,11 @@ import { projectPoint, TILE_SIZE } from "./mapProjection";
  * @property {boolean} isCluster
  */
 
-const MAX_PIN_COUNT = 48;
+const MAX_PIN_COUNT = 90;
 const CLUSTER_RADIUS = 38;
 const CLUSTER_RADIUS_GROWTH = 1.3;
 // Pins this far outside the map are mounted too, so that a short pan reveals them at once.
-const VIEWPORT_MARGIN = 80;
+const VIEWPORT_MARGIN = 60;
 const WORLD_BOUNDS = [-180, -90, 180, 90];
 const ZOOM_STEP = 0.25;
 
@@ -47,17 +47,27 @@ export function createPin(gigs, clusterPoint) {
   };
 }
 
-function clusterFeatures(features, zoom, radius) {
+function createCluster(gigs) {
+  const calculateMean = (name) => gigs.reduce((sum, gig) => sum + gig[name], 0) / gigs.length;
+  return createPin(gigs, { lat: calculateMean("lat"), lng: calculateMean("lng") });
+}
+
+function convertToFeature(pin) {
+  const geometry = { type: "Point", coordinates: [pin.point.lng, pin.point.lat] };
+  return { type: "Feature", geometry, properties: { pin } };
+}
+
+function mergeOverlappingPins(pins, zoom, radius) {
   // Supercluster has whole zoom levels only, so the radius is scaled to its level 0.
   const index = new Supercluster({ maxZoom: 0, extent: TILE_SIZE, radius: radius / 2 ** zoom });
-  index.load(features);
-  return index.getClusters(WORLD_BOUNDS, 0).map(({ geometry, properties }) => {
-    if (!properties.cluster) return createPin(properties.gigs);
-    const [lng, lat] = geometry.coordinates;
+  index.load(pins.map(convertToFeature));
+  const mergedPins = index.getClusters(WORLD_BOUNDS, 0).map(({ properties }) => {
+    if (!properties.cluster) return properties.pin;
     const leaves = index.getLeaves(properties.cluster_id, Infinity);
-    const gigs = leaves.flatMap((leaf) => leaf.properties.gigs);
-    return createPin(gigs, { lat, lng });
+    return createCluster(leaves.flatMap((leaf) => leaf.properties.pin.gigs));
   });
+  // A new cluster lies between its pins, where it can overlap another.
+  return mergedPins.length < pins.length ? mergeOverlappingPins(mergedPins, zoom, radius) : pins;
 }
 
 function isNearViewport(point, camera, size) {
@@ -67,16 +77,12 @@ function isNearViewport(point, camera, size) {
 
 /** Returns the pins in view. Clusters grow until at most MAX_PIN_COUNT pins hold all those gigs. */
 export function buildPins(gigs, camera, size) {
-  const features = groupGigs(gigs, getPointId).map((group) => ({
-    type: "Feature",
-    geometry: { type: "Point", coordinates: [group[0].lng, group[0].lat] },
-    properties: { gigs: group },
-  }));
+  const pointPins = groupGigs(gigs, getPointId).map((group) => createPin(group));
   // A pan changes the reported zoom slightly, which must not regroup the pins.
   const zoom = Math.round(camera.zoom / ZOOM_STEP) * ZOOM_STEP;
 
   for (let radius = CLUSTER_RADIUS; ; radius *= CLUSTER_RADIUS_GROWTH) {
-    const pins = clusterFeatures(features, zoom, radius).filter((pin) =>
+    const pins = mergeOverlappingPins(pointPins, zoom, radius).filter((pin) =>
       isNearViewport(pin.point, camera, size),
     );
     if (pins.length <= MAX_PIN_COUNT) return pins;

@@ -24,6 +24,12 @@ test("overlapping pins form a cluster", () => {
   expect(buildPins(gigs, CAMERA, SIZE)).toMatchObject([{ gigs, isCluster: true }]);
 });
 
+test("a cluster absorbs a pin that it comes to overlap", () => {
+  const gigs = [0, 30, 45].map((x) => buildGig({ x }));
+
+  expect(buildPins(gigs, CAMERA, SIZE)).toHaveLength(1);
+});
+
 test("a cluster splits when the map zooms in", () => {
   const gigs = [buildGig({ x: 0 }), buildGig({ x: 20 })];
 

@@ -15,7 +15,7 @@ function getWorldSize(zoom) {
   return TILE_SIZE * 2 ** zoom;
 }
 
-function wrapLongitude(lng) {
+export function wrapLongitude(lng) {
   return lng - 360 * Math.round(lng / 360);
 }
 
@@ -24,11 +24,11 @@ function convertLatitudeToRadians(lat) {
 }
 
 /** Returns the distance south of the equator, as a fraction of the world's size. */
-export function projectLatitude(lat) {
+function projectLatitude(lat) {
   return -Math.asinh(Math.tan(convertLatitudeToRadians(lat))) / (2 * Math.PI);
 }
 
-export function unprojectLatitude(worldY) {
+function unprojectLatitude(worldY) {
   return Math.atan(Math.sinh(-worldY * 2 * Math.PI)) / RADIANS_PER_DEGREE;
 }
 

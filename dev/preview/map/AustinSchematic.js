@@ -12,7 +12,7 @@ const PALETTE = {
   label: "#8B97A8",
 };
 const CITY_BLOCK_KM = 0.11;
-const MIN_BLOCK_SIZE = 26;
+const MIN_BLOCK_SIZE = 24;
 const BLOCKS_PER_AVENUE = 4;
 
 /** Draws Austin's river, parks and highways over a street grid that repeats everywhere. */

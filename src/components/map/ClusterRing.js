@@ -3,9 +3,9 @@ import { Circle, Svg } from "react-native-svg";
 import { colors, stylePalettes } from "../../constants/theme";
 import Text from "../ui/Text";
 
-export const CLUSTER_SIZE = { width: 48, height: 48 };
+export const CLUSTER_SIZE = { width: 44, height: 44 };
 const CENTER = { cx: CLUSTER_SIZE.width / 2, cy: CLUSTER_SIZE.height / 2 };
-const RING_RADIUS = 17;
+const RING_RADIUS = 15.5;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const MAX_DISPLAYED_COUNT = 999;
 
@@ -24,8 +24,8 @@ export default function ClusterRing({ pin }) {
   return (
     <View collapsable={false} style={styles.frame}>
       <Svg {...CLUSTER_SIZE} style={StyleSheet.absoluteFill}>
-        <Circle {...CENTER} r={23} fill={colors.textStrong} opacity={0.1} />
-        <Circle {...CENTER} r={21.5} fill={colors.card} />
+        <Circle {...CENTER} r={21} fill={colors.textStrong} opacity={0.1} />
+        <Circle {...CENTER} r={19.5} fill={colors.card} />
         {buildArcs(pin).map(({ color, start, length }) => (
           <Circle
             key={color}
@@ -33,7 +33,7 @@ export default function ClusterRing({ pin }) {
             r={RING_RADIUS}
             fill="none"
             stroke={color}
-            strokeWidth={5}
+            strokeWidth={4}
             strokeDasharray={[length, RING_LENGTH]}
             strokeDashoffset={-start}
           />
@@ -48,5 +48,5 @@ export default function ClusterRing({ pin }) {
 
 const styles = StyleSheet.create({
   frame: { ...CLUSTER_SIZE, alignItems: "center", justifyContent: "center" },
-  count: { fontSize: 13 },
+  count: { fontSize: 12 },
 });

@@ -37,11 +37,16 @@ export default function GigMap({ gigs, selectedGigs, mapCamera, size, bottomInse
     if (hiddenDistance > 0) moveCamera(translateCamera(camera, { y: hiddenDistance }));
   }
 
+  function zoomIntoCircle(point, radiusKm) {
+    const { zoom } = fitCameraToRadius(point, radiusKm, size.width * CLUSTER_FIT_WIDTH_RATIO);
+    moveCamera({ ...point, zoom: Math.max(zoom, camera.zoom + 1) });
+  }
+
   function handlePinPress(pin) {
     finishDrop();
     const radiusKm = Math.max(...pin.gigs.map((gig) => calculateDistanceKm(pin.point, gig)));
     if (radiusKm < MIN_CLUSTER_RADIUS_KM) selectPin(pin);
-    else moveCamera(fitCameraToRadius(pin.point, radiusKm, size.width * CLUSTER_FIT_WIDTH_RATIO));
+    else zoomIntoCircle(pin.point, radiusKm);
   }
 
   function handleMoveStart() {

@@ -32,12 +32,13 @@ function describePin({ gigs, isCluster }) {
 export function buildPinMarker(pin, { isSelected = false, onPress }) {
   const pinSize = isSelected ? SELECTED_PIN_SIZE : PIN_SIZE;
   const appearance = pin.isCluster
-    ? { size: CLUSTER_SIZE, anchorY: 0.5, content: <ClusterRing pin={pin} /> }
-    : { size: getFrameSize(pinSize), anchorY: 1, content: <GigPin pin={pin} size={pinSize} /> };
+    ? { size: CLUSTER_SIZE, content: <ClusterRing pin={pin} /> }
+    : { size: getFrameSize(pinSize), content: <GigPin pin={pin} size={pinSize} /> };
   return {
     ...appearance,
     key: [pin.id, pin.gigs.length, pin.styleShares[0].styleId, pinSize].join(),
     point: pin.point,
+    anchorY: 1,
     zIndex: isSelected ? 2 : 1,
     label: describePin(pin),
     onPress,
