@@ -15,6 +15,7 @@ MAX_NAME_LENGTH = 80
 MAX_LINE_LENGTH = 200
 MAX_TEXT_LENGTH = 2000
 MAX_RADIUS_KM = 500
+SMALLEST_COORDINATE_DEGREES = 1e-12
 SUPPORTED_YEARS = range(2000, 2100)
 TIME_ZONE_NAMES = available_timezones()
 # Control characters other than tab and line feed, and unpaired surrogates.
@@ -43,6 +44,11 @@ def normalize_line(value: object) -> object:
     """Normalize as text, and collapse each run of whitespace to one space."""
     text = normalize_text(value)
     return " ".join(text.split()) if isinstance(text, str) else text
+
+
+def _round_tiny_coordinate(degrees: float) -> float:
+    """PostgreSQL raises an underflow error in a distance to a coordinate such as 1e-200."""
+    return 0.0 if abs(degrees) < SMALLEST_COORDINATE_DEGREES else degrees
 
 
 def _validate_currency(value: str) -> str:
@@ -75,8 +81,8 @@ LongText = Annotated[str, Field(max_length=MAX_TEXT_LENGTH), BeforeValidator(nor
 RequiredLongText = Annotated[
     str, Field(min_length=1, max_length=MAX_TEXT_LENGTH), BeforeValidator(normalize_text)
 ]
-Latitude = Annotated[float, Field(ge=-90, le=90)]
-Longitude = Annotated[float, Field(ge=-180, le=180)]
+Latitude = Annotated[float, Field(ge=-90, le=90), AfterValidator(_round_tiny_coordinate)]
+Longitude = Annotated[float, Field(ge=-180, le=180), AfterValidator(_round_tiny_coordinate)]
 Money = Annotated[
     Decimal,
     Field(ge=0, max_digits=12, decimal_places=2),

@@ -76,6 +76,9 @@ async def read_upload_form(
         )
     except ClientDisconnect as error:
         raise InvalidInputError({"body": "The upload was interrupted."}) from error
+    except ValueError as error:
+        # Starlette decodes each part's name with whatever charset the request declares.
+        raise InvalidInputError({"body": "We can't read that upload."}) from error
     try:
         yield _validate_form(form_class, dict(form_data))
     finally:
