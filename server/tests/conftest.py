@@ -8,8 +8,7 @@ from earshot.core.database import Database
 from earshot.core.models import Base
 from earshot.main import create_app
 from earshot.migrations.runner import migrate_database
-from earshot.settings import Settings
-from tests.support.accounts import JWT_SECRET
+from tests.support.settings import build_test_settings
 
 REFERENCE_TABLE_PREFIXES = ("styles", "badges", "place", "postcode")
 
@@ -51,14 +50,7 @@ async def session(database):
 
 @pytest.fixture
 def settings(database_url, tmp_path):
-    return Settings(
-        database_url=database_url,
-        jwt_secret=JWT_SECRET,
-        upload_directory=tmp_path / "uploads",
-        mail_from="Earshot <hello@example.com>",
-        smtp_host="127.0.0.1",
-        smtp_port=2525,
-    )
+    return build_test_settings(database_url, tmp_path / "uploads")
 
 
 @pytest.fixture

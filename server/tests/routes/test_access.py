@@ -1,0 +1,83 @@
+import pytest
+
+from tests.routes.cases import ROUTE_CASES, get_route_case
+from tests.routes.openapi_document import OPERATIONS, list_field_names
+from tests.routes.route_case import Access
+from tests.routes.scene import PRIVATE_VALUES
+from tests.support.responses import get_refusal
+
+UNRELATED_USER_REFUSALS = {Access.FORBIDDEN: (403, "forbidden"), Access.HIDDEN: (404, "not_found")}
+PRIVATE_FIELD_NAMES = {"email", "birthDate", "homeLat", "homeLng", "minFee", "fee", "proofUrl"}
+
+
+def parametrize_cases(*access_levels):
+    cases = [case for case in ROUTE_CASES if case.access in access_levels]
+    return pytest.mark.parametrize("case", cases, ids=str)
+
+
+def find_private_values(response):
+    text = response.raise_for_status().text
+    return {name for name, value in PRIVATE_VALUES.items() if value in text}
+
+
+def test_every_route_has_a_case():
+    assert {case.route for case in ROUTE_CASES} == OPERATIONS.keys()
+
+
+@parametrize_cases(Access.ACCOUNT, Access.FORBIDDEN, Access.HIDDEN)
+async def test_authorized_user_succeeds(scene_client, case):
+    response = await scene_client.send_case(case)
+
+    assert response.is_success, response.text
+
+
+@parametrize_cases(Access.ACCOUNT, Access.FORBIDDEN, Access.HIDDEN)
+async def test_guest_is_refused(scene_client, case):
+    response = await scene_client.send_case(case, "guest")
+
+    assert get_refusal(response) == (401, "unauthenticated")
+
+
+@parametrize_cases(Access.FORBIDDEN, Access.HIDDEN)
+async def test_unrelated_user_is_refused(scene_client, case):
+    response = await scene_client.send_case(case, "unrelated_user")
+
+    assert get_refusal(response) == UNRELATED_USER_REFUSALS[case.access]
+
+
+@parametrize_cases(Access.PUBLIC)
+async def test_guest_receives_no_private_value(scene_client, case):
+    assert not find_private_values(await scene_client.send_case(case, "guest"))
+
+
+@parametrize_cases(Access.PUBLIC, Access.ACCOUNT)
+async def test_unrelated_user_receives_no_private_value(scene_client, case):
+    assert not find_private_values(await scene_client.send_case(case, "unrelated_user"))
+
+
+@pytest.mark.parametrize(
+    ("route", "expected_names"),
+    [
+        ("GET /me", {"band_email", "birth_date"}),
+        ("GET /me/bands/{band_id}", {"home_lat", "home_lng", "min_fee"}),
+        ("GET /agreements/{agreement_id}", {"agreed_fee"}),
+        ("GET /applications/{application_id}/messages", {"message"}),
+        ("GET /moderation/claims", {"venue_email", "proof_url"}),
+        ("GET /claims/{claim_id}/proof", {"proof_content"}),
+    ],
+)
+async def test_authorized_user_receives_the_private_values(scene_client, route, expected_names):
+    response = await scene_client.send_case(get_route_case(route))
+
+    assert find_private_values(response) == expected_names
+
+
+def test_sign_in_is_the_only_public_route_that_declares_a_private_field():
+    routes = [
+        case.route
+        for case in ROUTE_CASES
+        if case.access == Access.PUBLIC
+        and PRIVATE_FIELD_NAMES & set(list_field_names(OPERATIONS[case.route]["responses"]))
+    ]
+
+    assert routes == ["POST /auth/verify"]
