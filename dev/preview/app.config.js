@@ -1,5 +1,8 @@
+const { version } = require("../../package.json");
+
 module.exports = {
   name: "Earshot",
+  version,
   slug: "earshot-preview",
   scheme: "earshot",
   platforms: ["web"],

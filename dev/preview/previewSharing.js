@@ -6,6 +6,16 @@ export default {
     window.open(URL.createObjectURL(new Blob([html], { type: "text/html" })));
   },
 
+  async shareJson({ json, fileName }) {
+    const link = document.createElement("a");
+    link.href = URL.createObjectURL(new Blob([json], { type: "application/json" }));
+    link.download = fileName;
+    link.click();
+  },
+
+  /** The preview stores no copy of a shared file. */
+  deleteSharedFiles() {},
+
   async shareLink({ url }) {
     await navigator.clipboard.writeText(url);
     showToast("Link copied");

@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
@@ -24,14 +24,34 @@ function sanitizePdfName(fileName) {
   return `${[...safeName].slice(0, MAX_FILE_NAME_LENGTH).join("").trim() || "Earshot"}.pdf`;
 }
 
+const getSharedDirectory = () => new Directory(Paths.cache, "shared-files");
+
+function prepareSharedFile(fileName) {
+  const directory = getSharedDirectory();
+  directory.create({ idempotent: true });
+  return new File(directory, fileName);
+}
+
 export default {
   /** Prints `html` to a PDF and opens the share sheet. */
   async sharePdf({ html, fileName }) {
     const pageSize = LETTER_REGIONS.includes(deviceLocale.regionCode) ? LETTER_POINTS : A4_POINTS;
     const { uri } = await printToFileAsync({ html, margins: MARGINS, ...pageSize });
-    const namedFile = new File(Paths.cache, sanitizePdfName(fileName));
+    const namedFile = prepareSharedFile(sanitizePdfName(fileName));
     await new File(uri).move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
+  },
+
+  async shareJson({ json, fileName }) {
+    const file = prepareSharedFile(fileName);
+    file.write(json);
+    await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
+  },
+
+  /** Files stay until this call, because an app can read one after the share sheet has closed. */
+  deleteSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
   },
 
   async shareLink({ message, url }) {

@@ -4,12 +4,19 @@ import { Share } from "react-native";
 import deviceSharing from "./deviceSharing";
 
 const mockMoveFile = jest.fn();
+const mockWriteFile = jest.fn();
+const mockDirectory = { uri: "file:///cache/shared-files", create: jest.fn(), delete: jest.fn() };
 
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
-  File: jest.fn((...segments) => ({ uri: segments.join("/"), move: mockMoveFile })),
+  Directory: jest.fn(() => mockDirectory),
+  File: jest.fn((...segments) => ({
+    uri: segments.map((segment) => segment.uri ?? segment).join("/"),
+    move: mockMoveFile,
+    write: mockWriteFile,
+  })),
 }));
 
 const DOCUMENT = { html: "<p>Rider</p>", fileName: "Paper Lanterns rider.pdf" };
@@ -40,7 +47,7 @@ test.each([
 ])("sharePdf shares %s under a safe file name", async (fileName, expectedName) => {
   await deviceSharing.sharePdf({ ...DOCUMENT, fileName });
 
-  expect(shareAsync).toHaveBeenCalledWith(`file:///cache/${expectedName}`, {
+  expect(shareAsync).toHaveBeenCalledWith(`${mockDirectory.uri}/${expectedName}`, {
     mimeType: "application/pdf",
     UTI: "com.adobe.pdf",
   });
@@ -50,6 +57,27 @@ test("sharePdf rejects when printing fails", async () => {
   printToFileAsync.mockRejectedValue(new Error("Printing failed"));
 
   await expect(deviceSharing.sharePdf(DOCUMENT)).rejects.toThrow("Printing failed");
+});
+
+test("shareJson shares a file that holds the JSON", async () => {
+  await deviceSharing.shareJson({ json: "{}", fileName: "data.json" });
+
+  expect(mockWriteFile).toHaveBeenCalledWith("{}");
+  expect(shareAsync).toHaveBeenCalledWith(`${mockDirectory.uri}/data.json`, {
+    mimeType: "application/json",
+    UTI: "public.json",
+  });
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])("deleteSharedFiles with exists=%s deletes the directory %d times", (exists, expectedCount) => {
+  mockDirectory.exists = exists;
+
+  deviceSharing.deleteSharedFiles();
+
+  expect(mockDirectory.delete).toHaveBeenCalledTimes(expectedCount);
 });
 
 test("shareLink includes the URL in the message", async () => {

@@ -1,8 +1,10 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { useAdapters } from "../adapters/AdapterContext";
 import { clearAccountStorage } from "../lib/accountStorage";
 import queryClient from "../lib/queryClient";
 import * as accountApi from "../services/accountApi";
-import { clearToken, setToken, useUserId } from "../stores/authStore";
+import { clearToken, setToken, useAuthStore, useUserId } from "../stores/authStore";
+import { clearRecentPlaces } from "../stores/recentPlacesStore";
 
 const getCurrentUserKey = (userId) => ["currentUser", userId];
 
@@ -45,18 +47,56 @@ export function useVerifyCodeMutation() {
   });
 }
 
-/** Sends a request that revokes the session, and then clears the account's data on the phone. */
-async function endSession(sendRequest) {
-  // Read first, because the socket can report the revocation before the response arrives.
-  const { userId } = useAuthStore.getState();
-  await sendRequest();
-  clearToken();
-  await clearAccountStorage(userId);
+/** `sendRequest` ends the session on the server. The account's data then leaves the phone. */
+function useEndSessionMutation(sendRequest, onSuccess) {
+  const { sharing, crashReporter } = useAdapters();
+
+  async function clearPrivateData(userId) {
+    clearRecentPlaces();
+    await clearAccountStorage(userId);
+    sharing.deleteSharedFiles();
+  }
+
+  async function endSession() {
+    // Read first, because the socket can report the revocation before the response arrives.
+    const { userId } = useAuthStore.getState();
+    await sendRequest();
+    clearToken();
+    await clearPrivateData(userId).catch(crashReporter.reportError);
+  }
+
+  return useMutation({ mutationFn: endSession, onSuccess });
 }
 
-export function useSignOutMutation() {
-  return useMutation({
-    mutationFn: () => endSession(accountApi.revokeSession),
-    meta: { invalidates: [] },
-  });
+async function revokeSessionIfValid() {
+  try {
+    await accountApi.revokeSession();
+  } catch (error) {
+    if (error.code !== "unauthenticated") throw error;
+  }
+}
+
+/** `onSuccess` is an option, because signing out unmounts the caller and drops `mutate` callbacks. */
+export function useSignOutMutation({ onSuccess }) {
+  return useEndSessionMutation(revokeSessionIfValid, onSuccess);
+}
+
+export function useDeleteAccountMutation({ onSuccess }) {
+  return useEndSessionMutation(accountApi.deleteAccount, onSuccess);
+}
+
+export function useExportAccountMutation() {
+  const { sharing, crashReporter } = useAdapters();
+
+  async function shareExport() {
+    const json = JSON.stringify(await accountApi.exportAccount(), null, 2);
+    try {
+      await sharing.shareJson({ json, fileName: "earshot-data.json" });
+    } catch (cause) {
+      crashReporter.reportError(cause);
+      throw new Error("We couldn't save the file. Please try again.", { cause });
+    }
+  }
+
+  return useMutation({ mutationFn: shareExport, meta: { invalidates: [] } });
 }

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import * as bandApi from "../services/bandApi";
 import { removeTrack } from "../services/playback";
 import { useUserId } from "../stores/authStore";
+import { showToast } from "../stores/toastStore";
 import usePagedQuery from "./usePagedQuery";
 import useSaveProfileMutation from "./useSaveProfileMutation";
 
@@ -36,6 +37,16 @@ export function useSaveBandMutation(bandId) {
   return useSaveProfileMutation(bandId, {
     createProfile: bandApi.createBand,
     updateProfile: bandApi.updateBand,
+  });
+}
+
+export function useDeleteBandMutation() {
+  return useMutation({
+    mutationFn: (band) => bandApi.deleteBand(band.id),
+    onSuccess(response, band) {
+      band.tracks.forEach((track) => removeTrack(track.id));
+      showToast(`${band.name} was deleted`);
+    },
   });
 }
 

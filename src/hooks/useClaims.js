@@ -1,27 +1,22 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useAdapters } from "../adapters/AdapterContext";
-import queryClient from "../lib/queryClient";
+import refetchAfterConflict from "../lib/refetchAfterConflict";
 import * as claimApi from "../services/claimApi";
 import usePagedQuery from "./usePagedQuery";
 import useUpload from "./useUpload";
 
-/** These refusals mean that a claim was sent, decided or withdrawn after the screen loaded. */
-function refetchOutdatedClaims(error) {
-  if (error.status === 404 || error.status === 409) queryClient.invalidateQueries();
-}
-
 export function useClaimUpload(venueId) {
   return useUpload((file, options) =>
     claimApi.submitClaim(venueId, file, options).catch((error) => {
-      refetchOutdatedClaims(error);
+      refetchAfterConflict(error);
       throw error;
     }),
   );
 }
 
 export function useWithdrawClaimMutation() {
-  return useMutation({ mutationFn: claimApi.withdrawClaim, onError: refetchOutdatedClaims });
+  return useMutation({ mutationFn: claimApi.withdrawClaim, onError: refetchAfterConflict });
 }
 
 export function useModerationClaimsQuery(state) {
@@ -32,13 +27,13 @@ export function useModerationClaimsQuery(state) {
 }
 
 export function useApproveClaimMutation() {
-  return useMutation({ mutationFn: claimApi.approveClaim, onError: refetchOutdatedClaims });
+  return useMutation({ mutationFn: claimApi.approveClaim, onError: refetchAfterConflict });
 }
 
 export function useRejectClaimMutation() {
   return useMutation({
     mutationFn: claimApi.rejectClaim,
-    onError: refetchOutdatedClaims,
+    onError: refetchAfterConflict,
     meta: { showsErrorInline: true },
   });
 }

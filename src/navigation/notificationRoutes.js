@@ -25,6 +25,8 @@ export function getNotificationRoute(notification) {
       return { name: "AgreementDetail", params: { agreementId } };
     case "claim_submitted":
       return { name: "ModerationClaims", params: {} };
+    case "report_submitted":
+      return { name: "ModerationReports", params: {} };
     case "claim_decision":
       return { name: "VenueClaim", params: { venueId } };
     case "gig_listed_at_venue":

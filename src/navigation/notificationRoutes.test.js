@@ -22,6 +22,7 @@ const EXPECTED_ROUTES = {
   agreement_active: ["AgreementDetail", { agreementId: "agreement" }],
   agreement_cancelled: ["AgreementDetail", { agreementId: "agreement" }],
   claim_submitted: ["ModerationClaims", {}],
+  report_submitted: ["ModerationReports", {}],
   claim_decision: ["VenueClaim", { venueId: "venue" }],
   gig_listed_at_venue: ["Bookings", { venueId: "venue", segment: "gigs" }],
   gig_changed: ["GigDetail", { gigId: "gig" }],

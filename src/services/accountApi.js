@@ -1,6 +1,6 @@
 import apiClient from "../lib/apiClient";
 
-/** @import { SessionResponse, UserResponse, UserUpdate, VerifyRequest } from "../lib/apiTypes" */
+/** @import { AccountExport, SessionResponse, UserResponse, UserUpdate, VerifyRequest } from "../lib/apiTypes" */
 
 /** @param {string} email */
 export function requestSignInCode(email) {
@@ -35,4 +35,13 @@ export function getCurrentUser() {
  */
 export function updateCurrentUser(update) {
   return apiClient.patch("/me", update);
+}
+
+/** @returns {Promise<AccountExport>} */
+export function exportAccount() {
+  return apiClient.get("/me/export");
+}
+
+export function deleteAccount() {
+  return apiClient.delete("/me");
 }

@@ -37,6 +37,10 @@ export function updateBand(bandId, update) {
   return apiClient.patch(getBandUrl(bandId), update);
 }
 
+export function deleteBand(bandId) {
+  return apiClient.delete(getBandUrl(bandId));
+}
+
 /** @returns {Promise<RiderDocument>} */
 export function getRiderDocument(bandId, venueId) {
   return apiClient.get(`${getBandUrl(bandId)}/rider`, { params: { venueId } });

@@ -17,3 +17,7 @@ export function addRecentPlace(place) {
     return { places: [place, ...otherPlaces].slice(0, MAX_RECENT_PLACE_COUNT) };
   });
 }
+
+export function clearRecentPlaces() {
+  useRecentPlacesStore.setState({ places: [] });
+}

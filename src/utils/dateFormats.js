@@ -47,3 +47,8 @@ export function convertToPhoneTime(instant) {
 export function formatRelativeTime(instant, nowMs) {
   return formatDistanceStrict(instant, nowMs, { addSuffix: true });
 }
+
+/** Formats an instant as a date and time in the phone's time zone. */
+export function formatInstant(instant) {
+  return formatLocalDateTime(convertToPhoneTime(instant));
+}

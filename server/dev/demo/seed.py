@@ -11,6 +11,7 @@ from dev.demo.live_gig import ensure_live_gig
 from dev.demo.mark import has_table, mark_database, mark_table, refuse_unmarked_database
 from dev.demo.profiles import seed_profiles
 from dev.demo.redating import redate_demo
+from dev.demo.reports import seed_reports
 from dev.demo.scene import build_instant
 from dev.demo.tracks import seed_tracks
 from earshot.core.rate_limits import RateLimitCounter
@@ -38,6 +39,7 @@ async def _seed_demo(session: AsyncSession) -> None:
     await seed_fan(session, scene)
     await seed_bookings(session, scene)
     await seed_gigs(session, scene)
+    await seed_reports(session, scene)
     # After the bookings, whose gigs would otherwise notify thousands of followers.
     await seed_other_followers(session, scene)
     await _settle_side_effects(session)

@@ -6,7 +6,6 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from earshot.bands.models import Band
 from earshot.bookings.agreements.ending import cancel_agreement
 from earshot.bookings.locking import select_applications, select_slots
 from earshot.bookings.models import IS_SLOT_UNFILLED, OPEN_APPLICATION_STATES, Application, Slot
@@ -15,13 +14,6 @@ from earshot.bookings.transitions import withdraw_application, withdraw_slot
 from earshot.core.clock import get_current_time
 from earshot.gigs.lifecycle import cancel_gig, is_gig_upcoming
 from earshot.gigs.models import Gig, GigSource, GigState
-
-
-async def withdraw_unsigned_bookings(session: AsyncSession, user_id: UUID) -> None:
-    """Withdraw the user's open slots and applications, and cancel their bands' own listings."""
-    await withdraw_open_slots(session, Slot.publisher_id == user_id)
-    await withdraw_open_applications(session, Application.band_user_id == user_id)
-    await cancel_upcoming_listings(session, Band.owner_id == user_id)
 
 
 async def withdraw_open_slots(session: AsyncSession, condition: ColumnElement[bool]) -> None:

@@ -35,6 +35,8 @@ async def follow_band(session: AsyncSession, user: User, band_id: UUID) -> None:
 
 
 async def unfollow_band(session: AsyncSession, user: User, band_id: UUID) -> None:
+    # Without the user's lock, this could deadlock with the deletion of the account.
+    await lock_active_user(session, user)
     deleted_band_id = await session.scalar(
         delete(Follow)
         .where(Follow.user_id == user.id, Follow.band_id == band_id)

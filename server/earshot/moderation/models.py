@@ -50,7 +50,7 @@ class Report(Base):
     # Null once the reporter has deleted their account.
     reporter_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     target_type: Mapped[ReportTargetType]
-    target_id: Mapped[UUID]
+    target_id: Mapped[UUID] = mapped_column(index=True)
     reason: Mapped[ReportReason]
     note: Mapped[str]
     # The account responsible for the content. Null for a venue that nobody manages.

@@ -16,7 +16,7 @@ from earshot.core.file_storage import FileStorage
 from earshot.gigs.lifecycle import cancel_gig, describe_gig, is_gig_upcoming
 from earshot.gigs.models import Gig, GigSource, GigState
 from earshot.media.photos import set_profile_photo
-from earshot.moderation.band_erasure import erase_band
+from earshot.moderation.band_removal import remove_band
 from earshot.moderation.claims.service import reject_pending_claims
 from earshot.moderation.models import ReportTargetType
 from earshot.notifications.models import NotificationType
@@ -58,12 +58,7 @@ async def _take_down_gig(session: AsyncSession, gig: Gig) -> None:
 
 async def _take_down_band(session: AsyncSession, storage: FileStorage, band: Band) -> None:
     await _notify_removal(session, [band.owner_id], "band", band.name)
-    await erase_band(session, storage, band)
-    await withdrawals.withdraw_open_applications(session, Application.band_id == band.id)
-    await withdrawals.cancel_upcoming_listings(session, Band.id == band.id)
-    await withdrawals.cancel_future_agreements(
-        session, Application.band_user_id, Agreement.band_id == band.id, BAND_TAKEDOWN_REASON
-    )
+    await remove_band(session, storage, band, BAND_TAKEDOWN_REASON)
 
 
 async def _take_down_track(session: AsyncSession, storage: FileStorage, track: Track) -> None:

@@ -25,6 +25,7 @@ class NotificationType(StrEnum):
     GIG_CHANGED = "gig_changed"
     GIG_CANCELLED = "gig_cancelled"
     FOLLOWED_BAND_GIG = "followed_band_gig"
+    REPORT_SUBMITTED = "report_submitted"
     CONTENT_REMOVED = "content_removed"
 
 
@@ -33,6 +34,7 @@ class Notification(Base):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index(None, "user_id", postgresql_where=text("read_at IS NULL")),
+        Index(None, "gig_id", postgresql_where=text("gig_id IS NOT NULL")),
         Index(None, "application_id", postgresql_where=text("application_id IS NOT NULL")),
     )
 

@@ -12,14 +12,14 @@ from earshot.bookings.account_locking import lock_accounts
 from earshot.bookings.models import Application, Slot
 from earshot.bookings.negotiation_models import Agreement, Message, ReadPosition
 from earshot.bookings.parties import build_party_condition
-from earshot.bookings.withdrawals import cancel_future_agreements, withdraw_unsigned_bookings
+from earshot.bookings.withdrawals import cancel_future_agreements, withdraw_open_slots
 from earshot.checkins.models import CheckIn
 from earshot.core.clock import get_current_time
 from earshot.core.file_storage import FileStorage
 from earshot.core.rate_limits import RateLimitCounter
 from earshot.gigs.models import Plan
 from earshot.media.photos import set_profile_photo
-from earshot.moderation.band_erasure import erase_band
+from earshot.moderation.band_removal import remove_band
 from earshot.moderation.models import Report, ReportTargetType
 from earshot.notifications.models import Notification
 from earshot.venues.claims import delete_proof
@@ -33,15 +33,13 @@ async def delete_account(session: AsyncSession, storage: FileStorage, user: User
     await lock_active_user(session, user)
     await deactivate_user(session, user, UserState.DELETED)
 
-    # Erasure precedes the cancellations, so that their notifications carry no name.
-    for band in await session.scalars(select(Band).where(Band.owner_id == user.id)):
-        await erase_band(session, storage, band)
     await _erase_booking_text(session, user)
-    await withdraw_unsigned_bookings(session, user.id)
-    for party_column in (Application.band_user_id, Application.venue_user_id):
-        await cancel_future_agreements(
-            session, party_column, party_column == user.id, CANCEL_REASON
-        )
+    for band in await session.scalars(select(Band).where(Band.owner_id == user.id)):
+        await remove_band(session, storage, band, CANCEL_REASON)
+    await withdraw_open_slots(session, Slot.publisher_id == user.id)
+    await cancel_future_agreements(
+        session, Application.venue_user_id, Application.venue_user_id == user.id, CANCEL_REASON
+    )
 
     await _release_venues(session, storage, user)
     await _delete_claims(session, storage, user)

@@ -1,9 +1,11 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
 from earshot.accounts.dependencies import CurrentUser
 from earshot.core.database import DatabaseSession
 from earshot.core.file_storage import AppFileStorage
-from earshot.privacy import deletion, export
+from earshot.privacy import band_deletion, deletion, export
 from earshot.privacy.schemas import AccountExport
 
 router = APIRouter(tags=["privacy"])
@@ -19,3 +21,10 @@ async def delete_account(
     user: CurrentUser, session: DatabaseSession, storage: AppFileStorage
 ) -> None:
     await deletion.delete_account(session, storage, user)
+
+
+@router.delete("/bands/{band_id}", status_code=204)
+async def delete_band(
+    band_id: UUID, user: CurrentUser, session: DatabaseSession, storage: AppFileStorage
+) -> None:
+    await band_deletion.delete_band(session, storage, user, band_id)

@@ -71,6 +71,16 @@ async def test_reports_are_rate_limited(session, fan_client, band):
     assert get_refusal(await post_report(fan_client, "band", band.id)) == (429, "rate_limited")
 
 
+async def test_moderator_is_notified_once_per_reported_content(
+    app, session, moderator_client, band, report
+):
+    await post_report(await create_user_client(app, session), "band", band.id)
+
+    notifications = (await moderator_client.get("/notifications")).json()["items"]
+
+    assert [item["type"] for item in notifications] == ["report_submitted"]
+
+
 async def test_dismissal_keeps_the_content(client, moderator_client, band, report):
     response = await post_dismissal(moderator_client, report)
 

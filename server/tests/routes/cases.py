@@ -99,6 +99,7 @@ BAND_CASES = [
     RouteCase("POST /bands", ACCOUNT, body=BAND_FIELDS),
     RouteCase("GET /bands/{band_id}", PUBLIC),
     RouteCase("PATCH /bands/{band_id}", FORBIDDEN, BAND, body=BAND_FIELDS),
+    RouteCase("DELETE /bands/{band_id}", FORBIDDEN, BAND, path={"band_id": "{second_band_id}"}),
     RouteCase("GET /me/bands", ACCOUNT, BAND),
     RouteCase("GET /me/bands/{band_id}", FORBIDDEN, BAND),
     RouteCase("GET /bands/{band_id}/rider", FORBIDDEN, BAND, query={"venueId": "{venue_id}"}),

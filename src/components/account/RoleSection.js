@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import FilePenLine from "lucide-react-native/icons/file-pen-line";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useUpdateUserMutation } from "../../hooks/useAccount";
 import Card from "../ui/Card";
 import DetailRow from "../ui/DetailRow";
@@ -25,15 +24,6 @@ export default function RoleSection({ roles }) {
           subtitle="Your bookings as a band or a venue"
           onPress={() => navigation.navigate("Agreements")}
         />
-        {roles.includes("moderator") && (
-          <DetailRow
-            icon={ShieldCheck}
-            tone="info"
-            title="Venue claims"
-            subtitle="Review them as a moderator"
-            onPress={() => navigation.navigate("ModerationClaims")}
-          />
-        )}
       </Card>
     </>
   );

@@ -13,6 +13,7 @@ import Segments from "../ui/Segments";
 import PhotoField from "../upload/PhotoField";
 import BandIdentityFields from "./BandIdentityFields";
 import BandOfferFields from "./BandOfferFields";
+import DeleteBandButton from "./DeleteBandButton";
 import TrackManager from "./TrackManager";
 
 const SECTIONS = [
@@ -22,7 +23,7 @@ const SECTIONS = [
   { value: "tracks", label: "Tracks", fieldNames: [] },
 ];
 
-export default function BandEditForm({ band, initialSection }) {
+export default function BandEditForm({ band, initialSection, onDeleted }) {
   const navigation = useNavigation();
   const form = useBandForm({ band, onSuccess: closeEditor });
   const isKnownSection = SECTIONS.some(({ value }) => value === initialSection);
@@ -64,7 +65,9 @@ export default function BandEditForm({ band, initialSection }) {
       }
     >
       <Segments options={SECTIONS} value={section} onChange={openSection} />
-      {section === "profile" && <ProfileSection band={band} control={form.control} />}
+      {section === "profile" && (
+        <ProfileSection band={band} control={form.control} onDeleted={onDeleted} />
+      )}
       {section === "offers" && <BandOfferFields control={form.control} />}
       {section === "rider" && (
         <RiderField control={form.control} name="riderItems" label="Rider">
@@ -76,7 +79,7 @@ export default function BandEditForm({ band, initialSection }) {
   );
 }
 
-function ProfileSection({ band, control }) {
+function ProfileSection({ band, control, onDeleted }) {
   return (
     <>
       <PhotoField
@@ -92,6 +95,7 @@ function ProfileSection({ band, control }) {
         placeholder="Who you are and what a night with you sounds like"
         multiline
       />
+      <DeleteBandButton band={band} onDeleted={onDeleted} />
     </>
   );
 }

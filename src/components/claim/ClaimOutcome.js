@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Speaker from "lucide-react-native/icons/speaker";
+import ReportRow from "../report/ReportRow";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import DetailRow from "../ui/DetailRow";
@@ -26,6 +27,15 @@ export default function ClaimOutcome({ venue, onRefresh }) {
           <VenueRow venue={venue} onPress={() => navigation.navigate("VenueProfile", params)} />
         </Card>
         {venue.claimStatus === "pending" && <PendingClaimDetails claim={venue.claim} />}
+        {venue.claimStatus === "owned_by_other" && (
+          <Card>
+            <ReportRow
+              targetType="venue"
+              target={venue}
+              subtitle="If it's yours and someone else has claimed it"
+            />
+          </Card>
+        )}
         {venue.allowedActions.includes("edit") && (
           <>
             <SectionLabel>Next steps</SectionLabel>

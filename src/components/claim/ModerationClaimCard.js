@@ -3,7 +3,7 @@ import User from "lucide-react-native/icons/user";
 import Users from "lucide-react-native/icons/users";
 import { StyleSheet, View } from "react-native";
 import { radii, tones } from "../../constants/theme";
-import { convertToPhoneTime, formatLocalDateTime } from "../../utils/dateFormats";
+import { formatInstant } from "../../utils/dateFormats";
 import { formatCount } from "../../utils/numberFormats";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
@@ -13,8 +13,6 @@ import Notice from "../ui/Notice";
 import Row from "../ui/Row";
 import VenueRow from "../venue/VenueRow";
 import ProofPreview from "./ProofPreview";
-
-const formatInstant = (instant) => formatLocalDateTime(convertToPhoneTime(instant));
 
 /** @param {{claim: import("../../lib/apiTypes").ModerationClaim}} props */
 export default function ModerationClaimCard({ claim, onApprove, onReject }) {

@@ -6,7 +6,7 @@ import Row from "../ui/Row";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
-const LINKS = [
+export const MAP_ATTRIBUTION_LINKS = [
   { label: "© Mapbox", url: "https://www.mapbox.com/about/maps/" },
   { label: "© OpenStreetMap", url: "https://www.openstreetmap.org/copyright" },
   { label: "Improve this map", url: "https://www.mapbox.com/map-feedback/" },
@@ -24,7 +24,7 @@ export default function MapboxAttribution({ bottom }) {
         style={styles.logo}
       />
       <View style={styles.spacer} />
-      {LINKS.map(({ label, url }) => (
+      {MAP_ATTRIBUTION_LINKS.map(({ label, url }) => (
         <Touchable
           key={url}
           role="link"

@@ -1,7 +1,10 @@
+import Ban from "lucide-react-native/icons/ban";
 import Lock from "lucide-react-native/icons/lock";
 import { useState } from "react";
+import { useBlockStatusQuery } from "../../hooks/useBlocks";
 import useMarkThreadRead from "../../hooks/useMarkThreadRead";
 import ProposalDialogs from "../agreement/ProposalDialogs";
+import UnblockButton from "../block/UnblockButton";
 import Notice from "../ui/Notice";
 import ScreenFooter from "../ui/ScreenFooter";
 import Composer from "./Composer";
@@ -16,7 +19,7 @@ const CLOSURE_MESSAGES = {
 };
 
 export default function Thread({ application, timelineQuery }) {
-  const { id, agreement, closureReason } = application;
+  const { id, agreement } = application;
   const [dialogRequest, setDialogRequest] = useState(null);
   useMarkThreadRead(id, timelineQuery.data.items[0]?.sequenceNumber);
 
@@ -28,11 +31,7 @@ export default function Thread({ application, timelineQuery }) {
         onDialogRequest={setDialogRequest}
       />
       <ScreenFooter>
-        {agreement.allowedActions.includes("message") ? (
-          <Composer applicationId={id} />
-        ) : (
-          <Notice tone="neutral" icon={Lock} message={CLOSURE_MESSAGES[closureReason]} />
-        )}
+        <ComposerOrNotice application={application} />
       </ScreenFooter>
       <ProposalDialogs
         request={dialogRequest}
@@ -41,4 +40,19 @@ export default function Thread({ application, timelineQuery }) {
       />
     </>
   );
+}
+
+function ComposerOrNotice({ application: { id, agreement, closureReason } }) {
+  const block = useBlockStatusQuery({ targetType: "application", targetId: id }).data?.block;
+  if (!agreement.allowedActions.includes("message")) {
+    return <Notice tone="neutral" icon={Lock} message={CLOSURE_MESSAGES[closureReason]} />;
+  }
+  if (block) {
+    return (
+      <Notice tone="neutral" icon={Ban} message={`You blocked this ${block.profileType}.`}>
+        <UnblockButton block={block} />
+      </Notice>
+    );
+  }
+  return <Composer applicationId={id} />;
 }

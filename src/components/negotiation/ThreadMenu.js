@@ -5,11 +5,14 @@ import FileText from "lucide-react-native/icons/file-text";
 import Guitar from "lucide-react-native/icons/guitar";
 import Store from "lucide-react-native/icons/store";
 import { useState } from "react";
+import { getOtherPartyName } from "../../utils/agreementText";
 import RejectApplicationDialog from "../application/RejectApplicationDialog";
 import WithdrawApplicationDialog from "../application/WithdrawApplicationDialog";
+import BlockRow from "../block/BlockRow";
 import DetailRow from "../ui/DetailRow";
 import IconButton from "../ui/IconButton";
 import Sheet from "../ui/Sheet";
+import ReportMessageRow from "./ReportMessageRow";
 
 const CLOSING_ACTIONS = {
   band: { action: "withdraw", title: "Withdraw", Confirmation: WithdrawApplicationDialog },
@@ -68,6 +71,12 @@ export default function ThreadMenu({ application }) {
               onPress={() => setIsConfirming(true)}
             />
           )}
+          <ReportMessageRow applicationId={application.id} onSent={closeMenu} />
+          <BlockRow
+            target={{ targetType: "application", targetId: application.id }}
+            name={getOtherPartyName(application.agreement)}
+            onChange={closeMenu}
+          />
           {isConfirming && <Confirmation application={application} onClose={closeMenu} />}
         </Sheet>
       )}

@@ -5,6 +5,7 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import FileText from "lucide-react-native/icons/file-text";
 import FileX from "lucide-react-native/icons/file-x";
+import Flag from "lucide-react-native/icons/flag";
 import Guitar from "lucide-react-native/icons/guitar";
 import Handshake from "lucide-react-native/icons/handshake";
 import Heart from "lucide-react-native/icons/heart";
@@ -34,6 +35,7 @@ const NOTIFICATION_ICONS = {
   gig_changed: { icon: CalendarClock, tone: "info" },
   gig_cancelled: { icon: CalendarX, tone: "danger" },
   followed_band_gig: { icon: Heart, tone: "success" },
+  report_submitted: { icon: Flag, tone: "warning" },
   content_removed: { icon: ShieldAlert, tone: "danger" },
 };
 

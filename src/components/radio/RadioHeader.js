@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes } from "../../constants/theme";
 import { useCurrentUserQuery } from "../../hooks/useAccount";
 import PreferredStylesSheet from "../account/PreferredStylesSheet";
+import ReportButton from "../report/ReportButton";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
@@ -27,10 +28,17 @@ export default function RadioHeader({ track }) {
         </Text>
       </View>
       {track && (
+        <ReportButton
+          targetType="track"
+          target={{ id: track.id, name: `${track.title} by ${track.bandName}` }}
+          style={styles.button}
+        />
+      )}
+      {track && (
         <IconButton
           icon={ListMusic}
           label="Up next"
-          style={styles.queueButton}
+          style={styles.button}
           onPress={() => setOpenSheet("queue")}
         />
       )}
@@ -50,5 +58,5 @@ export default function RadioHeader({ track }) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: 24, paddingBottom: 12 },
   titles: { flex: 1, minHeight: sizes.touchTarget },
-  queueButton: { backgroundColor: colors.card },
+  button: { backgroundColor: colors.card },
 });

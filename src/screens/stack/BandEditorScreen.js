@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import BandCreationForm from "../../components/band/BandCreationForm";
 import BandEditForm from "../../components/band/BandEditForm";
 import QueryView from "../../components/ui/QueryView";
@@ -13,7 +15,24 @@ export default function BandEditorScreen({ route }) {
 
 function ExistingBandEditor({ bandId, initialSection }) {
   const bandQuery = useOwnedBandQuery(bandId);
-  if (bandQuery.data) return <BandEditForm band={bandQuery.data} initialSection={initialSection} />;
+  const navigation = useNavigation();
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // The form unmounts first, so that leaving does not ask about its unsaved changes.
+  useEffect(() => {
+    if (isDeleted) navigation.popTo("Tabs", { screen: "Bookings" });
+  }, [isDeleted, navigation]);
+
+  if (isDeleted) return <Screen />;
+  if (bandQuery.data) {
+    return (
+      <BandEditForm
+        band={bandQuery.data}
+        initialSection={initialSection}
+        onDeleted={() => setIsDeleted(true)}
+      />
+    );
+  }
   return (
     <Screen>
       <ScreenHeader title="Edit band" />

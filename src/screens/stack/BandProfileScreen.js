@@ -3,6 +3,7 @@ import Share from "lucide-react-native/icons/share";
 import HeroScreen from "../../components/artwork/HeroScreen";
 import BandProfileHeader from "../../components/band/BandProfileHeader";
 import UpcomingGigList from "../../components/gig/UpcomingGigList";
+import ReportOrBlockMenu from "../../components/report/ReportOrBlockMenu";
 import IconButton from "../../components/ui/IconButton";
 import { useBandProfileQuery, useOwnedBandsQuery } from "../../hooks/useBands";
 import useShareLink from "../../hooks/useShareLink";
@@ -27,8 +28,10 @@ export default function BandProfileScreen({ navigation, route }) {
 
   const actions = (
     <>
-      {isOwner && (
+      {isOwner ? (
         <IconButton icon={Pencil} label="Edit band" variant="floating" onPress={openEditor} />
+      ) : (
+        <ReportOrBlockMenu profileType="band" profile={band} />
       )}
       <IconButton icon={Share} label="Share" variant="floating" onPress={shareBand} />
     </>

@@ -1,6 +1,7 @@
 import Share from "lucide-react-native/icons/share";
 import HeroScreen from "../../components/artwork/HeroScreen";
 import GigOverview from "../../components/gigDetail/GigOverview";
+import ReportButton from "../../components/report/ReportButton";
 import IconButton from "../../components/ui/IconButton";
 import { useGig } from "../../hooks/useGigs";
 import { usePlans } from "../../hooks/usePlans";
@@ -30,12 +31,19 @@ export default function GigDetailScreen({ route }) {
     });
   }
 
+  const actions = gig && (
+    <>
+      <ReportButton
+        targetType="gig"
+        target={{ id: gig.id, name: `${gig.bandName} at ${gig.placeName}` }}
+        variant="floating"
+      />
+      <IconButton icon={Share} label="Share" variant="floating" onPress={shareGig} />
+    </>
+  );
+
   return (
-    <HeroScreen
-      query={query}
-      title={gig?.bandName ?? "Gig"}
-      actions={<IconButton icon={Share} label="Share" variant="floating" onPress={shareGig} />}
-    >
+    <HeroScreen query={query} title={gig?.bandName ?? "Gig"} actions={actions}>
       {(scrollProps) => (
         <GigOverview key={gig.id} gig={gig} onRefresh={query.refetch} {...scrollProps} />
       )}

@@ -2,6 +2,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import HeroScreen from "../../components/artwork/HeroScreen";
 import UpcomingGigList from "../../components/gig/UpcomingGigList";
+import ReportOrBlockMenu from "../../components/report/ReportOrBlockMenu";
 import IconButton from "../../components/ui/IconButton";
 import VenueOverview from "../../components/venue/VenueOverview";
 import useShareLink from "../../hooks/useShareLink";
@@ -20,13 +21,15 @@ export default function VenueProfileScreen({ navigation, route }) {
 
   const actions = (
     <>
-      {managedVenue?.allowedActions.includes("edit") && (
+      {managedVenue?.allowedActions.includes("edit") ? (
         <IconButton
           icon={Pencil}
           label="Edit venue"
           variant="floating"
           onPress={() => navigation.navigate("VenueEditor", { venueId })}
         />
+      ) : (
+        <ReportOrBlockMenu profileType="venue" profile={query.data} />
       )}
       <IconButton icon={Share} label="Share" variant="floating" onPress={shareVenue} />
     </>

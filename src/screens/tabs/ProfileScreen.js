@@ -1,10 +1,13 @@
+import Settings from "lucide-react-native/icons/settings";
 import Trophy from "lucide-react-native/icons/trophy";
 import AccountGate from "../../components/account/AccountGate";
 import ListenerCard from "../../components/account/ListenerCard";
 import RoleSection from "../../components/account/RoleSection";
+import ModerationSection from "../../components/moderation/ModerationSection";
 import BadgeGrid from "../../components/rank/BadgeGrid";
 import RankCard from "../../components/rank/RankCard";
 import RankSkeleton from "../../components/skeletons/RankSkeleton";
+import IconButton from "../../components/ui/IconButton";
 import QueryView from "../../components/ui/QueryView";
 import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
@@ -13,10 +16,16 @@ import SectionLabel from "../../components/ui/SectionLabel";
 import { useCurrentUserQuery } from "../../hooks/useAccount";
 import { useProgressQuery } from "../../hooks/useCheckIns";
 
-export default function ProfileScreen() {
+export default function ProfileScreen({ navigation }) {
   return (
     <Screen>
-      <ScreenHeader isTab title="Profile" />
+      <ScreenHeader isTab title="Profile">
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          onPress={() => navigation.navigate("Settings")}
+        />
+      </ScreenHeader>
       <AccountGate
         icon={Trophy}
         title="Make every gig count"
@@ -49,6 +58,7 @@ function AccountProfile() {
       {({ user, progress }) => (
         <ScreenScrollView onRefresh={query.refetch}>
           <RankCard displayName={user.displayName} progress={progress} />
+          {user.roles.includes("moderator") && <ModerationSection />}
           <SectionLabel>Badges</SectionLabel>
           <BadgeGrid badges={progress.badges} />
           <RoleSection roles={user.roles} />

@@ -182,6 +182,7 @@ def upgrade() -> None:
                 "gig_changed",
                 "gig_cancelled",
                 "followed_band_gig",
+                "report_submitted",
                 "content_removed",
                 name="notificationtype",
                 native_enum=False,
@@ -211,6 +212,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("application_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_notifications_batch_id"), "notifications", ["batch_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_gig_id"),
+        "notifications",
+        ["gig_id"],
+        unique=False,
+        postgresql_where=sa.text("gig_id IS NOT NULL"),
+    )
     op.create_index(
         op.f("ix_notifications_user_id"),
         "notifications",
@@ -394,6 +402,7 @@ def upgrade() -> None:
         ["state", "created_at", "id"],
         unique=False,
     )
+    op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
     op.create_index(
         op.f("ix_reports_target_id_reporter_id"),
         "reports",
@@ -916,6 +925,7 @@ def downgrade() -> None:
         table_name="reports",
         postgresql_where=sa.text("state = 'open'"),
     )
+    op.drop_index(op.f("ix_reports_target_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_state_created_at_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_author_id"), table_name="reports")
@@ -942,6 +952,11 @@ def downgrade() -> None:
         op.f("ix_notifications_user_id"),
         table_name="notifications",
         postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notifications_gig_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("gig_id IS NOT NULL"),
     )
     op.drop_index(op.f("ix_notifications_batch_id"), table_name="notifications")
     op.drop_index(

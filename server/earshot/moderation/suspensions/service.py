@@ -6,7 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.deactivation import deactivate_user
 from earshot.accounts.models import User, UserState
-from earshot.bookings.withdrawals import withdraw_unsigned_bookings
+from earshot.bands.models import Band
+from earshot.bookings import withdrawals
+from earshot.bookings.models import Application, Slot
 from earshot.core.database import lock_rows
 from earshot.core.errors import NotFoundError
 from earshot.core.pagination import Page, PageRequest, fetch_page
@@ -19,7 +21,9 @@ logger = structlog.get_logger()
 async def suspend_user(session: AsyncSession, user_id: UUID, reason: ReportReason) -> None:
     """Suspend an active account under `lock_accounts`. Its signed agreements stay active."""
     await deactivate_user(session, await session.get_one(User, user_id), UserState.SUSPENDED)
-    await withdraw_unsigned_bookings(session, user_id)
+    await withdrawals.withdraw_open_slots(session, Slot.publisher_id == user_id)
+    await withdrawals.withdraw_open_applications(session, Application.band_user_id == user_id)
+    await withdrawals.cancel_upcoming_listings(session, Band.owner_id == user_id)
     session.add(Suspension(user_id=user_id, reason=reason))
 
 

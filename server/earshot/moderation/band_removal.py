@@ -5,7 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band, Follow, RiderItem, Track
 from earshot.bands.tracks import delete_track
+from earshot.bookings import withdrawals
 from earshot.bookings.models import Application, DeclinedOffer
+from earshot.bookings.negotiation_models import Agreement
 from earshot.core.clock import get_current_time
 from earshot.core.file_storage import FileStorage
 from earshot.gigs.models import Gig, GigSource
@@ -26,8 +28,20 @@ ERASED_BAND_VALUES = {
 ERASED_PLACE_NAME = "Deleted place"
 
 
-async def erase_band(session: AsyncSession, storage: FileStorage, band: Band) -> None:
-    """Erase a locked band. End its bookings afterwards, so that no new notification names it."""
+async def remove_band(
+    session: AsyncSession, storage: FileStorage, band: Band, cancel_reason: str
+) -> None:
+    """Erase the band and end its bookings. The caller holds `lock_accounts` for its owner."""
+    # Erasure comes first, so that the notifications of the cancellations carry no name.
+    await _erase_band(session, storage, band)
+    await withdrawals.withdraw_open_applications(session, Application.band_id == band.id)
+    await withdrawals.cancel_upcoming_listings(session, Band.id == band.id)
+    await withdrawals.cancel_future_agreements(
+        session, Application.band_user_id, Agreement.band_id == band.id, cancel_reason
+    )
+
+
+async def _erase_band(session: AsyncSession, storage: FileStorage, band: Band) -> None:
     for name, value in ERASED_BAND_VALUES.items():
         setattr(band, name, value)
     band.removed_at = get_current_time()

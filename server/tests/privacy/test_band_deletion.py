@@ -1,0 +1,30 @@
+from tests.support.factories import create_band
+from tests.support.negotiations import create_booking, create_signed_booking
+from tests.support.responses import get_refusal
+
+
+async def test_deletion_keeps_the_owners_other_bands(app, session):
+    booking = await create_booking(app, session)
+    client = booking.band_actor.client
+    await create_band(session, booking.band_actor.user, name="Night Ferry")
+
+    await client.delete(f"/bands/{booking.band.id}")
+
+    bands = (await client.get("/me/bands")).json()["items"]
+    assert [band["name"] for band in bands] == ["Night Ferry"]
+
+
+async def test_band_with_a_signed_agreement_cannot_be_deleted(app, session):
+    booking = await create_signed_booking(app, session)
+
+    response = await booking.band_actor.client.delete(f"/bands/{booking.band.id}")
+
+    assert get_refusal(response) == (409, "band_booked")
+
+
+async def test_another_user_cannot_delete_the_band(app, session):
+    booking = await create_booking(app, session)
+
+    response = await booking.venue_actor.client.delete(f"/bands/{booking.band.id}")
+
+    assert get_refusal(response) == (403, "forbidden")

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from "react-native";
+import Card from "../ui/Card";
+import IconSquare from "../ui/IconSquare";
+import Row from "../ui/Row";
+import Text from "../ui/Text";
+
+/** @param {{statements: {icon: Function, tone?: string, title: string, text: string}[]}} props */
+export default function StatementCard({ statements }) {
+  return (
+    <Card style={styles.card}>
+      {statements.map(({ icon, tone, title, text }) => (
+        <Row key={title} gap={12} style={styles.statement}>
+          <IconSquare icon={icon} tone={tone} />
+          <View style={styles.text}>
+            <Text variant="subheading">{title}</Text>
+            <Text>{text}</Text>
+          </View>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 20 },
+  statement: { alignItems: "flex-start" },
+  text: { flex: 1, gap: 2 },
+});

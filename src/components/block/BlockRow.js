@@ -1,0 +1,44 @@
+import Ban from "lucide-react-native/icons/ban";
+import { useState } from "react";
+import { useBlockMutation, useBlockStatusQuery } from "../../hooks/useBlocks";
+import DetailRow from "../ui/DetailRow";
+import Dialog from "../ui/Dialog";
+import UnblockButton from "./UnblockButton";
+
+/** @param {{target: import("../../lib/apiTypes").BlockTarget, name: string}} props */
+export default function BlockRow({ target, name, onChange }) {
+  const block = useBlockStatusQuery(target).data?.block;
+  const blocking = useBlockMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  if (block) {
+    return (
+      <DetailRow icon={Ban} tone="neutral" title="Blocked" subtitle="They can't contact you">
+        <UnblockButton block={block} onSuccess={onChange} />
+      </DetailRow>
+    );
+  }
+  return (
+    <>
+      <DetailRow
+        icon={Ban}
+        tone="danger"
+        title="Block"
+        subtitle="Stop their messages, offers and applications"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <Dialog
+          icon={Ban}
+          tone="danger"
+          title={`Block ${name}?`}
+          message="Messages, offers and applications stop in both directions. Signed agreements still stand, and you'll hear if one is cancelled. We won't notify them."
+          confirmLabel="Block them"
+          isBusy={blocking.isPending}
+          onConfirm={() => blocking.mutate(target, { onSuccess: onChange })}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

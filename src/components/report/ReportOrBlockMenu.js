@@ -1,0 +1,59 @@
+import Flag from "lucide-react-native/icons/flag";
+import Music from "lucide-react-native/icons/music";
+import { useState } from "react";
+import useRequireAccount from "../../hooks/useRequireAccount";
+import { formatTrackTime } from "../../utils/trackTime";
+import BlockRow from "../block/BlockRow";
+import IconButton from "../ui/IconButton";
+import Sheet from "../ui/Sheet";
+import ReportPickerRow from "./ReportPickerRow";
+import ReportRow from "./ReportRow";
+
+function describeTrack({ id, title, durationSec }) {
+  return { id, name: title, caption: formatTrackTime(durationSec) };
+}
+
+/** @param {{profileType: "band" | "venue"}} props `profile` is that band's or venue's public profile. */
+export default function ReportOrBlockMenu({ profileType, profile }) {
+  const requireAccount = useRequireAccount();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeMenu = () => setIsOpen(false);
+  const hasOwner = profileType === "band" || profile.verified;
+  const title = hasOwner ? "Report or block" : "Report";
+
+  return (
+    <>
+      <IconButton
+        icon={Flag}
+        label={title}
+        variant="floating"
+        onPress={() => requireAccount(() => setIsOpen(true))}
+      />
+      {isOpen && (
+        <Sheet title={title} subtitle={profile.name} onClose={closeMenu}>
+          <ReportRow
+            targetType={profileType}
+            target={profile}
+            subtitle="Its name, photo, details or conduct"
+            onSent={closeMenu}
+          />
+          {profileType === "band" && (
+            <ReportPickerRow
+              targetType="track"
+              targetIcon={Music}
+              targets={profile.tracks.map(describeTrack)}
+              onSent={closeMenu}
+            />
+          )}
+          {hasOwner && (
+            <BlockRow
+              target={{ targetType: profileType, targetId: profile.id }}
+              name={profile.name}
+              onChange={closeMenu}
+            />
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

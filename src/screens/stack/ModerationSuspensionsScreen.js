@@ -1,0 +1,62 @@
+import UserX from "lucide-react-native/icons/user-x";
+import { useState } from "react";
+import LiftSuspensionDialog from "../../components/moderation/LiftSuspensionDialog";
+import Card from "../../components/ui/Card";
+import DetailRow from "../../components/ui/DetailRow";
+import EmptyResultView from "../../components/ui/EmptyResultView";
+import PagedList from "../../components/ui/PagedList";
+import Row from "../../components/ui/Row";
+import Screen from "../../components/ui/Screen";
+import ScreenHeader from "../../components/ui/ScreenHeader";
+import StatusPill from "../../components/ui/StatusPill";
+import Text from "../../components/ui/Text";
+import TextButton from "../../components/ui/TextButton";
+import { getReportReasonName } from "../../constants/reportReasons";
+import { useSuspensionsQuery } from "../../hooks/useReports";
+import { formatInstant } from "../../utils/dateFormats";
+
+export default function ModerationSuspensionsScreen() {
+  const query = useSuspensionsQuery();
+  const [userToRestore, setUserToRestore] = useState(null);
+
+  return (
+    <Screen>
+      <ScreenHeader title="Suspended accounts" subtitle="Moderation" />
+      <PagedList
+        query={query}
+        keyExtractor={({ user }) => user.id}
+        emptyView={
+          <EmptyResultView
+            icon={UserX}
+            title="Nobody is suspended"
+            message="An account that's suspended from a report stays here until you lift it."
+          />
+        }
+        renderItem={({ item }) => (
+          <SuspensionCard suspension={item} onLift={() => setUserToRestore(item.user)} />
+        )}
+      />
+      {userToRestore && (
+        <LiftSuspensionDialog user={userToRestore} onClose={() => setUserToRestore(null)} />
+      )}
+    </Screen>
+  );
+}
+
+function SuspensionCard({ suspension: { user, reason, createdAt }, onLift }) {
+  return (
+    <Card>
+      <DetailRow icon={UserX} tone="danger" title={user.displayName} subtitle={user.email}>
+        <TextButton
+          label="Lift"
+          aria-label={`Lift the suspension of ${user.displayName}`}
+          onPress={onLift}
+        />
+      </DetailRow>
+      <Row wraps>
+        <StatusPill label={getReportReasonName(reason)} tone="warning" />
+        <Text variant="caption">Since {formatInstant(createdAt)}</Text>
+      </Row>
+    </Card>
+  );
+}
