@@ -4,7 +4,7 @@ from sqlalchemy import func, select
 
 from earshot.core.models import Base
 from earshot.places.models import Place
-from tests.support.accounts import create_auth_headers, create_user
+from tests.support.accounts import create_user
 from tests.support.commands import run_command
 
 
@@ -27,12 +27,12 @@ async def test_migrate_is_idempotent(session, database_url):
     assert await session.scalar(select(func.count(Place.id))) == 52_595
 
 
-async def test_grant_moderator_applies_to_an_existing_token(client, session, database_url):
-    headers = await create_auth_headers(session, await create_user(session, email="a@example.com"))
+async def test_grant_moderator_applies_to_an_existing_token(create_client, session, database_url):
+    client = await create_client(await create_user(session, email="a@example.com"))
 
     await run_command(database_url, "grant-moderator", "A@Example.com")
 
-    assert "moderator" in (await client.get("/me", headers=headers)).json()["roles"]
+    assert "moderator" in (await client.get("/me")).json()["roles"]
 
 
 async def test_grant_moderator_names_an_unknown_email(database, database_url):

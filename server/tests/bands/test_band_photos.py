@@ -16,11 +16,9 @@ ROTATED_90_DEGREES = 6
 
 
 @pytest.fixture
-def post_photo(client, band, owner_headers):
-    return lambda content: client.post(
-        f"/bands/{band.id}/photo",
-        files={"photo": ("licence.jpg", content, "image/jpeg")},
-        headers=owner_headers,
+def post_photo(band, band_client):
+    return lambda content: band_client.post(
+        f"/bands/{band.id}/photo", files={"photo": ("licence.jpg", content, "image/jpeg")}
     )
 
 
@@ -112,11 +110,9 @@ async def test_parallel_uploads_leave_only_the_current_photo(client, band, post_
     assert [f"/media/photos/{path.name}" for path in list_stored_files(settings)] == [photo_url]
 
 
-async def test_deleting_the_photo_deletes_its_file(
-    client, band, owner_headers, post_photo, settings
-):
+async def test_deleting_the_photo_deletes_its_file(band, band_client, post_photo, settings):
     await post_photo(build_photo())
 
-    response = await client.delete(f"/bands/{band.id}/photo", headers=owner_headers)
+    response = await band_client.delete(f"/bands/{band.id}/photo")
 
     assert (response.json()["photoUrl"], list_stored_files(settings)) == (None, [])

@@ -27,8 +27,8 @@ async def test_removed_band_has_no_profile(client, session, band):
     assert get_refusal(await client.get(f"/bands/{band.id}")) == (404, "not_found")
 
 
-async def test_band_of_a_suspended_owner_has_no_profile(client, session, owner, band):
-    owner.state = UserState.SUSPENDED
+async def test_band_of_a_suspended_owner_has_no_profile(client, session, band_owner, band):
+    band_owner.state = UserState.SUSPENDED
     await session.commit()
 
     assert get_refusal(await client.get(f"/bands/{band.id}")) == (404, "not_found")

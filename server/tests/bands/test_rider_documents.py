@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.factories import create_venue
+from tests.support.venues import create_venue
 
 RIDER_ITEMS = [
     {"category": "PA", "name": "Floor monitor", "required": True, "quantity": 2},
@@ -12,10 +12,10 @@ RIDER_ITEMS = [
 
 
 @pytest.fixture
-async def get_rider(client, band, owner_headers):
-    await client.patch(f"/bands/{band.id}", json={"riderItems": RIDER_ITEMS}, headers=owner_headers)
+async def get_rider(band, band_client):
+    await band_client.patch(f"/bands/{band.id}", json={"riderItems": RIDER_ITEMS})
     url = f"/bands/{band.id}/rider"
-    return lambda **params: client.get(url, params=params, headers=owner_headers)
+    return lambda **params: band_client.get(url, params=params)
 
 
 async def test_rider_without_a_venue_has_no_coverage(get_rider):
@@ -24,8 +24,8 @@ async def test_rider_without_a_venue_has_no_coverage(get_rider):
     assert response.json()["items"] == [item | {"coverage": None} for item in RIDER_ITEMS]
 
 
-async def test_rider_marks_what_a_venue_covers(session, owner, get_rider):
-    venue = await create_venue(session, owner, gear=["1 wedge", "D.I."])
+async def test_rider_marks_what_a_venue_covers(session, band_owner, get_rider):
+    venue = await create_venue(session, band_owner, gear=["1 wedge", "D.I."])
 
     response = await get_rider(venueId=venue.id)
 

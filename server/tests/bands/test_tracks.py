@@ -2,9 +2,7 @@ import asyncio
 
 import pytest
 
-from earshot.bands.models import Track
-from tests.support.accounts import create_auth_headers, create_user
-from tests.support.factories import create_band
+from tests.support.bands import create_band, create_track
 from tests.support.media_files import (
     build_mp3,
     build_mp4,
@@ -18,12 +16,11 @@ EMPTY_ID3_TAG = b"ID3\x04\x00\x00\x00\x00\x00\x00"
 
 
 @pytest.fixture
-def post_track(client, band, owner_headers):
-    return lambda content=WAV_CONTENT, title="Harbour Static": client.post(
+def post_track(band, band_client):
+    return lambda content=WAV_CONTENT, title="Harbour Static": band_client.post(
         f"/bands/{band.id}/tracks",
         data={"title": title, "style": "indie"},
         files={"audio": ("song.mp3", content, "audio/mpeg")},
-        headers=owner_headers,
     )
 
 
@@ -106,11 +103,8 @@ async def test_oversized_track_names_the_limit(post_track):
 
 
 async def test_track_limit_holds_under_parallel_uploads(session, band, post_track, settings):
-    session.add_all(
-        Track(band_id=band.id, title="Demo", style="rock", audio_key="absent", duration_sec=3)
-        for _ in range(19)
-    )
-    await session.commit()
+    for _ in range(19):
+        await create_track(session, band)
 
     responses = await asyncio.gather(*(post_track() for _ in range(6)))
 
@@ -118,20 +112,18 @@ async def test_track_limit_holds_under_parallel_uploads(session, band, post_trac
     assert len(list_stored_files(settings)) == 1
 
 
-async def test_deleted_track_is_no_longer_served(client, band, owner_headers, post_track):
+async def test_deleted_track_is_no_longer_served(client, band, band_client, post_track):
     track = (await post_track()).json()
 
-    await client.delete(f"/bands/{band.id}/tracks/{track['id']}", headers=owner_headers)
+    await band_client.delete(f"/bands/{band.id}/tracks/{track['id']}")
 
     assert (await client.get(track["audioUrl"])).status_code == 404
 
 
-async def test_track_cannot_be_deleted_through_another_band(client, session, post_track):
+async def test_track_cannot_be_deleted_through_another_band(user, user_client, session, post_track):
     track = (await post_track()).json()
-    other_owner = await create_user(session)
-    other_band = await create_band(session, other_owner)
-    headers = await create_auth_headers(session, other_owner)
+    other_band = await create_band(session, user)
 
-    response = await client.delete(f"/bands/{other_band.id}/tracks/{track['id']}", headers=headers)
+    response = await user_client.delete(f"/bands/{other_band.id}/tracks/{track['id']}")
 
     assert response.status_code == 404

@@ -1,7 +1,6 @@
-from httpx import ASGITransport, AsyncClient
-
 from dev.databases import build_database_url
 from earshot.main import create_app
+from tests.support.clients import create_guest_client
 from tests.support.responses import get_refusal
 
 
@@ -30,7 +29,6 @@ async def test_oversized_json_body_names_the_limit(client):
 
 async def test_health_returns_503_without_a_database(settings):
     settings.database_url = build_database_url("earshot_absent_database")
-    transport = ASGITransport(create_app(settings))
+    client = create_guest_client(create_app(settings))
 
-    async with AsyncClient(transport=transport, base_url="http://testserver") as client:
-        assert get_refusal(await client.get("/health")) == (503, "database_unavailable")
+    assert get_refusal(await client.get("/health")) == (503, "database_unavailable")

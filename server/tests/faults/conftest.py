@@ -1,29 +1,23 @@
 import pytest
 
 from tests.support.accounts import create_token
-from tests.support.negotiations import create_negotiation
 from tests.support.smtp_server import SmtpServer
 
 
 @pytest.fixture
-async def booking(app, session):
-    return await create_negotiation(app, session)
+async def band_token(session, negotiation):
+    return await create_token(session, negotiation.band_actor.user)
 
 
 @pytest.fixture
-async def band_token(session, booking):
-    return await create_token(session, booking.band_actor.user)
+async def venue_token(session, negotiation):
+    return await create_token(session, negotiation.venue_actor.user)
 
 
 @pytest.fixture
-async def venue_token(session, booking):
-    return await create_token(session, booking.venue_actor.user)
-
-
-@pytest.fixture
-async def sign_agreement(booking):
+async def sign_agreement(negotiation):
     """Return a function that signs the booking's first proposal through a running server."""
-    agreement = await booking.band_actor.get_agreement()
+    agreement = await negotiation.band_actor.get_agreement()
 
     async def post_signature(server, token):
         return await server.http.post(

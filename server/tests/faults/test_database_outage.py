@@ -4,7 +4,8 @@ import pytest
 
 from earshot import main
 from tests.support.database_proxy import DatabaseProxy
-from tests.support.notifications import block_notification_inserts, send_notification
+from tests.support.notifications import send_notification
+from tests.support.races import block_notification_inserts
 from tests.support.responses import get_refusal
 from tests.support.servers import serve_app
 from tests.support.sockets import (
@@ -60,10 +61,10 @@ async def test_server_that_starts_during_an_outage_recovers(proxied_app, proxy, 
 
 
 async def test_outage_during_signing_gives_an_error_and_stores_nothing(
-    server, proxy, database, booking, band_token, sign_agreement
+    server, proxy, database, negotiation, band_token, sign_agreement
 ):
-    await booking.venue_actor.sign_agreement()
-    expected_agreement = await booking.band_actor.get_agreement()
+    await negotiation.venue_actor.sign_agreement()
+    expected_agreement = await negotiation.band_actor.get_agreement()
 
     async with block_notification_inserts(database) as wait_for_blocked_insert:
         request_task = asyncio.create_task(sign_agreement(server, band_token))
@@ -71,7 +72,7 @@ async def test_outage_during_signing_gives_an_error_and_stores_nothing(
         proxy.start_outage()
 
     assert get_refusal(await request_task) == (503, "database_unavailable")
-    assert await booking.band_actor.get_agreement() == expected_agreement
+    assert await negotiation.band_actor.get_agreement() == expected_agreement
 
 
 async def test_socket_authentication_during_an_outage_is_retryable(server, proxy, band_token):
@@ -83,18 +84,18 @@ async def test_socket_authentication_during_an_outage_is_retryable(server, proxy
     assert await receive_closure(socket) == (1013, "database_unavailable")
 
 
-async def test_message_during_an_outage_gets_a_clear_error(server, proxy, booking, band_token):
+async def test_message_during_an_outage_gets_a_clear_error(server, proxy, negotiation, band_token):
     socket = await server.open_authenticated_socket(band_token)
     proxy.start_outage()
 
-    client_message_id = await send_message_frame(socket, booking.application, "Hello")
+    client_message_id = await send_message_frame(socket, negotiation.application, "Hello")
 
     frame = await receive_frame(socket, "error")
     assert (frame["code"], frame["clientMessageId"]) == ("database_unavailable", client_message_id)
 
 
 async def test_delivery_resumes_on_open_sockets_after_an_outage(
-    server, proxy, booking, band_token, venue_token
+    server, proxy, negotiation, band_token, venue_token
 ):
     band_socket = await server.open_authenticated_socket(band_token)
     venue_socket = await server.open_authenticated_socket(venue_token)
@@ -102,7 +103,7 @@ async def test_delivery_resumes_on_open_sockets_after_an_outage(
     proxy.end_outage()
     await receive_frame(venue_socket, "resync")
 
-    await send_message_frame(band_socket, booking.application, "After")
+    await send_message_frame(band_socket, negotiation.application, "After")
 
     assert (await receive_message(venue_socket))["body"] == "After"
 
@@ -119,9 +120,9 @@ async def test_session_revoked_during_an_outage_closes_its_socket(
     assert await receive_closure(socket) == (1008, "unauthenticated")
 
 
-async def test_jobs_resume_after_an_outage(server, proxy, database, mailer, booking):
+async def test_jobs_resume_after_an_outage(server, proxy, database, mailer, negotiation):
     proxy.start_outage()
-    await send_notification(database, booking.band_actor.user, title="During the outage")
+    await send_notification(database, negotiation.band_actor.user, title="During the outage")
 
     proxy.end_outage()
 

@@ -1,4 +1,4 @@
-"""Each test sends requests in parallel to a worker in this process and to one in another."""
+"""One worker runs in this process and one in another, so that a test chooses each one."""
 
 import asyncio
 from uuid import uuid4
@@ -6,20 +6,22 @@ from uuid import uuid4
 import pytest
 
 from earshot.accounts.sign_in_codes import EMAIL_RATE_LIMITS, IP_ADDRESS_RATE_LIMIT
-from earshot.bands.models import Track
 from earshot.bands.service import BAND_CREATION_LIMIT
+from earshot.bookings.negotiations.messages import MESSAGE_RATE_LIMIT
 from earshot.bookings.slots.service import SLOT_PUBLICATION_LIMIT
 from earshot.core.rate_limits import consume_rate_limit
 from earshot.gigs.listings.service import LISTING_LIMIT
 from earshot.venues.service import VENUE_CREATION_LIMIT
 from tests.routes.cases import BAND_FIELDS, GIG_FIELDS, VENUE_FIELDS
-from tests.support.accounts import create_auth_headers, create_user
-from tests.support.factories import create_band, create_verified_venue
+from tests.support.accounts import create_auth_headers
+from tests.support.bands import create_band, create_track
+from tests.support.booking_requests import build_local_time, publish_slot
 from tests.support.media_files import build_wav
 from tests.support.servers import run_server_process
 from tests.support.settings import build_test_settings
-from tests.support.slot_requests import build_local_time, publish_slot
 from tests.support.smtp_server import SmtpServer
+from tests.support.sockets import receive_frame, receive_message, send_message_frame
+from tests.support.venues import create_verified_venue
 
 
 @pytest.fixture(scope="module")
@@ -29,18 +31,14 @@ async def other_worker(migrated_database, database_url, tmp_path_factory):
         SmtpServer() as smtp_server,
         run_server_process(smtp_server.apply_to_settings(settings)) as (_, server),
     ):
-        yield server.http
-
-
-@pytest.fixture
-async def user(session):
-    return await create_user(session)
+        yield server
 
 
 @pytest.fixture
 async def workers(client, other_worker, session, user):
-    client.headers = other_worker.headers = await create_auth_headers(session, user)
-    return client, other_worker
+    """A signed-in HTTP client of each worker."""
+    client.headers = other_worker.http.headers = await create_auth_headers(session, user)
+    return client, other_worker.http
 
 
 async def record_uses(session, limit, subject, count):
@@ -85,11 +83,8 @@ async def test_venue_publishes_200_slots_a_day(workers, session, user):
 async def test_band_holds_20_tracks(workers, session, user):
     band = await create_band(session, user)
     fields = {"title": "Tide", "style": "indie"}
-    session.add_all(
-        Track(**fields, band_id=band.id, audio_key="tracks/a.wav", duration_sec=1)
-        for _ in range(19)
-    )
-    await session.commit()
+    for _ in range(19):
+        await create_track(session, band)
 
     statuses = await gather_statuses(
         worker.post(f"/bands/{band.id}/tracks", data=fields, files={"audio": build_wav()})
@@ -140,3 +135,42 @@ async def test_repeated_request_publishes_one_slot(workers, session, user):
 
     [slot] = (await workers[0].get(f"/venues/{venue.id}/slots")).json()["items"]
     assert {response.json()["id"] for response in responses} == {slot["id"]}
+
+
+async def test_code_limit_holds_across_workers(workers):
+    statuses = await gather_statuses(
+        worker.post("/auth/code", json={"email": "a@example.com"}) for worker in workers * 3
+    )
+
+    assert statuses == [204] + [429] * 5
+
+
+async def test_message_limit_holds_across_workers(
+    server, other_worker, session, negotiation, band_token
+):
+    sockets = [
+        await worker.open_authenticated_socket(band_token) for worker in (server, other_worker)
+    ]
+    used_count = MESSAGE_RATE_LIMIT.max_count - len(sockets)
+    await record_uses(session, MESSAGE_RATE_LIMIT, negotiation.band_actor.user.id, used_count)
+    for socket in sockets:
+        await send_message_frame(socket, negotiation.application, "Hello")
+        await receive_message(sockets[0])
+
+    await send_message_frame(sockets[0], negotiation.application, "One too many")
+
+    assert (await receive_frame(sockets[0], "error"))["code"] == "rate_limited"
+
+
+async def test_every_event_type_reaches_the_other_worker(other_worker, negotiation, venue_token):
+    socket = await other_worker.open_authenticated_socket(venue_token)
+
+    await negotiation.band_actor.send_message("Hello")
+    assert (await receive_message(socket))["body"] == "Hello"
+    assert (await receive_frame(socket, "notification.new"))["notification"]["type"] == "message"
+
+    await negotiation.band_actor.sign_agreement()
+    assert (await receive_frame(socket, "agreement.updated"))["agreement"]["bandSignedAt"]
+
+    await negotiation.band_actor.send_counter_proposal(fee="475.00")
+    assert (await receive_frame(socket, "proposal.new"))["proposal"]["fee"] == "475.00"

@@ -30,22 +30,24 @@ async def test_code_request_succeeds_as_soon_as_the_outage_ends(client, smtp_ser
     assert smtp_server.recipients == ["noor@example.com"]
 
 
-async def test_signing_succeeds_during_an_outage(booking):
-    response = await booking.sign_by_both_parties()
+async def test_signing_succeeds_during_an_outage(negotiation):
+    response = await negotiation.sign_by_both_parties()
 
     assert response.json()["state"] == "active"
 
 
 async def test_cancellation_email_is_sent_after_the_outage(
-    database, mailer, smtp_server, booking, time_machine
+    database, mailer, smtp_server, negotiation, time_machine
 ):
-    await booking.sign_by_both_parties()
-    await booking.band_actor.cancel_agreement()
-    [notification] = await booking.venue_actor.list_notifications("agreement_cancelled")
+    await negotiation.sign_by_both_parties()
+    await negotiation.band_actor.cancel_agreement()
+    [notification] = await negotiation.venue_actor.list_notifications("agreement_cancelled")
     await send_due_emails(database, mailer)
     smtp_server.end_outage()
     time_machine.move_to(timedelta(seconds=FIRST_RETRY_DELAY_SECONDS))
 
     await send_due_emails(database, mailer)
 
-    assert smtp_server.count_messages(booking.venue_actor.user.email, notification["title"]) == 1
+    assert (
+        smtp_server.count_messages(negotiation.venue_actor.user.email, notification["title"]) == 1
+    )

@@ -2,17 +2,14 @@ import pytest
 from sqlalchemy import select
 
 from earshot.venues.models import VenueClaim
-from tests.support.accounts import create_user
-from tests.support.claims import post_claim
-from tests.support.factories import create_venue
 from tests.support.responses import get_refusal
+from tests.support.venues import create_venue, post_claim
 
 
 @pytest.fixture
-async def upload_proof(client, session):
-    user = await create_user(session)
+async def upload_proof(user, user_client, session):
     venue = await create_venue(session, user)
-    return lambda: post_claim(client, session, venue, user)
+    return lambda: post_claim(user_client, venue)
 
 
 @pytest.fixture(autouse=True)

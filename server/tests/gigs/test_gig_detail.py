@@ -5,18 +5,14 @@ import pytest
 from earshot.core.clock import get_current_time
 from earshot.gigs.models import GigState
 from tests.support.accounts import create_user
-from tests.support.factories import create_band, create_gig, create_verified_venue
+from tests.support.bands import create_band
+from tests.support.gigs import create_gig
 from tests.support.responses import get_refusal
 
 
 @pytest.fixture
 async def band(session):
     return await create_band(session, await create_user(session), photo_key="photos/band.jpg")
-
-
-@pytest.fixture
-async def venue(session):
-    return await create_verified_venue(session, await create_user(session))
 
 
 async def list_gig_ids(client, path):

@@ -8,7 +8,7 @@ from earshot.core.clock import get_current_time
 from earshot.core.rate_limits import RateLimitCounter
 from earshot.jobs.definitions import build_jobs
 from tests.support.accounts import create_user
-from tests.support.rows import save_row
+from tests.support.database import save_row
 
 PAST = timedelta(minutes=-10)
 FUTURE = timedelta(minutes=10)

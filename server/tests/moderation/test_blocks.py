@@ -3,10 +3,10 @@ import asyncio
 import pytest
 
 from earshot.bookings.negotiations.errors import PartyUnavailableError
-from tests.support.blocks import post_block
-from tests.support.factories import create_venue, create_verified_venue
+from tests.support.moderation import post_block
 from tests.support.negotiations import create_negotiation, create_signed_booking
 from tests.support.responses import get_refusal
+from tests.support.venues import create_venue, create_verified_venue
 
 
 async def list_block_labels(client):
@@ -18,36 +18,36 @@ async def get_block(client, target_type, target):
     return (await client.get("/blocks/status", params=params)).json()["block"]
 
 
-async def test_block_response_has_no_user_id(fan_client, band):
-    response = await post_block(fan_client, "band", band)
+async def test_block_response_has_no_user_id(user_client, band):
+    response = await post_block(user_client, "band", band)
 
     assert response.json()["label"] == band.name
     assert str(band.owner_id) not in response.text
 
 
-async def test_parallel_blocks_of_one_profile_create_one_block(fan_client, band):
-    await asyncio.gather(*(post_block(fan_client, "band", band) for _ in range(3)))
+async def test_parallel_blocks_of_one_profile_create_one_block(user_client, band):
+    await asyncio.gather(*(post_block(user_client, "band", band) for _ in range(3)))
 
-    assert await list_block_labels(fan_client) == [band.name]
+    assert await list_block_labels(user_client) == [band.name]
 
 
-async def test_profiles_of_one_owner_are_listed_separately(session, fan_client, author, band):
-    venue = await create_verified_venue(session, author)
+async def test_profiles_of_one_owner_are_listed_separately(session, user_client, band_owner, band):
+    venue = await create_verified_venue(session, band_owner)
 
-    await post_block(fan_client, "band", band)
-    await post_block(fan_client, "venue", venue)
+    await post_block(user_client, "band", band)
+    await post_block(user_client, "venue", venue)
 
-    assert await list_block_labels(fan_client) == [venue.name, band.name]
+    assert await list_block_labels(user_client) == [venue.name, band.name]
 
 
 async def test_status_hides_that_another_profile_has_the_same_owner(
-    session, fan_client, author, band
+    session, user_client, band_owner, band
 ):
-    venue = await create_verified_venue(session, author)
+    venue = await create_verified_venue(session, band_owner)
 
-    await post_block(fan_client, "band", band)
+    await post_block(user_client, "band", band)
 
-    assert await get_block(fan_client, "venue", venue) is None
+    assert await get_block(user_client, "venue", venue) is None
 
 
 async def test_block_from_a_thread_shows_on_the_profile(app, session):
@@ -87,25 +87,25 @@ async def test_blocker_is_notified_of_a_cancellation(app, session):
     assert len(await booking.venue_actor.list_notifications("agreement_cancelled")) == 1
 
 
-async def test_block_of_own_band_is_refused(author_client, band):
-    assert get_refusal(await post_block(author_client, "band", band)) == (409, "own_profile")
+async def test_block_of_own_band_is_refused(band_client, band):
+    assert get_refusal(await post_block(band_client, "band", band)) == (409, "own_profile")
 
 
-async def test_block_of_unclaimed_venue_is_refused(session, fan_client, author):
-    response = await post_block(fan_client, "venue", await create_venue(session, author))
+async def test_block_of_unclaimed_venue_is_refused(session, user_client, band_owner):
+    response = await post_block(user_client, "venue", await create_venue(session, band_owner))
 
     assert get_refusal(response) == (409, "venue_unclaimed")
 
 
-async def test_block_from_another_users_thread_is_refused(app, session, fan_client):
+async def test_block_from_another_users_thread_is_refused(app, session, user_client):
     booking = await create_negotiation(app, session)
 
-    response = await post_block(fan_client, "application", booking.application)
+    response = await post_block(user_client, "application", booking.application)
 
     assert get_refusal(response) == (404, "not_found")
 
 
-async def test_blocked_user_cannot_delete_the_block(fan_client, author_client, band):
-    block = (await post_block(fan_client, "band", band)).json()
+async def test_blocked_user_cannot_delete_the_block(user_client, band_client, band):
+    block = (await post_block(user_client, "band", band)).json()
 
-    assert get_refusal(await author_client.delete(f"/blocks/{block['id']}")) == (404, "not_found")
+    assert get_refusal(await band_client.delete(f"/blocks/{block['id']}")) == (404, "not_found")

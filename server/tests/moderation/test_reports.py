@@ -5,17 +5,18 @@ import pytest
 
 from earshot.moderation.models import ReportTargetType
 from earshot.moderation.reports.submission import REPORT_LIMIT
-from tests.support.factories import create_band, create_gig, create_venue, create_verified_venue
+from tests.support.bands import create_band
+from tests.support.database import record_statements
+from tests.support.gigs import create_gig
+from tests.support.moderation import list_reports, post_decision, post_report
 from tests.support.negotiations import create_negotiation
-from tests.support.queries import record_statements
-from tests.support.reports import list_reports, post_decision, post_report
 from tests.support.responses import get_refusal
-from tests.support.user_clients import create_user_client
+from tests.support.venues import create_venue, create_verified_venue
 
 
 @pytest.fixture
-async def report(fan_client, band):
-    return (await post_report(fan_client, "band", band.id)).json()
+async def report(user_client, band):
+    return (await post_report(user_client, "band", band.id)).json()
 
 
 async def post_dismissal(client, report):
@@ -23,9 +24,9 @@ async def post_dismissal(client, report):
 
 
 async def test_moderator_sees_the_content_as_it_was_reported(
-    moderator_client, author_client, band, report
+    moderator_client, band_client, band, report
 ):
-    await author_client.patch(f"/bands/{band.id}", json={"name": "Edited Name"})
+    await band_client.patch(f"/bands/{band.id}", json={"name": "Edited Name"})
 
     [item] = await list_reports(moderator_client)
 
@@ -42,39 +43,39 @@ async def test_moderator_sees_the_reported_message(app, session, moderator_clien
     assert (item["contentTitle"], item["contentText"]) == (booking.venue.name, "Pay to play")
 
 
-async def test_message_of_another_users_thread_cannot_be_reported(app, session, fan_client):
+async def test_message_of_another_users_thread_cannot_be_reported(app, session, user_client):
     booking = await create_negotiation(app, session)
     message = await booking.venue_actor.send_message("Private")
 
-    assert get_refusal(await post_report(fan_client, "message", message.id)) == (404, "not_found")
+    assert get_refusal(await post_report(user_client, "message", message.id)) == (404, "not_found")
 
 
 @pytest.mark.parametrize("target_type", ReportTargetType)
-async def test_report_of_unknown_target_is_refused(fan_client, target_type):
-    assert get_refusal(await post_report(fan_client, target_type, uuid4())) == (404, "not_found")
+async def test_report_of_unknown_target_is_refused(user_client, target_type):
+    assert get_refusal(await post_report(user_client, target_type, uuid4())) == (404, "not_found")
 
 
-async def test_report_of_own_content_is_refused(author_client, band):
-    assert get_refusal(await post_report(author_client, "band", band.id)) == (409, "own_content")
+async def test_report_of_own_content_is_refused(band_client, band):
+    assert get_refusal(await post_report(band_client, "band", band.id)) == (409, "own_content")
 
 
-async def test_parallel_duplicate_reports_are_refused(fan_client, band):
-    responses = await asyncio.gather(*(post_report(fan_client, "band", band.id) for _ in range(2)))
+async def test_parallel_duplicate_reports_are_refused(user_client, band):
+    responses = await asyncio.gather(*(post_report(user_client, "band", band.id) for _ in range(2)))
 
     assert set(map(get_refusal, responses)) == {(201, None), (409, "already_reported")}
 
 
-async def test_reports_are_rate_limited(session, fan_client, band):
+async def test_reports_are_rate_limited(session, user_client, band):
     for _ in range(REPORT_LIMIT.max_count):
-        await post_report(fan_client, "gig", (await create_gig(session, band)).id)
+        await post_report(user_client, "gig", (await create_gig(session, band)).id)
 
-    assert get_refusal(await post_report(fan_client, "band", band.id)) == (429, "rate_limited")
+    assert get_refusal(await post_report(user_client, "band", band.id)) == (429, "rate_limited")
 
 
 async def test_moderator_is_notified_once_per_reported_content(
-    app, session, moderator_client, band, report
+    unrelated_client, session, moderator_client, band, report
 ):
-    await post_report(await create_user_client(app, session), "band", band.id)
+    await post_report(unrelated_client, "band", band.id)
 
     notifications = (await moderator_client.get("/notifications")).json()["items"]
 
@@ -97,9 +98,9 @@ async def test_decided_report_cannot_be_decided_again(moderator_client, report):
 
 
 async def test_takedown_closes_the_other_reports_of_the_content(
-    app, session, moderator_client, band, report
+    create_client, moderator_client, band, report
 ):
-    await post_report(await create_user_client(app, session), "band", band.id)
+    await post_report(await create_client(), "band", band.id)
 
     await post_decision(moderator_client, report, "take_down")
 
@@ -123,35 +124,35 @@ async def test_unavailable_action_refuses_the_whole_decision(
     ],
 )
 async def test_only_a_verified_venue_offers_revocation(
-    session, fan_client, moderator_client, author, create_target, expected_actions
+    session, user_client, moderator_client, band_owner, create_target, expected_actions
 ):
-    await post_report(fan_client, "venue", (await create_target(session, author)).id)
+    await post_report(user_client, "venue", (await create_target(session, band_owner)).id)
 
     [item] = await list_reports(moderator_client)
 
     assert item["allowedActions"] == expected_actions
 
 
-async def test_user_without_the_role_cannot_decide(fan_client, report):
-    assert get_refusal(await post_decision(fan_client, report, "suspend")) == (403, "forbidden")
+async def test_user_without_the_role_cannot_decide(user_client, report):
+    assert get_refusal(await post_decision(user_client, report, "suspend")) == (403, "forbidden")
 
 
 async def test_moderator_cannot_dismiss_a_report_of_own_content(
-    session, author, author_client, report
+    session, band_owner, band_client, report
 ):
-    author.roles = [*author.roles, "moderator"]
+    band_owner.roles = [*band_owner.roles, "moderator"]
     await session.commit()
 
-    assert get_refusal(await post_dismissal(author_client, report)) == (404, "not_found")
+    assert get_refusal(await post_dismissal(band_client, report)) == (404, "not_found")
 
 
 async def test_report_list_has_a_constant_query_count(
-    app, session, fan_client, moderator_client, author, report
+    app, session, user_client, moderator_client, band_owner, report
 ):
     with record_statements(app.state.database) as expected_statements:
         await list_reports(moderator_client)
-    await post_report(fan_client, "band", (await create_band(session, author)).id)
-    await post_report(fan_client, "venue", (await create_venue(session, author)).id)
+    await post_report(user_client, "band", (await create_band(session, band_owner)).id)
+    await post_report(user_client, "venue", (await create_venue(session, band_owner)).id)
 
     with record_statements(app.state.database) as statements:
         await list_reports(moderator_client)

@@ -1,29 +1,27 @@
 from tests.support.accounts import create_token
-from tests.support.factories import create_gig
+from tests.support.gigs import create_gig
 from tests.support.negotiations import create_negotiation, create_signed_booking
 from tests.support.responses import get_refusal
-from tests.support.servers import serve_app
 from tests.support.sockets import receive_closure
-from tests.support.user_clients import create_user_client
 
 
 async def list_suspensions(moderator_client):
     return (await moderator_client.get("/moderation/suspensions")).json()["items"]
 
 
-async def test_suspension_revokes_tokens(author_client, apply_actions, band):
+async def test_suspension_revokes_tokens(band_client, apply_actions, band):
     await apply_actions("band", band.id, "suspend")
 
-    assert get_refusal(await author_client.get("/me")) == (401, "unauthenticated")
+    assert get_refusal(await band_client.get("/me")) == (401, "unauthenticated")
 
 
-async def test_suspension_closes_sockets(app, session, apply_actions, author, band):
-    async with serve_app(app) as server:
-        socket = await server.open_authenticated_socket(await create_token(session, author))
+async def test_suspension_closes_sockets(server, session, apply_actions, band_owner, band):
+    socket = await server.open_authenticated_socket(await create_token(session, band_owner))
 
-        await apply_actions("band", band.id, "suspend")
+    await apply_actions("band", band.id, "suspend")
 
-        _close_code, error_code = await receive_closure(socket)
+    _close_code, error_code = await receive_closure(socket)
+
     assert error_code == "unauthenticated"
 
 
@@ -59,29 +57,31 @@ async def test_suspension_keeps_signed_agreements(app, session, apply_actions):
     assert (await booking.venue_actor.get_agreement())["state"] == "active"
 
 
-async def test_suspension_is_listed_with_its_reason(moderator_client, apply_actions, author, band):
+async def test_suspension_is_listed_with_its_reason(
+    moderator_client, apply_actions, band_owner, band
+):
     await apply_actions("band", band.id, "suspend")
 
     [suspension] = await list_suspensions(moderator_client)
 
-    assert (suspension["user"]["email"], suspension["reason"]) == (author.email, "spam")
+    assert (suspension["user"]["email"], suspension["reason"]) == (band_owner.email, "spam")
 
 
 async def test_lifting_restores_the_account(
-    app, session, moderator_client, apply_actions, author, band
+    create_client, moderator_client, apply_actions, band_owner, band
 ):
     await apply_actions("band", band.id, "suspend")
 
-    await moderator_client.delete(f"/moderation/suspensions/{author.id}")
+    await moderator_client.delete(f"/moderation/suspensions/{band_owner.id}")
 
-    new_client = await create_user_client(app, session, author)
+    new_client = await create_client(band_owner)
     assert (await new_client.get(f"/me/bands/{band.id}")).status_code == 200
     assert await list_suspensions(moderator_client) == []
 
 
-async def test_lifting_cannot_restore_a_deleted_account(moderator_client, author_client, author):
-    await author_client.delete("/me")
+async def test_lifting_cannot_restore_a_deleted_account(moderator_client, band_client, band_owner):
+    await band_client.delete("/me")
 
-    response = await moderator_client.delete(f"/moderation/suspensions/{author.id}")
+    response = await moderator_client.delete(f"/moderation/suspensions/{band_owner.id}")
 
     assert get_refusal(response) == (404, "not_found")

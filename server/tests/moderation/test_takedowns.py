@@ -1,10 +1,10 @@
 from earshot.venues.models import ClaimState
 from tests.support.accounts import create_user
-from tests.support.claims import create_claim
-from tests.support.factories import create_gig, create_venue
+from tests.support.gigs import create_gig
 from tests.support.media_files import build_wav, list_stored_files
 from tests.support.negotiations import create_negotiation, create_signed_booking
 from tests.support.notifications import list_notification_types, list_notifications
+from tests.support.venues import create_claim, create_venue
 
 
 async def test_removed_gig_is_absent(session, client, apply_actions, band):
@@ -15,13 +15,13 @@ async def test_removed_gig_is_absent(session, client, apply_actions, band):
     assert (await client.get(f"/gigs/{gig.id}")).status_code == 404
 
 
-async def test_gig_takedown_notifies_planners(session, fan_client, apply_actions, band):
+async def test_gig_takedown_notifies_planners(session, user_client, apply_actions, band):
     gig = await create_gig(session, band)
-    await fan_client.post("/plans", json={"gigId": str(gig.id)})
+    await user_client.post("/plans", json={"gigId": str(gig.id)})
 
     await apply_actions("gig", gig.id, "take_down")
 
-    [notification] = (await fan_client.get("/notifications")).json()["items"]
+    [notification] = (await user_client.get("/notifications")).json()["items"]
     assert notification["type"] == "gig_cancelled"
 
 
@@ -64,8 +64,8 @@ async def test_band_takedown_withdraws_its_applications(app, session, apply_acti
     assert (await booking.venue_actor.get_application())["state"] == "withdrawn"
 
 
-async def test_track_takedown_deletes_its_file(settings, author_client, apply_actions, band):
-    response = await author_client.post(
+async def test_track_takedown_deletes_its_file(settings, band_client, apply_actions, band):
+    response = await band_client.post(
         f"/bands/{band.id}/tracks",
         data={"title": "Blue Hour", "style": "indie"},
         files={"audio": ("track.wav", build_wav())},
@@ -86,8 +86,8 @@ async def test_message_takedown_empties_the_message(app, session, apply_actions)
     assert [item["body"] for item in (await reporter.get_page("messages"))["items"]] == [""]
 
 
-async def test_venue_that_nobody_manages_can_be_removed(session, client, apply_actions, author):
-    venue = await create_venue(session, author, created_by=None)
+async def test_venue_that_nobody_manages_can_be_removed(session, client, apply_actions, band_owner):
+    venue = await create_venue(session, band_owner, created_by=None)
 
     await apply_actions("venue", venue.id, "take_down")
 
@@ -112,8 +112,8 @@ async def test_venue_takedown_notifies_bands_that_listed_a_gig_there(session, ap
     assert await list_notification_types(session, band.owner_id) == ["content_removed"]
 
 
-async def test_venue_takedown_rejects_pending_claims(session, apply_actions, author):
-    venue = await create_venue(session, author)
+async def test_venue_takedown_rejects_pending_claims(session, apply_actions, band_owner):
+    venue = await create_venue(session, band_owner)
     claim = await create_claim(session, venue, await create_user(session))
 
     await apply_actions("venue", venue.id, "take_down")

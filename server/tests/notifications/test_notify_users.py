@@ -13,8 +13,8 @@ from earshot.notifications.inbox import mark_thread_notifications_read
 from earshot.notifications.models import EmailDelivery, NotificationType
 from earshot.notifications.service import MESSAGE_BURST_WINDOW, notify_users
 from tests.support.accounts import create_user
+from tests.support.database import record_statements
 from tests.support.notifications import build_content, list_notification_bodies, send_notification
-from tests.support.queries import record_statements
 
 THREAD_MESSAGE = {"type": NotificationType.MESSAGE, "application_id": uuid4()}
 

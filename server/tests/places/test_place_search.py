@@ -1,7 +1,7 @@
 import pytest
 import time_machine
 
-from tests.support.factories import AUSTIN
+from tests.support.places import AUSTIN
 
 MINNEAPOLIS = {"lat": 44.98, "lng": -93.27}
 

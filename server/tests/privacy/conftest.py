@@ -9,16 +9,17 @@ from httpx import AsyncClient
 from earshot.accounts.models import User
 from earshot.core.clock import get_current_time
 from earshot.core.models import Base
-from tests.support.accounts import create_user
-from tests.support.blocks import post_block
+from tests.support.accounts import create_moderator, create_user
+from tests.support.bands import create_band
 from tests.support.bookings import create_slot
-from tests.support.check_ins import create_started_gig, post_check_in
-from tests.support.claims import create_moderator, post_claim
-from tests.support.factories import AUSTIN, create_band, create_venue, create_verified_venue
+from tests.support.checkins import post_check_in
+from tests.support.clients import create_user_client
+from tests.support.gigs import create_started_gig
 from tests.support.media_files import build_photo, build_wav
+from tests.support.moderation import post_block, post_report
 from tests.support.negotiations import create_signed_booking
-from tests.support.reports import post_report
-from tests.support.user_clients import create_user_client
+from tests.support.places import AUSTIN
+from tests.support.venues import create_venue, create_verified_venue, post_claim
 
 
 @dataclass
@@ -67,7 +68,7 @@ async def add_audience_activity(session, account):
     gig = await create_started_gig(session, band)
     await client.post("/plans", json={"gigId": str(gig.id)})
     await client.post("/follows", json={"bandId": str(band.id)})
-    await post_check_in(client, {}, gig)
+    await post_check_in(client, gig)
     await post_report(client, "band", band.id, note=account.marker)
     await post_block(client, "band", band)
 
@@ -116,7 +117,7 @@ async def add_band_content(client, band, marker):
 async def add_venue_activity(app, session, account):
     client = account.client
     await create_moderator(session)
-    await post_claim(client, session, await create_venue(session, account.user), account.user)
+    await post_claim(client, await create_venue(session, account.user))
 
     venue = await create_verified_venue(session, account.user)
     await client.post(f"/venues/{venue.id}/photo", files={"photo": ("venue.jpg", build_photo())})

@@ -1,4 +1,4 @@
-from tests.support.factories import create_band
+from tests.support.bands import create_band
 from tests.support.negotiations import create_booking, create_signed_booking
 from tests.support.responses import get_refusal
 

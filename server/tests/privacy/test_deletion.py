@@ -2,12 +2,12 @@ import re
 from datetime import timedelta
 
 from tests.support.accounts import create_token, create_user
-from tests.support.factories import create_band, create_gig, create_venue
+from tests.support.bands import create_band
+from tests.support.gigs import create_gig
 from tests.support.negotiations import create_negotiation, create_signed_booking
 from tests.support.responses import get_refusal
-from tests.support.servers import serve_app
 from tests.support.sockets import receive_closure
-from tests.support.user_clients import create_user_client
+from tests.support.venues import create_venue
 
 
 async def sign_up(client, mailer, email):
@@ -17,24 +17,24 @@ async def sign_up(client, mailer, email):
     return (await client.post("/auth/verify", json=body)).json()
 
 
-async def test_deletion_revokes_the_tokens_of_other_devices(app, session):
+async def test_deletion_revokes_the_tokens_of_other_devices(create_client, session):
     user = await create_user(session)
-    phone_client = await create_user_client(app, session, user)
-    tablet_client = await create_user_client(app, session, user)
+    phone_client = await create_client(user)
+    tablet_client = await create_client(user)
 
     await phone_client.delete("/me")
 
     assert get_refusal(await tablet_client.get("/me")) == (401, "unauthenticated")
 
 
-async def test_deletion_closes_sockets(app, session):
+async def test_deletion_closes_sockets(server, session):
     token = await create_token(session, await create_user(session))
-    async with serve_app(app) as server:
-        socket = await server.open_authenticated_socket(token)
+    socket = await server.open_authenticated_socket(token)
 
-        await server.http.delete("/me", headers={"Authorization": f"Bearer {token}"})
+    await server.http.delete("/me", headers={"Authorization": f"Bearer {token}"})
 
-        _close_code, error_code = await receive_closure(socket)
+    _close_code, error_code = await receive_closure(socket)
+
     assert error_code == "unauthenticated"
 
 
@@ -74,16 +74,15 @@ async def test_agreement_of_a_started_gig_is_not_cancelled(app, session, time_ma
     assert (await booking.band_actor.get_agreement())["state"] == "active"
 
 
-async def test_planner_is_notified_of_a_cancelled_listing(app, session):
+async def test_planner_is_notified_of_a_cancelled_listing(create_client, user_client, session):
     owner = await create_user(session)
     gig = await create_gig(session, await create_band(session, owner))
-    fan_client = await create_user_client(app, session)
-    await fan_client.post("/plans", json={"gigId": str(gig.id)})
+    await user_client.post("/plans", json={"gigId": str(gig.id)})
 
-    await (await create_user_client(app, session, owner)).delete("/me")
+    await (await create_client(owner)).delete("/me")
 
-    [notification] = (await fan_client.get("/notifications")).json()["items"]
-    [plan] = (await fan_client.get("/plans")).json()["items"]
+    [notification] = (await user_client.get("/notifications")).json()["items"]
+    [plan] = (await user_client.get("/plans")).json()["items"]
     assert (notification["type"], plan["gig"]["state"]) == ("gig_cancelled", "cancelled")
 
 
@@ -123,20 +122,19 @@ async def test_deletion_releases_the_venue_without_its_reliability_mark(app, ses
     assert (venue["verified"], venue["agreementCount"]) == (False, 0)
 
 
-async def test_creator_deletion_keeps_another_owners_verification(app, session, client):
+async def test_creator_deletion_keeps_another_owners_verification(create_client, session, client):
     creator, owner = await create_user(session), await create_user(session)
     venue = await create_venue(session, creator, claimed_by=owner.id, verified=True)
 
-    await (await create_user_client(app, session, creator)).delete("/me")
+    await (await create_client(creator)).delete("/me")
 
     assert (await client.get(f"/venues/{venue.id}")).json()["verified"]
 
 
-async def test_deletion_lowers_the_follower_count(app, session, client):
+async def test_deletion_lowers_the_follower_count(user_client, session, client):
     band = await create_band(session, await create_user(session), follower_count=4)
-    fan_client = await create_user_client(app, session)
-    (await fan_client.post("/follows", json={"bandId": str(band.id)})).raise_for_status()
+    (await user_client.post("/follows", json={"bandId": str(band.id)})).raise_for_status()
 
-    await fan_client.delete("/me")
+    await user_client.delete("/me")
 
     assert (await client.get(f"/bands/{band.id}")).json()["followerCount"] == 4

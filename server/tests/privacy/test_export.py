@@ -6,7 +6,6 @@ from sqlalchemy.sql.util import find_tables
 from earshot.accounts.models import User
 from earshot.privacy.export import build_export_statements
 from tests.support.negotiations import create_booking
-from tests.support.user_clients import create_user_client
 
 
 async def get_records(client):
@@ -55,8 +54,8 @@ async def test_export_holds_no_private_data_of_other_users(session, account):
     assert [value for value in foreign_values if value in response.text] == []
 
 
-async def test_export_of_a_new_user_holds_only_their_session(app, session, account):
-    records = await get_records(await create_user_client(app, session))
+async def test_export_of_a_new_user_holds_only_their_session(create_client, account):
+    records = await get_records(await create_client())
 
     assert [name for name, rows in records.items() if rows] == ["sessions"]
 

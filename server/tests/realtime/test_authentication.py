@@ -57,9 +57,9 @@ async def test_sign_out_closes_the_socket(server, band_token, band_socket):
 
 
 async def test_sign_out_keeps_the_socket_of_another_device(
-    server, session, band_user, band_token, band_socket
+    server, session, band_owner, band_token, band_socket
 ):
-    other_socket = await server.open_authenticated_socket(await create_token(session, band_user))
+    other_socket = await server.open_authenticated_socket(await create_token(session, band_owner))
     await sign_out(server, band_token)
     await receive_closure(band_socket)
 
@@ -78,9 +78,9 @@ async def test_token_expiry_closes_the_socket(server, band_token, monkeypatch):
 
 
 async def test_suspended_user_cannot_send_on_an_open_socket(
-    session, application, band_user, band_socket
+    session, application, band_owner, band_socket
 ):
-    band_user.state = UserState.SUSPENDED
+    band_owner.state = UserState.SUSPENDED
     await session.commit()
 
     await send_message_frame(band_socket, application, "Hello")

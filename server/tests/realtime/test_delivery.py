@@ -44,20 +44,22 @@ async def test_unrelated_user_receives_no_event(server, session, application, ba
     assert await receive_frame(unrelated_socket) == {"type": "pong"}
 
 
-async def test_notification_reaches_every_device(app, server, session, band_user, band_socket):
-    other_socket = await server.open_authenticated_socket(await create_token(session, band_user))
+async def test_notification_reaches_every_device(app, server, session, band_owner, band_socket):
+    other_socket = await server.open_authenticated_socket(await create_token(session, band_owner))
 
-    await send_notification(app.state.database, band_user, title="New terms")
+    await send_notification(app.state.database, band_owner, title="New terms")
 
     frame = await receive_frame(band_socket, "notification.new")
     assert frame["notification"]["title"] == "New terms"
     assert await receive_frame(other_socket) == frame
 
 
-async def test_event_reaches_the_last_of_5000_recipients(database, session, band_user, band_socket):
-    await send_notification(database, band_user)
+async def test_event_reaches_the_last_of_5000_recipients(
+    database, session, band_owner, band_socket
+):
+    await send_notification(database, band_owner)
     batch_id = await session.scalar(select(Notification.batch_id))
-    recipient_ids = [*(uuid4() for _ in range(4999)), band_user.id]
+    recipient_ids = [*(uuid4() for _ in range(4999)), band_owner.id]
 
     await publish_event(session, EventType.NOTIFICATION_CREATED, batch_id, recipient_ids)
     await session.commit()
@@ -65,8 +67,8 @@ async def test_event_reaches_the_last_of_5000_recipients(database, session, band
     assert (await receive_frame(band_socket))["type"] == "notification.new"
 
 
-async def test_failed_dispatch_makes_the_client_reconnect(session, band_user, band_socket):
-    await publish_event(session, EventType.MESSAGE_CREATED, uuid4(), [band_user.id])
+async def test_failed_dispatch_makes_the_client_reconnect(session, band_owner, band_socket):
+    await publish_event(session, EventType.MESSAGE_CREATED, uuid4(), [band_owner.id])
     await session.commit()
 
     assert await receive_closure(band_socket) == (1013, "internal_error")

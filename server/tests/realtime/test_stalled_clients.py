@@ -17,12 +17,12 @@ LARGE_FRAME_COUNT = 5
 
 
 @pytest.fixture
-async def stall_band_socket(app, band_user, band_socket):
+async def stall_band_socket(app, band_owner, band_socket):
     async def fill_buffers():
         band_socket.transport.pause_reading()
         for _ in range(LARGE_FRAME_COUNT):
             await send_notification(
-                app.state.database, band_user, body=LARGE_BODY, type=NotificationType.GIG_CHANGED
+                app.state.database, band_owner, body=LARGE_BODY, type=NotificationType.GIG_CHANGED
             )
 
     yield fill_buffers
@@ -30,12 +30,12 @@ async def stall_band_socket(app, band_user, band_socket):
 
 
 async def test_stalled_client_does_not_block_another(
-    app, stall_band_socket, venue_user, venue_socket, monkeypatch
+    app, stall_band_socket, venue_owner, venue_socket, monkeypatch
 ):
     monkeypatch.setattr(socket_handler, "SEND_TIMEOUT_SECONDS", None)
     await stall_band_socket()
 
-    await send_notification(app.state.database, venue_user, title="Delivered")
+    await send_notification(app.state.database, venue_owner, title="Delivered")
 
     assert (await receive_frame(venue_socket))["notification"]["title"] == "Delivered"
 

@@ -1,7 +1,6 @@
 import pytest
 
 from earshot.riders.gear_lists import normalize_gear_entries
-from tests.support.accounts import create_auth_headers, create_user
 
 
 @pytest.mark.parametrize(
@@ -36,13 +35,12 @@ def test_single_entry_is_kept_as_typed(entry):
     assert normalize_gear_entries([entry]) == [entry]
 
 
-async def post_gear_list(client, session, text):
-    headers = await create_auth_headers(session, await create_user(session))
-    return await client.post("/gear/parse", json={"gear": [text]}, headers=headers)
+async def post_gear_list(client, text):
+    return await client.post("/gear/parse", json={"gear": [text]})
 
 
-async def test_parse_route_resolves_each_entry(client, session):
-    response = await post_gear_list(client, session, "4 x Wedges, theremin")
+async def test_parse_route_resolves_each_entry(user_client):
+    response = await post_gear_list(user_client, "4 x Wedges, theremin")
 
     assert response.json()["items"] == [
         {"text": "4 x Wedges", "name": "Wedges", "count": 4, "gearId": "floor_monitor"},
@@ -59,8 +57,8 @@ async def test_parse_route_resolves_each_entry(client, session):
     ],
     ids=["entry count", "entry length", "list length"],
 )
-async def test_list_beyond_a_limit_is_refused(client, session, text, expected_message):
-    response = await post_gear_list(client, session, text)
+async def test_list_beyond_a_limit_is_refused(user_client, text, expected_message):
+    response = await post_gear_list(user_client, text)
 
     assert response.json()["fields"] == {"gear": expected_message}
 

@@ -1,9 +1,9 @@
 """A valid request for every route, and who may send it. A new route needs an entry here."""
 
 from tests.routes.route_case import Access, RouteCase
-from tests.support.claims import PDF_CONTENT
-from tests.support.factories import AUSTIN
 from tests.support.media_files import build_photo, build_wav
+from tests.support.places import AUSTIN
+from tests.support.venues import PDF_CONTENT
 
 PUBLIC, ACCOUNT, FORBIDDEN, HIDDEN = Access.PUBLIC, Access.ACCOUNT, Access.FORBIDDEN, Access.HIDDEN
 FAN, BAND, VENUE, MODERATOR = "fan", "band_owner", "venue_owner", "moderator"

@@ -6,22 +6,22 @@ from decimal import Decimal
 from uuid import UUID
 
 from earshot.accounts.models import UserState
-from earshot.bands.models import RiderItem, Track
+from earshot.bands.models import RiderItem
 from earshot.bookings.models import SlotState
 from earshot.core.clock import get_current_time
 from earshot.moderation.models import ReportReason, Suspension
-from tests.support.accounts import create_auth_headers, create_user
-from tests.support.blocks import create_block
+from tests.support.accounts import create_auth_headers, create_moderator, create_user
+from tests.support.bands import create_band, create_track
+from tests.support.booking_requests import build_local_time
 from tests.support.bookings import create_application, create_slot
-from tests.support.check_ins import create_started_gig, post_check_in
-from tests.support.claims import PDF_CONTENT, create_claim, create_moderator
-from tests.support.factories import create_band, create_gig, create_venue, create_verified_venue
+from tests.support.checkins import post_check_in
+from tests.support.clients import create_user_client
+from tests.support.database import save_row
+from tests.support.gigs import create_gig, create_started_gig
 from tests.support.media_files import build_photo, build_wav
+from tests.support.moderation import create_block, post_report
 from tests.support.negotiations import create_negotiation
-from tests.support.reports import post_report
-from tests.support.rows import save_row
-from tests.support.slot_requests import build_local_time
-from tests.support.user_clients import create_user_client
+from tests.support.venues import PDF_CONTENT, create_claim, create_venue, create_verified_venue
 
 CLAIM_ID = UUID("5d0c7a52-3f0e-4b8a-9c41-7e2b6f1d8a90")
 # No public row holds any of these, so a response that contains one has disclosed it.
@@ -75,7 +75,7 @@ async def create_scene(app, session):
         "band_id": band.id,
         "second_band_id": second_band.id,
         "venue_id": venue.id,
-        "track_id": (await _create_track(session, band)).id,
+        "track_id": (await create_track(session, band)).id,
         "start_time": build_local_time(days_ahead=40),
         "deadline": build_local_time(days_ahead=30),
         **await _create_sign_up_code(app, fan_client),
@@ -108,13 +108,6 @@ async def _create_complete_band(session, owner):
         photo_key="photos/photo.jpg",
         rider_items=[RiderItem(category="PA", name="DI box", required=True, sort_index=0)],
     )
-
-
-async def _create_track(session, band):
-    track = Track(
-        band_id=band.id, title="Tide", style="indie", audio_key="tracks/track.wav", duration_sec=1
-    )
-    return await save_row(session, track)
 
 
 async def _create_sign_up_code(app, client):
@@ -174,7 +167,7 @@ async def _create_audience_rows(session, fan_client, venue, band, second_band):
         started_gig = await create_started_gig(session, followed_band)
         await fan_client.post("/follows", json={"bandId": str(followed_band.id)})
         await fan_client.post("/plans", json={"gigId": str(gig.id)})
-        await post_check_in(fan_client, {}, started_gig)
+        await post_check_in(fan_client, started_gig)
     return {"gig_id": gig.id, "started_gig_id": started_gig.id}
 
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from earshot.accounts.auth_sessions import start_auth_session
 from earshot.accounts.models import User
-from tests.support.rows import save_row
+from tests.support.database import save_row
 
 JWT_SECRET = "test-secret-with-at-least-32-characters"
 
@@ -15,6 +15,10 @@ async def create_user(session, **overrides):
         "birth_date": date(1995, 4, 12),
     }
     return await save_row(session, User(**defaults | overrides))
+
+
+async def create_moderator(session):
+    return await create_user(session, roles=["audience", "moderator"])
 
 
 async def create_token(session, user):

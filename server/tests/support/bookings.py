@@ -5,7 +5,7 @@ from decimal import Decimal
 
 from earshot.bookings.models import Application, Slot
 from earshot.core.clock import get_current_time
-from tests.support.rows import save_row
+from tests.support.database import save_row
 
 
 async def create_slot(session, venue, **overrides):

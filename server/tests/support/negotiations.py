@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from uuid import uuid4
 
 from fastapi import FastAPI
-from httpx import ASGITransport, AsyncClient
+from httpx import AsyncClient
 
 from earshot.accounts.models import User
 from earshot.bands.models import Band
@@ -12,9 +12,11 @@ from earshot.bookings.models import Application, Slot
 from earshot.bookings.negotiations import messages
 from earshot.bookings.negotiations.schemas import MessageSend
 from earshot.venues.models import Venue
-from tests.support.accounts import create_auth_headers, create_user
+from tests.support.accounts import create_user
+from tests.support.bands import create_band
 from tests.support.bookings import create_application, create_slot
-from tests.support.factories import create_band, create_verified_venue
+from tests.support.clients import create_user_client
+from tests.support.venues import create_verified_venue
 
 
 @dataclass
@@ -85,11 +87,7 @@ def build_message_request(application, body, client_message_id=None):
 
 async def create_actor(app, session, user_id, application):
     user = await session.get_one(User, user_id)
-    headers = await create_auth_headers(session, user)
-    client = AsyncClient(
-        transport=ASGITransport(app), base_url="http://testserver", headers=headers
-    )
-    return Actor(app, client, user, application)
+    return Actor(app, await create_user_client(app, session, user), user, application)
 
 
 async def create_booking(app, session, *, slot=None, band=None, **slot_overrides):

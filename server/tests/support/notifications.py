@@ -1,10 +1,7 @@
-from contextlib import asynccontextmanager
-
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from earshot.notifications.models import Notification, NotificationType
 from earshot.notifications.service import NotificationContent, notify_users
-from tests.support.waiting import wait_until
 
 
 def build_content(**overrides):
@@ -39,13 +36,6 @@ async def list_notification_types(session, user_id):
     return [notification.type for notification in await list_notifications(session, user_id)]
 
 
-@asynccontextmanager
-async def block_notification_inserts(database):
-    """Pause any action at its notification. Yield a function that waits for a paused action."""
-    waiting_lock_query = text(
-        "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-        " AND NOT granted"
-    )
-    async with database.begin_transaction() as session:
-        await session.execute(text("LOCK TABLE notifications IN SHARE MODE"))
-        yield lambda: wait_until(lambda: session.scalar(waiting_lock_query))
+async def list_recipient_ids(session, notification_type):
+    statement = select(Notification.user_id).where(Notification.type == notification_type)
+    return list(await session.scalars(statement))

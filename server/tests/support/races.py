@@ -1,10 +1,12 @@
 """Overlaps two transactions on separate connections, in a fixed order."""
 
 import asyncio
+from contextlib import asynccontextmanager
 
 from sqlalchemy import text
 
 from earshot.core.errors import ApiError
+from tests.support.waiting import wait_until
 
 HAS_WAITER_QUERY = text(
     "SELECT EXISTS (SELECT FROM pg_locks"
@@ -22,9 +24,7 @@ async def run_race(database, first_action, second_action):
         await first_action(session)
         await session.flush()
         second_task = asyncio.create_task(_run_action(database, second_action))
-        while not second_task.done():
-            if await session.scalar(HAS_WAITER_QUERY):
-                break
+        await wait_until(lambda: second_task.done() or session.scalar(HAS_WAITER_QUERY))
     return await second_task
 
 
@@ -35,3 +35,11 @@ async def _run_action(database, action):
     except ApiError as error:
         return error.code
     return None
+
+
+@asynccontextmanager
+async def block_notification_inserts(database):
+    """Pause any action at its notification. Yield a function that waits for a paused action."""
+    async with database.begin_transaction() as session:
+        await session.execute(text("LOCK TABLE notifications IN SHARE MODE"))
+        yield lambda: wait_until(lambda: session.scalar(HAS_WAITER_QUERY))

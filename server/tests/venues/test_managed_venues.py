@@ -4,60 +4,49 @@ import pytest
 
 from earshot.core.clock import get_current_time
 from earshot.venues.models import ClaimState
-from tests.support.accounts import create_auth_headers, create_user
-from tests.support.claims import create_claim
-from tests.support.factories import create_venue, create_verified_venue
+from tests.support.accounts import create_user
+from tests.support.clients import list_items
+from tests.support.venues import create_claim, create_venue, create_verified_venue
 
 
-@pytest.fixture
-async def user(session):
-    return await create_user(session)
-
-
-async def list_managed_venues(client, session, user):
-    response = await client.get("/me/venues", headers=await create_auth_headers(session, user))
-    return response.json()["items"]
-
-
-async def get_status_and_actions(client, session, venue, user):
-    headers = await create_auth_headers(session, user)
-    body = (await client.get(f"/me/venues/{venue.id}", headers=headers)).json()
+async def get_status_and_actions(client, venue):
+    body = (await client.get(f"/me/venues/{venue.id}")).json()
     return body["claimStatus"], body["allowedActions"]
 
 
-async def test_list_holds_created_claimed_and_owned_venues(client, session, user):
+async def test_list_holds_created_claimed_and_owned_venues(user_client, session, user):
     other_user = await create_user(session)
     await create_venue(session, user, name="Created")
     await create_claim(session, await create_venue(session, other_user, name="Claimed"), user)
     await create_verified_venue(session, user, name="Owned")
     await create_venue(session, other_user, name="Unrelated")
 
-    venues = await list_managed_venues(client, session, user)
+    venues = await list_items(user_client, "/me/venues")
 
     assert [venue["name"] for venue in venues] == ["Claimed", "Created", "Owned"]
 
 
-async def test_list_omits_a_created_venue_that_another_user_owns(client, session, user):
+async def test_list_omits_a_created_venue_that_another_user_owns(user_client, session, user):
     await create_verified_venue(session, await create_user(session), created_by=user.id)
 
-    assert await list_managed_venues(client, session, user) == []
+    assert await list_items(user_client, "/me/venues") == []
 
 
-async def test_list_omits_a_claim_rejected_over_30_days_ago(client, session, user):
+async def test_list_omits_a_claim_rejected_over_30_days_ago(user_client, session, user):
     venue = await create_venue(session, await create_user(session))
     decided_at = get_current_time() - timedelta(days=31)
     await create_claim(session, venue, user, state=ClaimState.REJECTED, decided_at=decided_at)
 
-    assert await list_managed_venues(client, session, user) == []
+    assert await list_items(user_client, "/me/venues") == []
 
 
-async def test_venue_carries_only_the_callers_latest_claim(client, session, user):
+async def test_venue_carries_only_the_callers_latest_claim(user_client, session, user):
     venue = await create_venue(session, user)
     await create_claim(session, venue, user, state=ClaimState.REJECTED)
     latest_claim = await create_claim(session, venue, user)
     await create_claim(session, venue, await create_user(session))
 
-    venues = await list_managed_venues(client, session, user)
+    venues = await list_items(user_client, "/me/venues")
 
     assert [venue["claim"]["id"] for venue in venues] == [str(latest_claim.id)]
 
@@ -71,31 +60,31 @@ async def test_venue_carries_only_the_callers_latest_claim(client, session, user
     ],
 )
 async def test_creator_of_an_unverified_venue_gets_actions_by_claim_state(
-    client, session, user, claim_state, expected_status, expected_actions
+    user_client, session, user, claim_state, expected_status, expected_actions
 ):
     venue = await create_venue(session, user)
     await create_claim(session, venue, user, state=claim_state)
 
-    result = await get_status_and_actions(client, session, venue, user)
+    result = await get_status_and_actions(user_client, venue)
 
     assert result == (expected_status, expected_actions)
 
 
-async def test_owner_can_publish_slots(client, session, user):
+async def test_owner_can_publish_slots(user_client, session, user):
     venue = await create_verified_venue(session, user)
 
-    result = await get_status_and_actions(client, session, venue, user)
+    result = await get_status_and_actions(user_client, venue)
 
     assert result == ("verified", ["edit", "edit_identity", "publish_slot"])
 
 
-async def test_unrelated_user_can_only_claim_an_unverified_venue(client, session, user):
+async def test_unrelated_user_can_only_claim_an_unverified_venue(user_client, session, user):
     venue = await create_venue(session, await create_user(session))
 
-    assert await get_status_and_actions(client, session, venue, user) == ("unclaimed", ["claim"])
+    assert await get_status_and_actions(user_client, venue) == ("unclaimed", ["claim"])
 
 
-async def test_unrelated_user_has_no_action_on_a_verified_venue(client, session, user):
+async def test_unrelated_user_has_no_action_on_a_verified_venue(user_client, session, user):
     venue = await create_verified_venue(session, await create_user(session))
 
-    assert await get_status_and_actions(client, session, venue, user) == ("owned_by_other", [])
+    assert await get_status_and_actions(user_client, venue) == ("owned_by_other", [])

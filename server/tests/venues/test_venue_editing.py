@@ -3,10 +3,10 @@ import pytest
 from earshot.core.clock import get_current_time
 from earshot.core.rate_limits import consume_rate_limit
 from earshot.venues.service import VENUE_CREATION_LIMIT
-from tests.support.accounts import create_auth_headers, create_user
-from tests.support.claims import create_claim
-from tests.support.factories import AUSTIN, create_venue, create_verified_venue
+from tests.support.accounts import create_user
+from tests.support.places import AUSTIN
 from tests.support.responses import get_refusal
+from tests.support.venues import create_claim, create_venue, create_verified_venue
 
 MADRID = {"lat": 40.4165, "lng": -3.7026}
 NEW_VENUE = {
@@ -20,28 +20,18 @@ NEW_VENUE = {
 
 
 @pytest.fixture
-async def user(session):
-    return await create_user(session)
-
-
-@pytest.fixture
-async def headers(session, user):
-    return await create_auth_headers(session, user)
-
-
-@pytest.fixture
 async def venue(session, user):
     return await create_venue(session, user)
 
 
 @pytest.fixture
-def post_venue(client, headers):
-    return lambda **overrides: client.post("/venues", json=NEW_VENUE | overrides, headers=headers)
+def post_venue(user_client):
+    return lambda **overrides: user_client.post("/venues", json=NEW_VENUE | overrides)
 
 
 @pytest.fixture
-def patch_venue(client, headers):
-    return lambda venue, **body: client.patch(f"/venues/{venue.id}", json=body, headers=headers)
+def patch_venue(user_client):
+    return lambda venue, **body: user_client.patch(f"/venues/{venue.id}", json=body)
 
 
 async def test_new_venue_takes_the_nearest_town_and_time_zone(post_venue):
@@ -58,10 +48,10 @@ async def test_new_venue_is_unverified_whatever_the_request_says(post_venue):
     assert (await post_venue(verified=True)).json()["verified"] is False
 
 
-async def test_new_venue_enables_the_venue_role(client, post_venue, headers):
+async def test_new_venue_enables_the_venue_role(post_venue, user_client):
     await post_venue()
 
-    assert "venue" in (await client.get("/me", headers=headers)).json()["roles"]
+    assert "venue" in (await user_client.get("/me")).json()["roles"]
 
 
 async def test_pasted_gear_list_is_split_into_entries(post_venue):

@@ -2,7 +2,8 @@ import pytest
 
 from earshot.core.clock import get_current_time
 from tests.support.accounts import create_user
-from tests.support.factories import AUSTIN, create_venue
+from tests.support.places import AUSTIN
+from tests.support.venues import create_venue
 
 ORIGIN = {"lat": AUSTIN.lat, "lng": AUSTIN.lng}
 

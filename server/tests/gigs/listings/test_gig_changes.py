@@ -3,9 +3,10 @@ from datetime import UTC, datetime
 import pytest
 
 from earshot.gigs.models import GigSource, GigState
-from tests.support.factories import create_gig, create_venue
-from tests.support.listings import MADRID_GIG, create_planner, list_recipient_ids
+from tests.support.gigs import MADRID_GIG, create_gig, create_planner
+from tests.support.notifications import list_recipient_ids
 from tests.support.responses import get_refusal
+from tests.support.venues import create_venue
 
 # 21:00 on July 17 in Austin.
 UPCOMING_START = datetime(2027, 7, 18, 2, tzinfo=UTC)
@@ -27,15 +28,15 @@ async def gig(create_listing):
 
 
 @pytest.fixture
-def perform_action(client, band_headers, venue_headers):
+def perform_action(band_client, venue_client):
     """Sends `edit`, `cancel` or `remove`, by default as the user who is allowed to."""
 
-    def send_request(action, gig, headers=None, **changes):
-        headers = headers or (venue_headers if action == "remove" else band_headers)
+    def send_request(action, gig, client=None, **changes):
+        client = client or (venue_client if action == "remove" else band_client)
         if action != "edit":
-            return client.post(f"/gigs/{gig.id}/{action}", headers=headers)
+            return client.post(f"/gigs/{gig.id}/{action}")
         body = MADRID_GIG | {"venueId": str(gig.venue_id)} | changes
-        return client.put(f"/gigs/{gig.id}", json=body, headers=headers)
+        return client.put(f"/gigs/{gig.id}", json=body)
 
     return send_request
 
@@ -116,8 +117,8 @@ async def test_action_refuses_a_gig_that_has_ended(perform_action, create_listin
 
 
 @pytest.mark.parametrize("action", ["edit", "cancel"])
-async def test_band_action_refuses_the_venue_owner(perform_action, gig, venue_headers, action):
-    assert get_refusal(await perform_action(action, gig, venue_headers)) == (403, "forbidden")
+async def test_band_action_refuses_the_venue_owner(perform_action, gig, venue_client, action):
+    assert get_refusal(await perform_action(action, gig, venue_client)) == (403, "forbidden")
 
 
 async def test_removal_refuses_the_creator_of_an_unverified_venue(

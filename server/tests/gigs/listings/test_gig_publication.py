@@ -6,20 +6,22 @@ from earshot.bands.models import Follow
 from earshot.core.rate_limits import consume_rate_limit
 from earshot.gigs.listings.service import LISTING_LIMIT
 from tests.support.accounts import create_user
-from tests.support.blocks import create_block
-from tests.support.factories import create_band, create_venue, create_verified_venue
-from tests.support.listings import MADRID_GIG, list_recipient_ids
+from tests.support.bands import create_band
+from tests.support.database import save_row
+from tests.support.gigs import MADRID_GIG
+from tests.support.moderation import create_block
+from tests.support.notifications import list_recipient_ids
 from tests.support.responses import get_refusal
-from tests.support.rows import save_row
+from tests.support.venues import create_venue, create_verified_venue
 
 LONDON = {"lat": 51.5072, "lng": -0.1276}
 
 
 @pytest.fixture
-def publish_gig(client, band, band_headers):
+def publish_gig(band, band_client):
     def post_gig(**overrides):
         body = MADRID_GIG | {"bandId": str(band.id)} | overrides
-        return client.post("/gigs", json=body, headers=band_headers)
+        return band_client.post("/gigs", json=body)
 
     return post_gig
 
@@ -105,9 +107,9 @@ async def test_same_place_and_time_with_other_details_is_refused(publish_gig):
     assert get_refusal(await publish_gig(priceNote="€5")) == (409, "duplicate_gig")
 
 
-async def test_cancelled_gig_can_be_published_again(client, publish_gig, band_headers):
+async def test_cancelled_gig_can_be_published_again(publish_gig, band_client):
     gig_id = (await publish_gig()).json()["id"]
-    await client.post(f"/gigs/{gig_id}/cancel", headers=band_headers)
+    await band_client.post(f"/gigs/{gig_id}/cancel")
 
     assert (await publish_gig()).json()["state"] == "scheduled"
 

@@ -3,16 +3,17 @@ from datetime import UTC, datetime
 import pytest
 
 from earshot.gigs.models import GigSource
-from tests.support.factories import AUSTIN, create_gig
-from tests.support.listings import create_planner, list_recipient_ids
+from tests.support.gigs import create_gig, create_planner
+from tests.support.notifications import list_recipient_ids
+from tests.support.places import AUSTIN
 
 # 21:00 on July 17 in Austin.
 UPCOMING_START = datetime(2027, 7, 18, 2, tzinfo=UTC)
 
 
 @pytest.fixture
-def update_venue(client, venue, venue_headers):
-    return lambda **body: client.patch(f"/venues/{venue.id}", json=body, headers=venue_headers)
+def update_venue(venue, venue_client):
+    return lambda **body: venue_client.patch(f"/venues/{venue.id}", json=body)
 
 
 @pytest.fixture

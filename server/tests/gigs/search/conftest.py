@@ -1,12 +1,6 @@
 import pytest
 
-from tests.support.accounts import create_user
-from tests.support.factories import AUSTIN, create_band
-
-
-@pytest.fixture
-async def band(session):
-    return await create_band(session, await create_user(session))
+from tests.support.places import AUSTIN
 
 
 @pytest.fixture

@@ -5,7 +5,8 @@ import pytest
 from earshot.core.clock import get_current_time
 from earshot.core.geography import calculate_latitude_delta
 from earshot.gigs.models import GigState
-from tests.support.factories import AUSTIN, create_gig
+from tests.support.gigs import create_gig
+from tests.support.places import AUSTIN
 
 DALLAS = {"lat": 32.7831, "lng": -96.8067}
 CHICAGO = {"lat": 41.85, "lng": -87.65}

@@ -4,7 +4,7 @@ from zoneinfo import ZoneInfo
 import pytest
 import time_machine
 
-from tests.support.factories import create_gig
+from tests.support.gigs import create_gig
 
 
 def parse_austin_time(local_time):

@@ -1,0 +1,102 @@
+from uuid import uuid4
+
+import pytest
+
+from earshot.bookings.negotiations.messages import send_message
+from earshot.bookings.negotiations.schemas import MessageSend
+from tests.support.accounts import create_user
+from tests.support.bands import create_band
+from tests.support.booking_requests import list_offers, post_application_action
+from tests.support.bookings import create_application, create_slot
+from tests.support.clients import list_items
+
+
+@pytest.fixture
+async def negotiation(venue_client, application):
+    response = await post_application_action(venue_client, application, "negotiate")
+    return response.raise_for_status().json()
+
+
+async def sign_latest_proposal(client, negotiation):
+    path = f"/agreements/{negotiation['agreement']['id']}/sign"
+    response = await client.post(path, json={"proposalId": negotiation["latestProposal"]["id"]})
+    response.raise_for_status()
+
+
+async def count_unanswered(client):
+    return len(await list_items(client, "/applications", unansweredOnly=True))
+
+
+async def test_rejection_cancels_the_pending_agreement(venue_client, application, negotiation):
+    response = await post_application_action(venue_client, application, "reject")
+
+    agreement = response.json()["agreement"]
+    assert (agreement["state"], agreement["cancelledBy"]) == ("cancelled", None)
+
+
+async def test_closing_the_last_negotiation_returns_the_slot_to_open(
+    band_client, application, negotiation
+):
+    response = await post_application_action(band_client, application, "withdraw")
+
+    assert response.json()["slot"]["state"] == "open"
+
+
+async def test_slot_stays_negotiating_while_another_negotiation_runs(
+    session, venue_client, slot, application, negotiation
+):
+    other_band = await create_band(session, await create_user(session))
+    other_application = await create_application(session, slot, other_band)
+    await post_application_action(venue_client, other_application, "negotiate")
+
+    response = await post_application_action(venue_client, application, "reject")
+
+    assert response.json()["slot"]["state"] == "negotiating"
+
+
+async def test_proposal_needs_an_answer_only_from_the_party_that_has_not_signed(
+    venue_client, band_client, negotiation
+):
+    await sign_latest_proposal(venue_client, negotiation)
+
+    assert (await count_unanswered(venue_client), await count_unanswered(band_client)) == (0, 1)
+
+
+async def test_unread_message_needs_an_answer(app, venue_client, application, negotiation):
+    await sign_latest_proposal(venue_client, negotiation)
+    message = MessageSend(application_id=application.id, client_message_id=uuid4(), body="Hello")
+
+    async with app.state.database.begin_transaction() as transaction:
+        await send_message(transaction, application.band_user_id, message)
+
+    assert await count_unanswered(venue_client) == 1
+
+
+async def test_unanswered_application_is_listed_before_a_newer_one(
+    session, band_client, venue, band, negotiation
+):
+    await create_application(session, await create_slot(session, venue), band)
+
+    first_page = (await band_client.get("/applications?limit=1")).json()
+    second_page_items = await list_items(
+        band_client, "/applications", cursor=first_page["nextCursor"]
+    )
+
+    states = [item["state"] for item in first_page["items"] + second_page_items]
+    assert states == ["negotiating", "sent"]
+
+
+async def test_date_reopened_after_a_cancellation_is_offered_to_an_earlier_applicant(
+    session, create_client, venue_client, band_client, slot, negotiation
+):
+    other_owner = await create_user(session)
+    other_band = await create_band(session, other_owner)
+    await create_application(session, slot, other_band)
+    await sign_latest_proposal(venue_client, negotiation)
+    await sign_latest_proposal(band_client, negotiation)
+    await band_client.post(f"/agreements/{negotiation['agreement']['id']}/cancel", json={})
+
+    copy = (await venue_client.post(f"/slots/{slot.id}/reopen")).json()
+
+    [offer] = await list_offers(await create_client(other_owner), other_band)
+    assert offer["slot"]["id"] == copy["id"]

@@ -1,4 +1,0 @@
-async def save_row(session, row):
-    session.add(row)
-    await session.commit()
-    return row
