@@ -8,7 +8,8 @@ from uuid import UUID
 import asyncpg
 import structlog
 from fastapi import Depends
-from sqlalchemy import inspect, select
+from sqlalchemy import AdaptedConnection, event, inspect, select
+from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from starlette.requests import HTTPConnection
 
@@ -34,9 +35,9 @@ class Database:
             pool_size=POOL_SIZE,
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SECONDS,
-            pool_pre_ping=True,
             hide_parameters=True,
         )
+        event.listen(self.engine.sync_engine, "checkout", _ping_connection)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
 
     async def open_connection(self) -> asyncpg.Connection:
@@ -58,6 +59,19 @@ class Database:
             await _run_callbacks(session.info.get("after_rollback", []))
             raise
         await _run_callbacks(session.info.get("after_commit", []))
+
+
+def _ping_connection(connection: AdaptedConnection, *_pool_entries: object) -> None:
+    """Replace dead connections. This takes one round trip, where `pool_pre_ping` takes three."""
+    try:
+        connection.run_async(lambda driver_connection: driver_connection.execute("SELECT"))
+    except (
+        OSError,
+        asyncpg.InterfaceError,
+        asyncpg.InternalClientError,
+        asyncpg.PostgresError,
+    ) as error:
+        raise InvalidatePoolError from error
 
 
 def run_after_commit(session: AsyncSession, callback: TransactionCallback) -> None:
@@ -99,3 +113,12 @@ async def _provide_session(connection: HTTPConnection) -> AsyncIterator[AsyncSes
 
 # scope="function" commits before the response is sent.
 DatabaseSession = Annotated[AsyncSession, Depends(_provide_session, scope="function")]
+
+
+async def _provide_autocommit_session(session: DatabaseSession) -> AsyncSession:
+    await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+    return session
+
+
+# Saves the round trips of BEGIN and COMMIT. Only for routes that need no user and write nothing.
+AutocommitSession = Annotated[AsyncSession, Depends(_provide_autocommit_session)]

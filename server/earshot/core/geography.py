@@ -4,7 +4,7 @@ import math
 from dataclasses import dataclass
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, Double, SQLColumnExpression, and_, bindparam, func
+from sqlalchemy import ColumnElement, Double, SQLColumnExpression, and_, bindparam, func, or_
 
 EARTH_RADIUS_KM = 6371.0088
 # Exceeds half of the Earth's circumference, so it contains every point.
@@ -70,6 +70,25 @@ def build_distance_expression(
     return half_angle * (2 * EARTH_RADIUS_KM)
 
 
+def build_distance_condition(
+    lat_column: CoordinateColumn,
+    lng_column: CoordinateColumn,
+    origin: Point | SqlPoint,
+    radius_km: float | SQLColumnExpression[float],
+) -> ColumnElement[bool]:
+    """Return a condition that holds exactly for the points within `radius_km`.
+
+    The path along the origin's parallel and then a meridian is never shorter than the great
+    circle, so its length accepts most points without the costlier haversine.
+    """
+    parallel_degrees = func.abs(lng_column - origin.lng) * func.cos(func.radians(origin.lat))
+    path_degrees = parallel_degrees + func.abs(lat_column - origin.lat)
+    return or_(
+        func.radians(path_degrees, type_=Double) * EARTH_RADIUS_KM <= radius_km,
+        build_distance_expression(lat_column, lng_column, origin) <= radius_km,
+    )
+
+
 def build_bounding_box_condition(
     lat_column: CoordinateColumn, lng_column: CoordinateColumn, origin: Point, radius_km: float
 ) -> ColumnElement[bool]:
@@ -83,5 +102,5 @@ def build_radius_condition(
 ) -> ColumnElement[bool]:
     return and_(
         build_bounding_box_condition(lat_column, lng_column, origin, radius_km),
-        build_distance_expression(lat_column, lng_column, origin) <= radius_km,
+        build_distance_condition(lat_column, lng_column, origin, radius_km),
     )

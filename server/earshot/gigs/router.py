@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from earshot.core.database import DatabaseSession
+from earshot.core.database import AutocommitSession, DatabaseSession
 from earshot.core.pagination import Page, PageQuery
 from earshot.gigs import queries, search
 from earshot.gigs.listings.router import router as listings_router
@@ -23,7 +23,7 @@ router.include_router(listings_router)
 
 @router.get("/gigs")
 async def search_gigs(
-    query: Annotated[GigSearch, Query()], session: DatabaseSession
+    query: Annotated[GigSearch, Query()], session: AutocommitSession
 ) -> GigSearchPage:
     return await search.search_gigs(session, query)
 

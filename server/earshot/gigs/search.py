@@ -1,19 +1,19 @@
 """Searches scheduled gigs by area, time and style."""
 
 import json
-from datetime import datetime
-from uuid import UUID
+from typing import Any
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.core.clock import get_current_time
 from earshot.core.geography import WORLD_RADIUS_KM, Point
-from earshot.core.pagination import decode_cursor, encode_cursor
+from earshot.core.pagination import encode_cursor
 from earshot.gigs.schemas import GigFilters, GigSearch, GigSearchPage
 from earshot.gigs.search_statements import (
     SELECT_NEAREST_GIG_POINT,
     SELECT_PAGE_WITH_COUNTS,
+    build_page_parameters,
     build_parameters,
 )
 from earshot.gigs.time_windows import TimeWindow, calculate_time_window, depends_on_time_zone
@@ -27,7 +27,7 @@ NEAREST_GIG_RADII_KM = (200, 400, 800, 1600, 3200, 6400, WORLD_RADIUS_KM)
 
 
 async def search_gigs(session: AsyncSession, search: GigSearch) -> GigSearchPage:
-    window = await _resolve_time_window(session, search)
+    window = await resolve_time_window(session, search)
     for radius_km in (search.radius,) if search.radius else WIDENING_RADII_KM:
         page = await _fetch_search_page(session, search, window, radius_km)
         if page.total_count >= MIN_GIG_COUNT:
@@ -36,7 +36,7 @@ async def search_gigs(session: AsyncSession, search: GigSearch) -> GigSearchPage
 
 
 async def find_nearest_gig_town(session: AsyncSession, filters: GigFilters) -> PlaceResponse | None:
-    window = await _resolve_time_window(session, filters)
+    window = await resolve_time_window(session, filters)
     for radius_km in NEAREST_GIG_RADII_KM:
         parameters = build_parameters(filters, window, radius_km)
         gig_point = (await session.execute(SELECT_NEAREST_GIG_POINT, parameters)).one_or_none()
@@ -47,7 +47,7 @@ async def find_nearest_gig_town(session: AsyncSession, filters: GigFilters) -> P
     return None
 
 
-async def _resolve_time_window(session: AsyncSession, filters: GigFilters) -> TimeWindow:
+async def resolve_time_window(session: AsyncSession, filters: GigFilters) -> TimeWindow:
     time_zone = "UTC"
     if depends_on_time_zone(filters):
         time_zone = (await find_nearest_place(session, Point(filters.lat, filters.lng))).time_zone
@@ -57,24 +57,20 @@ async def _resolve_time_window(session: AsyncSession, filters: GigFilters) -> Ti
 async def _fetch_search_page(
     session: AsyncSession, search: GigSearch, window: TimeWindow, radius_km: float
 ) -> GigSearchPage:
-    cursor_starts_at, cursor_id = (
-        decode_cursor(search.cursor, (datetime, UUID))
-        if search.cursor
-        else (window.starts_from, UUID(int=0))
-    )
     # The connection skips the per-row work of the ORM, and Pydantic reads dicts fastest.
     connection = await session.connection()
     result = await connection.execute(
-        SELECT_PAGE_WITH_COUNTS,
-        {
-            **build_parameters(search, window, radius_km),
-            "cursor_starts_at": cursor_starts_at,
-            "cursor_id": cursor_id,
-            "row_limit": search.limit + 1,
-        },
+        SELECT_PAGE_WITH_COUNTS, build_page_parameters(search, window, radius_km)
     )
     column_names = tuple(result.keys())
     rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
+    return build_search_page(search, rows, radius_km)
+
+
+def build_search_page(
+    search: GigSearch, rows: list[dict[str, Any]], radius_km: float
+) -> GigSearchPage:
+    """Validate the rows of SELECT_PAGE_WITH_COUNTS."""
     style_counts = json.loads(rows[0]["style_counts"] or "{}")
     items = rows[: search.limit] if rows[0]["id"] else []
     has_next_page = len(rows) > search.limit

@@ -1,11 +1,14 @@
 """The SQL of gig search. Building a statement costs more than running it, so each is built once."""
 
+from datetime import datetime
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import (
     Select,
+    Subquery,
     Text,
-    any_,
+    all_,
     bindparam,
     cast,
     func,
@@ -19,17 +22,19 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from earshot.core.geography import (
     ORIGIN_PARAMETERS,
     Point,
+    build_distance_condition,
     build_distance_expression,
     calculate_bounding_box,
 )
+from earshot.core.pagination import decode_cursor
 from earshot.gigs.models import Gig
 from earshot.gigs.queries import select_gig_summaries
-from earshot.gigs.schemas import GigFilters
+from earshot.gigs.schemas import GigFilters, GigSearch
 from earshot.gigs.time_windows import TimeWindow
 from earshot.styles.models import StyleId
 
-DISTANCE_KM = build_distance_expression(Gig.lat, Gig.lng, ORIGIN_PARAMETERS)
-SELECTED_STYLES = any_(bindparam("styles", type_=ARRAY(Text)))
+# An exclusion, because the usual search has every style and an empty array costs nothing.
+EXCLUDED_STYLES = all_(bindparam("excluded_styles", type_=ARRAY(Text)))
 AREA_AND_TIME_CONDITIONS = (
     # A literal, so that the generic plan of a prepared statement can use the partial index.
     Gig.state == literal_column("'scheduled'"),
@@ -37,7 +42,7 @@ AREA_AND_TIME_CONDITIONS = (
     Gig.lng.between(bindparam("west"), bindparam("east")),
     Gig.starts_at >= bindparam("starts_from"),
     Gig.starts_at < bindparam("starts_before"),
-    bindparam("radius_km") >= DISTANCE_KM,
+    build_distance_condition(Gig.lat, Gig.lng, ORIGIN_PARAMETERS, bindparam("radius_km")),
 )
 
 
@@ -47,32 +52,47 @@ def build_parameters(filters: GigFilters, window: TimeWindow, radius_km: float) 
         "lat": filters.lat,
         "lng": filters.lng,
         "radius_km": radius_km,
-        "styles": filters.style or list(StyleId),
+        "excluded_styles": list(set(StyleId) - set(filters.style)) if filters.style else [],
         **calculate_bounding_box(Point(filters.lat, filters.lng), radius_km)._asdict(),
         **window._asdict(),
     }
 
 
-def _build_page_statement() -> Select[*tuple[Any, ...]]:
-    """Count and page the matches of one index-only scan, and join only the rows of the page.
+def build_page_parameters(
+    search: GigSearch, window: TimeWindow, radius_km: float
+) -> dict[str, Any]:
+    cursor_starts_at, cursor_id = (
+        decode_cursor(search.cursor, (datetime, UUID))
+        if search.cursor
+        else (window.starts_from, UUID(int=0))
+    )
+    return {
+        **build_parameters(search, window, radius_km),
+        "cursor_starts_at": cursor_starts_at,
+        "cursor_id": cursor_id,
+        "row_limit": search.limit + 1,
+    }
 
-    Each row has `style_counts` as JSON text. An empty page is one row whose gig columns are null.
-    Also takes `cursor_starts_at`, `cursor_id` and `row_limit`.
-    """
+
+def build_page_subqueries() -> tuple[Subquery, Subquery]:
+    """Return the ids of the page, and `style_counts` as JSON text, from one index-only scan."""
     matches = select(Gig.id, Gig.starts_at, Gig.style).where(*AREA_AND_TIME_CONDITIONS).cte()
-    by_style = select(matches.c.style, func.count().label("gig_count")).group_by("style").subquery()
-    counts_json = func.json_object_agg(by_style.c.style, by_style.c.gig_count)
-    counts = select(cast(counts_json, Text).label("style_counts")).subquery()
-
     sort_columns = (matches.c.starts_at, matches.c.id)
     cursor = tuple_(bindparam("cursor_starts_at"), bindparam("cursor_id"))
     page_ids = (
         select(matches.c.id)
-        .where(matches.c.style == SELECTED_STYLES, tuple_(*sort_columns) > cursor)
+        .where(matches.c.style != EXCLUDED_STYLES, tuple_(*sort_columns) > cursor)
         .order_by(*sort_columns)
         .limit(bindparam("row_limit"))
-        .subquery()
     )
+    by_style = select(matches.c.style, func.count().label("gig_count")).group_by("style").subquery()
+    counts_json = func.json_object_agg(by_style.c.style, by_style.c.gig_count)
+    return page_ids.subquery(), select(cast(counts_json, Text).label("style_counts")).subquery()
+
+
+def _build_page_statement() -> Select[*tuple[Any, ...]]:
+    """Join only the rows of the page. An empty page is one row whose gig columns are null."""
+    page_ids, counts = build_page_subqueries()
     page = select_gig_summaries().join(page_ids, page_ids.c.id == Gig.id).subquery()
     return (
         select(page, counts)
@@ -85,7 +105,7 @@ SELECT_PAGE_WITH_COUNTS = _build_page_statement()
 
 SELECT_NEAREST_GIG_POINT = (
     select(Gig.lat, Gig.lng)
-    .where(*AREA_AND_TIME_CONDITIONS, Gig.style == SELECTED_STYLES)
-    .order_by(DISTANCE_KM)
+    .where(*AREA_AND_TIME_CONDITIONS, Gig.style != EXCLUDED_STYLES)
+    .order_by(build_distance_expression(Gig.lat, Gig.lng, ORIGIN_PARAMETERS))
     .limit(1)
 )
