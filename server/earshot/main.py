@@ -1,6 +1,7 @@
 """The ASGI application factory."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
@@ -59,6 +60,8 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     ]
     with suppress(TimeoutError):
         await asyncio.wait_for(dispatcher.first_listen_event.wait(), LIFESPAN_TIMEOUT_SECONDS)
+    # Otherwise each full collection scans every imported object, and pauses for about 100 ms.
+    gc.freeze()
     try:
         yield
     finally:

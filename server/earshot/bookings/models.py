@@ -66,6 +66,15 @@ class Slot(Base):
             "ix_slots_unfilled",
             "venue_id",
             "apply_by",
+            # The other columns that offer matching reads.
+            postgresql_include=[
+                "id",
+                "publisher_id",
+                "starts_at",
+                "styles",
+                "fee_offered",
+                "currency",
+            ],
             postgresql_where=text("state IN ('open', 'negotiating')"),
         ),
     )

@@ -55,7 +55,7 @@ class Agreement(Base):
     late_cancel: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
 
-    application: Mapped[Application] = relationship(lazy="raise")
+    application: Mapped[Application] = relationship(lazy="raise_on_sql")
 
     @property
     def current_state(self) -> AgreementState:
@@ -113,7 +113,7 @@ class Proposal(TimelineEntryMixin, Base):
     cancel_notice_days: Mapped[int]
     created_at: Mapped[CreationTime]
 
-    application: Mapped[Application] = relationship(lazy="raise")
+    application: Mapped[Application] = relationship(lazy="raise_on_sql")
     previous_proposal: Mapped["Proposal | None"] = relationship(
         lazy="raise", remote_side="Proposal.id"
     )

@@ -11,7 +11,7 @@ from typing import Annotated, Any, Generic, TypeVar
 from fastapi import Depends, Query
 from pydantic import AfterValidator, AwareDatetime, Field, FiniteFloat, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, literal, tuple_
+from sqlalchemy import ColumnElement, Integer, Select, literal, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -71,6 +71,11 @@ def _create_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[A
     return TypeAdapter(tuple[item_types])  # type: ignore[valid-type]
 
 
+def build_literal_limit(row_count: int) -> ColumnElement[int]:
+    """With a bind parameter as its LIMIT, PostgreSQL often plans a statement on each execution."""
+    return literal_column(f"{row_count:d}", Integer)
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[*tuple[Any, ...]],
@@ -95,7 +100,7 @@ async def fetch_page(
     result = await session.execute(
         statement.add_columns(*(column.label(None) for column in sort_columns))
         .order_by(*(column.desc() if descending else column for column in sort_columns))
-        .limit(page.limit + 1)
+        .limit(build_literal_limit(page.limit + 1))
     )
     rows = result.all()
     if len(rows) <= page.limit:

@@ -13,8 +13,8 @@ from earshot.gigs.schemas import GigFilters, GigSearch, GigSearchPage
 from earshot.gigs.search_statements import (
     SELECT_NEAREST_GIG_POINT,
     SELECT_PAGE_WITH_COUNTS,
+    build_filter_parameters,
     build_page_parameters,
-    build_parameters,
 )
 from earshot.gigs.time_windows import TimeWindow, calculate_time_window, depends_on_time_zone
 from earshot.places.schemas import PlaceResponse
@@ -38,7 +38,7 @@ async def search_gigs(session: AsyncSession, search: GigSearch) -> GigSearchPage
 async def find_nearest_gig_town(session: AsyncSession, filters: GigFilters) -> PlaceResponse | None:
     window = await resolve_time_window(session, filters)
     for radius_km in NEAREST_GIG_RADII_KM:
-        parameters = build_parameters(filters, window, radius_km)
+        parameters = build_filter_parameters(filters, window, radius_km)
         gig_point = (await session.execute(SELECT_NEAREST_GIG_POINT, parameters)).one_or_none()
         if gig_point:
             town = await find_nearest_place(session, Point(*gig_point))

@@ -46,15 +46,23 @@ AREA_AND_TIME_CONDITIONS = (
 )
 
 
-def build_parameters(filters: GigFilters, window: TimeWindow, radius_km: float) -> dict[str, Any]:
-    """Return the bind parameters that both statements take."""
+def build_area_parameters(origin: Point, window: TimeWindow, radius_km: float) -> dict[str, Any]:
+    """Return the bind parameters of AREA_AND_TIME_CONDITIONS."""
     return {
-        "lat": filters.lat,
-        "lng": filters.lng,
+        "lat": origin.lat,
+        "lng": origin.lng,
         "radius_km": radius_km,
-        "excluded_styles": list(set(StyleId) - set(filters.style)) if filters.style else [],
-        **calculate_bounding_box(Point(filters.lat, filters.lng), radius_km)._asdict(),
+        **calculate_bounding_box(origin, radius_km)._asdict(),
         **window._asdict(),
+    }
+
+
+def build_filter_parameters(
+    filters: GigFilters, window: TimeWindow, radius_km: float
+) -> dict[str, Any]:
+    return {
+        **build_area_parameters(Point(filters.lat, filters.lng), window, radius_km),
+        "excluded_styles": list(set(StyleId) - set(filters.style)) if filters.style else [],
     }
 
 
@@ -67,7 +75,7 @@ def build_page_parameters(
         else (window.starts_from, UUID(int=0))
     )
     return {
-        **build_parameters(search, window, radius_km),
+        **build_filter_parameters(search, window, radius_km),
         "cursor_starts_at": cursor_starts_at,
         "cursor_id": cursor_id,
         "row_limit": search.limit + 1,

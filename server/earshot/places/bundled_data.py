@@ -43,21 +43,25 @@ def _build_place_row(place_id: int, row: CsvRow) -> tuple[object, ...]:
         row["name"],
         row["region"],
         row["country_code"],
-        float(row["latitude"]),
-        float(row["longitude"]),
-        int(row["population"]),
+        *_read_point_and_population(row),
         row["time_zone"],
     )
 
 
-def _build_name_rows(place_id: int, row: CsvRow) -> list[tuple[str, int, bool]]:
+def _read_point_and_population(row: CsvRow) -> tuple[float, float, int]:
+    return float(row["latitude"]), float(row["longitude"]), int(row["population"])
+
+
+def _build_name_rows(place_id: int, row: CsvRow) -> list[tuple[str, int, bool, float, float, int]]:
     words = normalize_search_text(row["name"]).split()
     primary_keys = {"".join(words), "".join(EQUIVALENT_WORDS.get(word, word) for word in words)}
     if row["ascii_name"] != row["name"]:
         primary_keys.add(build_search_key(row["ascii_name"]))
     alternate_keys = {build_search_key(name) for name in row["alternate_names"].split("|")}
     return [
-        (key, place_id, key not in primary_keys) for key in primary_keys | alternate_keys if key
+        (key, place_id, key not in primary_keys, *_read_point_and_population(row))
+        for key in primary_keys | alternate_keys
+        if key
     ]
 
 

@@ -39,6 +39,10 @@ class PlaceName(Base):
     # Written once, together with the places. A foreign key would only slow that load.
     place_id: Mapped[int] = mapped_column(primary_key=True)
     is_alternate: Mapped[bool]
+    # Copies of the town's values, so that ranking the matches of a short prefix needs no join.
+    lat: Mapped[float]
+    lng: Mapped[float]
+    population: Mapped[int]
 
 
 class Postcode(Base):

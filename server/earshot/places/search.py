@@ -4,10 +4,11 @@ import re
 import sys
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, or_, select
+from sqlalchemy import ColumnElement, Row, SQLColumnExpression, and_, case, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.core.geography import Point, SqlPoint, build_distance_expression
+from earshot.core.pagination import build_literal_limit
 from earshot.core.search_text import normalize_search_text
 from earshot.places.models import Place, PlaceName, Postcode, build_search_key
 from earshot.places.regions import list_qualifier_keys
@@ -67,36 +68,40 @@ async def _search_towns(
     query_key = "".join(words)
     leading_keys = ["".join(words[:word_count]) for word_count in range(1, len(words) + 1)]
     is_whole_name = PlaceName.search_key.in_(leading_keys)
-    candidates = await session.execute(
-        select(Place, PlaceName)
-        .join(PlaceName, PlaceName.place_id == Place.id)
+    relevance = _build_relevance_expression(is_whole_name, origin).label("relevance")
+    best_names = (
+        select(PlaceName, relevance)
         .where(or_(is_whole_name, _build_prefix_condition(PlaceName.search_key, query_key)))
-        .order_by(_build_relevance_expression(is_whole_name, origin).desc())
-        .limit(MAX_CANDIDATE_COUNT)
+        .order_by(relevance.desc())
+        .limit(build_literal_limit(MAX_CANDIDATE_COUNT))
+        .subquery()
+    )
+    candidates = await session.execute(
+        select(Place, best_names.c.search_key, best_names.c.is_alternate)
+        .join(best_names, best_names.c.place_id == Place.id)
+        .order_by(best_names.c.relevance.desc())
     )
     matches = [
-        (town, name)
-        for town, name in candidates
-        if _matches_qualifier(town, query_key[len(name.search_key) :])
+        row for row in candidates if _matches_qualifier(row.Place, query_key[len(row.search_key) :])
     ]
-    current_keys = {name.search_key for _, name in matches if not name.is_alternate}
+    current_keys = {row.search_key for row in matches if not row.is_alternate}
 
-    def is_secondary(name: PlaceName) -> bool:
+    def is_secondary(row: Row[*tuple[Any, ...]]) -> bool:
         """An alternate name ranks last, unless it is typed in full and no town has it now."""
-        is_unambiguous = name.search_key in leading_keys and name.search_key not in current_keys
-        return name.is_alternate and not is_unambiguous
+        is_unambiguous = row.search_key in leading_keys and row.search_key not in current_keys
+        return row.is_alternate and not is_unambiguous
 
-    matches.sort(key=lambda match: is_secondary(match[1]))
-    return list(dict.fromkeys(town for town, _ in matches))[:MAX_RESULT_COUNT]
+    matches.sort(key=is_secondary)
+    return list(dict.fromkeys(row.Place for row in matches))[:MAX_RESULT_COUNT]
 
 
 def _build_relevance_expression(
     is_whole_name: ColumnElement[bool], origin: Point | None
 ) -> ColumnElement[Any]:
-    weight = Place.population * case((is_whole_name, WHOLE_NAME_WEIGHT), else_=1.0)
+    weight = PlaceName.population * case((is_whole_name, WHOLE_NAME_WEIGHT), else_=1.0)
     if origin is None:
         return weight
-    distance_km = build_distance_expression(Place.lat, Place.lng, origin)
+    distance_km = build_distance_expression(PlaceName.lat, PlaceName.lng, origin)
     return weight / (distance_km + RANKING_DISTANCE_OFFSET_KM)
 
 

@@ -34,8 +34,7 @@ async def build_application_response(
 async def build_application_responses(
     session: AsyncSession, applications: Sequence[Application], viewer_id: UUID
 ) -> list[ApplicationResponse]:
-    application_ids = [application.id for application in applications]
-    summaries = await load_negotiation_summaries(session, application_ids, viewer_id)
+    summaries = await load_negotiation_summaries(session, applications, viewer_id)
     return [
         _build_response(application, summaries[application.id], viewer_id)
         for application in applications

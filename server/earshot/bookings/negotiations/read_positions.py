@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, func, select
+from sqlalchemy import BindParameter, ScalarSelect, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -9,7 +9,7 @@ from earshot.bookings.negotiation_models import Message, ReadPosition
 from earshot.notifications.inbox import mark_thread_notifications_read
 
 
-def build_unread_count(viewer_id: UUID) -> ScalarSelect[int]:
+def build_unread_count(viewer_id: UUID | BindParameter[UUID]) -> ScalarSelect[int]:
     """Return the count of the other party's unread messages, correlated to Application."""
     read_sequence_number = (
         select(ReadPosition.sequence_number)

@@ -1,45 +1,56 @@
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
-from earshot.bookings.agreements.queries import find_agreements, select_proposals
-from earshot.bookings.agreements.responses import build_proposal_response
+from earshot.bookings.agreements.responses import build_agreement_response, build_proposal_response
 from earshot.bookings.models import Application
 from earshot.bookings.negotiation_models import Agreement, Proposal
 from earshot.bookings.negotiations.read_positions import build_unread_count
 from earshot.bookings.negotiations.schemas import NegotiationSummary
+from earshot.gigs.models import Gig
+
+
+def _build_summary_statement() -> Select[*tuple[Any, ...]]:
+    latest_proposal_id = (
+        select(Proposal.id)
+        .where(Proposal.application_id == Application.id)
+        .order_by(Proposal.version.desc())
+        .limit(1)
+        .correlate(Application)
+        .scalar_subquery()
+    )
+    unread_count = build_unread_count(bindparam("viewer_id"))
+    return (
+        select(Application.id, Agreement, Gig.id, Proposal, unread_count)
+        .select_from(Application)
+        .outerjoin(Agreement, Agreement.application_id == Application.id)
+        .outerjoin(Gig, Gig.agreement_id == Agreement.id)
+        .outerjoin(Proposal, Proposal.id == latest_proposal_id)
+        .options(joinedload(Proposal.previous_proposal))
+        .where(Application.id == any_(bindparam("application_ids", type_=ARRAY(Uuid))))
+    )
+
+
+SELECT_SUMMARIES = _build_summary_statement()
 
 
 async def load_negotiation_summaries(
-    session: AsyncSession, application_ids: Sequence[UUID], viewer_id: UUID
+    session: AsyncSession, applications: Sequence[Application], viewer_id: UUID
 ) -> dict[UUID, NegotiationSummary]:
-    """Return a summary for each of the viewer's `application_ids`, in three queries."""
-    agreements = await find_agreements(
-        session, viewer_id, Agreement.application_id.in_(application_ids)
+    """Return summaries by application id. `applications` are the viewer's, loaded in `session`."""
+    rows = await session.execute(
+        SELECT_SUMMARIES,
+        {"application_ids": [item.id for item in applications], "viewer_id": viewer_id},
     )
-    latest_proposals = await session.scalars(
-        select_proposals()
-        .where(Proposal.application_id.in_(application_ids))
-        .ext(distinct_on(Proposal.application_id))
-        .order_by(Proposal.application_id, Proposal.version.desc())
-    )
-    unread_counts = await session.execute(
-        select(Application.id, build_unread_count(viewer_id)).where(
-            Application.id.in_(application_ids)
-        )
-    )
-    agreement_by_application = {item.application_id: item for item in agreements}
-    proposal_by_application = {
-        item.application_id: build_proposal_response(item) for item in latest_proposals
-    }
     return {
         application_id: NegotiationSummary(
-            latest_proposal=proposal_by_application.get(application_id),
-            agreement=agreement_by_application.get(application_id),
+            latest_proposal=proposal and build_proposal_response(proposal),
+            agreement=agreement and build_agreement_response(agreement, viewer_id, gig_id),
             unread_count=unread_count,
         )
-        for application_id, unread_count in unread_counts
+        for application_id, agreement, gig_id, proposal, unread_count in rows
     }

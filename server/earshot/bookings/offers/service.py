@@ -2,14 +2,15 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select
+from sqlalchemy import Select, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band
-from earshot.bookings.locking import get_slot
+from earshot.bookings.locking import get_slot, select_slots
 from earshot.bookings.models import Application, DeclinedOffer, Slot
 from earshot.bookings.offers.matching import select_offers
 from earshot.bookings.offers.schemas import Offer, OfferPage, SameDayGig
@@ -28,31 +29,55 @@ async def list_offers(
     session: AsyncSession, band: Band, page: PageRequest, *, declined: bool
 ) -> OfferPage:
     """List the offers that `band` has not applied for, by date, with other currencies last."""
-    has_applied = exists().where(Application.slot_id == Slot.id, Application.band_id == band.id)
-    is_declined = exists().where(DeclinedOffer.slot_id == Slot.id, DeclinedOffer.band_id == band.id)
-    is_other_currency = Slot.currency != band.currency
-    statement = select_offers(band).where(~has_applied, is_declined if declined else ~is_declined)
-
+    matches = _select_matches(band, declined=declined).cte()
+    count_statement = select(func.count()).where(
+        ~matches.c.is_other_currency, matches.c.publisher_id != band.owner_id
+    )
+    # One statement pages and counts, so that the matching runs once.
     rows, next_cursor = await fetch_page(
-        session, statement, page, sort_columns=[is_other_currency, Slot.starts_at, Slot.id]
+        session,
+        select(matches, count_statement.correlate(None).label("total_count")),
+        page,
+        sort_columns=[matches.c.is_other_currency, matches.c.starts_at, matches.c.id],
     )
-    total_count = await session.scalar(
-        statement.with_only_columns(func.count()).where(
-            ~is_other_currency, Slot.publisher_id != band.owner_id
-        )
-    )
-    await session.refresh(band, ["rider_items"])
-    gigs = await _find_gigs_around(session, band, [row.Slot for row in rows])
-    gear_lists = [row.Slot.venue.gear for row in rows]
-    rider_matches = await calculate_rider_matches(band.rider_items, gear_lists)
     return OfferPage(
-        items=[
-            _build_offer(band, row.Slot, row.distance_km, rider_match, gigs)
-            for row, rider_match in zip(rows, rider_matches, strict=True)
-        ],
+        items=await _load_offers(session, band, {row.id: row.distance_km for row in rows}),
         next_cursor=next_cursor,
-        total_count=total_count,
+        total_count=rows[0].total_count if rows else await session.scalar(count_statement),
     )
+
+
+def _select_matches(band: Band, *, declined: bool) -> Select[*tuple[Any, ...]]:
+    applied_slot_ids = select(Application.slot_id).where(Application.band_id == band.id)
+    is_declined = Slot.id.in_(select(DeclinedOffer.slot_id).where(DeclinedOffer.band_id == band.id))
+    offers = select_offers(band).where(
+        Slot.id.not_in(applied_slot_ids), is_declined if declined else ~is_declined
+    )
+    return offers.with_only_columns(
+        Slot.id,
+        Slot.starts_at,
+        Slot.publisher_id,
+        (Slot.currency != band.currency).label("is_other_currency"),
+        offers.selected_columns.distance_km,
+    )
+
+
+async def _load_offers(
+    session: AsyncSession, band: Band, distances_by_slot_id: dict[UUID, float]
+) -> list[Offer]:
+    """Return the offers in the order of `distances_by_slot_id`."""
+    slot_ids = list(distances_by_slot_id)
+    loaded_slots = await session.scalars(select_slots().where(Slot.id.in_(slot_ids)))
+    slots_by_id = {slot.id: slot for slot in loaded_slots}
+    slots = [slots_by_id[slot_id] for slot_id in slot_ids]
+    await session.refresh(band, ["rider_items"])
+    gigs = await _find_gigs_around(session, band, slots)
+    gear_lists = [slot.venue.gear for slot in slots]
+    rider_matches = await calculate_rider_matches(band.rider_items, gear_lists)
+    return [
+        _build_offer(band, slot, distances_by_slot_id[slot.id], rider_match, gigs)
+        for slot, rider_match in zip(slots, rider_matches, strict=True)
+    ]
 
 
 async def decline_offer(session: AsyncSession, band: Band, slot_id: UUID) -> None:

@@ -21,6 +21,9 @@ def upgrade() -> None:
         sa.Column("search_key", sa.Text(collation="C"), nullable=False),
         sa.Column("place_id", sa.Integer(), nullable=False),
         sa.Column("is_alternate", sa.Boolean(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("population", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("search_key", "place_id", name=op.f("pk_place_names")),
     )
     op.create_table(
@@ -481,6 +484,7 @@ def upgrade() -> None:
         "slots",
         ["venue_id", "apply_by"],
         unique=False,
+        postgresql_include=["id", "publisher_id", "starts_at", "styles", "fee_offered", "currency"],
         postgresql_where=sa.text("state IN ('open', 'negotiating')"),
     )
     op.create_index(
@@ -914,6 +918,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_slots_unfilled",
         table_name="slots",
+        postgresql_include=["id", "publisher_id", "starts_at", "styles", "fee_offered", "currency"],
         postgresql_where=sa.text("state IN ('open', 'negotiating')"),
     )
     op.drop_index(op.f("ix_slots_publisher_id"), table_name="slots")
