@@ -40,7 +40,7 @@ export default function ReportedContent({ report }) {
         {profile && <ProfileArtwork profile={profile} size={48} />}
         <View style={styles.titles}>
           <Text variant="overline">{targetType === "message" ? "Message from" : targetType}</Text>
-          <Text variant="subheading">{contentTitle}</Text>
+          <Text variant="label">{contentTitle}</Text>
         </View>
         {route && <ChevronRight size={18} color={colors.textMuted} />}
       </Touchable>

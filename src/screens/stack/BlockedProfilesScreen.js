@@ -8,6 +8,7 @@ import EmptyResultView from "../../components/ui/EmptyResultView";
 import PagedList from "../../components/ui/PagedList";
 import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
+import Text from "../../components/ui/Text";
 import { useBlocksQuery } from "../../hooks/useBlocks";
 import { convertToPhoneTime, formatLocal } from "../../utils/dateFormats";
 
@@ -39,7 +40,11 @@ function BlockCard({ block }) {
       <DetailRow
         icon={PROFILE_ICONS[block.profileType]}
         tone="neutral"
-        title={block.label}
+        title={
+          <Text variant="subheading" numberOfLines={3}>
+            {block.label}
+          </Text>
+        }
         subtitle={`Since ${formatLocal(convertToPhoneTime(block.createdAt), "dateWithYear")}`}
       >
         <UnblockButton key={block.id} block={block} />
