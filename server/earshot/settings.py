@@ -1,10 +1,14 @@
 """Server configuration, read from environment variables."""
 
+import sys
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
 from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+# Uvicorn restarts a worker that exits with any other status, without end.
+STARTUP_FAILURE_EXIT_STATUS = 3
 
 
 class DatabaseSettings(BaseSettings):
@@ -35,4 +39,5 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         return settings_class()
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        raise SystemExit(f"Invalid environment variables. {'; '.join(problems)}") from None
+        print(f"Invalid environment variables. {'; '.join(problems)}", file=sys.stderr)
+        raise SystemExit(STARTUP_FAILURE_EXIT_STATUS) from None
