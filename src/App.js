@@ -22,8 +22,7 @@ export default function App({ adapters, children }) {
               <StatusBar style="dark" />
               <LaunchGate>
                 <ErrorBoundary onError={adapters.crashReporter.reportError}>
-                  <RootNavigator />
-                  {children}
+                  <RootNavigator>{children}</RootNavigator>
                   <ToastHost />
                 </ErrorBoundary>
               </LaunchGate>

@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import DeviceDatePicker from "./DeviceDatePicker";
@@ -27,7 +28,9 @@ const nativePicker = Platform.select({
 
 function renderPicker(props = { mode: "date", value: "2000-01-01" }) {
   const callbacks = { onSelect: jest.fn(), onDismiss: jest.fn() };
-  render(<DeviceDatePicker title="Date" {...props} {...callbacks} />);
+  render(<DeviceDatePicker title="Date" {...props} {...callbacks} />, {
+    wrapper: NavigationContainer,
+  });
   return callbacks;
 }
 

@@ -33,6 +33,9 @@ const SCREENS = [
   ...venueScreens,
 ];
 
+// On iOS 26 a swipe anywhere goes back by default, which would interrupt the drag of a slider.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const linking = {
   prefixes: [createURL("/")],
   config: {
@@ -63,10 +66,10 @@ function renderPrivateLayout({ children }) {
   return <PrivateScreenLayout>{children}</PrivateScreenLayout>;
 }
 
-export default function RootNavigator() {
+export default function RootNavigator({ children }) {
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {SCREENS.map(({ path, isPrivate, ...screen }) => (
           <Stack.Screen key={screen.name} layout={isPrivate && renderPrivateLayout} {...screen} />
         ))}
@@ -74,6 +77,7 @@ export default function RootNavigator() {
       <PlayerHost />
       <RealtimeConnection />
       <ReminderReconciler />
+      {children}
     </NavigationContainer>
   );
 }

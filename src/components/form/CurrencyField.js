@@ -3,7 +3,7 @@ import Coins from "lucide-react-native/icons/coins";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes } from "../../constants/theme";
 import { getCurrencyName, searchCurrencies } from "../../utils/currencies";
 import Sheet from "../ui/Sheet";
@@ -25,11 +25,6 @@ export default function CurrencyField({
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectCurrency(code) {
     field.onChange(code);
     setIsOpen(false);
@@ -43,7 +38,7 @@ export default function CurrencyField({
         text={field.value}
         hasError={fieldState.invalid}
         disabled={disabled}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <CurrencySheet

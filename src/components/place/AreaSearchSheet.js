@@ -56,7 +56,6 @@ export default function AreaSearchSheet({ title, origin, onSelect, onClose, chil
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        value={text}
         onChangeText={setText}
       />
       {query.length >= MIN_QUERY_LENGTH ? (

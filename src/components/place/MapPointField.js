@@ -2,7 +2,7 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import MapIcon from "lucide-react-native/icons/map";
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useLocateUser, useUserPosition } from "../../hooks/useUserPosition";
 import { showErrorToast, showToast } from "../../stores/toastStore";
 import FieldFrame from "../form/FieldFrame";
@@ -21,11 +21,6 @@ export default function MapPointField({ control, name, rules, label, hint, radiu
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isLocating, setIsLocating] = useState(false);
 
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   function selectPoint({ lat, lng }) {
     setIsPickerOpen(false);
     field.onChange({ lat, lng });
@@ -37,7 +32,7 @@ export default function MapPointField({ control, name, rules, label, hint, radiu
       const position = await locateUser({ isPrecise: true });
       if (position.accuracyMeters <= MAX_ACCURACY_METERS) return selectPoint(position);
       showToast("Your location is approximate. Move the pin to the exact spot.", { tone: "info" });
-      openPicker();
+      setIsPickerOpen(true);
     } catch (error) {
       showErrorToast(error);
     } finally {
@@ -55,7 +50,7 @@ export default function MapPointField({ control, name, rules, label, hint, radiu
             icon={MapIcon}
             variant="secondary"
             style={styles.button}
-            onPress={openPicker}
+            onPress={() => setIsPickerOpen(true)}
           />
           <Button
             label="Use my location"

@@ -1,3 +1,4 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { useForm, useWatch } from "react-hook-form";
@@ -40,6 +41,7 @@ function renderForm({ defaultValues = { point: null, timeZone: null }, position 
         <PointForm defaultValues={defaultValues} />
       </QueryClientProvider>
     </AdapterContext>,
+    { wrapper: NavigationContainer },
   );
 }
 

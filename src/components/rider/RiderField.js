@@ -1,7 +1,7 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GEAR_CATEGORIES } from "../../constants/gear";
 import { colors } from "../../constants/theme";
 import { hideToast, showToast } from "../../stores/toastStore";
@@ -28,11 +28,6 @@ export default function RiderField({ control, name, label, children }) {
     // An earlier toast's Undo would also revert this change.
     hideToast();
     field.onChange(newItems);
-  }
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
   }
 
   function updateItem(changedItem, changes) {
@@ -62,7 +57,9 @@ export default function RiderField({ control, name, label, children }) {
     );
   }
 
-  const addButton = <Button label="Add gear" icon={Plus} variant="secondary" onPress={openSheet} />;
+  const addButton = (
+    <Button label="Add gear" icon={Plus} variant="secondary" onPress={() => setIsSheetOpen(true)} />
+  );
   return (
     <FieldFrame
       label={isEmpty ? label : `${label} · ${formatCount(items.length, "item")}`}

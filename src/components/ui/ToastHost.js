@@ -14,7 +14,7 @@ import TextButton from "./TextButton";
 const TOAST_DURATION_MS = 5000;
 const TONE_ICONS = { success: Check, info: Info, warning: CircleAlert, danger: CircleAlert };
 
-/** Shows the current toast. A native modal covers the app, so each modal mounts its own host. */
+/** Shows the current toast. A native modal covers the app, so it mounts its own host. */
 export default function ToastHost() {
   const hostId = useId();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { Keyboard } from "react-native";
 import useApiForm from "../../hooks/useApiForm";
 import { useFindNamesakesMutation, useSaveVenueMutation } from "../../hooks/useVenues";
 import ApiError from "../../lib/ApiError";
@@ -34,7 +33,6 @@ export default function NewVenueForm({ initialName }) {
   async function requireNoNamesakes(request) {
     const { items } = await namesakeSearch.mutateAsync(request);
     if (items.length === 0) return;
-    Keyboard.dismiss();
     setNamesakes(items);
     throw new ApiError({
       code: "venue_has_namesake",

@@ -1,7 +1,6 @@
 import Store from "lucide-react-native/icons/store";
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { Keyboard } from "react-native";
 import { formatVenueAddress } from "../../utils/venueFormats";
 import FieldFrame from "../form/FieldFrame";
 import PickerButton from "../form/PickerButton";
@@ -13,11 +12,6 @@ const RULES = { required: "Choose a venue, or switch to “Somewhere else”." }
 export default function VenueField({ control, name, onUnlistedPlace }) {
   const { field, fieldState } = useController({ control, name, rules: RULES });
   const [isOpen, setIsOpen] = useState(false);
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
 
   function selectVenue(venue) {
     setIsOpen(false);
@@ -36,7 +30,7 @@ export default function VenueField({ control, name, onUnlistedPlace }) {
         text={field.value?.name}
         placeholder="Search venues"
         hasError={fieldState.invalid}
-        onPress={openPicker}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <VenuePickerSheet
