@@ -2,17 +2,19 @@ const { version } = require("./package.json");
 
 const BRAND_COLOR = "#047857";
 
-function validateReleaseEnvironment(environment) {
-  if (!environment.EXPO_PUBLIC_API_URL?.startsWith("https://")) {
-    throw new Error("A production build requires EXPO_PUBLIC_API_URL to be an https:// address.");
+function validateBuildEnvironment(environment) {
+  const { EAS_BUILD_PROFILE: profile, EAS_BUILD_PLATFORM: platform } = environment;
+  if (profile !== "development" && !environment.EXPO_PUBLIC_API_URL?.startsWith("https://")) {
+    throw new Error(`A ${profile} build requires EXPO_PUBLIC_API_URL to be an https:// address.`);
   }
-  if (environment.EAS_BUILD_PLATFORM !== "ios" && !environment.GOOGLE_MAPS_ANDROID_API_KEY) {
-    throw new Error("A production Android build requires GOOGLE_MAPS_ANDROID_API_KEY.");
+  // Without a key, the Google Maps SDK crashes the app on its first screen.
+  if (platform !== "ios" && !environment.GOOGLE_MAPS_ANDROID_API_KEY) {
+    throw new Error("An Android build requires GOOGLE_MAPS_ANDROID_API_KEY.");
   }
 }
 
 module.exports = function createAppConfig() {
-  if (process.env.EAS_BUILD_PROFILE === "production") validateReleaseEnvironment(process.env);
+  if (process.env.EAS_BUILD_PROFILE) validateBuildEnvironment(process.env);
 
   return {
     name: "Earshot",
@@ -23,6 +25,7 @@ module.exports = function createAppConfig() {
     orientation: "portrait",
     userInterfaceStyle: "light",
     icon: "./assets/icon.png",
+    primaryColor: BRAND_COLOR,
     ios: { bundleIdentifier: "app.earshot.mobile", config: { usesNonExemptEncryption: false } },
     android: {
       package: "app.earshot.mobile",
@@ -76,8 +79,20 @@ module.exports = function createAppConfig() {
         { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
       ],
       ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
-      "@react-native-community/datetimepicker",
-      "expo-localization",
+      [
+        "@react-native-community/datetimepicker",
+        {
+          android: {
+            datePicker: { colorAccent: { light: BRAND_COLOR } },
+            timePicker: {
+              headerBackground: { light: BRAND_COLOR },
+              numbersSelectorColor: { light: BRAND_COLOR },
+            },
+          },
+        },
+      ],
+      // Android would mirror the layout in a right-to-left locale, and with it the map's overlays.
+      ["expo-localization", { supportsRTL: false }],
     ],
   };
 };

@@ -55,7 +55,7 @@ describe("the introspected native configuration", () => {
   });
 });
 
-describe("a production build", () => {
+describe("an EAS build", () => {
   const VALID_ENVIRONMENT = {
     EAS_BUILD_PROFILE: "production",
     EAS_BUILD_PLATFORM: "android",
@@ -69,17 +69,30 @@ describe("a production build", () => {
 
   afterEach(() => jest.restoreAllMocks());
 
-  test.each([undefined, "http://api.example.com"])("refuses the API address %s", (apiUrl) => {
-    setEnvironment({ EXPO_PUBLIC_API_URL: apiUrl });
+  test.each([
+    ["production", undefined],
+    ["production", "http://api.example.com"],
+    ["preview", "http://api.example.com"],
+  ])("for %s refuses the API address %s", (profile, apiUrl) => {
+    setEnvironment({ EAS_BUILD_PROFILE: profile, EXPO_PUBLIC_API_URL: apiUrl });
 
     expect(createAppConfig).toThrow("EXPO_PUBLIC_API_URL");
   });
 
-  test("for Android names a missing Google Maps key", () => {
-    setEnvironment({ GOOGLE_MAPS_ANDROID_API_KEY: undefined });
+  test("for development needs no API address", () => {
+    setEnvironment({ EAS_BUILD_PROFILE: "development", EXPO_PUBLIC_API_URL: undefined });
 
-    expect(createAppConfig).toThrow("GOOGLE_MAPS_ANDROID_API_KEY");
+    expect(createAppConfig().name).toBe("Earshot");
   });
+
+  test.each(["development", "production"])(
+    "for %s on Android names a missing Google Maps key",
+    (profile) => {
+      setEnvironment({ EAS_BUILD_PROFILE: profile, GOOGLE_MAPS_ANDROID_API_KEY: undefined });
+
+      expect(createAppConfig).toThrow("GOOGLE_MAPS_ANDROID_API_KEY");
+    },
+  );
 
   test("for iOS needs no Google Maps key", () => {
     setEnvironment({ EAS_BUILD_PLATFORM: "ios", GOOGLE_MAPS_ANDROID_API_KEY: undefined });
