@@ -1,6 +1,7 @@
 const { execFileSync } = require("node:child_process");
 const { readFileSync } = require("node:fs");
 const path = require("node:path");
+const logins = require("../demo/logins.json");
 
 const PLATFORMS = ["ios", "android"];
 const OUTPUT_DIRECTORY = "dist";
@@ -18,6 +19,9 @@ function listProblems(bytecode, sources) {
       (source) => DEVELOPMENT_SOURCE_PATTERN.test(source) || BROWSER_PACKAGE_PATTERN.test(source),
     )
     .map((source) => `contains source=${source}`);
+  for (const { email } of logins) {
+    if (bytecode.includes(email)) problems.push(`contains the test login email=${email}`);
+  }
   if (!sources.includes("/src/App.js")) problems.push("has no /src/App.js in its source map");
   if (bytecode.length >= MAX_BYTECODE_BYTES) {
     problems.push(`exceeds MAX_BYTECODE_BYTES=${MAX_BYTECODE_BYTES}`);
