@@ -1,9 +1,10 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 import { getUnixTime } from "date-fns/getUnixTime";
 import FakeMapView from "../tests/support/adapters/FakeMapView";
 import { pressButton } from "../tests/support/interactions";
-import { renderApp } from "../tests/support/renderApp";
+import { renderApp, restartApp } from "../tests/support/renderApp";
 import { setUpStubServer } from "../tests/support/servers";
 import { TOKEN_STORAGE_KEY } from "./hooks/useSessionPersistence";
 
@@ -43,6 +44,17 @@ test("a secure store failure launches the app as a guest", async () => {
   await renderApp({ path: "plans", adapters: { secureStore } });
 
   expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+});
+
+test("a launch without a token deletes the stored data of the last account", async () => {
+  const readStoredCache = () => AsyncStorage.getItem("query-cache.v1");
+  server.setResponse("GET /me", { displayName: "Noor Vale" });
+  await renderApp({ token: buildToken(30) });
+  await waitFor(async () => expect(await readStoredCache()).toContain("Noor Vale"));
+
+  await restartApp();
+
+  await waitFor(async () => expect(await readStoredCache()).not.toContain("Noor Vale"));
 });
 
 describe("a render error", () => {

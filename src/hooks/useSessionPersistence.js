@@ -1,3 +1,4 @@
+import { useIsRestoring } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useAdapters } from "../adapters/AdapterContext";
 import { removePrivateQueries } from "../lib/queryClient";
@@ -5,15 +6,21 @@ import { setToken, useAuthStore } from "../stores/authStore";
 
 export const TOKEN_STORAGE_KEY = "session-token";
 
-/** Restores the token from secure store and saves each change. Returns true once restored. */
+/**
+ * Restores the token from secure store, after the query cache, and saves each change. Returns true
+ * once both are restored.
+ */
 export default function useSessionPersistence() {
   const { secureStore, crashReporter } = useAdapters();
+  const isCacheRestoring = useIsRestoring();
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
+    if (isCacheRestoring) return;
     secureStore
       .getItem(TOKEN_STORAGE_KEY)
-      .then((token) => token && setToken(token))
+      // The cache outlives the token if the app ends between sign-out and the next cache write.
+      .then((token) => (token ? setToken(token) : removePrivateQueries()))
       .catch(crashReporter.reportError)
       .finally(() => setIsRestored(true));
 
@@ -25,7 +32,7 @@ export default function useSessionPersistence() {
         : secureStore.removeItem(TOKEN_STORAGE_KEY);
       write.catch(crashReporter.reportError);
     });
-  }, [secureStore, crashReporter]);
+  }, [isCacheRestoring, secureStore, crashReporter]);
 
   return isRestored;
 }

@@ -1,4 +1,3 @@
-import { useIsRestoring } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
@@ -14,12 +13,11 @@ SplashScreen.preventAutoHideAsync();
 export default function LaunchGate({ children }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isSessionRestored = useSessionPersistence();
-  const isCacheRestoring = useIsRestoring();
   useConnectivityMonitor();
   useTokenRefresh();
   usePositionTracking();
 
-  const isReady = (areFontsLoaded || Boolean(fontError)) && isSessionRestored && !isCacheRestoring;
+  const isReady = (areFontsLoaded || Boolean(fontError)) && isSessionRestored;
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
