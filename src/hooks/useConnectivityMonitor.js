@@ -1,4 +1,4 @@
-import { addEventListener as addNetworkListener } from "@react-native-community/netinfo";
+import * as NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { AppState } from "react-native";
@@ -6,6 +6,9 @@ import { probeServer } from "../services/healthApi";
 import { useConnectivityStore, useIsOffline } from "../stores/connectivityStore";
 
 const PROBE_INTERVAL_MS = 5000;
+
+// By default NetInfo polls a Google server on iOS. The API's own responses show reachability.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Tracks connectivity, and makes queries refetch on reconnection and on foreground. */
 export default function useConnectivityMonitor() {
@@ -18,7 +21,7 @@ export default function useConnectivityMonitor() {
     const appStateSubscription = AppState.addEventListener("change", (appState) =>
       focusManager.setFocused(appState === "active"),
     );
-    const removeNetworkListener = addNetworkListener(({ isConnected }) =>
+    const removeNetworkListener = NetInfo.addEventListener(({ isConnected }) =>
       useConnectivityStore.setState({ isNetworkConnected: isConnected !== false }),
     );
     return () => {
