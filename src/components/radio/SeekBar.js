@@ -27,8 +27,8 @@ export default function SeekBar({ track }) {
   return (
     <View>
       <Slider
-        aria-label="Playback position"
-        aria-valuetext={`${position} of ${duration}`}
+        accessibilityLabel="Playback position"
+        accessibilityValue={{ text: `${position} of ${duration}` }}
         tapToSeek
         disabled={status === "idle"}
         value={positionSec}
