@@ -7,7 +7,7 @@ from functools import reduce
 from hypothesis import HealthCheck, settings
 from hypothesis import strategies as st
 
-# For a longer run: FUZZ_SCALE=50 python -m pytest -k malformed
+# For a longer run: FUZZ_SCALE=20 python -m pytest -k malformed
 FUZZ_SCALE = int(os.environ.get("FUZZ_SCALE", "1"))
 
 TEXTS = st.sampled_from(
