@@ -30,6 +30,18 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["src/services/*Api.js"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: ":not(TaggedTemplateExpression) > TemplateLiteral",
+          message: "Tag the path with encodePath.",
+        },
+      ],
+    },
+  },
+  {
     files: ["*.config.js", "dev/**", "tests/**", "**/*.test.js"],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },

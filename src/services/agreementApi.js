@@ -1,8 +1,7 @@
 import apiClient from "../lib/apiClient";
+import encodePath from "../lib/encodePath";
 
 /** @import { AgreementDetail, PageAgreementResponse, operations } from "../lib/apiTypes" */
-
-const buildAgreementPath = (agreementId) => `/agreements/${encodeURIComponent(agreementId)}`;
 
 /**
  * @param {operations["list_agreements"]["parameters"]["query"]} params
@@ -14,15 +13,15 @@ export function listAgreements(params) {
 
 /** @returns {Promise<AgreementDetail>} */
 export function getAgreement(agreementId) {
-  return apiClient.get(buildAgreementPath(agreementId));
+  return apiClient.get(encodePath`/agreements/${agreementId}`);
 }
 
 /** @returns {Promise<AgreementDetail>} */
 export function signAgreement({ agreementId, proposalId }) {
-  return apiClient.post(`${buildAgreementPath(agreementId)}/sign`, { proposalId });
+  return apiClient.post(encodePath`/agreements/${agreementId}/sign`, { proposalId });
 }
 
 /** @returns {Promise<AgreementDetail>} */
 export function cancelAgreement({ agreementId, reason }) {
-  return apiClient.post(`${buildAgreementPath(agreementId)}/cancel`, { reason });
+  return apiClient.post(encodePath`/agreements/${agreementId}/cancel`, { reason });
 }

@@ -1,5 +1,5 @@
 import apiClient from "../lib/apiClient";
-import { getSlotPath } from "./slotApi";
+import encodePath from "../lib/encodePath";
 
 /**
  * @import {
@@ -7,9 +7,6 @@ import { getSlotPath } from "./slotApi";
  *   UnansweredCounts
  * } from "../lib/apiTypes"
  */
-
-export const getApplicationPath = (applicationId) =>
-  `/applications/${encodeURIComponent(applicationId)}`;
 
 /** @returns {Promise<PageApplicationResponse>} */
 export function listApplications({ bandId, venueId, unansweredOnly, cursor }) {
@@ -19,7 +16,7 @@ export function listApplications({ bandId, venueId, unansweredOnly, cursor }) {
 /** @returns {Promise<PageComparedApplication>} */
 export function listSlotApplications(slotId, { sort, descending, cursor }) {
   const params = { sort, descending, cursor };
-  return apiClient.get(`${getSlotPath(slotId)}/applications`, { params });
+  return apiClient.get(encodePath`/slots/${slotId}/applications`, { params });
 }
 
 /** @returns {Promise<UnansweredCounts>} */
@@ -29,7 +26,7 @@ export function getUnansweredCounts() {
 
 /** @returns {Promise<ApplicationResponse>} */
 export function getApplication(applicationId) {
-  return apiClient.get(getApplicationPath(applicationId));
+  return apiClient.get(encodePath`/applications/${applicationId}`);
 }
 
 /**
@@ -43,20 +40,20 @@ export function createApplication(application) {
 /** @returns {Promise<ApplicationResponse>} */
 export function setShortlisted({ applicationId, isShortlisted }) {
   const action = isShortlisted ? "shortlist" : "unshortlist";
-  return apiClient.post(`${getApplicationPath(applicationId)}/${action}`);
+  return apiClient.post(encodePath`/applications/${applicationId}/${action}`);
 }
 
 /** @returns {Promise<ApplicationResponse>} */
 export function openNegotiation(applicationId) {
-  return apiClient.post(`${getApplicationPath(applicationId)}/negotiate`);
+  return apiClient.post(encodePath`/applications/${applicationId}/negotiate`);
 }
 
 /** @returns {Promise<ApplicationResponse>} */
 export function rejectApplication(applicationId) {
-  return apiClient.post(`${getApplicationPath(applicationId)}/reject`);
+  return apiClient.post(encodePath`/applications/${applicationId}/reject`);
 }
 
 /** @returns {Promise<ApplicationResponse>} */
 export function withdrawApplication(applicationId) {
-  return apiClient.post(`${getApplicationPath(applicationId)}/withdraw`);
+  return apiClient.post(encodePath`/applications/${applicationId}/withdraw`);
 }

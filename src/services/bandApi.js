@@ -1,13 +1,12 @@
 import apiClient from "../lib/apiClient";
+import encodePath from "../lib/encodePath";
 import { uploadFile } from "./uploadFile";
 
 /** @import { BandCreate, BandProfile, BandUpdate, OwnedBand, PageOwnedBand, RiderDocument, TrackResponse } from "../lib/apiTypes" */
 
-const getBandUrl = (bandId) => `/bands/${encodeURIComponent(bandId)}`;
-
 /** @returns {Promise<BandProfile>} */
 export function getBandProfile(bandId) {
-  return apiClient.get(getBandUrl(bandId));
+  return apiClient.get(encodePath`/bands/${bandId}`);
 }
 
 /** @returns {Promise<PageOwnedBand>} */
@@ -17,7 +16,7 @@ export function listOwnedBands(cursor) {
 
 /** @returns {Promise<OwnedBand>} */
 export function getOwnedBand(bandId) {
-  return apiClient.get(`/me${getBandUrl(bandId)}`);
+  return apiClient.get(encodePath`/me/bands/${bandId}`);
 }
 
 /**
@@ -34,35 +33,35 @@ export function createBand(band) {
  * @returns {Promise<OwnedBand>}
  */
 export function updateBand(bandId, update) {
-  return apiClient.patch(getBandUrl(bandId), update);
+  return apiClient.patch(encodePath`/bands/${bandId}`, update);
 }
 
 export function deleteBand(bandId) {
-  return apiClient.delete(getBandUrl(bandId));
+  return apiClient.delete(encodePath`/bands/${bandId}`);
 }
 
 /** @returns {Promise<RiderDocument>} */
 export function getRiderDocument(bandId, venueId) {
-  return apiClient.get(`${getBandUrl(bandId)}/rider`, { params: { venueId } });
+  return apiClient.get(encodePath`/bands/${bandId}/rider`, { params: { venueId } });
 }
 
 /** @returns {Promise<OwnedBand>} */
 export function uploadBandPhoto(bandId, file, options) {
-  return uploadFile(`${getBandUrl(bandId)}/photo`, { fieldName: "photo", file, ...options });
+  return uploadFile(encodePath`/bands/${bandId}/photo`, { fieldName: "photo", file, ...options });
 }
 
 /** @returns {Promise<OwnedBand>} */
 export function deleteBandPhoto(bandId) {
-  return apiClient.delete(`${getBandUrl(bandId)}/photo`);
+  return apiClient.delete(encodePath`/bands/${bandId}/photo`);
 }
 
 /** @returns {Promise<TrackResponse>} */
 export function uploadTrack(bandId, { audio, ...fields }, options) {
   const upload = { fieldName: "audio", file: audio, fields, ...options };
-  return uploadFile(`${getBandUrl(bandId)}/tracks`, upload);
+  return uploadFile(encodePath`/bands/${bandId}/tracks`, upload);
 }
 
 /** @param {TrackResponse} track */
 export function deleteTrack(track) {
-  return apiClient.delete(`${getBandUrl(track.bandId)}/tracks/${track.id}`);
+  return apiClient.delete(encodePath`/bands/${track.bandId}/tracks/${track.id}`);
 }

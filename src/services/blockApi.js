@@ -1,4 +1,5 @@
 import apiClient from "../lib/apiClient";
+import encodePath from "../lib/encodePath";
 
 /** @import { BlockResponse, BlockStatus, BlockTarget, PageBlockResponse } from "../lib/apiTypes" */
 
@@ -24,5 +25,5 @@ export function listBlocks(cursor) {
 }
 
 export function deleteBlock(blockId) {
-  return apiClient.delete(`/blocks/${blockId}`);
+  return apiClient.delete(encodePath`/blocks/${blockId}`);
 }

@@ -1,6 +1,6 @@
 import apiClient from "../lib/apiClient";
 
-/** @import { CheckInRequest, CheckInResponse, CheckInResult, ProgressResponse } from "../lib/apiTypes" */
+/** @import { CheckInRequest, CheckInResponse, CheckInResult, PageCheckInResponse, ProgressResponse } from "../lib/apiTypes" */
 
 /**
  * @param {CheckInRequest} request
@@ -10,7 +10,7 @@ export function createCheckIn(request) {
   return apiClient.post("/checkins", request);
 }
 
-/** @returns {Promise<{items: CheckInResponse[], nextCursor: string | null}>} */
+/** @returns {Promise<PageCheckInResponse>} */
 export function listCheckIns(cursor) {
   return apiClient.get("/checkins", { params: { cursor } });
 }

@@ -1,8 +1,7 @@
 import apiClient from "../lib/apiClient";
+import encodePath from "../lib/encodePath";
 
 /** @import { FollowedBandPage, FollowStatus } from "../lib/apiTypes" */
-
-const getFollowPath = (bandId) => `/follows/${encodeURIComponent(bandId)}`;
 
 /** @returns {Promise<FollowedBandPage>} */
 export function listFollowedBands(cursor) {
@@ -11,7 +10,7 @@ export function listFollowedBands(cursor) {
 
 /** @returns {Promise<FollowStatus>} */
 export function getFollowStatus(bandId) {
-  return apiClient.get(getFollowPath(bandId));
+  return apiClient.get(encodePath`/follows/${bandId}`);
 }
 
 /** @returns {Promise<FollowStatus>} */
@@ -21,5 +20,5 @@ export function followBand(bandId) {
 
 /** @returns {Promise<FollowStatus>} */
 export function unfollowBand(bandId) {
-  return apiClient.delete(getFollowPath(bandId));
+  return apiClient.delete(encodePath`/follows/${bandId}`);
 }

@@ -1,4 +1,5 @@
 import apiClient from "../lib/apiClient";
+import encodePath from "../lib/encodePath";
 
 /** @import { GigDetail, GigSearchPage, NearestGigTown, PageGigSummary, operations } from "../lib/apiTypes" */
 
@@ -20,15 +21,15 @@ export function getNearestGigTown(params) {
 
 /** @returns {Promise<GigDetail>} */
 export function getGig(gigId) {
-  return apiClient.get(`/gigs/${encodeURIComponent(gigId)}`);
+  return apiClient.get(encodePath`/gigs/${gigId}`);
 }
 
 /** @returns {Promise<PageGigSummary>} */
 export function listBandGigs(bandId, cursor) {
-  return apiClient.get(`/bands/${encodeURIComponent(bandId)}/gigs`, { params: { cursor } });
+  return apiClient.get(encodePath`/bands/${bandId}/gigs`, { params: { cursor } });
 }
 
 /** @returns {Promise<PageGigSummary>} */
 export function listVenueGigs(venueId, cursor) {
-  return apiClient.get(`/venues/${encodeURIComponent(venueId)}/gigs`, { params: { cursor } });
+  return apiClient.get(encodePath`/venues/${venueId}/gigs`, { params: { cursor } });
 }

@@ -1,4 +1,5 @@
 import apiClient from "../lib/apiClient";
+import encodePath from "../lib/encodePath";
 
 /** @import { GigCreate, GigDetail, GigFields, GigPeriod, PageManagedGig } from "../lib/apiTypes" */
 
@@ -7,7 +8,9 @@ import apiClient from "../lib/apiClient";
  * @returns {Promise<PageManagedGig>}
  */
 export function listManagedGigs({ bandId, venueId, ...params }) {
-  const url = bandId ? `/me/bands/${bandId}/gigs` : `/me/venues/${venueId}/gigs`;
+  const url = bandId
+    ? encodePath`/me/bands/${bandId}/gigs`
+    : encodePath`/me/venues/${venueId}/gigs`;
   return apiClient.get(url, { params });
 }
 
@@ -25,15 +28,15 @@ export function createGig(gig) {
  * @returns {Promise<GigDetail>}
  */
 export function updateGig(gigId, gig) {
-  return apiClient.put(`/gigs/${gigId}`, gig);
+  return apiClient.put(encodePath`/gigs/${gigId}`, gig);
 }
 
 /** @returns {Promise<GigDetail>} */
 export function cancelGig(gigId) {
-  return apiClient.post(`/gigs/${gigId}/cancel`);
+  return apiClient.post(encodePath`/gigs/${gigId}/cancel`);
 }
 
 /** @returns {Promise<GigDetail>} */
 export function removeGig(gigId) {
-  return apiClient.post(`/gigs/${gigId}/remove`);
+  return apiClient.post(encodePath`/gigs/${gigId}/remove`);
 }

@@ -1,19 +1,15 @@
 import apiClient from "../lib/apiClient";
-import { getApplicationPath } from "./applicationApi";
+import encodePath from "../lib/encodePath";
 
 /** @import { PageTimelineEntry, ProposalCreate, ProposalResponse } from "../lib/apiTypes" */
 
 /** @returns {Promise<PageTimelineEntry>} */
 export function listTimelineEntries(applicationId, cursor) {
-  return apiClient.get(`${getApplicationPath(applicationId)}/timeline`, {
-    params: { cursor },
-  });
+  return apiClient.get(encodePath`/applications/${applicationId}/timeline`, { params: { cursor } });
 }
 
 export function markThreadRead({ applicationId, sequenceNumber }) {
-  return apiClient.post(`${getApplicationPath(applicationId)}/read`, {
-    sequenceNumber,
-  });
+  return apiClient.post(encodePath`/applications/${applicationId}/read`, { sequenceNumber });
 }
 
 /**

@@ -1,4 +1,5 @@
 import apiClient from "../lib/apiClient";
+import encodePath from "../lib/encodePath";
 import { subscribeToFrames } from "./realtimeClient";
 
 /** @import { NotificationResponse, PageNotificationResponse, UnreadCountResponse } from "../lib/apiTypes" */
@@ -15,7 +16,7 @@ export function getUnreadCount() {
 
 /** @returns {Promise<NotificationResponse>} */
 export function markNotificationRead(notificationId) {
-  return apiClient.post(`/notifications/${encodeURIComponent(notificationId)}/read`);
+  return apiClient.post(encodePath`/notifications/${notificationId}/read`);
 }
 
 export function markAllNotificationsRead() {

@@ -1,4 +1,5 @@
 import apiClient from "../lib/apiClient";
+import encodePath from "../lib/encodePath";
 
 /** @import { OfferPage } from "../lib/apiTypes" */
 
@@ -8,9 +9,9 @@ export function listOffers({ bandId, declined, cursor }) {
 }
 
 export function declineOffer(bandId, slotId) {
-  return apiClient.put(`/bands/${bandId}/declined-offers/${slotId}`);
+  return apiClient.put(encodePath`/bands/${bandId}/declined-offers/${slotId}`);
 }
 
 export function restoreOffer(bandId, slotId) {
-  return apiClient.delete(`/bands/${bandId}/declined-offers/${slotId}`);
+  return apiClient.delete(encodePath`/bands/${bandId}/declined-offers/${slotId}`);
 }

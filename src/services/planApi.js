@@ -1,13 +1,12 @@
 import apiClient from "../lib/apiClient";
+import encodePath from "../lib/encodePath";
 
-/** @import { PlanResponse } from "../lib/apiTypes" */
-
-const getPlanPath = (gigId) => `/plans/${encodeURIComponent(gigId)}`;
+/** @import { PagePlanResponse, PlanResponse } from "../lib/apiTypes" */
 
 /**
  * Follows the cursor until it reaches past plans, so the first page holds every upcoming plan.
  *
- * @returns {Promise<{items: PlanResponse[], nextCursor: string | null}>}
+ * @returns {Promise<PagePlanResponse>}
  */
 export async function listPlans(cursor) {
   const page = await apiClient.get("/plans", { params: { cursor } });
@@ -23,9 +22,9 @@ export function addPlan(gigId) {
 
 /** @returns {Promise<PlanResponse>} */
 export function setCalendarEventId(gigId, calendarEventId) {
-  return apiClient.patch(getPlanPath(gigId), { calendarEventId });
+  return apiClient.patch(encodePath`/plans/${gigId}`, { calendarEventId });
 }
 
 export async function removePlan(gigId) {
-  await apiClient.delete(getPlanPath(gigId));
+  await apiClient.delete(encodePath`/plans/${gigId}`);
 }

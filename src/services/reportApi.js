@@ -1,4 +1,5 @@
 import apiClient from "../lib/apiClient";
+import encodePath from "../lib/encodePath";
 
 /** @import { ModerationAction, ModerationReport, PageModerationReport, PageSuspensionResponse, ReportCreate, ReportResponse, ReportState } from "../lib/apiTypes" */
 
@@ -20,7 +21,7 @@ export function listReports(params) {
 
 /** @returns {Promise<ModerationReport>} */
 export function dismissReport(reportId) {
-  return apiClient.post(`/moderation/reports/${reportId}/dismiss`);
+  return apiClient.post(encodePath`/moderation/reports/${reportId}/dismiss`);
 }
 
 /**
@@ -28,7 +29,7 @@ export function dismissReport(reportId) {
  * @returns {Promise<ModerationReport>}
  */
 export function upholdReport({ reportId, actions }) {
-  return apiClient.post(`/moderation/reports/${reportId}/uphold`, { actions });
+  return apiClient.post(encodePath`/moderation/reports/${reportId}/uphold`, { actions });
 }
 
 /** @returns {Promise<PageSuspensionResponse>} */
@@ -37,5 +38,5 @@ export function listSuspensions(cursor) {
 }
 
 export function liftSuspension(userId) {
-  return apiClient.delete(`/moderation/suspensions/${userId}`);
+  return apiClient.delete(encodePath`/moderation/suspensions/${userId}`);
 }

@@ -1,22 +1,21 @@
 import apiClient from "../lib/apiClient";
+import encodePath from "../lib/encodePath";
 
 /** @import { MatchCount, PageSlotDetail, SlotCreate, SlotDetail, SlotUpdate } from "../lib/apiTypes" */
 
-export const getSlotPath = (slotId) => `/slots/${encodeURIComponent(slotId)}`;
-
 /** @returns {Promise<PageSlotDetail>} */
 export function listSlots(venueId, { period, cursor }) {
-  return apiClient.get(`/venues/${venueId}/slots`, { params: { period, cursor } });
+  return apiClient.get(encodePath`/venues/${venueId}/slots`, { params: { period, cursor } });
 }
 
 /** @returns {Promise<SlotDetail>} */
 export function getSlot(slotId) {
-  return apiClient.get(getSlotPath(slotId));
+  return apiClient.get(encodePath`/slots/${slotId}`);
 }
 
 /** @returns {Promise<MatchCount>} */
 export function countMatchingBands(venueId, styleIds) {
-  return apiClient.get(`/venues/${venueId}/match-count`, { params: { style: styleIds } });
+  return apiClient.get(encodePath`/venues/${venueId}/match-count`, { params: { style: styleIds } });
 }
 
 /**
@@ -32,15 +31,15 @@ export function publishSlot(slot) {
  * @returns {Promise<SlotDetail>}
  */
 export function updateSlot(slotId, update) {
-  return apiClient.patch(getSlotPath(slotId), update);
+  return apiClient.patch(encodePath`/slots/${slotId}`, update);
 }
 
 /** @returns {Promise<SlotDetail>} */
 export function withdrawSlot(slotId) {
-  return apiClient.post(`${getSlotPath(slotId)}/withdraw`);
+  return apiClient.post(encodePath`/slots/${slotId}/withdraw`);
 }
 
 /** @returns {Promise<SlotDetail>} The published copy. */
 export function reopenSlot(slotId) {
-  return apiClient.post(`${getSlotPath(slotId)}/reopen`);
+  return apiClient.post(encodePath`/slots/${slotId}/reopen`);
 }

@@ -1,9 +1,8 @@
 import apiClient from "../lib/apiClient";
+import encodePath from "../lib/encodePath";
 import { uploadFile } from "./uploadFile";
 
 /** @import { ManagedVenue, PageManagedVenue, PageVenueSearchResult, VenueCreate, VenueResponse, VenueUpdate } from "../lib/apiTypes" */
-
-const getVenueUrl = (venueId) => `/venues/${encodeURIComponent(venueId)}`;
 
 /**
  * @param {{query: string, lat?: number, lng?: number, cursor?: string}} params
@@ -20,7 +19,7 @@ export function listNamesakes({ name, lat, lng }) {
 
 /** @returns {Promise<VenueResponse>} */
 export function getVenue(venueId) {
-  return apiClient.get(getVenueUrl(venueId));
+  return apiClient.get(encodePath`/venues/${venueId}`);
 }
 
 /** @returns {Promise<PageManagedVenue>} */
@@ -30,7 +29,7 @@ export function listManagedVenues(cursor) {
 
 /** @returns {Promise<ManagedVenue>} */
 export function getManagedVenue(venueId) {
-  return apiClient.get(`/me${getVenueUrl(venueId)}`);
+  return apiClient.get(encodePath`/me/venues/${venueId}`);
 }
 
 /**
@@ -47,15 +46,15 @@ export function createVenue(venue) {
  * @returns {Promise<ManagedVenue>}
  */
 export function updateVenue(venueId, update) {
-  return apiClient.patch(getVenueUrl(venueId), update);
+  return apiClient.patch(encodePath`/venues/${venueId}`, update);
 }
 
 /** @returns {Promise<ManagedVenue>} */
 export function uploadVenuePhoto(venueId, file, options) {
-  return uploadFile(`${getVenueUrl(venueId)}/photo`, { fieldName: "photo", file, ...options });
+  return uploadFile(encodePath`/venues/${venueId}/photo`, { fieldName: "photo", file, ...options });
 }
 
 /** @returns {Promise<ManagedVenue>} */
 export function deleteVenuePhoto(venueId) {
-  return apiClient.delete(`${getVenueUrl(venueId)}/photo`);
+  return apiClient.delete(encodePath`/venues/${venueId}/photo`);
 }
