@@ -19,10 +19,6 @@ export function useAgreementQuery(agreementId) {
 export function useSignAgreementMutation() {
   return useMutation({
     mutationFn: agreementApi.signAgreement,
-    // A conflict means that the terms or the state on screen are out of date.
-    onError(error, variables, onMutateResult, { client }) {
-      if (error.status === 409) client.invalidateQueries();
-    },
     meta: { showsErrorInline: true },
   });
 }

@@ -1,14 +1,16 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
-import queryClient from "../lib/queryClient";
 import * as applicationApi from "../services/applicationApi";
 import { useUserId } from "../stores/authStore";
 import { showToast } from "../stores/toastStore";
 import usePagedQuery from "./usePagedQuery";
 
+/** The prefix of the key of every query of slots, offers and applications. */
+export const BOOKINGS_KEY = ["bookings"];
+
 /** @param {{bandId?: string, venueId?: string, unansweredOnly?: boolean}} filters */
 export function useApplicationsQuery(filters) {
   return usePagedQuery({
-    queryKey: ["bookings", "applications", filters],
+    queryKey: [...BOOKINGS_KEY, "applications", filters],
     fetchPage: (cursor) => applicationApi.listApplications({ ...filters, cursor }),
   });
 }
@@ -16,7 +18,7 @@ export function useApplicationsQuery(filters) {
 /** @param {{sort: import("../lib/apiTypes").ComparisonColumn, descending: boolean}} order */
 export function useSlotApplicationsQuery(slotId, order) {
   return usePagedQuery({
-    queryKey: ["bookings", "slotApplications", slotId, order],
+    queryKey: [...BOOKINGS_KEY, "slotApplications", slotId, order],
     fetchPage: (cursor) => applicationApi.listSlotApplications(slotId, { ...order, cursor }),
     placeholderData: keepPreviousData,
   });
@@ -24,7 +26,7 @@ export function useSlotApplicationsQuery(slotId, order) {
 
 export function useApplicationQuery(applicationId) {
   return useQuery({
-    queryKey: ["bookings", "application", applicationId],
+    queryKey: [...BOOKINGS_KEY, "application", applicationId],
     queryFn: () => applicationApi.getApplication(applicationId),
   });
 }
@@ -33,7 +35,7 @@ export function useApplicationQuery(applicationId) {
 export function useUnansweredCounts() {
   const userId = useUserId();
   const query = useQuery({
-    queryKey: ["bookings", "unansweredCounts", userId],
+    queryKey: [...BOOKINGS_KEY, "unansweredCounts", userId],
     queryFn: applicationApi.getUnansweredCounts,
     enabled: userId !== null,
   });
@@ -43,18 +45,14 @@ export function useUnansweredCounts() {
 export function useApplyMutation() {
   return useMutation({
     mutationFn: applicationApi.createApplication,
-    // A refusal can mean that the offer is gone, and no notification reports that.
-    onError(error) {
-      if (error.status === 409) queryClient.invalidateQueries({ queryKey: ["bookings"] });
-    },
-    meta: { showsErrorInline: true, invalidates: [["bookings"]] },
+    meta: { showsErrorInline: true, invalidates: [BOOKINGS_KEY] },
   });
 }
 
 export function useShortlistMutation() {
   return useMutation({
     mutationFn: applicationApi.setShortlisted,
-    meta: { invalidates: [["bookings"]] },
+    meta: { invalidates: [BOOKINGS_KEY] },
   });
 }
 

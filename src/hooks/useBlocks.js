@@ -1,5 +1,4 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import refetchAfterConflict from "../lib/refetchAfterConflict";
 import * as blockApi from "../services/blockApi";
 import { showToast } from "../stores/toastStore";
 import usePagedQuery from "./usePagedQuery";
@@ -27,6 +26,5 @@ export function useUnblockMutation() {
   return useMutation({
     mutationFn: (block) => blockApi.deleteBlock(block.id),
     onSuccess: (response, block) => showToast(`${block.label} is unblocked`),
-    onError: refetchAfterConflict,
   });
 }

@@ -1,16 +1,9 @@
-import { useEffect } from "react";
+import combineQueries from "../lib/combineQueries";
 import { useCurrentUserQuery } from "./useAccount";
 import { useUnansweredCounts } from "./useApplications";
 import { useOwnedBandsQuery } from "./useBands";
+import useRemainingPages from "./useRemainingPages";
 import { useManagedVenuesQuery } from "./useVenues";
-
-function useAllPages(query) {
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-  return query;
-}
 
 /**
  * Combines the user's bands and venues into one query for a QueryView. Each profile gains `kind`
@@ -18,16 +11,16 @@ function useAllPages(query) {
  */
 export default function useBookingProfiles() {
   const userQuery = useCurrentUserQuery();
-  const bandsQuery = useAllPages(useOwnedBandsQuery());
-  const venuesQuery = useAllPages(useManagedVenuesQuery());
+  const bandsQuery = useOwnedBandsQuery();
+  const venuesQuery = useManagedVenuesQuery();
   const unansweredCounts = useUnansweredCounts();
-  const queries = [userQuery, bandsQuery, venuesQuery];
+  useRemainingPages(bandsQuery);
+  useRemainingPages(venuesQuery);
 
-  function combineData() {
-    const { roles } = userQuery.data;
+  function combineData({ roles }, bands, venues) {
     const allProfiles = [
-      ...bandsQuery.data.items.map((band) => ({ ...band, kind: "band" })),
-      ...venuesQuery.data.items.map((venue) => ({ ...venue, kind: "venue" })),
+      ...bands.items.map((band) => ({ ...band, kind: "band" })),
+      ...venues.items.map((venue) => ({ ...venue, kind: "venue" })),
     ].map((profile) => ({ ...profile, unansweredCount: unansweredCounts[profile.id] ?? 0 }));
     return {
       roles,
@@ -36,11 +29,5 @@ export default function useBookingProfiles() {
     };
   }
 
-  return {
-    data: queries.every((query) => query.data) ? combineData() : undefined,
-    dataUpdatedAt: Math.min(...queries.map((query) => query.dataUpdatedAt)),
-    error: queries.find((query) => query.error)?.error,
-    isFetching: queries.some((query) => query.isFetching),
-    refetch: () => Promise.all(queries.map((query) => query.refetch())),
-  };
+  return combineQueries([userQuery, bandsQuery, venuesQuery], combineData);
 }

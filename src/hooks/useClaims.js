@@ -1,22 +1,20 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useAdapters } from "../adapters/AdapterContext";
-import refetchAfterConflict from "../lib/refetchAfterConflict";
 import * as claimApi from "../services/claimApi";
 import usePagedQuery from "./usePagedQuery";
 import useUpload from "./useUpload";
 
+/** The upload is cancelled when the caller unmounts, so that a discarded form sends no claim. */
 export function useClaimUpload(venueId) {
-  return useUpload((file, options) =>
-    claimApi.submitClaim(venueId, file, options).catch((error) => {
-      refetchAfterConflict(error);
-      throw error;
-    }),
-  );
+  const upload = useUpload((file, options) => claimApi.submitClaim(venueId, file, options));
+  const { cancelUpload } = upload;
+  useEffect(() => cancelUpload, [cancelUpload]);
+  return upload;
 }
 
 export function useWithdrawClaimMutation() {
-  return useMutation({ mutationFn: claimApi.withdrawClaim, onError: refetchAfterConflict });
+  return useMutation({ mutationFn: claimApi.withdrawClaim });
 }
 
 export function useModerationClaimsQuery(state) {
@@ -27,13 +25,12 @@ export function useModerationClaimsQuery(state) {
 }
 
 export function useApproveClaimMutation() {
-  return useMutation({ mutationFn: claimApi.approveClaim, onError: refetchAfterConflict });
+  return useMutation({ mutationFn: claimApi.approveClaim });
 }
 
 export function useRejectClaimMutation() {
   return useMutation({
     mutationFn: claimApi.rejectClaim,
-    onError: refetchAfterConflict,
     meta: { showsErrorInline: true },
   });
 }

@@ -7,6 +7,7 @@ import usePagedQuery from "./usePagedQuery";
 import useRequireAccount from "./useRequireAccount";
 
 const FOLLOWED_BANDS_KEY = ["followedBands"];
+const getFollowStatusKey = (userId, bandId) => ["followStatus", userId, bandId];
 
 export function useFollowedBandsQuery() {
   const userId = useUserId();
@@ -28,7 +29,7 @@ export function useFollow(bandId, knownStatus) {
   const requireAccount = useRequireAccount();
   const askNotificationPermission = useAskNotificationPermission();
   const { data: status = knownStatus } = useQuery({
-    queryKey: ["followStatus", userId, bandId],
+    queryKey: getFollowStatusKey(userId, bandId),
     queryFn: () => followApi.getFollowStatus(bandId),
     enabled: userId !== null && !knownStatus,
   });
@@ -38,7 +39,7 @@ export function useFollow(bandId, knownStatus) {
         ? followApi.followBand(change.bandId)
         : followApi.unfollowBand(change.bandId),
     async onSuccess(savedStatus) {
-      const queryKey = ["followStatus", userId, savedStatus.bandId];
+      const queryKey = getFollowStatusKey(userId, savedStatus.bandId);
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, savedStatus);
       if (savedStatus.isFollowing) askNotificationPermission();

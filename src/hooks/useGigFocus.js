@@ -20,8 +20,18 @@ export default function useGigFocus(gigId) {
   const navigation = useNavigation();
   useEffect(() => {
     if (!gigId) return;
-    fetchGig(gigId)
-      .then(focusGig, showErrorToast)
-      .finally(() => navigation.setParams({ gigId: undefined }));
+    let isCurrentRequest = true;
+
+    async function loadAndFocusGig() {
+      const gig = await fetchGig(gigId).catch(showErrorToast);
+      if (!isCurrentRequest) return;
+      if (gig) focusGig(gig);
+      navigation.setParams({ gigId: undefined });
+    }
+
+    loadAndFocusGig();
+    return () => {
+      isCurrentRequest = false;
+    };
   }, [gigId, navigation]);
 }

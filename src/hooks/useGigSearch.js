@@ -1,5 +1,5 @@
 import { hashKey, keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 import { getNearestGigTown, searchGigs } from "../services/gigApi";
 import { useMapFilters } from "../stores/mapStore";
 import { applyStyleFilter, removeFirstGigs } from "../utils/gigResults";
@@ -77,15 +77,6 @@ export function useGigSearch({ isEnabled = true } = {}) {
     filters: hasFailed && isShowingOtherResults ? data.filters : filters,
     isShowingOtherResults,
   };
-}
-
-/** Loads further pages of a `useGigSearch`, until there are MAX_MAP_GIG_COUNT gigs. */
-export function useRemainingPages({ data, hasNextPage, isFetching, isError, fetchNextPage }) {
-  const loadedCount = data?.items.length;
-  const shouldLoad = hasNextPage && !isFetching && !isError && loadedCount < MAX_MAP_GIG_COUNT;
-  useEffect(() => {
-    if (shouldLoad) fetchNextPage({ cancelRefetch: false });
-  }, [shouldLoad, loadedCount, fetchNextPage]);
 }
 
 export function useNearestGigTown(filters) {

@@ -1,9 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import * as offerApi from "../services/offerApi";
 import { showToast } from "../stores/toastStore";
+import { BOOKINGS_KEY } from "./useApplications";
 import usePagedQuery from "./usePagedQuery";
 
-const getOffersKey = (bandId) => ["bookings", "offers", bandId];
+const getOffersKey = (bandId) => [...BOOKINGS_KEY, "offers", bandId];
 
 export function useOffersQuery(bandId, { declined = false } = {}) {
   return usePagedQuery({

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useThrottledCallback } from "use-debounce";
 import queryClient from "../lib/queryClient";
 import { subscribeToFrames } from "../services/realtimeClient";
+import { BOOKINGS_KEY } from "./useApplications";
 import { NOTIFICATIONS_KEY } from "./useNotifications";
 
 // One booking action causes several events, which share one refetch.
@@ -22,7 +23,7 @@ export default function useRealtimeRefetch() {
         case "resync":
           return queryClient.invalidateQueries({ predicate: (query) => !query.meta?.isPublic });
         case "message.new":
-          return queryClient.invalidateQueries({ queryKey: ["bookings"] });
+          return queryClient.invalidateQueries({ queryKey: BOOKINGS_KEY });
         case "notification.new":
           return frame.notification.type === "message"
             ? queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY })

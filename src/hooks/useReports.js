@@ -1,30 +1,30 @@
 import { useMutation } from "@tanstack/react-query";
-import refetchAfterConflict from "../lib/refetchAfterConflict";
 import * as reportApi from "../services/reportApi";
 import usePagedQuery from "./usePagedQuery";
+
+const REPORTS_KEY = ["moderationReports"];
 
 export function useSubmitReportMutation() {
   return useMutation({
     mutationFn: reportApi.submitReport,
-    meta: { showsErrorInline: true, invalidates: [["moderationReports"]] },
+    meta: { showsErrorInline: true, invalidates: [REPORTS_KEY] },
   });
 }
 
 export function useModerationReportsQuery(state) {
   return usePagedQuery({
-    queryKey: ["moderationReports", state],
+    queryKey: [...REPORTS_KEY, state],
     fetchPage: (cursor) => reportApi.listReports({ state, cursor }),
   });
 }
 
 export function useDismissReportMutation() {
-  return useMutation({ mutationFn: reportApi.dismissReport, onError: refetchAfterConflict });
+  return useMutation({ mutationFn: reportApi.dismissReport });
 }
 
 export function useUpholdReportMutation() {
   return useMutation({
     mutationFn: reportApi.upholdReport,
-    onError: refetchAfterConflict,
     meta: { showsErrorInline: true },
   });
 }
@@ -34,5 +34,5 @@ export function useSuspensionsQuery() {
 }
 
 export function useLiftSuspensionMutation() {
-  return useMutation({ mutationFn: reportApi.liftSuspension, onError: refetchAfterConflict });
+  return useMutation({ mutationFn: reportApi.liftSuspension });
 }

@@ -3,12 +3,13 @@ import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
 import * as slotApi from "../services/slotApi";
 import { showToast } from "../stores/toastStore";
+import { BOOKINGS_KEY } from "./useApplications";
 import usePagedQuery from "./usePagedQuery";
 
 /** @param {"upcoming" | "past"} period */
 export function useSlotsQuery(venueId, period) {
   return usePagedQuery({
-    queryKey: ["bookings", "slots", venueId, period],
+    queryKey: [...BOOKINGS_KEY, "slots", venueId, period],
     fetchPage: (cursor) => slotApi.listSlots(venueId, { period, cursor }),
   });
 }
@@ -16,7 +17,7 @@ export function useSlotsQuery(venueId, period) {
 /** The query is disabled without a `slotId`. */
 export function useSlotQuery(slotId) {
   return useQuery({
-    queryKey: ["bookings", "slot", slotId],
+    queryKey: [...BOOKINGS_KEY, "slot", slotId],
     queryFn: () => slotApi.getSlot(slotId),
     enabled: Boolean(slotId),
   });
@@ -24,7 +25,7 @@ export function useSlotQuery(slotId) {
 
 export function useMatchCountQuery(venueId, styleIds) {
   return useQuery({
-    queryKey: ["bookings", "matchCount", venueId, styleIds],
+    queryKey: [...BOOKINGS_KEY, "matchCount", venueId, styleIds],
     queryFn: () => slotApi.countMatchingBands(venueId, styleIds),
     placeholderData: keepPreviousData,
   });

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { isCancel } from "axios";
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 
 /**
  * Runs `sendUpload(input, {onProgress, signal})`. `startUpload` resolves with the response, or with
@@ -22,10 +22,11 @@ export default function useUpload(sendUpload) {
     }
   }
 
+  const cancelUpload = useCallback(() => abortControllerRef.current?.abort(), []);
   const mutation = useMutation({ mutationFn: runUpload, meta: { showsErrorInline: true } });
   return {
     progress: mutation.isPending ? progress : null,
     startUpload: mutation.mutateAsync,
-    cancelUpload: () => abortControllerRef.current?.abort(),
+    cancelUpload,
   };
 }

@@ -14,3 +14,13 @@ export default class ApiError extends Error {
     return this.status === undefined;
   }
 }
+
+/** True if the server no longer gives this user the resource, so a cached copy must not show. */
+export function isAccessRefused(error) {
+  return error?.status === 403 || error?.status === 404;
+}
+
+/** True if the resource was changed or deleted after the screen loaded it. */
+export function isConflict(error) {
+  return error.status === 404 || error.status === 409;
+}

@@ -1,14 +1,21 @@
 import { MutationCache, QueryClient } from "@tanstack/react-query";
 import { showErrorToast } from "../stores/toastStore";
+import { isConflict } from "./ApiError";
 
 /**
+ * The end of a session removes every query that is not public. A key also needs the user's id if
+ * its query is persisted or stays mounted outside an AccountGate.
+ *
  * Query `meta`:
  * - `isPublic`: the data is the same for every user, so it survives a change of account.
  * - `isPersisted`: the data is stored on the phone for offline use.
+ * - `maxPersistedPages`: how many pages of a paged query are stored.
  *
  * Mutation `meta`:
  * - `invalidates`: the query keys to refetch after success. The default is every query.
  * - `showsErrorInline`: the caller shows the error, so no toast appears.
+ *
+ * A mutation that fails with a conflict refetches every query.
  */
 const queryClient = new QueryClient({
   defaultOptions: {
@@ -29,6 +36,7 @@ const queryClient = new QueryClient({
     },
     onError(error, variables, onMutateResult, mutation) {
       if (!mutation.meta?.showsErrorInline) showErrorToast(error);
+      if (isConflict(error)) queryClient.invalidateQueries();
     },
   }),
 });

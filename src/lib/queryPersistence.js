@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { isAccessRefused } from "./ApiError";
 
 // The cache is one AsyncStorage row, and Android cannot read a row over 2 MB. A UTF-16 code unit
 // takes at most 3 bytes in UTF-8.
@@ -49,8 +50,7 @@ function serializeCache(cache) {
 
 /** A failed refetch keeps the data that an offline start needs, unless the server refused it. */
 function shouldDehydrateQuery({ meta, state }) {
-  const isRefused = state.error?.status === 403 || state.error?.status === 404;
-  return Boolean(meta?.isPersisted) && state.data !== undefined && !isRefused;
+  return Boolean(meta?.isPersisted) && state.data !== undefined && !isAccessRefused(state.error);
 }
 
 export const persistOptions = {

@@ -1,4 +1,5 @@
 import useHeroScroll from "../../hooks/useHeroScroll";
+import { isAccessRefused } from "../../lib/ApiError";
 import { useIsOffline } from "../../stores/connectivityStore";
 import HeroSkeleton from "../skeletons/HeroSkeleton";
 import QueryView from "../ui/QueryView";
@@ -13,7 +14,7 @@ export default function HeroScreen({ query, title, actions, children }) {
   const { isSolid, scrollProps } = useHeroScroll();
   // The bar takes up space while the offline banner or an error needs the top of the page.
   const isBarInline = useIsOffline() || query.isError;
-  const hasData = query.data !== undefined && query.error?.status !== 404;
+  const hasData = query.data !== undefined && !isAccessRefused(query.error);
 
   return (
     <Screen>

@@ -1,6 +1,7 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import WifiOff from "lucide-react-native/icons/wifi-off";
+import { isAccessRefused } from "../../lib/ApiError";
 import CardListSkeleton from "../skeletons/CardListSkeleton";
 import ConnectivityBanner from "./ConnectivityBanner";
 import EmptyResultView from "./EmptyResultView";
@@ -22,9 +23,8 @@ export default function QueryView({
   children,
 }) {
   const { data, error } = query;
-  const isRefused = error?.status === 403 || error?.status === 404;
 
-  if (error && (data === undefined || isRefused)) {
+  if (error && (data === undefined || isAccessRefused(error))) {
     return wrapPlaceholder(
       <EmptyResultView
         {...describeLoadError(error)}

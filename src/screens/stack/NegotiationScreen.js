@@ -10,19 +10,9 @@ import QueryView from "../../components/ui/QueryView";
 import ScreenHeader from "../../components/ui/ScreenHeader";
 import { useApplicationQuery } from "../../hooks/useApplications";
 import { useTimelineQuery } from "../../hooks/useNegotiations";
+import combineQueries from "../../lib/combineQueries";
 import { describeViewerRole, getOtherPartyName } from "../../utils/agreementText";
 import { formatLocal } from "../../utils/dateFormats";
-
-/** Presents both queries to QueryView as one, whose data is the application. */
-function combineQueries(applicationQuery, timelineQuery) {
-  return {
-    data: timelineQuery.data && applicationQuery.data,
-    dataUpdatedAt: timelineQuery.dataUpdatedAt,
-    error: applicationQuery.error ?? timelineQuery.error,
-    isFetching: applicationQuery.isFetching || timelineQuery.isFetching,
-    refetch: () => Promise.all([applicationQuery.refetch(), timelineQuery.refetch()]),
-  };
-}
 
 export default function NegotiationScreen({ navigation, route }) {
   const { applicationId } = route.params;
@@ -39,7 +29,7 @@ export default function NegotiationScreen({ navigation, route }) {
     >
       <ThreadHeader application={applicationQuery.data} />
       <QueryView
-        query={combineQueries(applicationQuery, timelineQuery)}
+        query={combineQueries([applicationQuery, timelineQuery], (application) => application)}
         skeleton={<ThreadSkeleton />}
       >
         {(application) =>

@@ -10,10 +10,11 @@ import MapStatus from "../../components/map/MapStatus";
 import SearchAreaButton from "../../components/map/SearchAreaButton";
 import Screen from "../../components/ui/Screen";
 import useGigFocus from "../../hooks/useGigFocus";
-import { useGigSearch, useRemainingPages } from "../../hooks/useGigSearch";
+import { MAX_MAP_GIG_COUNT, useGigSearch } from "../../hooks/useGigSearch";
 import useLayoutSize from "../../hooks/useLayoutSize";
 import useMapCamera from "../../hooks/useMapCamera";
 import useNearMe from "../../hooks/useNearMe";
+import useRemainingPages from "../../hooks/useRemainingPages";
 import { clearSelection, useMapStore } from "../../stores/mapStore";
 import { getPointId } from "../../utils/gigPins";
 
@@ -36,7 +37,7 @@ export default function MapScreen({ route }) {
     skipsFirstSearch: Boolean(focusedGigId),
     onAreaNeeded: openAreaPicker,
   });
-  useRemainingPages(search);
+  useRemainingPages(search, MAX_MAP_GIG_COUNT);
   useGigFocus(focusedGigId);
 
   const gigs = search.data?.items ?? NO_GIGS;

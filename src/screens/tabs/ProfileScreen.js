@@ -15,6 +15,7 @@ import ScreenScrollView from "../../components/ui/ScreenScrollView";
 import SectionLabel from "../../components/ui/SectionLabel";
 import { useCurrentUserQuery } from "../../hooks/useAccount";
 import { useProgressQuery } from "../../hooks/useCheckIns";
+import combineQueries from "../../lib/combineQueries";
 
 export default function ProfileScreen({ navigation }) {
   return (
@@ -37,22 +38,13 @@ export default function ProfileScreen({ navigation }) {
   );
 }
 
-/** Joins the user and the progress into the one query that QueryView expects. */
-function useProfileQuery() {
+function AccountProfile() {
   const userQuery = useCurrentUserQuery();
   const progressQuery = useProgressQuery();
-  const [user, progress] = [userQuery.data, progressQuery.data];
-  return {
-    data: user && progress && { user, progress },
-    dataUpdatedAt: progressQuery.dataUpdatedAt,
-    error: userQuery.error ?? progressQuery.error,
-    isFetching: userQuery.isFetching || progressQuery.isFetching,
-    refetch: () => Promise.all([userQuery.refetch(), progressQuery.refetch()]),
-  };
-}
-
-function AccountProfile() {
-  const query = useProfileQuery();
+  const query = combineQueries([userQuery, progressQuery], (user, progress) => ({
+    user,
+    progress,
+  }));
   return (
     <QueryView query={query} skeleton={<RankSkeleton />}>
       {({ user, progress }) => (
