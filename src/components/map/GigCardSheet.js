@@ -1,13 +1,14 @@
-import BottomSheet, { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { useCallback } from "react";
 import { BackHandler, Platform, StyleSheet } from "react-native";
 import { MAX_SHEET_HEIGHT_RATIO } from "../../constants/mapDefaults";
-import { colors, radii, shadows, sizes } from "../../constants/theme";
+import { sizes } from "../../constants/theme";
 import { formatCount } from "../../utils/numberFormats";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
+import SheetSurface from "../ui/SheetSurface";
 import Text from "../ui/Text";
 import GigCard from "./GigCard";
 
@@ -33,12 +34,10 @@ export default function GigCardSheet({ gigs, mapSize, onHeightChange, onClose })
   useAndroidBackButton(onClose);
 
   return (
-    <BottomSheet
-      accessible={false}
+    <SheetSurface
       enablePanDownToClose
       maxDynamicContentSize={mapSize.height * MAX_SHEET_HEIGHT_RATIO}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+
       onAnimate={(fromIndex, toIndex, fromY, toY) => onHeightChange(mapSize.height - toY)}
       onChange={(index, y) => onHeightChange(mapSize.height - y)}
       onClose={onClose}
@@ -59,13 +58,11 @@ export default function GigCardSheet({ gigs, mapSize, onHeightChange, onClose })
           ) : null
         }
       />
-    </BottomSheet>
+    </SheetSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radii.card, boxShadow: shadows.floating },
-  handle: { width: 40, backgroundColor: colors.borderStrong },
   content: { gap: 12, paddingHorizontal: sizes.gutter, paddingBottom: 28 },
   header: { justifyContent: "space-between", marginRight: -12, marginBottom: -8 },
 });

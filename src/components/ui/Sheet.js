@@ -1,12 +1,14 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, radii, sizes } from "../../constants/theme";
+import { sizes } from "../../constants/theme";
+import useLayoutSize from "../../hooks/useLayoutSize";
 import IconButton from "./IconButton";
 import ModalLayer from "./ModalLayer";
 import Row from "./Row";
+import SheetSurface from "./SheetSurface";
 import Text from "./Text";
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
@@ -21,36 +23,44 @@ export default function Sheet({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const [containerSize, updateContainerSize] = useLayoutSize();
+  const topInset = insets.top + 24;
+  // When the keyboard shrinks the container, the library ignores a move to position 0.
+  const maxHeight = containerSize.height - topInset - 1;
+
   return (
     <ModalLayer onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <View style={styles.container}>
-          <BottomSheet
-            accessible={false}
+        <View style={styles.container} onLayout={updateContainerSize}>
+          <SheetSurface
             enablePanDownToClose={closesOnSwipe}
             enableContentPanningGesture={false}
             enableDynamicSizing={!isFullHeight}
             snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-            topInset={insets.top + 24}
-            backgroundStyle={styles.background}
-            handleIndicatorStyle={styles.handle}
+            maxDynamicContentSize={maxHeight}
+            topInset={topInset}
+
             onClose={onClose}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View style={[styles.content, { paddingBottom: insets.bottom + sizes.gutter }]}>
-                <Row>
+                <Row style={styles.header}>
                   <View style={styles.titles}>
                     <Text role="heading" variant="heading">
                       {title}
                     </Text>
-                    {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+                    {Boolean(subtitle) && (
+                      <Text variant="caption" numberOfLines={3}>
+                        {subtitle}
+                      </Text>
+                    )}
                   </View>
                   <IconButton icon={X} label="Close" onPress={onClose} />
                 </Row>
                 {children}
               </View>
             </BottomSheetScrollView>
-          </BottomSheet>
+          </SheetSurface>
         </View>
       </KeyboardAvoidingView>
     </ModalLayer>
@@ -59,12 +69,7 @@ export default function Sheet({
 
 const styles = StyleSheet.create({
   container: { flex: 1, pointerEvents: "box-none" },
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  handle: { width: 40, backgroundColor: colors.borderStrong },
   content: { gap: 16, paddingHorizontal: sizes.gutter },
-  titles: { flex: 1 },
+  header: { alignItems: "flex-start" },
+  titles: { flex: 1, alignSelf: "center" },
 });
