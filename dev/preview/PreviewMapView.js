@@ -27,7 +27,7 @@ export default function PreviewMapView({
         return (
           <Pressable
             key={key}
-            role="button"
+            role={onPress ? "button" : "img"}
             aria-label={label}
             style={[styles.marker, position, { zIndex }]}
             onPress={onPress}

@@ -26,16 +26,20 @@ async function pickDate(page, label, value) {
   await pressButton(page, "Done");
 }
 
+async function getEmailedCode(email) {
+  const emails = await (await fetch(`${process.env.E2E_API_URL}/dev/emails`)).json();
+  const { subject } = emails.findLast(
+    (item) => item.recipient === email && /^\d{6} /.test(item.subject),
+  );
+  return subject.slice(0, 6);
+}
+
 async function submitEmailedCode(page, email) {
   await pressButton(page, "Sign in");
   await fillField(page, "Email", email);
   await pressButton(page, "Email me a code");
   await findText(page, "Check your email").waitFor();
-  const emails = await (await page.request.get(`${process.env.E2E_API_URL}/dev/emails`)).json();
-  const { subject } = emails.findLast(
-    (item) => item.recipient === email && /^\d{6} /.test(item.subject),
-  );
-  await fillField(page, "6-digit code", subject.slice(0, 6));
+  await fillField(page, "6-digit code", await getEmailedCode(email));
   await findText(page, "Check your email").waitFor({ state: "detached" });
 }
 
@@ -43,6 +47,7 @@ module.exports = {
   fillField,
   findControl,
   findText,
+  getEmailedCode,
   pickDate,
   pressButton,
   pressControl,

@@ -1,4 +1,5 @@
 const { expect, test: baseTest } = require("@playwright/test");
+const watchConsole = require("./watchConsole");
 
 // Chromium logs every refused request, such as the expected 422 of a new user's first code.
 const REFUSED_REQUEST_PATTERN = /^Failed to load resource: .* status of 4/;
@@ -13,10 +14,7 @@ const test = baseTest.extend({
       const context = await browser.newContext();
       contexts.push(context);
       const page = await context.newPage();
-      page.on("pageerror", (error) => consoleProblems.push(error.message));
-      page.on("console", (message) => {
-        if (["error", "warning"].includes(message.type())) consoleProblems.push(message.text());
-      });
+      watchConsole(page, consoleProblems);
       await page.goto(path);
       return page;
     });

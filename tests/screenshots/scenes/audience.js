@@ -1,0 +1,56 @@
+const { DETAIL_STATES, LIST_STATES } = require("../support/states");
+const { pressButton, selectFakeLocation, selectTab } = require("../support/steps");
+
+const LIVE_GIG = { login: "fan", path: "/gigs/:liveGig" };
+const UPCOMING_GIG = { login: "fan", path: "/gigs/:upcomingGig" };
+const PLANS = { login: "fan", path: "/plans" };
+const RADIO = { login: "fan", path: "/radio" };
+
+module.exports = {
+  gig: {
+    ...LIVE_GIG,
+    request: /^\/(gigs|plans)/,
+    states: [...DETAIL_STATES, "signed-out"],
+    isLong: true,
+  },
+  "gig-upcoming": UPCOMING_GIG,
+  "gig-cancelled": { login: "fan", path: "/gigs/:cancelledGig" },
+  "gig-past": { login: "fan", path: "/gigs/:pastGig" },
+  "gig-missing": { path: "/gigs/00000000-0000-4000-8000-000000000000" },
+  "gig-broken-link": { path: "/gigs/not-an-id" },
+  "gig-too-far": { ...LIVE_GIG, steps: [selectFakeLocation("1 km away")] },
+  "gig-location-denied": { ...LIVE_GIG, steps: [selectFakeLocation("Denied")] },
+  "remove-reminder": {
+    ...UPCOMING_GIG,
+    steps: [pressButton("Remind me"), pressButton("Reminder set")],
+  },
+  "band-profile": {
+    login: "fan",
+    path: "/bands/:band",
+    request: /^\/bands/,
+    states: LIST_STATES,
+    isLong: true,
+  },
+  "venue-profile": {
+    login: "fan",
+    path: "/venues/:venue",
+    request: /^\/venues/,
+    states: LIST_STATES,
+    isLong: true,
+  },
+  "venue-unverified": { path: "/venues/:unclaimedVenue" },
+  plans: {
+    ...PLANS,
+    request: /^\/plans/,
+    states: [...LIST_STATES, "unreachable", "signed-out"],
+    isLong: true,
+  },
+  "plans-location-denied": { ...PLANS, steps: [selectFakeLocation("Denied")] },
+  radio: { ...RADIO, request: /^\/radio/, states: [...LIST_STATES, "signed-out"] },
+  "radio-queue": { ...RADIO, steps: [pressButton("Up next")] },
+  "player-bar": { ...RADIO, steps: [pressButton(/^Play /), selectTab("Plans")] },
+  "check-ins": { login: "fan", path: "/check-ins", request: /^\/checkins/, states: LIST_STATES },
+  following: { login: "fan", path: "/following", request: /^\/follows$/, states: LIST_STATES },
+  // Checking in changes the live gig, so this scene is the last.
+  "checked-in": { ...LIVE_GIG, steps: [pressButton("Check in")] },
+};
