@@ -1,22 +1,31 @@
 import pytest
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from dev.fake_mailer import FakeMailer
-from earshot.main import create_app
+from earshot.core.file_storage import FileStorage
 from tests.routes.scene import create_scene
 from tests.routes.scene_client import SceneClient
-from tests.support.settings import build_test_settings
+
+
+class SceneSession(AsyncSession):
+    async def connection(self, execution_options=None):
+        """Ignore a route's isolation level, which cannot change inside the outer transaction."""
+        return await super().connection()
 
 
 @pytest.fixture(scope="module")
-async def scene_client(migrated_database, database_url, tmp_path_factory):
+async def scene_client(migrated_database, shared_app, tmp_path_factory):
     """Every session joins one outer transaction, so a module's tests can share one scene."""
-    settings = build_test_settings(database_url, tmp_path_factory.mktemp("uploads"))
-    app = create_app(settings, mailer=FakeMailer())
-    session_factory = app.state.database.session_factory
-    async with migrated_database.engine.connect() as connection:
+    shared_app.state.file_storage = FileStorage(tmp_path_factory.mktemp("uploads"))
+    shared_app.state.mailer = FakeMailer()
+    database = shared_app.state.database
+    async with database.engine.connect() as connection:
         transaction = await connection.begin()
+        session_factory = async_sessionmaker(class_=SceneSession, **database.session_factory.kw)
         session_factory.configure(bind=connection, join_transaction_mode="create_savepoint")
-        async with session_factory() as session:
-            scene = await create_scene(app, session)
-        yield SceneClient(app, connection, scene)
+        with pytest.MonkeyPatch.context() as monkeypatch:
+            monkeypatch.setattr(database, "session_factory", session_factory)
+            async with session_factory() as session:
+                scene = await create_scene(shared_app, session)
+            yield SceneClient(shared_app, connection, scene)
         await transaction.rollback()
