@@ -35,3 +35,8 @@ export const MUSIC_STYLES = [
 export function getMusicStyle(styleId) {
   return MUSIC_STYLES.find((style) => style.id === styleId);
 }
+
+/** `Indie, Rock` */
+export function formatStyleNames(styleIds, separator = ", ") {
+  return styleIds.map((styleId) => getMusicStyle(styleId).name).join(separator);
+}

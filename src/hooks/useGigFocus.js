@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { selectPoints, updateFilters } from "../stores/mapStore";
 import { showErrorToast } from "../stores/toastStore";
 import { getPointId } from "../utils/gigPins";
-import { getGigDate } from "../utils/gigTiming";
+import { getLocalDate } from "../utils/localDates";
 import { fetchGig } from "./useGigs";
 
 const FOCUS_RADIUS_KM = 10;
@@ -11,7 +11,7 @@ const FOCUS_ZOOM = 13.5;
 
 function focusGig(gig) {
   const area = { lat: gig.lat, lng: gig.lng, radiusKm: FOCUS_RADIUS_KM, zoom: FOCUS_ZOOM };
-  updateFilters({ area, day: getGigDate(gig), styleIds: [] });
+  updateFilters({ area, day: getLocalDate(gig.startsAtLocal), styleIds: [] });
   selectPoints([getPointId(area)]);
 }
 

@@ -1,22 +1,19 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { shallow } from "zustand/shallow";
 import { updateFilters, useMapStore } from "../stores/mapStore";
-import { calculateDistanceKm } from "../utils/geography";
+import { calculateDistanceKm, roundPoint } from "../utils/geography";
 import { useLocateUser } from "./useUserPosition";
 
 // A smaller move repeats the last search, whose results are cached.
 const MIN_AREA_CHANGE_KM = 0.25;
 
-/** Rounds to about 100 m, because a search does not need the user's exact position. */
-function roundCoordinate(degrees) {
-  return Number(degrees.toFixed(3));
-}
+// About 100 m, because a search does not need the user's exact position.
+const AREA_DECIMAL_COUNT = 3;
 
 function buildArea(position, previousArea) {
   const isUnmoved =
     previousArea && calculateDistanceKm(position, previousArea) < MIN_AREA_CHANGE_KM;
-  const { lat, lng } = isUnmoved ? previousArea : position;
-  return { lat: roundCoordinate(lat), lng: roundCoordinate(lng) };
+  return roundPoint(isUnmoved ? previousArea : position, AREA_DECIMAL_COUNT);
 }
 
 /**

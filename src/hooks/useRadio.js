@@ -5,17 +5,18 @@ import { getRadioQueue } from "../services/radioApi";
 import { useUserId } from "../stores/authStore";
 import { useMapStore } from "../stores/mapStore";
 import { usePlayerStore } from "../stores/playerStore";
+import { roundPoint } from "../utils/geography";
 import { useUserPosition } from "./useUserPosition";
 
 // One decimal is about 10 km, so a walk across town does not reshuffle the queue.
-const roundCoordinate = (degrees) => Math.round(degrees * 10) / 10;
+const AREA_DECIMAL_COUNT = 1;
 
 /** Fetches a queue and hands it to the player, which fetches the following queues itself. */
 export function useRadioQueueQuery() {
   const userId = useUserId();
   const mapArea = useMapStore((state) => state.area);
   const point = useUserPosition() ?? mapArea;
-  const area = point && { lat: roundCoordinate(point.lat), lng: roundCoordinate(point.lng) };
+  const area = point && roundPoint(point, AREA_DECIMAL_COUNT);
   const query = useQuery({
     queryKey: ["radioQueue", userId, area],
     async queryFn() {

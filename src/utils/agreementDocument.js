@@ -3,11 +3,11 @@ import {
   describeCancellation,
   describeProposalSource,
   formatNotice,
-  formatRecordTime,
   getAgreementStatus,
 } from "./agreementText";
-import { formatLocal } from "./dateFormats";
-import { buildHtmlDocument, html } from "./htmlDocument";
+import { formatLocal, formatRecordTime } from "./dateFormats";
+import { buildHtmlDocument, html, renderDefinitionList } from "./htmlDocument";
+import { getLocalDate } from "./localDates";
 import { formatFee } from "./numberFormats";
 
 /**
@@ -17,7 +17,7 @@ import { formatFee } from "./numberFormats";
 export function buildAgreementPdf(agreement) {
   const { id, band, venue, startsAtLocal, timeZone } = agreement;
   return {
-    fileName: `${startsAtLocal.split("T")[0]} ${band.name} agreement.pdf`,
+    fileName: `${getLocalDate(startsAtLocal)} ${band.name} agreement.pdf`,
     html: buildHtmlDocument({
       overline: "Performance agreement",
       title: `${band.name} at ${venue.name}`,
@@ -28,17 +28,9 @@ export function buildAgreementPdf(agreement) {
   };
 }
 
-/** `rows` holds `[label, value]` pairs. A pair with an empty value is left out. */
 function renderSection(title, rows) {
-  const items = rows
-    .filter(([, value]) => value)
-    .map(
-      ([label, value]) =>
-        html`<dt>${label}</dt>
-          <dd dir="auto">${value}</dd>`,
-    );
   return html`<h2>${title}</h2>
-    <dl>${items}</dl>`;
+    ${renderDefinitionList(rows)}`;
 }
 
 function renderTerms(agreement) {

@@ -1,4 +1,4 @@
-import { formatLocal } from "./dateFormats";
+import { formatRecordTime } from "./dateFormats";
 
 /** @import { AgreementResponse, ProposalResponse } from "../lib/apiTypes" */
 
@@ -51,11 +51,6 @@ export function describeProposalSource({ version, authorParty }) {
 
 export function formatNotice(cancelNoticeDays) {
   return `${cancelNoticeDays} days’ notice`;
-}
-
-/** `May 14, 2027, 9:00 PM` */
-export function formatRecordTime(localDateTime) {
-  return `${formatLocal(localDateTime, "dateWithYear")}, ${formatLocal(localDateTime, "time")}`;
 }
 
 /** Cancelling exactly at the deadline is on time. */

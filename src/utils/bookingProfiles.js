@@ -1,4 +1,4 @@
-import { getMusicStyle } from "../constants/musicStyles";
+import { formatStyleNames } from "../constants/musicStyles";
 import { formatFee } from "./numberFormats";
 
 const SEGMENTS_BY_KIND = {
@@ -27,10 +27,6 @@ export function resolveSelection(profiles, { profileId, segment }) {
 
 export function sumUnansweredCounts(profiles) {
   return profiles.reduce((total, profile) => total + profile.unansweredCount, 0);
-}
-
-export function formatStyleNames(styleIds) {
-  return styleIds.map((styleId) => getMusicStyle(styleId).name).join(", ");
 }
 
 /** `Indie, Rock · 50 km · from $300` or `Verified venue · Austin` */

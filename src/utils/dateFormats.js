@@ -1,5 +1,5 @@
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
-import { lightFormat } from "date-fns/lightFormat";
+import { convertToPhoneTime, joinLocalDateTime, splitLocalDateTime } from "./localDates";
 import { deviceLocale } from "./locale";
 
 const FORMAT_OPTIONS = {
@@ -29,8 +29,8 @@ export function formatLocal(localValue, formatName) {
     ...FORMAT_OPTIONS[formatName],
     timeZone: "UTC",
   });
-  const [date, time = "00:00"] = localValue.split("T");
-  return formatters[formatName].format(new Date(`${date}T${time.slice(0, 5)}:00Z`));
+  const { date, time } = splitLocalDateTime(localValue);
+  return formatters[formatName].format(new Date(`${joinLocalDateTime(date, time)}Z`));
 }
 
 /** `Fri, May 28 · 9:00 PM` */
@@ -38,9 +38,9 @@ export function formatLocalDateTime(localValue) {
   return `${formatLocal(localValue, "shortDate")} · ${formatLocal(localValue, "time")}`;
 }
 
-/** Returns the phone's wall-clock time at an instant, for events that have no venue time. */
-export function convertToPhoneTime(instant) {
-  return lightFormat(new Date(instant), "yyyy-MM-dd'T'HH:mm:ss");
+/** `May 14, 2027, 9:00 PM` */
+export function formatRecordTime(localDateTime) {
+  return `${formatLocal(localDateTime, "dateWithYear")}, ${formatLocal(localDateTime, "time")}`;
 }
 
 /** `in 4 days` or `5 minutes ago` */
@@ -48,7 +48,12 @@ export function formatRelativeTime(instant, nowMs) {
   return formatDistanceStrict(instant, nowMs, { addSuffix: true });
 }
 
-/** Formats an instant as a date and time in the phone's time zone. */
-export function formatInstant(instant) {
+/** `formatLocal` for an instant, in the phone's time zone. */
+export function formatInstant(instant, formatName) {
+  return formatLocal(convertToPhoneTime(instant), formatName);
+}
+
+/** `formatLocalDateTime` for an instant, in the phone's time zone. */
+export function formatInstantDateTime(instant) {
   return formatLocalDateTime(convertToPhoneTime(instant));
 }

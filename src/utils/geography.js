@@ -4,3 +4,7 @@ import getDistance from "geolib/es/getDistance";
 export function calculateDistanceKm(origin, destination) {
   return getDistance(origin, destination) / 1000;
 }
+
+export function roundPoint({ lat, lng }, decimalCount) {
+  return { lat: Number(lat.toFixed(decimalCount)), lng: Number(lng.toFixed(decimalCount)) };
+}

@@ -13,11 +13,6 @@ export function getGigPhase(gig, nowMs) {
   return elapsedMs >= 0 ? "onNow" : "upcoming";
 }
 
-/** Returns the `yyyy-MM-dd` date of the start at the venue. */
-export function getGigDate(gig) {
-  return gig.startsAtLocal.split("T")[0];
-}
-
 /** Returns the start and the current time on the venue's clock, as the UTC fields of Dates. */
 function getVenueTimes(gig, nowMs) {
   const start = new Date(`${gig.startsAtLocal}Z`);

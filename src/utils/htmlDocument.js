@@ -22,6 +22,18 @@ export function html(strings, ...values) {
   return new Markup(strings.map((text, index) => text + serializeValue(values[index])).join(""));
 }
 
+/** `rows` holds `[label, value]` pairs. A pair with an empty value is left out. */
+export function renderDefinitionList(rows) {
+  const items = rows
+    .filter(([, value]) => value)
+    .map(
+      ([label, value]) =>
+        html`<dt>${label}</dt>
+          <dd dir="auto">${value}</dd>`,
+    );
+  return html`<dl>${items}</dl>`;
+}
+
 const PILL_STYLES = Object.entries(tones).map(
   ([name, { text, fill, border }]) =>
     `.pill.${name} { color: ${text}; background: ${fill}; border-color: ${border}; }`,

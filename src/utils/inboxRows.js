@@ -1,19 +1,21 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isSameYear } from "date-fns/isSameYear";
-import { convertToPhoneTime, formatLocal, formatLocalDateTime } from "./dateFormats";
+import { formatInstant, formatInstantDateTime } from "./dateFormats";
 
 const RECENT_DAY_TITLES = ["Today", "Yesterday"];
 
 function describeAge(createdAt, nowMs) {
   // A phone clock that runs behind the server's gives a negative difference.
   const dayCount = Math.max(0, differenceInCalendarDays(nowMs, createdAt));
-  const phoneTime = convertToPhoneTime(createdAt);
   if (dayCount < RECENT_DAY_TITLES.length) {
-    return { sectionTitle: RECENT_DAY_TITLES[dayCount], timeLabel: formatLocal(phoneTime, "time") };
+    return {
+      sectionTitle: RECENT_DAY_TITLES[dayCount],
+      timeLabel: formatInstant(createdAt, "time"),
+    };
   }
   return {
-    sectionTitle: isSameYear(nowMs, createdAt) ? "Earlier" : formatLocal(phoneTime, "monthYear"),
-    timeLabel: formatLocalDateTime(phoneTime),
+    sectionTitle: isSameYear(nowMs, createdAt) ? "Earlier" : formatInstant(createdAt, "monthYear"),
+    timeLabel: formatInstantDateTime(createdAt),
   };
 }
 

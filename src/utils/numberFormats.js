@@ -31,3 +31,16 @@ export function formatDistance(distanceKm) {
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** `312`, `1.2k` or `48k` */
+export function formatCompactCount(count) {
+  if (count < 1000) return String(count);
+  const thousands = count < 10_000 ? Math.floor(count / 100) / 10 : Math.floor(count / 1000);
+  return `${formatNumber(thousands)}k`;
+}
+
+/** `3:42` */
+export function formatTrackTime(seconds) {
+  const wholeSeconds = Math.floor(seconds);
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, "0")}`;
+}

@@ -1,7 +1,7 @@
 import { GEAR_CATEGORIES } from "../constants/gear";
-import { formatStyleNames } from "./bookingProfiles";
-import { convertToPhoneTime, formatLocal } from "./dateFormats";
-import { buildHtmlDocument, html } from "./htmlDocument";
+import { formatStyleNames } from "../constants/musicStyles";
+import { formatInstant } from "./dateFormats";
+import { buildHtmlDocument, html, renderDefinitionList } from "./htmlDocument";
 import { formatCount } from "./numberFormats";
 import { formatRiderCoverage, formatShortage } from "./riderFormats";
 
@@ -11,7 +11,7 @@ import { formatRiderCoverage, formatShortage } from "./riderFormats";
  */
 export function buildRiderPdf(rider) {
   const { band, items, venueName } = rider;
-  const today = formatLocal(convertToPhoneTime(Date.now()), "dateWithYear");
+  const today = formatInstant(Date.now(), "dateWithYear");
   const tables = GEAR_CATEGORIES.map((category) => renderCategory(category, items, venueName));
 
   return {
@@ -29,21 +29,13 @@ export function buildRiderPdf(rider) {
 function renderSummary({ items, venueName, riderMatch }) {
   const requiredCount = items.filter((item) => item.required).length;
   const optionalCount = items.length - requiredCount;
-  const facts = [
+  return renderDefinitionList([
     ["We need", `${formatCount(requiredCount, "required item")}, ${optionalCount} optional`],
     ["Checked against", venueName],
     ["Required gear", riderMatch && `${formatRiderCoverage(riderMatch)} (${riderMatch.percent}%)`],
     ["Not on their list", riderMatch?.missingItems.join(", ")],
     ["Too few", riderMatch?.shortages.map(formatShortage).join(". ")],
-  ];
-  const rows = facts
-    .filter(([, value]) => value)
-    .map(
-      ([label, value]) =>
-        html`<dt>${label}</dt>
-          <dd>${value}</dd>`,
-    );
-  return html`<dl>${rows}</dl>`;
+  ]);
 }
 
 function renderCategory(category, items, venueName) {

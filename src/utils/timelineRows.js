@@ -1,4 +1,4 @@
-import { convertToPhoneTime } from "./dateFormats";
+import { getPhoneDate } from "./localDates";
 
 /** A message keeps its row id when it is acknowledged, so that its row does not remount. */
 function getMessageRowId(senderId, { clientMessageId }) {
@@ -17,8 +17,7 @@ function buildEntryRow({ sequenceNumber, message, proposal, signature }, userId,
 }
 
 function getEntryDate({ message, proposal, signature }) {
-  const instant = message?.sentAt ?? proposal?.createdAt ?? signature.signedAt;
-  return convertToPhoneTime(instant).split("T")[0];
+  return getPhoneDate(message?.sentAt ?? proposal?.createdAt ?? signature.signedAt);
 }
 
 /**

@@ -1,3 +1,5 @@
+import { joinLocalDateTime, splitLocalDateTime } from "../utils/localDates";
+
 /** `venue` is a preselected venue, or null. */
 export function buildNewGigValues(band, venue) {
   return {
@@ -15,15 +17,13 @@ export function buildNewGigValues(band, venue) {
 
 /** @param {import("../lib/apiTypes").GigDetail} gig */
 export function buildGigValues(gig) {
-  const [date, time] = gig.startsAtLocal.split("T");
   return {
     locationType: gig.venue ? "venue" : "place",
     venue: gig.venue,
     placeName: gig.venue ? "" : gig.placeName,
     point: gig.venue ? null : { lat: gig.lat, lng: gig.lng },
     timeZone: gig.venue ? null : gig.timeZone,
-    date,
-    time: time.slice(0, "HH:mm".length),
+    ...splitLocalDateTime(gig.startsAtLocal),
     style: gig.style,
     priceNote: gig.priceNote,
   };
@@ -37,7 +37,7 @@ export function buildGigRequest(values) {
       : { placeName: values.placeName, timeZone: values.timeZone, ...values.point };
   return {
     ...location,
-    startsAtLocal: `${values.date}T${values.time}:00`,
+    startsAtLocal: joinLocalDateTime(values.date, values.time),
     style: values.style,
     priceNote: values.priceNote,
   };

@@ -1,6 +1,4 @@
-import { addDays } from "date-fns/addDays";
-import { lightFormat } from "date-fns/lightFormat";
-import { parseISO } from "date-fns/parseISO";
+import { joinLocalDateTime, shiftDate, splitLocalDateTime } from "../utils/localDates";
 import { formatFeeInput, parseFee } from "./fee";
 import { buildIntegerRules } from "./integer";
 
@@ -29,23 +27,15 @@ export const NEW_SLOT_VALUES = {
   weekCount: "4",
 };
 
-/** Adds days to a `yyyy-MM-dd` date. */
-export function shiftDate(date, dayCount) {
-  return lightFormat(addDays(parseISO(date), dayCount), "yyyy-MM-dd");
-}
-
 /** Returns a week or a day before `date`, if that is after `today`, and otherwise `date`. */
 export function suggestDeadlineDate(date, today) {
-  return [shiftDate(date, -7), shiftDate(date, -1)].find((deadline) => deadline > today) ?? date;
-}
-
-function splitLocalTime(localDateTime) {
-  return [localDateTime.slice(0, 10), localDateTime.slice(11, 16)];
+  const deadlines = [shiftDate(date, { weeks: -1 }), shiftDate(date, { days: -1 })];
+  return deadlines.find((deadline) => deadline > today) ?? date;
 }
 
 export function buildSlotValues(slot) {
-  const [date, time] = splitLocalTime(slot.startsAtLocal);
-  const [deadlineDate, deadlineTime] = splitLocalTime(slot.applyByLocal);
+  const { date, time } = splitLocalDateTime(slot.startsAtLocal);
+  const { date: deadlineDate, time: deadlineTime } = splitLocalDateTime(slot.applyByLocal);
   return {
     ...NEW_SLOT_VALUES,
     date,
@@ -64,8 +54,8 @@ export function buildSlotValues(slot) {
 /** @returns {import("../lib/apiTypes").SlotUpdate} */
 export function buildSlotRequest(values) {
   return {
-    startsAtLocal: `${values.date}T${values.time}:00`,
-    applyByLocal: `${values.deadlineDate}T${values.deadlineTime}:00`,
+    startsAtLocal: joinLocalDateTime(values.date, values.time),
+    applyByLocal: joinLocalDateTime(values.deadlineDate, values.deadlineTime),
     durationMinutes: Number(values.durationMinutes),
     styles: values.styles,
     feeOffered: parseFee(values.feeOffered),

@@ -4,7 +4,7 @@ import Music from "lucide-react-native/icons/music";
 import TicketCheck from "lucide-react-native/icons/ticket-check";
 import UserRoundPen from "lucide-react-native/icons/user-round-pen";
 import { useState } from "react";
-import { getMusicStyle } from "../../constants/musicStyles";
+import { formatStyleNames } from "../../constants/musicStyles";
 import Card from "../ui/Card";
 import DetailRow from "../ui/DetailRow";
 import DisplayNameSheet from "./DisplayNameSheet";
@@ -15,7 +15,6 @@ export default function ListenerCard({ user }) {
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-  const styleNames = user.preferredStyles.map((styleId) => getMusicStyle(styleId).name);
 
   return (
     <Card>
@@ -34,7 +33,7 @@ export default function ListenerCard({ user }) {
       <DetailRow
         icon={Music}
         title="Styles you like"
-        subtitle={styleNames.join(", ") || "Pick some to tune your radio"}
+        subtitle={formatStyleNames(user.preferredStyles) || "Pick some to tune your radio"}
         onPress={() => setOpenSheet("styles")}
       />
       <DetailRow

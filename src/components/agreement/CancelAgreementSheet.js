@@ -4,11 +4,8 @@ import { useCancelAgreementMutation } from "../../hooks/useAgreements";
 import useApiForm from "../../hooks/useApiForm";
 import useCurrentTime from "../../hooks/useCurrentTime";
 import { showToast } from "../../stores/toastStore";
-import {
-  formatRecordTime,
-  getOtherPartyName,
-  isPastCancelDeadline,
-} from "../../utils/agreementText";
+import { getOtherPartyName, isPastCancelDeadline } from "../../utils/agreementText";
+import { formatRecordTime } from "../../utils/dateFormats";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
 import Notice from "../ui/Notice";

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import useApiForm from "../../hooks/useApiForm";
 import { useCreateProposalMutation } from "../../hooks/useNegotiations";
 import { showToast } from "../../stores/toastStore";
+import { joinLocalDateTime, splitLocalDateTime } from "../../utils/localDates";
 import { formatFeeInput, parseFee } from "../../validation/fee";
 import CancelNoticeField from "../form/CancelNoticeField";
 import DateField from "../form/DateField";
@@ -11,11 +12,9 @@ import Row from "../ui/Row";
 
 export default function CounterSheet({ agreement, proposal, onClose }) {
   const createProposal = useCreateProposalMutation();
-  const [date, time] = proposal.dateLocal.split("T");
   const form = useApiForm({
     defaultValues: {
-      date,
-      time: time.slice(0, 5),
+      ...splitLocalDateTime(proposal.dateLocal),
       fee: formatFeeInput(proposal.fee),
       cancelNoticeDays: String(proposal.cancelNoticeDays),
     },
@@ -23,7 +22,7 @@ export default function CounterSheet({ agreement, proposal, onClose }) {
     onSubmit: (values) =>
       createProposal.mutateAsync({
         applicationId: agreement.applicationId,
-        dateLocal: `${values.date}T${values.time}:00`,
+        dateLocal: joinLocalDateTime(values.date, values.time),
         fee: parseFee(values.fee),
         cancelNoticeDays: Number(values.cancelNoticeDays),
       }),

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
-import { describeProposalSource, formatNotice, formatRecordTime } from "../../utils/agreementText";
-import { formatLocalDateTime } from "../../utils/dateFormats";
+import { describeProposalSource, formatNotice } from "../../utils/agreementText";
+import { formatLocalDateTime, formatRecordTime } from "../../utils/dateFormats";
 import { formatFee } from "../../utils/numberFormats";
 import Card from "../ui/Card";
 import Row from "../ui/Row";

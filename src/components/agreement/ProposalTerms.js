@@ -4,13 +4,8 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { StyleSheet } from "react-native";
 import { colors } from "../../constants/theme";
 import useCurrentTime from "../../hooks/useCurrentTime";
-import {
-  formatNotice,
-  formatRecordTime,
-  isCurrentAgreement,
-  isPastCancelDeadline,
-} from "../../utils/agreementText";
-import { formatLocal, formatLocalDateTime } from "../../utils/dateFormats";
+import { formatNotice, isCurrentAgreement, isPastCancelDeadline } from "../../utils/agreementText";
+import { formatLocal, formatLocalDateTime, formatRecordTime } from "../../utils/dateFormats";
 import { formatFee } from "../../utils/numberFormats";
 import DetailRow from "../ui/DetailRow";
 import Row from "../ui/Row";

@@ -4,7 +4,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
-import { formatRecordTime } from "../../utils/agreementText";
+import { formatRecordTime } from "../../utils/dateFormats";
 import ProfileArtwork from "../booking/ProfileArtwork";
 import Card from "../ui/Card";
 import IconLabel from "../ui/IconLabel";

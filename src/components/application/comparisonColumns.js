@@ -1,10 +1,4 @@
-import { formatFee } from "../../utils/numberFormats";
-
-/** `312`, `1.2k` or `48k` */
-function formatCompactCount(count) {
-  if (count < 1000) return String(count);
-  return `${count < 10_000 ? Math.floor(count / 100) / 10 : Math.floor(count / 1000)}k`;
-}
+import { formatCompactCount, formatFee } from "../../utils/numberFormats";
 
 /** The first press on a column sorts it in the `descending` direction given here: best first. */
 export const NAME_COLUMN = { sort: "bandName", descending: false, name: "name" };

@@ -1,7 +1,7 @@
-import { lightFormat } from "date-fns/lightFormat";
 import UserRound from "lucide-react-native/icons/user-round";
 import { useVerifyCodeMutation } from "../../hooks/useAccount";
 import useApiForm from "../../hooks/useApiForm";
+import { getPhoneDate } from "../../utils/localDates";
 import DateField from "../form/DateField";
 import FormBody from "../form/FormBody";
 import TextField from "../form/TextField";
@@ -34,7 +34,7 @@ export default function ProfileStep({ email, code, onSignedUp, onRestart }) {
         label="Date of birth"
         hint="You need to be 16 or older. Nobody else sees this."
         initialValue="2000-01-01"
-        maximumDate={lightFormat(new Date(), "yyyy-MM-dd")}
+        maximumDate={getPhoneDate()}
         startsWithYear
       />
       {verifyCode.error?.code === "invalid_code" && (

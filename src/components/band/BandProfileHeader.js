@@ -1,7 +1,7 @@
 import Heart from "lucide-react-native/icons/heart";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useState } from "react";
-import { getMusicStyle } from "../../constants/musicStyles";
+import { formatStyleNames, getMusicStyle } from "../../constants/musicStyles";
 import { useFollow } from "../../hooks/useFollows";
 import { formatCount } from "../../utils/numberFormats";
 import ArtworkHero from "../artwork/ArtworkHero";
@@ -25,7 +25,7 @@ export default function BandProfileHeader({ band }) {
         seed={band.id}
         styleId={band.styles[0]}
         photoUrl={band.photoUrl}
-        overline={band.styles.map((styleId) => getMusicStyle(styleId).name).join(" · ")}
+        overline={formatStyleNames(band.styles, " · ")}
         title={band.name}
       />
       <Card>

@@ -3,7 +3,7 @@ import User from "lucide-react-native/icons/user";
 import Users from "lucide-react-native/icons/users";
 import { StyleSheet, View } from "react-native";
 import { radii, tones } from "../../constants/theme";
-import { formatInstant } from "../../utils/dateFormats";
+import { formatInstantDateTime } from "../../utils/dateFormats";
 import { formatCount } from "../../utils/numberFormats";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
@@ -51,7 +51,7 @@ export default function ModerationClaimCard({ claim, onApprove, onReject }) {
 
 function ClaimEvidence({ claim, isCompact }) {
   const { displayName, email } = claim.claimant;
-  const details = [email, `Sent ${formatInstant(claim.createdAt)}`].filter(Boolean);
+  const details = [email, `Sent ${formatInstantDateTime(claim.createdAt)}`].filter(Boolean);
   return (
     <>
       <DetailRow icon={User} tone="neutral" title={displayName} subtitle={details.join("\n")} />
@@ -62,7 +62,7 @@ function ClaimEvidence({ claim, isCompact }) {
 
 function describeDecision({ state, decidedAt, reason }) {
   if (state === "pending") return { message: "This is your claim, so another moderator decides." };
-  const decisionTime = formatInstant(decidedAt);
+  const decisionTime = formatInstantDateTime(decidedAt);
   if (state === "approved") return { tone: "success", message: `Approved ${decisionTime}` };
   return { tone: "neutral", title: `Rejected ${decisionTime}`, message: reason };
 }

@@ -5,7 +5,7 @@ import Ticket from "lucide-react-native/icons/ticket";
 import { StyleSheet, View } from "react-native";
 import { useDistanceKm } from "../../hooks/useUserPosition";
 import { openDirections } from "../../services/directions";
-import { convertToPhoneTime, formatLocal } from "../../utils/dateFormats";
+import { formatInstant, formatLocal } from "../../utils/dateFormats";
 import { formatDistance } from "../../utils/numberFormats";
 import ReminderButton from "../plan/ReminderButton";
 import Card from "../ui/Card";
@@ -19,7 +19,7 @@ const SOURCE_LABELS = { agreement: "Booked through Earshot", band: "Listed by th
 
 function formatStartTime(gig) {
   const venueTime = formatLocal(gig.startsAtLocal, "time");
-  const phoneTime = formatLocal(convertToPhoneTime(gig.startsAt), "time");
+  const phoneTime = formatInstant(gig.startsAt, "time");
   return venueTime === phoneTime ? venueTime : `${venueTime} venue time`;
 }
 

@@ -1,15 +1,11 @@
-import { millisecondsInDay } from "date-fns/constants";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import useCurrentTime from "../../hooks/useCurrentTime";
-import { convertToPhoneTime } from "../../utils/dateFormats";
+import { getPhoneDate, shiftDate } from "../../utils/localDates";
 import DateField from "../form/DateField";
 import Row from "../ui/Row";
 
-const getPhoneDate = (instant) => convertToPhoneTime(instant).split("T")[0];
-
 export default function GigStartFields({ control }) {
-  const nowMs = useCurrentTime();
+  const today = getPhoneDate();
   const [locationType, venue] = useWatch({ control, name: ["locationType", "venue"] });
   const zoneName = locationType === "venue" && venue?.timeZone.replaceAll("_", " ");
 
@@ -20,9 +16,9 @@ export default function GigStartFields({ control }) {
         name="date"
         label="Date"
         rules={{ required: "Choose a date." }}
-        initialValue={getPhoneDate(nowMs)}
+        initialValue={today}
         // The location's date can be one day behind the phone's.
-        minimumDate={getPhoneDate(nowMs - millisecondsInDay)}
+        minimumDate={shiftDate(today, { days: -1 })}
         style={styles.column}
       />
       <DateField

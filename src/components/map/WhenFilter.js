@@ -1,7 +1,3 @@
-import { addYears } from "date-fns/addYears";
-import { millisecondsInMinute } from "date-fns/constants";
-import { lightFormat } from "date-fns/lightFormat";
-import { parseISO } from "date-fns/parseISO";
 import Calendar from "lucide-react-native/icons/calendar";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
 import Check from "lucide-react-native/icons/check";
@@ -16,6 +12,7 @@ import useCurrentTime from "../../hooks/useCurrentTime";
 import { useNearestPlace } from "../../hooks/usePlaces";
 import { updateFilters } from "../../stores/mapStore";
 import { formatLocal } from "../../utils/dateFormats";
+import { getDateAtUtcOffset, getPhoneDate, shiftDate } from "../../utils/localDates";
 import DetailRow from "../ui/DetailRow";
 import Sheet from "../ui/Sheet";
 import Text from "../ui/Text";
@@ -97,10 +94,7 @@ function DayPicker({ area, day, ...callbacks }) {
   const { DatePicker } = useAdapters();
   const nowMs = useCurrentTime();
   const { data: place } = useNearestPlace(area);
-  const utcOffsetMinutes = place?.utcOffsetMinutes ?? -new Date(nowMs).getTimezoneOffset();
-  const [today] = new Date(nowMs + utcOffsetMinutes * millisecondsInMinute)
-    .toISOString()
-    .split("T");
+  const today = place ? getDateAtUtcOffset(nowMs, place.utcOffsetMinutes) : getPhoneDate(nowMs);
 
   return (
     <DatePicker
@@ -108,7 +102,7 @@ function DayPicker({ area, day, ...callbacks }) {
       mode="date"
       value={day ?? today}
       minimumDate={today}
-      maximumDate={lightFormat(addYears(parseISO(today), 1), "yyyy-MM-dd")}
+      maximumDate={shiftDate(today, { years: 1 })}
       {...callbacks}
     />
   );

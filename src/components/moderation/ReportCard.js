@@ -1,7 +1,7 @@
 import User from "lucide-react-native/icons/user";
 import { StyleSheet, View } from "react-native";
 import { getReportReasonName } from "../../constants/reportReasons";
-import { formatInstant } from "../../utils/dateFormats";
+import { formatInstantDateTime } from "../../utils/dateFormats";
 import NoteQuote from "../booking/NoteQuote";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
@@ -20,7 +20,7 @@ export default function ReportCard({ report, onDismiss, onUphold }) {
     <Card>
       <Row wraps style={styles.heading}>
         <StatusPill label={getReportReasonName(report.reason)} tone="warning" />
-        <Text variant="caption">{formatInstant(report.createdAt)}</Text>
+        <Text variant="caption">{formatInstantDateTime(report.createdAt)}</Text>
       </Row>
       <ReportedContent report={report} />
       {report.note !== "" && (
@@ -46,7 +46,7 @@ export default function ReportCard({ report, onDismiss, onUphold }) {
         <Notice
           tone="neutral"
           title={describeOutcome(report)}
-          message={formatInstant(report.decidedAt)}
+          message={formatInstantDateTime(report.decidedAt)}
         />
       )}
     </Card>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, tones } from "../../constants/theme";
 import { removeMessage, retryMessage } from "../../services/messageOutbox";
 import { isRealtimeConnected, subscribeToConnection } from "../../services/realtimeClient";
-import { convertToPhoneTime, formatLocal } from "../../utils/dateFormats";
+import { formatInstant } from "../../utils/dateFormats";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 import TextButton from "../ui/TextButton";
@@ -28,7 +28,7 @@ const PALETTES = {
 };
 
 function getDeliveryStatus({ sentAt, failure }, isConnected) {
-  if (sentAt) return { icon: Check, label: formatLocal(convertToPhoneTime(sentAt), "time") };
+  if (sentAt) return { icon: Check, label: formatInstant(sentAt, "time") };
   if (failure) return { icon: CircleAlert, label: "Not sent" };
   return { icon: Clock, label: isConnected ? "Sending" : "Waiting for connection" };
 }

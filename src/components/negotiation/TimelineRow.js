@@ -1,7 +1,7 @@
 import Signature from "lucide-react-native/icons/signature";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
-import { formatLocal, convertToPhoneTime } from "../../utils/dateFormats";
+import { formatInstant, formatLocal } from "../../utils/dateFormats";
 import { formatFee } from "../../utils/numberFormats";
 import ProposalCard from "../agreement/ProposalCard";
 import IconLabel from "../ui/IconLabel";
@@ -50,7 +50,7 @@ export default function TimelineRow({ row, agreement, onDialogRequest }) {
 
 function describeSignature({ party, proposalVersion, signedAt }, { viewerParty }) {
   const signer = party === viewerParty ? "You" : `The ${party}`;
-  return `${signer} signed proposal ${proposalVersion} · ${formatLocal(convertToPhoneTime(signedAt), "time")}`;
+  return `${signer} signed proposal ${proposalVersion} · ${formatInstant(signedAt, "time")}`;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import Banknote from "lucide-react-native/icons/banknote";
 import Inbox from "lucide-react-native/icons/inbox";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Music from "lucide-react-native/icons/music";
-import { formatStyleNames } from "../../utils/bookingProfiles";
+import { formatStyleNames } from "../../constants/musicStyles";
 import { formatFee } from "../../utils/numberFormats";
 import Button from "../ui/Button";
 import Card from "../ui/Card";

@@ -1,4 +1,4 @@
-import { formatTrackTime } from "../../utils/trackTime";
+import { formatTrackTime } from "../../utils/numberFormats";
 import Row from "../ui/Row";
 import PlayButton from "./PlayButton";
 import TrackSummary from "./TrackSummary";

@@ -2,7 +2,7 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { StyleSheet } from "react-native";
 import { playUpcomingTrack } from "../../services/playback";
 import { usePlayerStore } from "../../stores/playerStore";
-import { formatTrackTime } from "../../utils/trackTime";
+import { formatTrackTime } from "../../utils/numberFormats";
 import TrackSummary from "../player/TrackSummary";
 import Button from "../ui/Button";
 import Sheet from "../ui/Sheet";

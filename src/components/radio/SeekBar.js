@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, sizes } from "../../constants/theme";
 import { seekTo } from "../../services/playback";
 import { usePositionSec, useTrackStatus } from "../../stores/playerStore";
-import { formatTrackTime } from "../../utils/trackTime";
+import { formatTrackTime } from "../../utils/numberFormats";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { showToast } from "../../stores/toastStore";
-import { convertToPhoneTime, formatLocal } from "../../utils/dateFormats";
+import { formatInstant } from "../../utils/dateFormats";
 import { formatCount } from "../../utils/numberFormats";
 import Card from "../ui/Card";
 import Text from "../ui/Text";
@@ -23,7 +23,7 @@ function BadgeTile({ badge }) {
   const isLocked = badge.awardedAt === null;
   const detail = isLocked
     ? `${badge.currentCount} of ${formatCount(badge.requiredCount, METRIC_NOUNS[badge.metric])}`
-    : formatLocal(convertToPhoneTime(badge.awardedAt), "monthDay");
+    : formatInstant(badge.awardedAt, "monthDay");
   return (
     <Card
       aria-label={`${badge.name}, ${isLocked ? "locked" : "earned"}, ${detail}`}

@@ -2,7 +2,7 @@ import Flag from "lucide-react-native/icons/flag";
 import Music from "lucide-react-native/icons/music";
 import { useState } from "react";
 import useRequireAccount from "../../hooks/useRequireAccount";
-import { formatTrackTime } from "../../utils/trackTime";
+import { formatTrackTime } from "../../utils/numberFormats";
 import BlockRow from "../block/BlockRow";
 import IconButton from "../ui/IconButton";
 import Sheet from "../ui/Sheet";

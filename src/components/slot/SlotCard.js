@@ -1,9 +1,9 @@
 import Guitar from "lucide-react-native/icons/guitar";
 import Users from "lucide-react-native/icons/users";
 import { StyleSheet, View } from "react-native";
+import { formatStyleNames } from "../../constants/musicStyles";
 import { colors, tones } from "../../constants/theme";
 import useCurrentTime from "../../hooks/useCurrentTime";
-import { formatStyleNames } from "../../utils/bookingProfiles";
 import { describeDeadline, formatTimeAndFee, SLOT_STATUSES } from "../../utils/bookingStatus";
 import { formatCount } from "../../utils/numberFormats";
 import Card from "../ui/Card";

@@ -1,9 +1,9 @@
-import { lightFormat } from "date-fns/lightFormat";
 import Calendar from "lucide-react-native/icons/calendar";
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { shiftDate, SLOT_RULES, suggestDeadlineDate } from "../../validation/slotForm";
+import { getPhoneDate, shiftDate } from "../../utils/localDates";
+import { SLOT_RULES, suggestDeadlineDate } from "../../validation/slotForm";
 import DateField from "../form/DateField";
 import TextField from "../form/TextField";
 import Card from "../ui/Card";
@@ -20,9 +20,9 @@ export default function SlotScheduleFields({
 }) {
   const [date, time] = useWatch({ control, name: ["date", "time"] });
   const [followsStart, setFollowsStart] = useState(suggestsDeadline);
-  const today = lightFormat(new Date(), "yyyy-MM-dd");
+  const today = getPhoneDate();
   // The venue's date can be a day behind the phone's.
-  const minimumDate = shiftDate(today, -1);
+  const minimumDate = shiftDate(today, { days: -1 });
   const stopFollowing = () => setFollowsStart(false);
 
   useEffect(() => {
@@ -40,7 +40,7 @@ export default function SlotScheduleFields({
           name="date"
           rules={SLOT_RULES.date}
           label="Date"
-          initialValue={shiftDate(today, 14)}
+          initialValue={shiftDate(today, { days: 14 })}
           minimumDate={minimumDate}
           disabled={areTermsFrozen}
           style={styles.date}
@@ -69,7 +69,7 @@ export default function SlotScheduleFields({
           name="deadlineDate"
           rules={{ ...SLOT_RULES.deadlineDate, onChange: stopFollowing }}
           label="Apply by"
-          initialValue={shiftDate(today, 7)}
+          initialValue={shiftDate(today, { days: 7 })}
           minimumDate={minimumDate}
           style={styles.date}
         />

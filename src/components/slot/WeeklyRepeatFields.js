@@ -1,7 +1,8 @@
 import Repeat from "lucide-react-native/icons/repeat";
 import { useController, useWatch } from "react-hook-form";
 import { formatLocal } from "../../utils/dateFormats";
-import { shiftDate, SLOT_RULES } from "../../validation/slotForm";
+import { shiftDate } from "../../utils/localDates";
+import { SLOT_RULES } from "../../validation/slotForm";
 import TextField from "../form/TextField";
 import ToggleRow from "../ui/ToggleRow";
 
@@ -36,6 +37,6 @@ export default function WeeklyRepeatFields({ control }) {
 
 function describeSeries(date, weekCount) {
   if (!date || SLOT_RULES.weekCount.validate(weekCount) !== true) return null;
-  const lastDate = formatLocal(shiftDate(date, 7 * (Number(weekCount) - 1)), "dateWithYear");
+  const lastDate = formatLocal(shiftDate(date, { weeks: Number(weekCount) - 1 }), "dateWithYear");
   return `Every ${formatLocal(date, "longWeekday")} until ${lastDate}. The deadline repeats too.`;
 }

@@ -10,7 +10,7 @@ import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
 import Text from "../../components/ui/Text";
 import { useBlocksQuery } from "../../hooks/useBlocks";
-import { convertToPhoneTime, formatLocal } from "../../utils/dateFormats";
+import { formatInstant } from "../../utils/dateFormats";
 
 const PROFILE_ICONS = { band: Guitar, venue: Store };
 
@@ -45,7 +45,7 @@ function BlockCard({ block }) {
             {block.label}
           </Text>
         }
-        subtitle={`Since ${formatLocal(convertToPhoneTime(block.createdAt), "dateWithYear")}`}
+        subtitle={`Since ${formatInstant(block.createdAt, "dateWithYear")}`}
       >
         <UnblockButton key={block.id} block={block} />
       </DetailRow>

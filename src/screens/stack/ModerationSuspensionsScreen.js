@@ -13,7 +13,7 @@ import Text from "../../components/ui/Text";
 import TextButton from "../../components/ui/TextButton";
 import { getReportReasonName } from "../../constants/reportReasons";
 import { useSuspensionsQuery } from "../../hooks/useReports";
-import { formatInstant } from "../../utils/dateFormats";
+import { formatInstantDateTime } from "../../utils/dateFormats";
 
 export default function ModerationSuspensionsScreen() {
   const query = useSuspensionsQuery();
@@ -55,7 +55,7 @@ function SuspensionCard({ suspension: { user, reason, createdAt }, onLift }) {
       </DetailRow>
       <Row wraps>
         <StatusPill label={getReportReasonName(reason)} tone="warning" />
-        <Text variant="caption">Since {formatInstant(createdAt)}</Text>
+        <Text variant="caption">Since {formatInstantDateTime(createdAt)}</Text>
       </Row>
     </Card>
   );
