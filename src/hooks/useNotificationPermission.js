@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useQuery } from "@tanstack/react-query";
-import { Linking } from "react-native";
 import { useAdapters } from "../adapters/AdapterContext";
 import queryClient from "../lib/queryClient";
+import { openPhoneSettings } from "../services/externalApps";
 
 const PERMISSION_KEY = ["notificationPermission"];
 const PROMPT_STORAGE_KEY = "notification-prompt-shown";
@@ -21,9 +21,8 @@ export function useNotificationPermission() {
   });
 
   function enableNotifications() {
-    const request =
-      permission === "blocked" ? Linking.openSettings() : showPermissionPrompt(pushService);
-    return request.catch(crashReporter.reportError);
+    if (permission === "blocked") return openPhoneSettings();
+    return showPermissionPrompt(pushService).catch(crashReporter.reportError);
   }
 
   return { permission, enableNotifications };

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { differenceInHours } from "date-fns/differenceInHours";
-import { Linking } from "react-native";
 import { useAdapters } from "../adapters/AdapterContext";
 import ApiError from "../lib/ApiError";
 import queryClient from "../lib/queryClient";
+import { openPhoneSettings } from "../services/externalApps";
 import * as reminders from "../services/reminders";
 import { useUserId } from "../stores/authStore";
 import { showErrorToast, showToast } from "../stores/toastStore";
@@ -26,7 +26,7 @@ export function useRemindersQuery({ refetchOnMount = false } = {}) {
 }
 
 function showPermissionToast(message) {
-  const action = { label: "Settings", onPress: () => Linking.openSettings() };
+  const action = { label: "Settings", onPress: openPhoneSettings };
   showToast(message, { tone: "warning", action });
 }
 

@@ -2,7 +2,7 @@ import { useIsRestoring } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useAdapters } from "../adapters/AdapterContext";
 import { removePrivateQueries } from "../lib/queryClient";
-import { setToken, useAuthStore } from "../stores/authStore";
+import { setToken, subscribeToSignOut, useAuthStore } from "../stores/authStore";
 
 export const TOKEN_STORAGE_KEY = "session-token";
 
@@ -24,15 +24,16 @@ export default function useSessionPersistence() {
       .catch(crashReporter.reportError)
       .finally(() => setIsRestored(true));
 
-    return useAuthStore.subscribe(({ token, userId }, previous) => {
+    return useAuthStore.subscribe(({ token }, previous) => {
       if (token === previous.token) return;
-      if (previous.userId && previous.userId !== userId) removePrivateQueries();
       const write = token
         ? secureStore.setItem(TOKEN_STORAGE_KEY, token)
         : secureStore.removeItem(TOKEN_STORAGE_KEY);
       write.catch(crashReporter.reportError);
     });
   }, [isCacheRestoring, secureStore, crashReporter]);
+
+  useEffect(() => subscribeToSignOut(removePrivateQueries), []);
 
   return isRestored;
 }

@@ -12,7 +12,7 @@ const PLAYER_OPTIONS = { updateInterval: 250, keepAudioSessionActive: true };
 const SEEK_TOLERANCE_MS = 0;
 
 /**
- * Wraps the native player, which exists from the first `playTrack` until `release`.
+ * Wraps the native player, which exists from the first `playTrack` until `releasePlayer`.
  * `onStatus` receives each expo-audio `AudioStatus`, and `{error}` when a native call throws.
  */
 export function createAudioOutput(onStatus) {
@@ -36,7 +36,7 @@ export function createAudioOutput(onStatus) {
     }
   }
 
-  function play() {
+  function resumeTrack() {
     try {
       player?.play();
     } catch (error) {
@@ -45,7 +45,15 @@ export function createAudioOutput(onStatus) {
     }
   }
 
-  function release() {
+  async function seekTo(positionSec) {
+    try {
+      await player?.seekTo(positionSec, SEEK_TOLERANCE_MS, SEEK_TOLERANCE_MS);
+    } catch (error) {
+      if (player) onStatus({ error });
+    }
+  }
+
+  function releasePlayer() {
     subscription?.remove();
     if (player) {
       player.pause();
@@ -60,10 +68,10 @@ export function createAudioOutput(onStatus) {
 
   return {
     playTrack,
-    play,
-    pause: () => player?.pause(),
-    seekTo: (positionSec) => player?.seekTo(positionSec, SEEK_TOLERANCE_MS, SEEK_TOLERANCE_MS),
-    release,
+    resumeTrack,
+    pauseTrack: () => player?.pause(),
+    seekTo,
+    releasePlayer,
   };
 }
 

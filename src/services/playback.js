@@ -21,10 +21,10 @@ export function toggleTrack(track) {
     stopPlayback();
   } else if (status === "paused") {
     setState({ status: "playing" });
-    output.play();
+    output.resumeTrack();
   } else {
     setState({ status: "paused" });
-    output.pause();
+    output.pauseTrack();
   }
 }
 
@@ -42,7 +42,7 @@ export async function skipTrack() {
   const { currentTrack, radioArea, recentTrackIds } = getState();
   const isSuperseded = () =>
     getState().currentTrack !== currentTrack || getState().status !== "loading";
-  output.pause();
+  output.pauseTrack();
   setState({ status: "loading", isFetchingQueue: true });
   try {
     const { items } = await getRadioQueue({ area: radioArea, recentTrackIds });
@@ -79,7 +79,7 @@ export function setRadioQueue(tracks, radioArea) {
 /** Unloads the audio. The radio keeps its position in the queue. */
 export function stopPlayback() {
   const { currentTrack, upcomingTracks } = getState();
-  output.release();
+  output.releasePlayer();
   setState({ status: "idle", positionSec: 0, consecutiveFailureCount: 0 });
   if (!isRadioTrack(currentTrack)) cueTracks(upcomingTracks);
 }
@@ -95,7 +95,7 @@ export function removeTrack(trackId) {
 
 /** Unloads the audio and discards the queue and the listening history. */
 export function resetPlayer() {
-  output.release();
+  output.releasePlayer();
   setState(usePlayerStore.getInitialState());
 }
 

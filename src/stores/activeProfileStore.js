@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { useAuthStore } from "./authStore";
+import { subscribeToSignOut } from "./authStore";
 
 const NO_SELECTION = { profileId: null, segment: null };
 
@@ -19,6 +19,4 @@ export function selectProfile(profileId, segment = null) {
   useActiveProfileStore.setState((state) => ({ profileId: profileId ?? state.profileId, segment }));
 }
 
-useAuthStore.subscribe(({ userId }, previous) => {
-  if (previous.userId && previous.userId !== userId) useActiveProfileStore.setState(NO_SELECTION);
-});
+subscribeToSignOut(() => useActiveProfileStore.setState(NO_SELECTION));

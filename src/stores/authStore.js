@@ -18,6 +18,13 @@ export function clearToken() {
   useAuthStore.setState(SIGNED_OUT_STATE);
 }
 
+/** Calls `listener` when an account signs out or is replaced. Returns the unsubscribe function. */
+export function subscribeToSignOut(listener) {
+  return useAuthStore.subscribe(({ userId }, previous) => {
+    if (previous.userId && previous.userId !== userId) listener();
+  });
+}
+
 /** Returns the signed-in user's id, or null for a guest. */
 export function useUserId() {
   return useAuthStore((state) => state.userId);

@@ -1,5 +1,5 @@
-import { Linking, StyleSheet, View } from "react-native";
-import { showErrorToast } from "../../stores/toastStore";
+import { StyleSheet, View } from "react-native";
+import { openWebPage } from "../../services/externalApps";
 import { MAP_ATTRIBUTION_LINKS } from "../map/MapboxAttribution";
 import Card from "../ui/Card";
 import Row from "../ui/Row";
@@ -46,7 +46,7 @@ export default function CreditsCard() {
                 role="link"
                 label={label}
                 style={styles.link}
-                onPress={() => Linking.openURL(url).catch(showErrorToast)}
+                onPress={() => openWebPage(url)}
               />
             ))}
           </Row>

@@ -1,10 +1,10 @@
-import * as Haptics from "expo-haptics";
 import PartyPopper from "lucide-react-native/icons/party-popper";
 import Signature from "lucide-react-native/icons/signature";
 import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../constants/theme";
 import { useSignAgreementMutation } from "../../hooks/useAgreements";
 import useShowGigOnMap from "../../hooks/useShowGigOnMap";
+import { playErrorHaptic, playSuccessHaptic } from "../../services/haptics";
 import { showToast } from "../../stores/toastStore";
 import { getOtherParty, getOtherPartyName, hasSigned } from "../../utils/agreementText";
 import { formatLocalDateTime } from "../../utils/dateFormats";
@@ -20,14 +20,14 @@ export default function SignDialog({ agreement, proposal, onClose }) {
   const otherPartyName = getOtherPartyName(agreement);
 
   function handleSuccess({ state }) {
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    playSuccessHaptic();
     if (state === "active") return;
     showToast(`Signed. We'll tell you when ${otherPartyName} answers.`);
     onClose();
   }
 
   function handleError({ code, message }) {
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
+    playErrorHaptic();
     if (code !== "stale_proposal") return;
     showToast(message, { tone: "warning" });
     onClose();

@@ -1,9 +1,9 @@
-import * as Haptics from "expo-haptics";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { colors, radii, sizes } from "../../constants/theme";
+import { playAwardHaptic, playSuccessHaptic } from "../../services/haptics";
 import { formatCount } from "../../utils/numberFormats";
 import { describeNextRank } from "../../utils/rankProgress";
 import BadgeEmblem from "../rank/BadgeEmblem";
@@ -22,12 +22,9 @@ export default function CheckInCelebration({ result, onClose }) {
   const hasAward = isNewRank || newBadges.length > 0;
 
   useEffect(() => {
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    playSuccessHaptic();
     if (!hasAward) return;
-    const timeoutId = setTimeout(
-      () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy),
-      AWARD_DELAY_MS,
-    );
+    const timeoutId = setTimeout(playAwardHaptic, AWARD_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [hasAward]);
 

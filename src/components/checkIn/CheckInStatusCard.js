@@ -8,9 +8,10 @@ import LocateOff from "lucide-react-native/icons/locate-off";
 import Radar from "lucide-react-native/icons/radar";
 import Trophy from "lucide-react-native/icons/trophy";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, tones } from "../../constants/theme";
 import { useLocateUser } from "../../hooks/useUserPosition";
+import { openPhoneSettings } from "../../services/externalApps";
 import Card from "../ui/Card";
 import IconSquare from "../ui/IconSquare";
 import Row from "../ui/Row";
@@ -52,7 +53,7 @@ export default function CheckInStatusCard({ status }) {
           <Row wraps gap={0} style={styles.actions}>
             <LocateButton label={locateLabel} color={text} />
             {linksToSettings && (
-              <TextButton label="Settings" color={text} onPress={() => Linking.openSettings()} />
+              <TextButton label="Settings" color={text} onPress={openPhoneSettings} />
             )}
           </Row>
         )}

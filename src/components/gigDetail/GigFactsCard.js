@@ -4,7 +4,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Ticket from "lucide-react-native/icons/ticket";
 import { StyleSheet, View } from "react-native";
 import { useDistanceKm } from "../../hooks/useUserPosition";
-import { openDirections } from "../../services/directions";
+import { openDirections } from "../../services/externalApps";
 import { formatInstant, formatLocal } from "../../utils/dateFormats";
 import { formatDistance } from "../../utils/numberFormats";
 import ReminderButton from "../plan/ReminderButton";

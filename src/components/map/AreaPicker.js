@@ -1,6 +1,6 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import LocateOff from "lucide-react-native/icons/locate-off";
-import { Linking } from "react-native";
+import { openPhoneSettings } from "../../services/externalApps";
 import { searchPlace } from "../../stores/mapStore";
 import AreaSearchSheet from "../place/AreaSearchSheet";
 import DetailRow from "../ui/DetailRow";
@@ -40,7 +40,7 @@ export default function AreaPicker({ area, nearMe, onClose }) {
           message={`${locationError.message} Search for a town or postcode instead.`}
         >
           {locationError.code === "permission_blocked" && (
-            <TextButton label="Settings" onPress={() => Linking.openSettings()} />
+            <TextButton label="Settings" onPress={openPhoneSettings} />
           )}
         </Notice>
       )}

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
-import { showErrorToast } from "../../stores/toastStore";
+import { openWebPage } from "../../services/externalApps";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -25,12 +25,7 @@ export default function MapboxAttribution({ bottom }) {
       />
       <View style={styles.spacer} />
       {MAP_ATTRIBUTION_LINKS.map(({ label, url }) => (
-        <Touchable
-          key={url}
-          role="link"
-          hitSlop={LINK_HIT_SLOP}
-          onPress={() => Linking.openURL(url).catch(showErrorToast)}
-        >
+        <Touchable key={url} role="link" hitSlop={LINK_HIT_SLOP} onPress={() => openWebPage(url)}>
           <Text variant="caption" allowFontScaling={false} style={styles.link}>
             {label}
           </Text>

@@ -1,13 +1,11 @@
 import { useEffect } from "react";
 import { resetPlayer } from "../../services/playback";
-import { useAuthStore } from "../../stores/authStore";
+import { subscribeToSignOut } from "../../stores/authStore";
 
 /** Ends playback when the account signs out or the app unmounts. A guest's sign-in keeps it. */
 export default function PlayerHost() {
   useEffect(() => {
-    const unsubscribe = useAuthStore.subscribe(({ userId }, previous) => {
-      if (previous.userId && previous.userId !== userId) resetPlayer();
-    });
+    const unsubscribe = subscribeToSignOut(resetPlayer);
     return () => {
       unsubscribe();
       resetPlayer();

@@ -4,7 +4,7 @@ import Store from "lucide-react-native/icons/store";
 import Users from "lucide-react-native/icons/users";
 import useRequireAccount from "../../hooks/useRequireAccount";
 import { useDistanceKm } from "../../hooks/useUserPosition";
-import { openDirections } from "../../services/directions";
+import { openDirections } from "../../services/externalApps";
 import { formatCount, formatDistance } from "../../utils/numberFormats";
 import { getVenuePaletteId } from "../../utils/venueFormats";
 import ArtworkHero from "../artwork/ArtworkHero";

@@ -1,6 +1,14 @@
 import { Linking, Platform } from "react-native";
 import { showToast } from "../stores/toastStore";
 
+async function openApp(sendRequest, failureMessage) {
+  try {
+    await sendRequest();
+  } catch {
+    showToast(failureMessage, { tone: "warning" });
+  }
+}
+
 function buildDirectionsUrl({ lat, lng, name }) {
   const point = `${lat.toFixed(6)},${lng.toFixed(6)}`;
   if (Platform.OS !== "android") return `https://maps.apple.com/?daddr=${point}`;
@@ -14,10 +22,17 @@ function buildDirectionsUrl({ lat, lng, name }) {
  *
  * @param {{lat: number, lng: number, name: string}} destination
  */
-export async function openDirections(destination) {
-  try {
-    await Linking.openURL(buildDirectionsUrl(destination));
-  } catch {
-    showToast("We couldn't find a maps app on this phone.", { tone: "warning" });
-  }
+export function openDirections(destination) {
+  return openApp(
+    () => Linking.openURL(buildDirectionsUrl(destination)),
+    "We couldn't find a maps app on this phone.",
+  );
+}
+
+export function openWebPage(url) {
+  return openApp(() => Linking.openURL(url), "We couldn't find a browser on this phone.");
+}
+
+export function openPhoneSettings() {
+  return openApp(() => Linking.openSettings(), "We couldn't open your phone's settings.");
 }
