@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { MAX_AUDIO_MEGABYTES, MAX_DOCUMENT_MEGABYTES } from "../constants/apiLimits";
 
 /**
  * Each picker resolves with a PickedFile, or with null if the user cancels. It rejects with an
@@ -13,8 +14,6 @@ import {
  * @typedef {{uri: string, name: string, mimeType: string}} PickedFile
  */
 
-export const MAX_DOCUMENT_MEGABYTES = 15;
-export const MAX_AUDIO_MEGABYTES = 60;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 // Large enough for a photographed document to stay legible.
 const MAX_PHOTO_SIDE_PIXELS = 2400;

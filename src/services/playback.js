@@ -1,11 +1,11 @@
 // The app's one player. It contains no React, so the queue also advances in the background.
+import { MAX_RECENT_TRACK_COUNT } from "../constants/apiLimits";
 import { usePlayerStore } from "../stores/playerStore";
 import { showErrorToast, showToast } from "../stores/toastStore";
 import { createAudioOutput } from "./audioOutput";
 import { getRadioQueue } from "./radioApi";
 
 const MAX_CONSECUTIVE_FAILURES = 3;
-const MAX_RECENT_TRACK_COUNT = 50;
 
 const { getState, setState } = usePlayerStore;
 const output = createAudioOutput(handleAudioStatus);

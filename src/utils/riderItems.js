@@ -1,8 +1,9 @@
+import {
+  MAX_RIDER_ITEM_COUNT,
+  MAX_RIDER_ITEM_NAME_LENGTH,
+  MAX_RIDER_ITEM_QUANTITY,
+} from "../constants/apiLimits";
 import { isSameGearName } from "./gearSearch";
-
-export const MAX_ITEM_QUANTITY = 99;
-const MAX_RIDER_ITEM_COUNT = 100;
-const MAX_ITEM_NAME_LENGTH = 80;
 
 /** Converts an entry of `parseGearList`. Free text takes `fallbackCategory`. */
 export function convertToRiderItem({ name, count, gearId }, catalogueItems, fallbackCategory) {
@@ -10,7 +11,7 @@ export function convertToRiderItem({ name, count, gearId }, catalogueItems, fall
     category: catalogueItems.find((item) => item.id === gearId)?.category ?? fallbackCategory,
     name: name.charAt(0).toUpperCase() + name.slice(1),
     required: true,
-    quantity: Math.min(count || 1, MAX_ITEM_QUANTITY),
+    quantity: Math.min(count || 1, MAX_RIDER_ITEM_QUANTITY),
   };
 }
 
@@ -32,8 +33,8 @@ export function mergeRiderItems(items, newItems) {
 /** Returns a message if the server would refuse `items`, and otherwise null. */
 export function findRiderError(items) {
   if (items.length > MAX_RIDER_ITEM_COUNT) return `A rider can have ${MAX_RIDER_ITEM_COUNT} items.`;
-  if (items.some((item) => item.name.length > MAX_ITEM_NAME_LENGTH)) {
-    return `Use ${MAX_ITEM_NAME_LENGTH} characters or fewer for each item.`;
+  if (items.some((item) => item.name.length > MAX_RIDER_ITEM_NAME_LENGTH)) {
+    return `Use ${MAX_RIDER_ITEM_NAME_LENGTH} characters or fewer for each item.`;
   }
   return null;
 }

@@ -1,5 +1,5 @@
 /** Returns react-hook-form rules for a whole number from `minimum` to `maximum`, held as text. */
-export function buildIntegerRules(minimum, maximum) {
+export function buildIntegerRules({ minimum, maximum }) {
   return {
     validate(text) {
       const isValid =

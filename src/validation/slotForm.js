@@ -1,13 +1,14 @@
+import { DURATION_MINUTES_RANGE, MAX_WEEK_COUNT } from "../constants/apiLimits";
 import { joinLocalDateTime, shiftDate, splitLocalDateTime } from "../utils/localDates";
 import { formatFeeInput, parseFee } from "./fee";
 import { buildIntegerRules } from "./integer";
 
 export const SLOT_RULES = {
   date: { required: "Choose a date." },
-  durationMinutes: buildIntegerRules(15, 720),
+  durationMinutes: buildIntegerRules(DURATION_MINUTES_RANGE),
   styles: { required: "Choose at least one style." },
   deadlineDate: { required: "Choose a deadline." },
-  weekCount: buildIntegerRules(2, 26),
+  weekCount: buildIntegerRules({ minimum: 2, maximum: MAX_WEEK_COUNT }),
 };
 
 export const SLOT_INPUT_NAMES_BY_FIELD = { startsAtLocal: "date", applyByLocal: "deadlineDate" };

@@ -1,7 +1,6 @@
+import { MAX_BAND_STYLE_COUNT } from "../../constants/apiLimits";
 import StylesField from "../form/StylesField";
 import TextField from "../form/TextField";
-
-const MAX_STYLE_COUNT = 3;
 
 const NAME_RULES = { validate: (name) => name.trim() !== "" || "Enter your band's name." };
 const STYLE_RULES = { required: "Choose at least one style." };
@@ -22,8 +21,8 @@ export default function BandIdentityFields({ control }) {
         control={control}
         name="styles"
         rules={STYLE_RULES}
-        maxCount={MAX_STYLE_COUNT}
-        label={`Styles (up to ${MAX_STYLE_COUNT})`}
+        maxCount={MAX_BAND_STYLE_COUNT}
+        label={`Styles (up to ${MAX_BAND_STYLE_COUNT})`}
         hint="Your first choice colours your poster."
       />
     </>

@@ -1,9 +1,10 @@
 import FileMusic from "lucide-react-native/icons/file-music";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
+import { MAX_AUDIO_MEGABYTES, MAX_TRACK_COUNT } from "../../constants/apiLimits";
 import { getMusicStyle } from "../../constants/musicStyles";
 import { useDeleteTrackMutation } from "../../hooks/useBands";
-import { MAX_AUDIO_MEGABYTES, pickAudio } from "../../services/filePickers";
+import { pickAudio } from "../../services/filePickers";
 import FieldFrame from "../form/FieldFrame";
 import TrackRow from "../player/TrackRow";
 import Card from "../ui/Card";
@@ -12,8 +13,6 @@ import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
 import UploadTile from "../upload/UploadTile";
 import TrackUploadSheet from "./TrackUploadSheet";
-
-const MAX_TRACK_COUNT = 20;
 
 /** Lists, uploads and deletes a band's tracks. Changes apply at once. */
 export default function TrackManager({ band }) {

@@ -1,5 +1,6 @@
 import FileMusic from "lucide-react-native/icons/file-music";
 import { useController } from "react-hook-form";
+import { MAX_TRACK_TITLE_LENGTH } from "../../constants/apiLimits";
 import { getMusicStyle } from "../../constants/musicStyles";
 import useApiForm from "../../hooks/useApiForm";
 import useUpload from "../../hooks/useUpload";
@@ -12,10 +13,12 @@ import TextField from "../form/TextField";
 import RadioChips from "../ui/RadioChips";
 import UploadTile from "../upload/UploadTile";
 
-const MAX_TITLE_LENGTH = 80;
 // Checked here too, because the server can refuse a title only after the whole file has uploaded.
 const TITLE_RULES = {
-  maxLength: { value: MAX_TITLE_LENGTH, message: `Use ${MAX_TITLE_LENGTH} characters or fewer.` },
+  maxLength: {
+    value: MAX_TRACK_TITLE_LENGTH,
+    message: `Use ${MAX_TRACK_TITLE_LENGTH} characters or fewer.`,
+  },
   validate: (title) => title.trim() !== "" || "Enter the track's title.",
 };
 

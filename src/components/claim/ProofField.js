@@ -4,12 +4,8 @@ import Images from "lucide-react-native/icons/images";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import {
-  MAX_DOCUMENT_MEGABYTES,
-  pickDocument,
-  pickPhoto,
-  takePhoto,
-} from "../../services/filePickers";
+import { MAX_DOCUMENT_MEGABYTES } from "../../constants/apiLimits";
+import { pickDocument, pickPhoto, takePhoto } from "../../services/filePickers";
 import FieldFrame from "../form/FieldFrame";
 import Button from "../ui/Button";
 import Row from "../ui/Row";

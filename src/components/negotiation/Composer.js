@@ -1,5 +1,6 @@
 import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import { StyleSheet, TextInput } from "react-native";
+import { MAX_MESSAGE_LENGTH } from "../../constants/apiLimits";
 import { colors, fonts, sizes } from "../../constants/theme";
 import { queueMessage } from "../../services/messageOutbox";
 import { setDraft, useDraft } from "../../stores/outboxStore";
@@ -7,8 +8,6 @@ import { formatCount } from "../../utils/numberFormats";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
-
-const MAX_MESSAGE_LENGTH = 2000;
 
 /** The only subscriber to the draft, so that typing does not re-render the timeline. */
 export default function Composer({ applicationId }) {

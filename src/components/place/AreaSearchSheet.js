@@ -5,6 +5,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useDebounce } from "use-debounce";
+import { MAX_PLACE_QUERY_LENGTH } from "../../constants/apiLimits";
 import { radii } from "../../constants/theme";
 import { usePlaceSearch } from "../../hooks/usePlaces";
 import { addRecentPlace, useRecentPlacesStore } from "../../stores/recentPlacesStore";
@@ -23,7 +24,6 @@ import Sheet from "../ui/Sheet";
 const FOCUS_DELAY_MS = 300;
 const DEBOUNCE_MS = 200;
 const MIN_QUERY_LENGTH = 2;
-const MAX_QUERY_LENGTH = 200;
 
 /**
  * Searches towns and postcodes as the user types, ranking those near `origin` higher.
@@ -55,7 +55,7 @@ export default function AreaSearchSheet({ title, origin, onSelect, onClose, chil
         placeholder="Town or postcode"
         autoCorrect={false}
         enterKeyHint="search"
-        maxLength={MAX_QUERY_LENGTH}
+        maxLength={MAX_PLACE_QUERY_LENGTH}
         onChangeText={setText}
       />
       {query.length >= MIN_QUERY_LENGTH ? (

@@ -4,8 +4,8 @@ import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import Trash from "lucide-react-native/icons/trash";
 import { StyleSheet, View } from "react-native";
+import { MAX_RIDER_ITEM_QUANTITY } from "../../constants/apiLimits";
 import { colors, radii, sizes } from "../../constants/theme";
-import { MAX_ITEM_QUANTITY } from "../../utils/riderItems";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
@@ -51,7 +51,7 @@ export default function RiderItemRow({ item, onChange, onRemove }) {
         <IconButton
           icon={Plus}
           label={`Increase ${name}`}
-          disabled={quantity >= MAX_ITEM_QUANTITY}
+          disabled={quantity >= MAX_RIDER_ITEM_QUANTITY}
           onPress={() => onChange({ quantity: quantity + 1 })}
         />
       </Row>

@@ -1,5 +1,6 @@
 import Repeat from "lucide-react-native/icons/repeat";
 import { useController, useWatch } from "react-hook-form";
+import { MAX_WEEK_COUNT } from "../../constants/apiLimits";
 import { formatLocal } from "../../utils/dateFormats";
 import { shiftDate } from "../../utils/localDates";
 import { SLOT_RULES } from "../../validation/slotForm";
@@ -17,7 +18,7 @@ export default function WeeklyRepeatFields({ control }) {
       <ToggleRow
         icon={Repeat}
         title="Repeat weekly"
-        subtitle="Up to 26 dates, booked separately"
+        subtitle={`Up to ${MAX_WEEK_COUNT} dates, booked separately`}
         value={repeatsWeekly}
         onChange={onChange}
       />

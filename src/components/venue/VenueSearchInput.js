@@ -1,7 +1,6 @@
 import Search from "lucide-react-native/icons/search";
+import { MAX_VENUE_QUERY_LENGTH } from "../../constants/apiLimits";
 import Input from "../form/Input";
-
-const MAX_QUERY_LENGTH = 80;
 
 export default function VenueSearchInput(props) {
   return (
@@ -11,7 +10,7 @@ export default function VenueSearchInput(props) {
       placeholder="Venue name"
       autoCorrect={false}
       enterKeyHint="search"
-      maxLength={MAX_QUERY_LENGTH}
+      maxLength={MAX_VENUE_QUERY_LENGTH}
       {...props}
     />
   );
