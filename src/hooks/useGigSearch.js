@@ -79,7 +79,7 @@ export function useGigSearch({ isEnabled = true } = {}) {
   };
 }
 
-export function useNearestGigTown(filters) {
+export function useNearestGigTownQuery(filters) {
   return useQuery({
     queryKey: ["gigs", "nearestTown", filters],
     queryFn: () => getNearestGigTown(buildFilterParams(filters)),

@@ -36,13 +36,13 @@ export function fetchGig(gigId) {
 }
 
 /** Queries a GigDetail. Until it has loaded, `data` is the gig's cached GigSummary, if any. */
-export function useGig(gigId) {
+export function useGigQuery(gigId) {
   const query = useQuery(buildGigQuery(gigId));
   return query.data ? query : { ...query, ...findCachedSummary(gigId) };
 }
 
 /** Queries the coming gigs of a band or of a venue. */
-export function useUpcomingGigs({ bandId, venueId }) {
+export function useUpcomingGigsQuery({ bandId, venueId }) {
   return usePagedQuery({
     queryKey: [...GIG_LISTS_KEY, "upcoming", { bandId, venueId }],
     fetchPage: (cursor) => (bandId ? listBandGigs(bandId, cursor) : listVenueGigs(venueId, cursor)),

@@ -5,7 +5,7 @@ import { formatPlaceName } from "../utils/placeFormats";
 const PLACE_QUERY_OPTIONS = { staleTime: 60 * 60_000, meta: { isPublic: true } };
 
 /** Searches towns and postcodes. Places near `origin`, which may be null, rank higher. */
-export function usePlaceSearch(query, origin) {
+export function usePlaceSearchQuery(query, origin) {
   const params = { query, lat: origin?.lat, lng: origin?.lng };
   return useQuery({
     ...PLACE_QUERY_OPTIONS,
@@ -16,7 +16,7 @@ export function usePlaceSearch(query, origin) {
   });
 }
 
-export function useNearestPlace(point, { isPersisted = false } = {}) {
+export function useNearestPlaceQuery(point, { isPersisted = false } = {}) {
   return useQuery({
     ...PLACE_QUERY_OPTIONS,
     queryKey: ["places", "nearest", point?.lat, point?.lng],
@@ -28,12 +28,12 @@ export function useNearestPlace(point, { isPersisted = false } = {}) {
 
 /** @param {import("../stores/mapStore").Area | null} area */
 export function useAreaName(area) {
-  const { data: nearestPlace } = useNearestPlace(area, { isPersisted: true });
+  const { data: nearestPlace } = useNearestPlaceQuery(area, { isPersisted: true });
   if (!area) return "Town or postcode";
   return area.name ?? (nearestPlace ? formatPlaceName(nearestPlace) : "This area");
 }
 
-export function useNearbyTimeZones(point) {
+export function useNearbyTimeZonesQuery(point) {
   return useQuery({
     ...PLACE_QUERY_OPTIONS,
     queryKey: ["places", "timeZones", point?.lat, point?.lng],

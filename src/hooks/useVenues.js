@@ -1,13 +1,11 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { useDebounce } from "use-debounce";
 import * as venueApi from "../services/venueApi";
 import { useUserId } from "../stores/authStore";
+import useDebouncedSearchText from "./useDebouncedSearchText";
 import usePagedQuery from "./usePagedQuery";
 import useSaveProfileMutation from "./useSaveProfileMutation";
 import { useUserPosition } from "./useUserPosition";
-
-const SEARCH_DEBOUNCE_MS = 200;
 
 export function useVenueQuery(venueId) {
   return useQuery({
@@ -19,7 +17,7 @@ export function useVenueQuery(venueId) {
 
 /** Searches as the user types, nearest first. Blank text lists the venues near the user. */
 export function useVenueSearchQuery(text) {
-  const [query] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
+  const query = useDebouncedSearchText(text);
   // Only the first fix is used, so that a position update does not reorder the results.
   const position = useUserPosition();
   const [origin, setOrigin] = useState(position);

@@ -9,7 +9,7 @@ function listRowLabels(...phoneTimes) {
     createdAt: new Date(time).toISOString(),
   }));
   return buildInboxRows(notifications, NOW_MS).map(
-    (row) => row.sectionTitle ?? row.timeLabel.replace(/\s/g, " "),
+    (row) => row.sectionLabel ?? row.timeLabel.replace(/\s/g, " "),
   );
 }
 

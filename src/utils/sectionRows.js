@@ -7,7 +7,3 @@ export function insertSectionLabels(items, getLabel) {
       : [{ id: `section-${item.id}`, sectionLabel: labels[index] }, item],
   );
 }
-
-export function getRowType(row) {
-  return row.sectionLabel ? "sectionLabel" : "item";
-}

@@ -8,10 +8,6 @@ import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import ThreadButton from "./ThreadButton";
 
-function FilledStar(props) {
-  return <Star {...props} fill={props.color} />;
-}
-
 /** The venue's actions on an application. */
 export default function DecisionButtons({ application, onReject }) {
   const navigation = useNavigation();
@@ -30,7 +26,8 @@ export default function DecisionButtons({ application, onReject }) {
       )}
       {(isShortlisted || allowedActions.includes("shortlist")) && (
         <IconButton
-          icon={isShortlisted ? FilledStar : Star}
+          icon={Star}
+          isIconSolid={isShortlisted}
           label={isShortlisted ? "Remove from shortlist" : "Shortlist"}
           variant="outlined"
           color={colors.primary}

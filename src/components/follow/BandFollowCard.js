@@ -10,10 +10,6 @@ import IconButton from "../ui/IconButton";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
-function FilledHeart(props) {
-  return <Heart {...props} fill={props.color} />;
-}
-
 /** Links to a band's profile, beside a button that follows or unfollows the band. */
 export default function BandFollowCard({ band, knownStatus }) {
   const navigation = useNavigation();
@@ -41,7 +37,8 @@ export default function BandFollowCard({ band, knownStatus }) {
         </View>
       </Touchable>
       <IconButton
-        icon={isFollowing ? FilledHeart : Heart}
+        icon={Heart}
+        isIconSolid={isFollowing}
         label={`${isFollowing ? "Unfollow" : "Follow"} ${band.name}`}
         color={isFollowing ? colors.primary : colors.textStrong}
         style={isFollowing && styles.following}

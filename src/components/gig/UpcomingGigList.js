@@ -1,5 +1,5 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import { useUpcomingGigs } from "../../hooks/useGigs";
+import { useUpcomingGigsQuery } from "../../hooks/useGigs";
 import CardListSkeleton from "../skeletons/CardListSkeleton";
 import Card from "../ui/Card";
 import DetailRow from "../ui/DetailRow";
@@ -16,7 +16,7 @@ function renderGig({ item }) {
 
 /** Scrolls `header` above the coming gigs of a band or a venue. The header shows in every state. */
 export default function UpcomingGigList({ bandId, venueId, header, ...scrollProps }) {
-  const query = useUpcomingGigs({ bandId, venueId });
+  const query = useUpcomingGigsQuery({ bandId, venueId });
 
   if (!query.data) {
     return (

@@ -4,7 +4,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { StyleSheet } from "react-native";
 import { shadows } from "../../constants/theme";
-import { MAX_MAP_GIG_COUNT, useNearestGigTown } from "../../hooks/useGigSearch";
+import { MAX_MAP_GIG_COUNT, useNearestGigTownQuery } from "../../hooks/useGigSearch";
 import { clearFilters, hasActiveFilters, searchPlace } from "../../stores/mapStore";
 import { calculateDistanceKm } from "../../utils/geography";
 import { formatCount, formatDistance } from "../../utils/numberFormats";
@@ -56,7 +56,7 @@ export default function MapStatus({ search, nearMe, onChooseArea }) {
 }
 
 function EmptyAreaCard({ results: { filters, radiusKm }, fallbackAction }) {
-  const town = useNearestGigTown(filters).data?.town;
+  const town = useNearestGigTownQuery(filters).data?.town;
   const isFiltered = hasActiveFilters(filters);
   const actions = [
     town ? { label: `Go to ${town.name}`, onPress: () => searchPlace(town) } : fallbackAction,

@@ -9,7 +9,7 @@ import { StyleSheet } from "react-native";
 import { useAdapters } from "../../adapters/AdapterContext";
 import { colors, radii, sizes } from "../../constants/theme";
 import useCurrentTime from "../../hooks/useCurrentTime";
-import { useNearestPlace } from "../../hooks/usePlaces";
+import { useNearestPlaceQuery } from "../../hooks/usePlaces";
 import { updateFilters } from "../../stores/mapStore";
 import { formatLocal } from "../../utils/dateFormats";
 import { getDateAtUtcOffset, getPhoneDate, shiftDate } from "../../utils/localDates";
@@ -93,7 +93,7 @@ function WhenOption({ isSelected, onPress, ...rowProps }) {
 function DayPicker({ area, day, ...callbacks }) {
   const { DatePicker } = useAdapters();
   const nowMs = useCurrentTime();
-  const { data: place } = useNearestPlace(area);
+  const { data: place } = useNearestPlaceQuery(area);
   const today = place ? getDateAtUtcOffset(nowMs, place.utcOffsetMinutes) : getPhoneDate(nowMs);
 
   return (

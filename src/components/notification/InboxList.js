@@ -9,7 +9,6 @@ import { openNotificationScreen } from "../../navigation/notificationRoutes";
 import { buildInboxRows } from "../../utils/inboxRows";
 import EmptyResultView from "../ui/EmptyResultView";
 import PagedList from "../ui/PagedList";
-import SectionLabel from "../ui/SectionLabel";
 import InboxRow from "./InboxRow";
 
 export default function InboxList() {
@@ -23,8 +22,7 @@ export default function InboxList() {
     openNotificationScreen(navigation, notification);
   }
 
-  function renderRow({ item: { sectionTitle, notification, timeLabel } }) {
-    if (sectionTitle) return <SectionLabel>{sectionTitle}</SectionLabel>;
+  function renderRow({ item: { notification, timeLabel } }) {
     return (
       <InboxRow
         notification={notification}
@@ -38,7 +36,6 @@ export default function InboxList() {
     <PagedList
       query={query}
       buildRows={(notifications) => buildInboxRows(notifications, nowMs)}
-      getItemType={(row) => (row.sectionTitle ? "section" : "notification")}
       renderItem={renderRow}
       emptyView={
         <EmptyResultView

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useDeclineOfferMutation, useOffersQuery } from "../../hooks/useOffers";
-import { getRowType, insertSectionLabels } from "../../utils/sectionRows";
+import { insertSectionLabels } from "../../utils/sectionRows";
 import BookingListSkeleton from "../skeletons/BookingListSkeleton";
 import PagedList from "../ui/PagedList";
 import SectionLabel from "../ui/SectionLabel";
@@ -27,16 +27,18 @@ export default function OfferList({ band, header }) {
   const [detailedOffer, setDetailedOffer] = useState(null);
   const [offerToApply, setOfferToApply] = useState(null);
 
+  function renderSectionLabel(label) {
+    return (
+      <>
+        <SectionLabel>{label}</SectionLabel>
+        <Text variant="caption">Not compared with your minimum fee in {band.currency}.</Text>
+      </>
+    );
+  }
+
   function renderRow({ item: row }) {
     if (row === DECLINED_LINK_ROW) return <DeclinedOffersLink bandId={band.id} />;
-    if (row.sectionLabel) {
-      return (
-        <>
-          <SectionLabel>{row.sectionLabel}</SectionLabel>
-          <Text variant="caption">Not compared with your minimum fee in {band.currency}.</Text>
-        </>
-      );
-    }
+
     return (
       <OfferCard
         offer={row}
@@ -57,8 +59,8 @@ export default function OfferList({ band, header }) {
         header={header}
         emptyView={<NoOffersView band={band} />}
         buildRows={buildRows}
-        getItemType={getRowType}
         renderItem={renderRow}
+        renderSectionLabel={renderSectionLabel}
       />
       {detailedOffer && (
         <OfferDetailSheet

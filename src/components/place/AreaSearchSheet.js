@@ -3,26 +3,21 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useEffect, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
-import { useDebounce } from "use-debounce";
 import { MAX_PLACE_QUERY_LENGTH } from "../../constants/apiLimits";
-import { radii } from "../../constants/theme";
-import { usePlaceSearch } from "../../hooks/usePlaces";
+import useDebouncedSearchText from "../../hooks/useDebouncedSearchText";
+import { usePlaceSearchQuery } from "../../hooks/usePlaces";
 import { addRecentPlace, useRecentPlacesStore } from "../../stores/recentPlacesStore";
 import { formatPlaceName } from "../../utils/placeFormats";
 import Input from "../form/Input";
-import Skeleton from "../skeletons/Skeleton";
-import SkeletonBlock from "../skeletons/SkeletonBlock";
+import PlaceListSkeleton from "../skeletons/PlaceListSkeleton";
 import DetailRow from "../ui/DetailRow";
 import EmptyResultView from "../ui/EmptyResultView";
 import QueryView from "../ui/QueryView";
-import Row from "../ui/Row";
 import SectionLabel from "../ui/SectionLabel";
 import Sheet from "../ui/Sheet";
 
 // The sheet finishes opening before the keyboard resizes it.
 const FOCUS_DELAY_MS = 300;
-const DEBOUNCE_MS = 200;
 const MIN_QUERY_LENGTH = 2;
 
 /**
@@ -31,7 +26,7 @@ const MIN_QUERY_LENGTH = 2;
  */
 export default function AreaSearchSheet({ title, origin, onSelect, onClose, children }) {
   const [text, setText] = useState("");
-  const [query] = useDebounce(text.trim(), DEBOUNCE_MS);
+  const query = useDebouncedSearchText(text);
   const recentPlaces = useRecentPlacesStore((state) => state.places);
   const inputRef = useRef(null);
 
@@ -73,7 +68,7 @@ export default function AreaSearchSheet({ title, origin, onSelect, onClose, chil
 
 function SearchResults({ query, origin, onSelect }) {
   return (
-    <QueryView query={usePlaceSearch(query, origin)} skeleton={<PlaceRowsSkeleton />}>
+    <QueryView query={usePlaceSearchQuery(query, origin)} skeleton={<PlaceListSkeleton />}>
       {({ items }) =>
         items.length > 0 ? (
           <PlaceRows places={items} icon={MapPin} onSelect={onSelect} />
@@ -100,20 +95,3 @@ function PlaceRows({ places, icon, onSelect }) {
     />
   ));
 }
-
-function PlaceRowsSkeleton() {
-  return (
-    <Skeleton style={styles.skeleton}>
-      {["60%", "45%", "55%"].map((width) => (
-        <Row key={width} gap={12}>
-          <SkeletonBlock width={40} height={40} radius={radii.icon} />
-          <SkeletonBlock width={width} height={16} />
-        </Row>
-      ))}
-    </Skeleton>
-  );
-}
-
-const styles = StyleSheet.create({
-  skeleton: { gap: 20 },
-});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Circle, Svg } from "react-native-svg";
 import { STREET_ZOOM } from "../../constants/mapDefaults";
 import { colors, radii } from "../../constants/theme";
-import { useNearestPlace } from "../../hooks/usePlaces";
+import { useNearestPlaceQuery } from "../../hooks/usePlaces";
 import { fitCameraToRadius } from "../../utils/mapProjection";
 import { formatPlaceName } from "../../utils/placeFormats";
 import IconLabel from "../ui/IconLabel";
@@ -15,7 +15,7 @@ const CIRCLE_DIAMETER = 144;
 
 /** A static map of a point and its nearest town, with a circle of `radiusKm` if one is given. */
 export default function MapPointPreview({ point: { lat, lng }, radiusKm }) {
-  const { data: nearestPlace } = useNearestPlace({ lat, lng });
+  const { data: nearestPlace } = useNearestPlaceQuery({ lat, lng });
   const camera = useMemo(
     () =>
       radiusKm > 0

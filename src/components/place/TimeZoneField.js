@@ -1,11 +1,10 @@
 import Globe from "lucide-react-native/icons/globe";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useController } from "react-hook-form";
-import { useNearbyTimeZones } from "../../hooks/usePlaces";
+import { useNearbyTimeZonesQuery } from "../../hooks/usePlaces";
 import { formatUtcOffset } from "../../utils/placeFormats";
 import FieldFrame from "../form/FieldFrame";
-import Chip from "../ui/Chip";
-import ChipGroup from "../ui/ChipGroup";
+import RadioChips from "../ui/RadioChips";
 
 function formatTimeZone({ timeZone, utcOffsetMinutes }) {
   const zoneName = timeZone.replaceAll("_", " ");
@@ -13,13 +12,17 @@ function formatTimeZone({ timeZone, utcOffsetMinutes }) {
   return `${zoneName} (${formatUtcOffset(utcOffsetMinutes)})`;
 }
 
+function buildOption(zone) {
+  return { id: zone.timeZone, name: formatTimeZone(zone), icon: Globe };
+}
+
 /**
  * Holds an IANA time zone, chosen from the zones around `point`. It takes the nearest zone when it
  * is empty and whenever the point moves, and is hidden while there is no point.
  */
-export default function TimeZoneField({ control, name, point, disabled }) {
+export default function TimeZoneField({ control, name, point }) {
   const { field, fieldState } = useController({ control, name });
-  const { data, error } = useNearbyTimeZones(point);
+  const { data, error } = useNearbyTimeZonesQuery(point);
   const nearbyZones = data?.items ?? [];
   const nearestZone = nearbyZones[0]?.timeZone ?? null;
   const pointKey = point && `${point.lat},${point.lng}`;
@@ -42,19 +45,7 @@ export default function TimeZoneField({ control, name, point, disabled }) {
       hint={zones.length > 0 ? "Times are entered and shown in this zone." : "Looking it up…"}
       error={(fieldState.error ?? error)?.message}
     >
-      <ChipGroup>
-        {zones.map((zone) => (
-          <Chip
-            key={zone.timeZone}
-            role="radio"
-            icon={Globe}
-            label={formatTimeZone(zone)}
-            isSelected={zone.timeZone === field.value}
-            disabled={disabled}
-            onPress={() => field.onChange(zone.timeZone)}
-          />
-        ))}
-      </ChipGroup>
+      <RadioChips options={zones.map(buildOption)} value={field.value} onChange={field.onChange} />
     </FieldFrame>
   );
 }

@@ -5,17 +5,14 @@ import useCurrentTime from "../../hooks/useCurrentTime";
 import { usePlans } from "../../hooks/usePlans";
 import { useRemindersQuery } from "../../hooks/useReminders";
 import { buildPlanSections } from "../../utils/planSections";
-import { getRowType } from "../../utils/sectionRows";
 import GigRow from "../gig/GigRow";
 import EmptyResultView from "../ui/EmptyResultView";
 import IconLabel from "../ui/IconLabel";
 import PagedList from "../ui/PagedList";
-import SectionLabel from "../ui/SectionLabel";
 import StatusPill from "../ui/StatusPill";
 import OnNowCard from "./OnNowCard";
 
 function renderRow({ item }) {
-  if (item.sectionLabel) return <SectionLabel>{item.sectionLabel}</SectionLabel>;
   return <GigRow gig={item.gig} trailing={<PlanStatus plan={item} />} />;
 }
 
@@ -30,7 +27,6 @@ export default function PlanList() {
       query={{ ...query, data: query.data && { items: plans } }}
       header={onNowCards.length > 0 ? onNowCards : null}
       buildRows={() => rows}
-      getItemType={getRowType}
       renderItem={renderRow}
       emptyView={
         <EmptyResultView

@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
 import { radii, sizes } from "../../constants/theme";
 import Card from "../ui/Card";
-import Row from "../ui/Row";
 import Skeleton from "./Skeleton";
 import SkeletonBlock from "./SkeletonBlock";
+import SkeletonDetailRow from "./SkeletonDetailRow";
 
 /** `children` are drawn above the proposal card. */
 export default function ProposalSkeleton({ children }) {
@@ -13,12 +13,8 @@ export default function ProposalSkeleton({ children }) {
       <Card>
         <SkeletonBlock width="55%" />
         <SkeletonBlock width={112} height={36} radius={radii.icon} />
-        {["60%", "45%"].map((width) => (
-          <Row key={width} gap={12}>
-            <SkeletonBlock width={40} height={40} radius={radii.icon} />
-            <SkeletonBlock width={width} height={16} />
-          </Row>
-        ))}
+        <SkeletonDetailRow titleWidth="60%" />
+        <SkeletonDetailRow titleWidth="45%" />
         <SkeletonBlock height={sizes.control} />
       </Card>
     </Skeleton>

@@ -4,12 +4,11 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useSlotsQuery } from "../../hooks/useSlots";
 import { formatLocal } from "../../utils/dateFormats";
-import { getRowType, insertSectionLabels } from "../../utils/sectionRows";
+import { insertSectionLabels } from "../../utils/sectionRows";
 import Button from "../ui/Button";
 import EmptyResultView from "../ui/EmptyResultView";
 import PagedList from "../ui/PagedList";
 import PeriodChips from "../ui/PeriodChips";
-import SectionLabel from "../ui/SectionLabel";
 import SlotCard from "./SlotCard";
 
 const EMPTY_STATES = {
@@ -29,12 +28,11 @@ export default function SlotList({ venueId, header }) {
   const [period, setPeriod] = useState("upcoming");
   const query = useSlotsQuery(venueId, period);
 
-  function renderRow({ item: row }) {
-    if (row.sectionLabel) return <SectionLabel>{row.sectionLabel}</SectionLabel>;
+  function renderRow({ item: slot }) {
     return (
       <SlotCard
-        slot={row}
-        onPress={() => navigation.navigate("SlotApplications", { slotId: row.id })}
+        slot={slot}
+        onPress={() => navigation.navigate("SlotApplications", { slotId: slot.id })}
       />
     );
   }
@@ -55,7 +53,6 @@ export default function SlotList({ venueId, header }) {
       }
       emptyView={<EmptyResultView icon={CalendarPlus} {...EMPTY_STATES[period]} />}
       buildRows={buildRows}
-      getItemType={getRowType}
       renderItem={renderRow}
     />
   );

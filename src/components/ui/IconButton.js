@@ -9,13 +9,14 @@ export default function IconButton({
   label,
   variant = "filled",
   color = colors.textStrong,
+  isIconSolid = false,
   badgeCount,
   style,
   ...props
 }) {
   return (
     <Touchable aria-label={label} style={[styles.button, styles[variant], style]} {...props}>
-      <Icon size={20} color={color} />
+      <Icon size={20} color={color} fill={isIconSolid ? color : "none"} />
       <CountBadge count={badgeCount} style={styles.badge} />
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { colors, sizes } from "../../constants/theme";
 import useRefreshControl from "../../hooks/useRefreshControl";
 import QueryView from "./QueryView";
 import ScreenScrollView from "./ScreenScrollView";
+import SectionLabel from "./SectionLabel";
 import TextButton from "./TextButton";
 
 // By default FlashList anchors the visible rows, which hides a row that is added at the top.
@@ -11,7 +12,7 @@ const UNANCHORED = { disabled: true };
 
 /**
  * Lists a `usePagedQuery` with every state, paging and pull to refresh.
- * `buildRows` maps the items to rows, for example to insert section labels.
+ * `buildRows` maps the items to rows, among which `insertSectionLabels` can put labels.
  */
 export default function PagedList({
   query,
@@ -19,6 +20,8 @@ export default function PagedList({
   header,
   emptyView,
   buildRows = (items) => items,
+  renderItem,
+  renderSectionLabel = (label) => <SectionLabel>{label}</SectionLabel>,
   ...listProps
 }) {
   const refreshControl = useRefreshControl(query.refetch);
@@ -27,6 +30,10 @@ export default function PagedList({
     if (query.hasNextPage && !query.isFetchNextPageError) {
       query.fetchNextPage({ cancelRefetch: false });
     }
+  }
+
+  function renderRow({ item }) {
+    return item.sectionLabel ? renderSectionLabel(item.sectionLabel) : renderItem({ item });
   }
 
   function renderBelowHeader(content) {
@@ -57,6 +64,8 @@ export default function PagedList({
           <FlashList
             data={buildRows(items)}
             keyExtractor={(row) => row.id}
+            getItemType={(row) => (row.sectionLabel ? "sectionLabel" : "item")}
+            renderItem={renderRow}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={UNANCHORED}
             contentContainerStyle={styles.content}

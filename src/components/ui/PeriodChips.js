@@ -1,21 +1,11 @@
-import Chip from "./Chip";
-import ChipGroup from "./ChipGroup";
+import RadioChips from "./RadioChips";
 
-const PERIOD_LABELS = { upcoming: "Coming up", past: "Past" };
+const PERIODS = [
+  { id: "upcoming", name: "Coming up" },
+  { id: "past", name: "Past" },
+];
 
 /** @param {{period: "upcoming" | "past"}} props */
 export default function PeriodChips({ period, onChange }) {
-  return (
-    <ChipGroup>
-      {Object.entries(PERIOD_LABELS).map(([value, label]) => (
-        <Chip
-          key={value}
-          role="radio"
-          label={label}
-          isSelected={value === period}
-          onPress={() => onChange(value)}
-        />
-      ))}
-    </ChipGroup>
-  );
+  return <RadioChips options={PERIODS} value={period} onChange={onChange} />;
 }

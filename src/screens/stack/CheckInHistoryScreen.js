@@ -4,18 +4,16 @@ import EmptyResultView from "../../components/ui/EmptyResultView";
 import PagedList from "../../components/ui/PagedList";
 import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
-import SectionLabel from "../../components/ui/SectionLabel";
 import StatusPill from "../../components/ui/StatusPill";
 import { useCheckInHistoryQuery } from "../../hooks/useCheckIns";
 import { formatLocal } from "../../utils/dateFormats";
-import { getRowType, insertSectionLabels } from "../../utils/sectionRows";
+import { insertSectionLabels } from "../../utils/sectionRows";
 
 function buildRows(checkIns) {
   return insertSectionLabels(checkIns, ({ gig }) => formatLocal(gig.startsAtLocal, "monthYear"));
 }
 
 function renderRow({ item }) {
-  if (item.sectionLabel) return <SectionLabel>{item.sectionLabel}</SectionLabel>;
   return (
     <GigRow
       gig={item.gig}
@@ -32,7 +30,6 @@ export default function CheckInHistoryScreen({ navigation }) {
       <PagedList
         query={query}
         buildRows={buildRows}
-        getItemType={getRowType}
         renderItem={renderRow}
         emptyView={
           <EmptyResultView

@@ -3,14 +3,14 @@ import HeroScreen from "../../components/artwork/HeroScreen";
 import GigOverview from "../../components/gigDetail/GigOverview";
 import ReportButton from "../../components/report/ReportButton";
 import IconButton from "../../components/ui/IconButton";
-import { useGig } from "../../hooks/useGigs";
+import { useGigQuery } from "../../hooks/useGigs";
 import { usePlans } from "../../hooks/usePlans";
 import useShareLink from "../../hooks/useShareLink";
 import { formatLocalDateTime } from "../../utils/dateFormats";
 
 /** Uses the copy of the gig in the user's plans when it is more complete or more recent. */
 function useGigOrPlannedGig(gigId) {
-  const gigQuery = useGig(gigId);
+  const gigQuery = useGigQuery(gigId);
   const { data, dataUpdatedAt } = usePlans().query;
   const plannedGig = data?.items.find((plan) => plan.gigId === gigId)?.gig;
   const hasNewerDetail = gigQuery.data?.checkIn && gigQuery.dataUpdatedAt >= dataUpdatedAt;

@@ -6,7 +6,6 @@ import EmptyResultView from "../../components/ui/EmptyResultView";
 import PagedList from "../../components/ui/PagedList";
 import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
-import SectionLabel from "../../components/ui/SectionLabel";
 import StyleTag from "../../components/ui/StyleTag";
 import useCurrentTime from "../../hooks/useCurrentTime";
 import { useGigSearch } from "../../hooks/useGigSearch";
@@ -14,10 +13,9 @@ import { useAreaName } from "../../hooks/usePlaces";
 import { clearFilters, hasActiveFilters } from "../../stores/mapStore";
 import { formatGigDate } from "../../utils/gigTiming";
 import { formatCount, formatDistance } from "../../utils/numberFormats";
-import { getRowType, insertSectionLabels } from "../../utils/sectionRows";
+import { insertSectionLabels } from "../../utils/sectionRows";
 
 function renderRow({ item }) {
-  if (item.sectionLabel) return <SectionLabel>{item.sectionLabel}</SectionLabel>;
   return <GigRow gig={item} trailing={<StyleTag styleId={item.style} />} />;
 }
 
@@ -45,7 +43,6 @@ export default function GigListScreen({ navigation }) {
         key={JSON.stringify(data?.filters)}
         query={search}
         buildRows={(gigs) => insertSectionLabels(gigs, getDayLabel)}
-        getItemType={getRowType}
         renderItem={renderRow}
         emptyView={
           <EmptyResultView
