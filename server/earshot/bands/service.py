@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
@@ -23,12 +23,15 @@ BAND_CREATION_LIMIT = RateLimit(
 )
 
 
+def build_public_band_condition() -> ColumnElement[bool]:
+    """Return a condition that holds if the band is not removed and its owner is active."""
+    has_active_owner = exists().where(User.id == Band.owner_id, User.state == UserState.ACTIVE)
+    return and_(Band.removed_at.is_(None), has_active_owner)
+
+
 async def get_public_band(session: AsyncSession, band_id: UUID) -> Band:
-    """Return a band that is not removed and whose owner's account is active."""
     band = await session.scalar(
-        select(Band)
-        .join(User, User.id == Band.owner_id)
-        .where(Band.id == band_id, Band.removed_at.is_(None), User.state == UserState.ACTIVE)
+        select(Band).where(Band.id == band_id, build_public_band_condition())
     )
     if band is None:
         raise NotFoundError("band")

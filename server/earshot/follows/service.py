@@ -7,6 +7,7 @@ from earshot.accounts.models import User
 from earshot.accounts.service import lock_active_user
 from earshot.bands.models import Band, Follow
 from earshot.bands.schemas import BandSummary
+from earshot.bands.service import build_public_band_condition
 from earshot.core.errors import NotFoundError
 from earshot.core.pagination import PageRequest, fetch_page
 from earshot.follows.schemas import FollowedBandPage, FollowStatus
@@ -17,7 +18,7 @@ async def get_follow_status(session: AsyncSession, user: User, band_id: UUID) ->
     result = await session.execute(
         select(
             Band.id.label("band_id"), Band.follower_count, is_following.label("is_following")
-        ).where(Band.id == band_id, Band.removed_at.is_(None))
+        ).where(Band.id == band_id, build_public_band_condition())
     )
     row = result.one_or_none()
     if row is None:
@@ -57,7 +58,7 @@ async def list_followed_bands(
     session: AsyncSession, user: User, page: PageRequest
 ) -> FollowedBandPage:
     statement = (
-        select(Band).join(Follow).where(Follow.user_id == user.id, Band.removed_at.is_(None))
+        select(Band).join(Follow).where(Follow.user_id == user.id, build_public_band_condition())
     )
     rows, next_cursor = await fetch_page(
         session, statement, page, sort_columns=[Follow.created_at, Band.id], descending=True

@@ -21,6 +21,7 @@ from earshot.venues.claims import delete_expired_proofs
 EMAIL_INTERVAL = timedelta(seconds=2)
 MINUTE = timedelta(minutes=1)
 HOUR = timedelta(hours=1)
+DAY = timedelta(days=1)
 
 ArgumentsT = TypeVarTuple("ArgumentsT")
 
@@ -46,4 +47,6 @@ def build_jobs(database: Database, mailer: Mailer, file_storage: FileStorage) ->
         build_transaction_job(HOUR, cleanup.delete_expired_auth_sessions),
         build_transaction_job(HOUR, cleanup.delete_expired_rate_limit_counters),
         build_transaction_job(HOUR, delete_expired_proofs, file_storage),
+        build_transaction_job(DAY, cleanup.delete_expired_notifications),
+        build_transaction_job(DAY, cleanup.delete_expired_declined_offers),
     ]

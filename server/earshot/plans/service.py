@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Double, Row, Select, and_, case, cast, delete, func, select, update
+from sqlalchemy import Double, Row, Select, and_, case, cast, delete, func, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.models import User
@@ -60,8 +60,9 @@ async def get_plan(session: AsyncSession, user: User, gig_id: UUID) -> PlanRespo
 
 async def add_plan(session: AsyncSession, user: User, gig_id: UUID) -> None:
     await lock_active_user(session, user)
-    gig = await session.scalar(select(Gig).where(Gig.id == gig_id, Gig.removed_at.is_(None)))
-    if gig is None:
+    # The shared lock makes a concurrent cancellation wait, so that it notifies this user too.
+    gig = await session.get(Gig, gig_id, with_for_update={"read": True})
+    if gig is None or gig.removed_at:
         raise NotFoundError("gig")
     if await session.get(Plan, (user.id, gig_id)):
         return

@@ -4,7 +4,7 @@ from sqlalchemy import delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.deactivation import deactivate_user
-from earshot.accounts.models import Block, Role, SignInCode, User, UserState
+from earshot.accounts.models import Block, SignInCode, User, UserState
 from earshot.accounts.service import lock_active_user
 from earshot.badges.models import UserBadge
 from earshot.bands.models import Band, Follow
@@ -86,15 +86,7 @@ async def _release_venues(session: AsyncSession, storage: FileStorage, user: Use
 
 
 async def _delete_claims(session: AsyncSession, storage: FileStorage, user: User) -> None:
-    claims = select(VenueClaim).where(VenueClaim.user_id == user.id)
-    # The moderators' notifications of a claim name the claimant.
-    await session.execute(
-        delete(Notification).where(
-            Notification.user_id.in_(select(User.id).where(User.roles.contains([Role.MODERATOR]))),
-            Notification.claim_id.in_(claims.with_only_columns(VenueClaim.id)),
-        )
-    )
-    for claim in await session.scalars(claims):
+    for claim in await session.scalars(select(VenueClaim).where(VenueClaim.user_id == user.id)):
         delete_proof(session, storage, claim)
         await session.delete(claim)
 

@@ -71,7 +71,8 @@ async def submit_claim(
         NotificationContent(
             type=NotificationType.CLAIM_SUBMITTED,
             title="A venue claim needs review",
-            body=f"{claimant.display_name} claimed {venue.name} in {venue.town}.",
+            # The claimant is not named, so that an account deletion has nothing to erase here.
+            body=f"Someone claimed {venue.name} in {venue.town}.",
             venue_id=venue.id,
             claim_id=claim.id,
         ),

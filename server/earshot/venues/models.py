@@ -56,7 +56,7 @@ class Venue(PublicProfileMixin, Base):
         return name
 
     def is_owned_by(self, user_id: UUID) -> bool:
-        return self.verified and self.claimed_by == user_id
+        return self.verified and self.claimed_by == user_id and self.removed_at is None
 
     def is_editable_by(self, user_id: UUID) -> bool:
         return user_id == (self.claimed_by if self.verified else self.created_by)

@@ -1,6 +1,7 @@
 import asyncio
 from datetime import timedelta
 
+from earshot.accounts.models import UserState
 from earshot.core.clock import get_current_time
 from tests.support.bands import create_band
 from tests.support.responses import get_refusal
@@ -98,3 +99,11 @@ async def test_list_excludes_a_removed_band(session, user_client, band):
     page = (await user_client.get("/follows")).json()
 
     assert (page["items"], page["totalCount"]) == ([], 0)
+
+
+async def test_list_excludes_the_band_of_a_suspended_owner(session, user_client, band_owner, band):
+    await follow_band(user_client, band)
+    band_owner.state = UserState.SUSPENDED
+    await session.commit()
+
+    assert (await user_client.get("/follows")).json()["items"] == []

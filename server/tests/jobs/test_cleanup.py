@@ -4,11 +4,15 @@ import pytest
 from sqlalchemy import select
 
 from earshot.accounts.models import AuthSession, SignInCode
+from earshot.bookings.models import DeclinedOffer
 from earshot.core.clock import get_current_time
 from earshot.core.rate_limits import RateLimitCounter
 from earshot.jobs.definitions import build_jobs
+from earshot.notifications.models import Notification
 from tests.support.accounts import create_user
+from tests.support.bookings import create_slot
 from tests.support.database import save_row
+from tests.support.notifications import send_notification
 
 PAST = timedelta(minutes=-10)
 FUTURE = timedelta(minutes=10)
@@ -68,3 +72,27 @@ async def test_rate_limit_counter_is_kept_until_it_expires(app, session, expiry_
     await run_all_jobs(app)
 
     assert await has_rows(session, RateLimitCounter) == is_kept
+
+
+@pytest.mark.parametrize(("age_days", "is_kept"), [(180, False), (179, True)])
+async def test_notification_is_kept_for_180_days(
+    app, database, session, user, time_machine, age_days, is_kept
+):
+    await send_notification(database, user)
+    time_machine.move_to(timedelta(days=age_days))
+
+    await run_all_jobs(app)
+
+    assert await has_rows(session, Notification) == is_kept
+
+
+@pytest.mark.parametrize(("start_offset", "is_kept"), [(PAST, False), (FUTURE, True)])
+async def test_decline_is_kept_until_its_slot_starts(
+    app, session, band, venue, start_offset, is_kept
+):
+    slot = await create_slot(session, venue, starts_at=get_current_time() + start_offset)
+    await save_row(session, DeclinedOffer(band_id=band.id, slot_id=slot.id))
+
+    await run_all_jobs(app)
+
+    assert await has_rows(session, DeclinedOffer) == is_kept

@@ -137,3 +137,9 @@ async def test_revoked_owner_can_only_claim_again(app, session, apply_actions):
 
     response = await booking.venue_actor.client.get(f"/me/venues/{booking.venue.id}")
     assert response.json()["allowedActions"] == ["claim"]
+
+
+async def test_date_at_a_removed_venue_cannot_be_reopened(apply_actions, signed_booking):
+    await apply_actions("venue", signed_booking.venue.id, "take_down")
+
+    assert "reopen" not in (await signed_booking.venue_actor.get_agreement())["allowedActions"]

@@ -1,13 +1,18 @@
 import asyncio
 from datetime import timedelta
+from functools import partial
 from uuid import uuid4
 
 import pytest
 
 from earshot.core.clock import get_current_time
+from earshot.gigs.listings.service import cancel_listing
 from earshot.gigs.models import GigState
+from earshot.plans import service
 from tests.support.checkins import post_check_in
 from tests.support.gigs import create_gig, create_started_gig
+from tests.support.notifications import list_recipient_ids
+from tests.support.races import run_race
 from tests.support.responses import get_refusal
 from tests.support.venues import create_venue
 
@@ -139,3 +144,17 @@ async def test_remove_deletes_only_the_callers_plan(user_client, unrelated_clien
 
 async def test_removing_an_absent_plan_succeeds(user_client):
     assert (await user_client.delete(f"/plans/{uuid4()}")).status_code == 204
+
+
+async def test_cancellation_during_an_add_notifies_the_planner(
+    database, session, user, band_owner, band
+):
+    gig = await create_gig(session, band)
+
+    await run_race(
+        database,
+        partial(service.add_plan, user=user, gig_id=gig.id),
+        partial(cancel_listing, user=band_owner, gig_id=gig.id),
+    )
+
+    assert await list_recipient_ids(session, "gig_cancelled") == [user.id]

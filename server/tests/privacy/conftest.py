@@ -117,7 +117,10 @@ async def add_band_content(client, band, marker):
 async def add_venue_activity(app, session, account):
     client = account.client
     await create_moderator(session)
-    await post_claim(client, await create_venue(session, account.user))
+    claimed_venue = await create_venue(session, account.user)
+    withdrawn_claim = (await post_claim(client, claimed_venue)).json()
+    await client.delete(f"/claims/{withdrawn_claim['id']}")
+    await post_claim(client, claimed_venue)
 
     venue = await create_verified_venue(session, account.user)
     await client.post(f"/venues/{venue.id}/photo", files={"photo": ("venue.jpg", build_photo())})

@@ -10,7 +10,7 @@ export default [
   {
     icon: User,
     title: "Your account",
-    text: "Your email, name, date of birth, styles, plans, follows, check-ins, badges, blocks and notifications, until you delete your account. You can browse without one.",
+    text: "Your email, name, date of birth, styles, plans, follows, check-ins, badges and blocks, until you delete your account. Notifications are kept for 180 days. You can browse without an account.",
   },
   {
     icon: MapPin,

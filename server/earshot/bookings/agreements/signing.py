@@ -69,7 +69,8 @@ async def _has_overlapping_agreement(session: AsyncSession, agreement: Agreement
     ends_at = agreement.starts_at + timedelta(minutes=agreement.application.slot.duration_minutes)
     overlap = exists().where(
         Agreement.band_id == agreement.band_id,
-        Agreement.state == AgreementState.ACTIVE,
+        # A long slot outlasts the completion of its agreement.
+        Agreement.state.in_([AgreementState.ACTIVE, AgreementState.COMPLETED]),
         Agreement.slot_id == Slot.id,
         Agreement.starts_at < ends_at,
         Agreement.starts_at + Slot.duration_minutes * timedelta(minutes=1) > agreement.starts_at,

@@ -48,7 +48,8 @@ async def withdraw_slot(slot_id: UUID, user: CurrentUser, session: DatabaseSessi
 
 @router.post("/slots/{slot_id}/reopen", status_code=201)
 async def reopen_slot(slot_id: UUID, user: CurrentUser, session: DatabaseSession) -> SlotDetail:
-    copy = await service.reopen_slot(session, await lock_published_slot(session, slot_id, user))
+    slot = await lock_published_slot(session, slot_id, user)
+    copy = await service.reopen_slot(session, user, slot)
     return await queries.get_slot_detail(session, copy.id, user.id)
 
 

@@ -99,9 +99,10 @@ async def withdraw_unfilled_slot(session: AsyncSession, slot: Slot) -> None:
         await transitions.withdraw_slot(session, slot)
 
 
-async def reopen_slot(session: AsyncSession, slot: Slot) -> Slot:
+async def reopen_slot(session: AsyncSession, publisher: User, slot: Slot) -> Slot:
     """Publish and return a copy of a locked, withdrawn slot. A repeat returns the same copy."""
-    await get_owned_venue(session, slot.venue_id, slot.publisher_id)
+    await enable_role(session, publisher, Role.VENUE)
+    await get_owned_venue(session, slot.venue_id, publisher.id)
     if slot.reopened_slot_id:
         return await get_slot(session, slot.reopened_slot_id)
     if not slot.is_reopenable:

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from earshot.accounts.models import UserState
+from earshot.bookings.agreements.ending import complete_ended_agreements
 from earshot.core.local_time import convert_to_local_time
 from tests.support.negotiations import create_negotiation, create_signed_booking
 from tests.support.responses import get_refusal
@@ -144,3 +145,14 @@ async def test_proposal_with_past_date_cannot_be_signed(negotiation, time_machin
     response = await negotiation.band_actor.sign_agreement()
 
     assert get_refusal(response) == (409, "proposal_date_passed")
+
+
+async def test_long_agreement_still_overlaps_after_completion_job(app, session, time_machine):
+    first = await create_signed_booking(app, session, duration_minutes=720)
+    starts_at = first.slot.starts_at + timedelta(hours=8)
+    second = await create_negotiation(app, session, band=first.band, starts_at=starts_at)
+    time_machine.move_to(starts_at - timedelta(hours=1))
+    await complete_ended_agreements(session)
+    await session.commit()
+
+    assert get_refusal(await second.sign_by_both_parties()) == (409, "band_double_booked")
