@@ -12,9 +12,9 @@ from dev.demo.content import read_records
 from dev.demo.scene import TIME_ZONE, Scene, build_instant, get_local_date
 from earshot.bands.models import Band
 from earshot.bookings.models import Application, Slot
-from earshot.core.clock import get_current_time
 from earshot.core.local_time import convert_to_local_time
-from earshot.gigs.models import GIG_DURATION, Gig, GigSource, GigState
+from earshot.gigs.models import Gig, GigSource, GigState
+from earshot.gigs.timing import has_ended
 from earshot.venues.models import Venue
 
 SCHEDULE_DAY_COUNT = 38
@@ -46,7 +46,6 @@ def build_venue_gig(band: Band, venue: Venue, starts_at: datetime, price_note: s
 
 
 def _build_gig(band: Band, starts_at: datetime, price_note: str) -> Gig:
-    has_ended = starts_at + GIG_DURATION < get_current_time()
     return Gig(
         band_id=band.id,
         time_zone=TIME_ZONE,
@@ -54,7 +53,7 @@ def _build_gig(band: Band, starts_at: datetime, price_note: str) -> Gig:
         style=band.styles[0],
         price_note=price_note,
         source=GigSource.BAND,
-        state=GigState.DONE if has_ended else GigState.SCHEDULED,
+        state=GigState.DONE if has_ended(starts_at) else GigState.SCHEDULED,
     )
 
 

@@ -42,10 +42,10 @@ async def _seed_demo(session: AsyncSession) -> None:
     await seed_reports(session, scene)
     # After the bookings, whose gigs would otherwise notify thousands of followers.
     await seed_other_followers(session, scene)
-    await _settle_side_effects(session)
+    await _clear_side_effects(session)
 
 
-async def _settle_side_effects(session: AsyncSession) -> None:
+async def _clear_side_effects(session: AsyncSession) -> None:
     """Make the replayed actions look like history: nothing to email, and old notices read."""
     await session.execute(delete(EmailDelivery))
     await session.execute(delete(RateLimitCounter))

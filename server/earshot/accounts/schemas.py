@@ -40,6 +40,7 @@ def _validate_birth_date(value: date) -> date:
 
 
 EmailAddress = Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
+SelectableRoles = Annotated[list[Literal["audience", "band", "venue"]], Field(fail_fast=True)]
 
 
 class CodeRequest(ApiModel):
@@ -59,9 +60,7 @@ class UserUpdate(ApiModel):
     display_name: Name | None = None
     preferred_styles: UniqueStyleIds | None = None
     email_notifications_enabled: bool | None = None
-    roles: Annotated[list[Literal["audience", "band", "venue"]], Field(fail_fast=True)] | None = (
-        None
-    )
+    roles: SelectableRoles | None = None
 
 
 class UserFields(ApiModel):

@@ -48,9 +48,8 @@ async def _create_user(session: AsyncSession, request: VerifyRequest) -> User:
 
 async def update_user(session: AsyncSession, user: User, update: UserUpdate) -> None:
     await lock_active_user(session, user)
-    for name, value in update.model_dump(
-        by_alias=False, exclude_none=True, exclude={"roles"}
-    ).items():
+    values = update.model_dump(by_alias=False, exclude_none=True, exclude={"roles"})
+    for name, value in values.items():
         setattr(user, name, value)
     if update.roles is not None:
         fixed_roles = set(user.roles) - {Role.BAND, Role.VENUE}

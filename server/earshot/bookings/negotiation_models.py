@@ -9,9 +9,8 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from earshot.bookings.models import Application
-from earshot.core.clock import get_current_time
 from earshot.core.models import Base, CreationTime, UuidPrimaryKey
-from earshot.gigs.models import GIG_DURATION
+from earshot.gigs.timing import has_ended
 
 
 class Party(StrEnum):
@@ -60,8 +59,7 @@ class Agreement(Base):
     @property
     def current_state(self) -> AgreementState:
         """`state`, including a completion or expiry that a background job has not stored yet."""
-        has_ended = self.starts_at + GIG_DURATION < get_current_time()
-        if self.state == AgreementState.ACTIVE and has_ended:
+        if self.state == AgreementState.ACTIVE and has_ended(self.starts_at):
             return AgreementState.COMPLETED
         if self.application.current_closure_reason:
             return AgreementState.CANCELLED
@@ -94,7 +92,7 @@ class Message(TimelineEntryMixin, Base):
     client_message_id: Mapped[UUID]
     body: Mapped[str]
     sent_at: Mapped[CreationTime]
-    # Set by a takedown or an account deletion. Responses then carry an empty body.
+    # Set by a takedown or an account deletion, which also empties the body.
     removed_at: Mapped[datetime | None]
 
 

@@ -12,8 +12,9 @@ from earshot.bookings.models import IS_SLOT_UNFILLED, OPEN_APPLICATION_STATES, A
 from earshot.bookings.negotiation_models import Agreement, AgreementState
 from earshot.bookings.transitions import withdraw_application, withdraw_slot
 from earshot.core.clock import get_current_time
-from earshot.gigs.lifecycle import cancel_gig, is_gig_upcoming
-from earshot.gigs.models import Gig, GigSource, GigState
+from earshot.gigs.lifecycle import cancel_gig
+from earshot.gigs.models import Gig, GigSource
+from earshot.gigs.timing import build_upcoming_gig_condition
 
 
 async def withdraw_open_slots(session: AsyncSession, condition: ColumnElement[bool]) -> None:
@@ -41,9 +42,9 @@ async def cancel_upcoming_listings(session: AsyncSession, condition: ColumnEleme
     gigs = await session.scalars(
         select(Gig)
         .join(Gig.band)
-        .where(condition, Gig.source == GigSource.BAND, Gig.state == GigState.SCHEDULED)
+        .where(condition, Gig.source == GigSource.BAND, build_upcoming_gig_condition())
     )
-    for gig in filter(is_gig_upcoming, gigs.all()):
+    for gig in gigs.all():
         await cancel_gig(session, gig)
 
 

@@ -4,17 +4,12 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band, Follow
-from earshot.core.clock import get_current_time
 from earshot.core.database import lock_rows
 from earshot.core.local_time import format_local_time
-from earshot.gigs.models import GIG_DURATION, Gig, GigState, Plan
+from earshot.gigs.models import Gig, GigState, Plan
+from earshot.gigs.timing import build_ended_condition
 from earshot.notifications.models import NotificationType
 from earshot.notifications.service import NotificationContent, notify_users
-
-
-def is_gig_upcoming(gig: Gig) -> bool:
-    """Return whether the gig is scheduled and has not ended."""
-    return gig.state == GigState.SCHEDULED and gig.starts_at + GIG_DURATION >= get_current_time()
 
 
 def describe_gig(gig: Gig) -> str:
@@ -78,7 +73,7 @@ async def complete_ended_gigs(session: AsyncSession) -> None:
     # SKIP LOCKED prevents a deadlock with a request. The next run completes a skipped gig.
     ended_gig_ids = (
         select(Gig.id)
-        .where(Gig.state == GigState.SCHEDULED, Gig.starts_at < get_current_time() - GIG_DURATION)
+        .where(Gig.state == GigState.SCHEDULED, build_ended_condition(Gig.starts_at))
         .with_for_update(key_share=True, skip_locked=True)
     )
     await session.execute(

@@ -7,12 +7,12 @@ from sqlalchemy import ColumnElement, Row, Select, Text, select, type_coerce
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band
-from earshot.core.clock import get_current_time
 from earshot.core.errors import NotFoundError
 from earshot.core.file_storage import build_media_url
 from earshot.core.pagination import Page, PageRequest, fetch_page
-from earshot.gigs.models import GIG_DURATION, Gig, GigState
+from earshot.gigs.models import Gig
 from earshot.gigs.schemas import GigDetail, GigSummary
+from earshot.gigs.timing import build_upcoming_gig_condition
 from earshot.venues.models import Venue
 
 GIG_SUMMARY_COLUMNS = (
@@ -33,6 +33,13 @@ GIG_SUMMARY_COLUMNS = (
     type_coerce(Gig.source, Text).label("source"),
     type_coerce(Gig.state, Text).label("state"),
 )
+
+
+async def get_gig(session: AsyncSession, gig_id: UUID) -> Gig:
+    gig = await session.get(Gig, gig_id)
+    if gig is None or gig.removed_at:
+        raise NotFoundError("gig")
+    return gig
 
 
 def select_gig_summaries() -> Select[*tuple[Any, ...]]:
@@ -75,11 +82,7 @@ async def list_upcoming_gigs(
     session: AsyncSession, condition: ColumnElement[bool], page: PageRequest
 ) -> Page[GigSummary]:
     """List the scheduled gigs that match `condition` and have not ended, by start."""
-    statement = select_gig_summaries().where(
-        condition,
-        Gig.state == GigState.SCHEDULED,
-        Gig.starts_at >= get_current_time() - GIG_DURATION,
-    )
+    statement = select_gig_summaries().where(condition, build_upcoming_gig_condition())
     rows, next_cursor = await fetch_page(
         session, statement, page, sort_columns=(Gig.starts_at, Gig.id)
     )

@@ -13,8 +13,9 @@ from earshot.bookings.models import Application, Slot
 from earshot.bookings.negotiation_models import Agreement, Message
 from earshot.core.clock import get_current_time
 from earshot.core.file_storage import FileStorage
-from earshot.gigs.lifecycle import cancel_gig, describe_gig, is_gig_upcoming
-from earshot.gigs.models import Gig, GigSource, GigState
+from earshot.gigs.lifecycle import cancel_gig, describe_gig
+from earshot.gigs.models import Gig, GigSource
+from earshot.gigs.timing import build_upcoming_gig_condition, is_gig_upcoming
 from earshot.media.photos import set_profile_photo
 from earshot.moderation.band_removal import remove_band
 from earshot.moderation.claims.service import reject_pending_claims
@@ -74,17 +75,17 @@ async def _take_down_venue(session: AsyncSession, storage: FileStorage, venue: V
     )
     listings = await session.scalars(
         select(Gig).where(
-            Gig.venue_id == venue.id, Gig.source == GigSource.BAND, Gig.state == GigState.SCHEDULED
+            Gig.venue_id == venue.id, Gig.source == GigSource.BAND, build_upcoming_gig_condition()
         )
     )
-    for gig in filter(is_gig_upcoming, listings.all()):
+    for gig in listings.all():
         await _take_down_gig(session, gig)
     await reject_pending_claims(session, venue, true(), VENUE_TAKEDOWN_REASON)
 
     set_profile_photo(session, storage, venue, None)
     venue.removed_at = get_current_time()
-    if editor_id := venue.claimed_by or venue.created_by:
-        await _notify_removal(session, [editor_id], "venue", venue.name)
+    if venue.editor_id:
+        await _notify_removal(session, [venue.editor_id], "venue", venue.name)
 
 
 async def _take_down_message(session: AsyncSession, message: Message) -> None:

@@ -7,6 +7,7 @@ from earshot.core.field_types import MAX_LINE_LENGTH, Latitude, Longitude
 from earshot.core.geography import Point
 from earshot.core.pagination import Page
 from earshot.places import search, service
+from earshot.places.dependencies import OriginQuery
 from earshot.places.schemas import PlaceResponse
 
 router = APIRouter(tags=["places"])
@@ -16,11 +17,9 @@ router = APIRouter(tags=["places"])
 async def search_places(
     session: DatabaseSession,
     query: Annotated[str, Query(max_length=MAX_LINE_LENGTH)],
-    lat: Latitude | None = None,
-    lng: Longitude | None = None,
+    origin: OriginQuery,
 ) -> Page[PlaceResponse]:
     """Return the best matches among towns and postcodes. Those near `lat, lng` rank higher."""
-    origin = None if lat is None or lng is None else Point(lat, lng)
     return Page(items=await search.search_places(session, query, origin), next_cursor=None)
 
 

@@ -7,17 +7,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from earshot.accounts.models import User
 from earshot.accounts.service import lock_active_user
 from earshot.checkins.models import CheckIn
-from earshot.core.clock import get_current_time
 from earshot.core.errors import NotFoundError
 from earshot.core.pagination import Page, PageRequest, fetch_page
-from earshot.gigs.models import GIG_DURATION, Gig, GigState, Plan
+from earshot.gigs.models import Gig, GigState, Plan
 from earshot.gigs.queries import build_gig_detail, select_gig_details
+from earshot.gigs.timing import build_ended_condition
 from earshot.plans.errors import CancelledGigPlanError
 from earshot.plans.schemas import PlanResponse
 
 
 def _select_plans(user: User) -> Select[*tuple[Any, ...]]:
-    is_past = Gig.starts_at < get_current_time() - GIG_DURATION
+    is_past = build_ended_condition(Gig.starts_at)
     return (
         select_gig_details()
         .add_columns(Plan, CheckIn.at.label("checked_in_at"), is_past.label("is_past"))

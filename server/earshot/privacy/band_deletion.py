@@ -7,16 +7,12 @@ from earshot.accounts.models import User
 from earshot.bands.service import get_owned_band
 from earshot.bookings.account_locking import lock_accounts
 from earshot.bookings.negotiation_models import Agreement, AgreementState
-from earshot.core.clock import get_current_time
-from earshot.core.errors import ConflictError
 from earshot.core.file_storage import FileStorage
-from earshot.gigs.models import GIG_DURATION
+from earshot.gigs.timing import (
+    build_ended_condition,
+)
 from earshot.moderation.band_removal import remove_band
-
-
-class BandBookedError(ConflictError):
-    code = "band_booked"
-    message = "This band has a signed agreement. Play or cancel it before you delete the band."
+from earshot.privacy.errors import BandBookedError
 
 
 async def delete_band(
@@ -27,7 +23,7 @@ async def delete_band(
     has_active_agreement = exists().where(
         Agreement.band_id == band.id,
         Agreement.state == AgreementState.ACTIVE,
-        Agreement.starts_at >= get_current_time() - GIG_DURATION,
+        ~build_ended_condition(Agreement.starts_at),
     )
     if await session.scalar(select(has_active_agreement)):
         raise BandBookedError

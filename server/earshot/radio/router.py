@@ -5,9 +5,8 @@ from fastapi import APIRouter, Query
 
 from earshot.accounts.dependencies import CurrentUser
 from earshot.core.database import DatabaseSession
-from earshot.core.field_types import Latitude, Longitude
-from earshot.core.geography import Point
 from earshot.core.pagination import Page
+from earshot.places.dependencies import OriginQuery
 from earshot.radio import service
 from earshot.radio.schemas import RadioTrack
 
@@ -26,10 +25,8 @@ async def get_radio_queue(
     user: CurrentUser,
     session: DatabaseSession,
     recent_track_ids: RecentTrackIds,
-    lat: Latitude | None = None,
-    lng: Longitude | None = None,
+    origin: OriginQuery,
 ) -> Page[RadioTrack]:
     """Return a newly shuffled queue. To continue, send the played track ids, oldest first."""
-    origin = None if lat is None or lng is None else Point(lat, lng)
     tracks = await service.list_radio_tracks(session, user, origin, recent_track_ids)
     return Page(items=tracks, next_cursor=None)

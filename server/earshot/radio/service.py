@@ -9,11 +9,11 @@ from earshot.accounts.models import User
 from earshot.bands.models import Band, Track
 from earshot.bands.schemas import TrackResponse
 from earshot.checkins.models import CheckIn
-from earshot.core.clock import get_current_time
 from earshot.core.geography import Point
-from earshot.gigs.models import GIG_DURATION, Gig, GigState
+from earshot.gigs.models import Gig
 from earshot.gigs.queries import build_gig_summary, select_gig_summaries
 from earshot.gigs.schemas import GigSummary
+from earshot.gigs.timing import build_upcoming_gig_condition
 from earshot.radio.candidates import sample_candidates
 from earshot.radio.ranking import Candidate, Taste, build_queue, describe_reason
 from earshot.radio.schemas import RadioTrack
@@ -71,11 +71,7 @@ async def _load_radio_tracks(
 async def _load_next_gigs(session: AsyncSession, band_ids: list[UUID]) -> dict[UUID, GigSummary]:
     next_gig_id = (
         select(Gig.id)
-        .where(
-            Gig.band_id == Band.id,
-            Gig.state == GigState.SCHEDULED,
-            Gig.starts_at >= get_current_time() - GIG_DURATION,
-        )
+        .where(Gig.band_id == Band.id, build_upcoming_gig_condition())
         .order_by(Gig.starts_at)
         .limit(1)
         .correlate(Band)

@@ -27,9 +27,9 @@ class Client:
             self._frames.append(frame)
             self._change_event.set()
         else:
-            self.close(ClientTooSlowError())
+            self.close_with_error(ClientTooSlowError())
 
-    def close(self, error: ApiError) -> None:
+    def close_with_error(self, error: ApiError) -> None:
         self._close_error = error
         self._change_event.set()
 

@@ -10,7 +10,8 @@ from sqlalchemy import ARRAY, Uuid, any_, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.models import AuthSession, User, UserState
-from earshot.bookings.negotiations.event_payloads import load_agreement, load_message, load_proposal
+from earshot.bookings.agreements.queries import get_agreement_detail
+from earshot.bookings.negotiations.event_payloads import load_message, load_proposal
 from earshot.core.database import Database
 from earshot.core.dedicated_connections import monitor_connection
 from earshot.core.error_handlers import convert_to_api_error
@@ -27,7 +28,7 @@ ResourceLoader = Callable[[AsyncSession, UUID, UUID], Awaitable[ApiModel]]
 NEGOTIATION_RESOURCES: dict[EventType, tuple[str, ResourceLoader]] = {
     EventType.MESSAGE_CREATED: ("message", load_message),
     EventType.PROPOSAL_CREATED: ("proposal", load_proposal),
-    EventType.AGREEMENT_UPDATED: ("agreement", load_agreement),
+    EventType.AGREEMENT_UPDATED: ("agreement", get_agreement_detail),
 }
 
 logger = structlog.get_logger()
@@ -74,7 +75,7 @@ class EventDispatcher:
             logger.exception("event_dispatch_failed", event_type=event.type)
             # A closed client authenticates again and fetches what it missed.
             for client in clients:
-                client.close(convert_to_api_error(error))
+                client.close_with_error(convert_to_api_error(error))
 
 
 async def _close_revoked_clients(session: AsyncSession, clients: list[Client]) -> None:
@@ -89,7 +90,7 @@ async def _close_revoked_clients(session: AsyncSession, clients: list[Client]) -
     )
     for client in clients:
         if client.auth_session_id not in valid_ids:
-            client.close(UnauthenticatedError())
+            client.close_with_error(UnauthenticatedError())
 
 
 async def _queue_event_frames(session: AsyncSession, clients: list[Client], event: Event) -> None:

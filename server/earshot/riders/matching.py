@@ -9,12 +9,9 @@ from earshot.riders.schemas import CoverageState, ItemCoverage, RiderMatch, Ride
 
 
 class RiderRequirement(Protocol):
-    @property
-    def name(self) -> str: ...
-    @property
-    def quantity(self) -> int: ...
-    @property
-    def required(self) -> bool: ...
+    name: str
+    quantity: int
+    required: bool
 
 
 def calculate_rider_match(

@@ -58,8 +58,12 @@ class Venue(PublicProfileMixin, Base):
     def is_owned_by(self, user_id: UUID) -> bool:
         return self.verified and self.claimed_by == user_id and self.removed_at is None
 
+    @property
+    def editor_id(self) -> UUID | None:
+        return self.claimed_by if self.verified else self.created_by
+
     def is_editable_by(self, user_id: UUID) -> bool:
-        return user_id == (self.claimed_by if self.verified else self.created_by)
+        return user_id == self.editor_id
 
 
 class VenueClaim(Base):

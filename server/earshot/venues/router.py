@@ -14,6 +14,7 @@ from earshot.core.geography import Point
 from earshot.core.pagination import Page, PageQuery
 from earshot.core.uploads import create_upload_router, describe_upload_form, read_upload_form
 from earshot.media.photos import PHOTO_RULE, PhotoForm, save_photo, set_profile_photo
+from earshot.places.dependencies import OriginQuery
 from earshot.venues import managed_venues, search, service
 from earshot.venues.claim_router import router as claim_router
 from earshot.venues.schemas import ManagedVenue, VenueCreate, VenueResponse, VenueSearchResult
@@ -26,14 +27,9 @@ photo_upload_router = create_upload_router(PHOTO_RULE, "media")
 
 @router.get("/venues")
 async def search_venues(
-    session: DatabaseSession,
-    page: PageQuery,
-    query: SearchQuery = "",
-    lat: Latitude | None = None,
-    lng: Longitude | None = None,
+    session: DatabaseSession, page: PageQuery, origin: OriginQuery, query: SearchQuery = ""
 ) -> Page[VenueSearchResult]:
     """With `lat` and `lng`, the nearest venue is first and a blank `query` lists nearby venues."""
-    origin = None if lat is None or lng is None else Point(lat, lng)
     return await search.search_venues(session, query, origin, page)
 
 

@@ -15,7 +15,8 @@ from earshot.bookings.transitions import withdraw_slot
 from earshot.core.clock import get_current_time
 from earshot.core.events import EventType, publish_event
 from earshot.gigs.lifecycle import cancel_gig
-from earshot.gigs.models import GIG_DURATION, Gig
+from earshot.gigs.models import Gig
+from earshot.gigs.timing import build_ended_condition
 
 
 async def cancel_agreement(
@@ -60,10 +61,7 @@ async def complete_ended_agreements(session: AsyncSession) -> None:
     # SKIP LOCKED prevents a deadlock with a request. The next run completes a skipped agreement.
     ended_agreement_ids = (
         select(Agreement.id)
-        .where(
-            Agreement.state == AgreementState.ACTIVE,
-            Agreement.starts_at < get_current_time() - GIG_DURATION,
-        )
+        .where(Agreement.state == AgreementState.ACTIVE, build_ended_condition(Agreement.starts_at))
         .with_for_update(key_share=True, skip_locked=True)
     )
     await session.execute(

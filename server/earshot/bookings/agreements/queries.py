@@ -16,7 +16,8 @@ from earshot.bookings.parties import build_party_condition
 from earshot.core.clock import get_current_time
 from earshot.core.errors import NotFoundError
 from earshot.core.pagination import Page, PageRequest, fetch_page
-from earshot.gigs.models import GIG_DURATION, Gig
+from earshot.gigs.models import Gig
+from earshot.gigs.timing import build_ended_condition
 
 
 def select_proposals() -> Select[Proposal]:
@@ -88,7 +89,7 @@ async def list_agreements(
 
     now = get_current_time()
     is_current = or_(
-        and_(Agreement.state == AgreementState.ACTIVE, Agreement.starts_at > now - GIG_DURATION),
+        and_(Agreement.state == AgreementState.ACTIVE, ~build_ended_condition(Agreement.starts_at)),
         and_(Agreement.state == AgreementState.PENDING_SIGNATURES, Slot.starts_at > now),
     )
     start_seconds = cast(extract("epoch", Agreement.starts_at), Double)

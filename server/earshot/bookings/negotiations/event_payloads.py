@@ -5,12 +5,11 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from earshot.bookings.agreements.queries import get_agreement_detail, select_proposals
+from earshot.bookings.agreements.queries import select_proposals
 from earshot.bookings.agreements.responses import build_proposal_response
-from earshot.bookings.agreements.schemas import AgreementDetail, ProposalResponse
+from earshot.bookings.agreements.schemas import ProposalResponse
 from earshot.bookings.models import Application
 from earshot.bookings.negotiation_models import Message, Proposal
-from earshot.bookings.negotiations.messages import build_message_response
 from earshot.bookings.negotiations.schemas import MessageResponse
 from earshot.bookings.parties import build_party_condition
 
@@ -23,7 +22,7 @@ async def load_message(
         .join(Application)
         .where(Message.id == message_id, build_party_condition(recipient_id))
     )
-    return build_message_response(messages.one())
+    return MessageResponse.model_validate(messages.one())
 
 
 async def load_proposal(
@@ -35,9 +34,3 @@ async def load_proposal(
         .where(Proposal.id == proposal_id, build_party_condition(recipient_id))
     )
     return build_proposal_response(proposals.one())
-
-
-async def load_agreement(
-    session: AsyncSession, agreement_id: UUID, recipient_id: UUID
-) -> AgreementDetail:
-    return await get_agreement_detail(session, agreement_id, recipient_id)

@@ -25,13 +25,6 @@ MESSAGE_RATE_LIMIT = RateLimit(
 )
 
 
-def build_message_response(message: Message) -> MessageResponse:
-    response = MessageResponse.model_validate(message)
-    if message.removed_at:
-        response.body = ""
-    return response
-
-
 async def send_message(
     session: AsyncSession, sender_id: UUID, request: MessageSend
 ) -> MessageResponse:
@@ -50,7 +43,7 @@ async def send_message(
     else:
         raise MessageIdConflictError
     await publish_event(session, EventType.MESSAGE_CREATED, message.id, recipient_ids)
-    return build_message_response(message)
+    return MessageResponse.model_validate(message)
 
 
 async def _create_message(

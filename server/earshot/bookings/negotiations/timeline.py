@@ -9,7 +9,6 @@ from sqlalchemy.orm import joinedload
 from earshot.bookings.agreements.queries import select_proposals
 from earshot.bookings.agreements.responses import build_proposal_response
 from earshot.bookings.negotiation_models import Message, Proposal, Signature
-from earshot.bookings.negotiations.messages import build_message_response
 from earshot.bookings.negotiations.schemas import MessageResponse, SignatureResponse, TimelineEntry
 from earshot.core.pagination import Page, PageRequest, fetch_page
 
@@ -40,7 +39,7 @@ async def list_timeline_entries(
     items = [
         TimelineEntry(
             sequence_number=row.sequence_number,
-            message=row.Message and build_message_response(row.Message),
+            message=row.Message and MessageResponse.model_validate(row.Message),
             proposal=row.Proposal and build_proposal_response(row.Proposal),
             signature=row.Signature and SignatureResponse.model_validate(row.Signature),
         )
@@ -60,5 +59,5 @@ async def list_messages(
         session, statement, page, sort_columns=[Message.sequence_number]
     )
     return Page(
-        items=[build_message_response(row.Message) for row in rows], next_cursor=next_cursor
+        items=[MessageResponse.model_validate(row.Message) for row in rows], next_cursor=next_cursor
     )

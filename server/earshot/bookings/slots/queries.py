@@ -12,11 +12,10 @@ from earshot.bookings.applications.unanswered import build_unanswered_condition
 from earshot.bookings.locking import get_slot, select_slots
 from earshot.bookings.models import UNFILLED_SLOT_STATES, Application, ApplicationState, Slot
 from earshot.bookings.offers.matching import select_bands_in_reach
-from earshot.bookings.slots.schemas import SlotAction, SlotDetail, SlotPeriod, SlotResponse
-from earshot.core.clock import get_current_time
+from earshot.bookings.slots.schemas import SlotAction, SlotDetail, SlotResponse
 from earshot.core.errors import NotFoundError
 from earshot.core.pagination import Page, PageRequest, fetch_page
-from earshot.gigs.models import GIG_DURATION
+from earshot.gigs.timing import GigPeriod, build_ended_condition
 from earshot.venues.models import Venue
 
 
@@ -49,11 +48,11 @@ async def _find_viewer_band_id(session: AsyncSession, slot: Slot, viewer_id: UUI
 
 
 async def list_slots(
-    session: AsyncSession, venue: Venue, publisher_id: UUID, period: SlotPeriod, page: PageRequest
+    session: AsyncSession, venue: Venue, publisher_id: UUID, period: GigPeriod, page: PageRequest
 ) -> Page[SlotDetail]:
     """List upcoming slots from the nearest, or past slots from the latest."""
-    is_past = Slot.starts_at <= get_current_time() - GIG_DURATION
-    lists_past = period == SlotPeriod.PAST
+    is_past = build_ended_condition(Slot.starts_at)
+    lists_past = period == GigPeriod.PAST
     statement = _select_published_slots(publisher_id).where(
         Slot.venue_id == venue.id, is_past if lists_past else ~is_past
     )

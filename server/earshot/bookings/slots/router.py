@@ -6,15 +6,10 @@ from fastapi import APIRouter, Query
 from earshot.accounts.dependencies import CurrentUser
 from earshot.bookings.locking import lock_published_slot
 from earshot.bookings.slots import queries, service
-from earshot.bookings.slots.schemas import (
-    MatchCount,
-    SlotCreate,
-    SlotDetail,
-    SlotPeriod,
-    SlotUpdate,
-)
+from earshot.bookings.slots.schemas import MatchCount, SlotCreate, SlotDetail, SlotUpdate
 from earshot.core.database import DatabaseSession
 from earshot.core.pagination import Page, PageQuery
+from earshot.gigs.timing import GigPeriod
 from earshot.styles.schemas import StyleIds
 from earshot.venues.service import get_owned_venue
 
@@ -59,7 +54,7 @@ async def list_venue_slots(
     user: CurrentUser,
     session: DatabaseSession,
     page: PageQuery,
-    period: SlotPeriod = SlotPeriod.UPCOMING,
+    period: GigPeriod = GigPeriod.UPCOMING,
 ) -> Page[SlotDetail]:
     venue = await get_owned_venue(session, venue_id, user.id)
     return await queries.list_slots(session, venue, user.id, period, page)

@@ -20,11 +20,6 @@ DurationMinutes = Annotated[int, Field(ge=15, le=720)]
 SlotStyles = Annotated[UniqueStyleIds, Field(min_length=1)]
 
 
-class SlotPeriod(StrEnum):
-    UPCOMING = "upcoming"
-    PAST = "past"
-
-
 class SlotAction(StrEnum):
     EDIT = "edit"
     # Change the start, duration, fee or cancellation notice.

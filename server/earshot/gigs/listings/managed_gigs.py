@@ -3,11 +3,11 @@
 from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from earshot.core.clock import get_current_time
 from earshot.core.pagination import Page, PageRequest, fetch_page
-from earshot.gigs.listings.schemas import GigAction, GigPeriod, ManagedGig
-from earshot.gigs.models import GIG_DURATION, Gig, GigSource, GigState
+from earshot.gigs.listings.schemas import GigAction, ManagedGig
+from earshot.gigs.models import Gig, GigSource, GigState
 from earshot.gigs.queries import select_gig_summaries
+from earshot.gigs.timing import GigPeriod, build_ended_condition
 
 
 async def list_managed_gigs(
@@ -20,7 +20,7 @@ async def list_managed_gigs(
 ) -> Page[ManagedGig]:
     """`listing_actions` are allowed on the upcoming gigs that a band listed itself."""
     is_past = period == GigPeriod.PAST
-    has_ended = Gig.starts_at < get_current_time() - GIG_DURATION
+    has_ended = build_ended_condition(Gig.starts_at)
     rows, next_cursor = await fetch_page(
         session,
         select_gig_summaries().where(condition, has_ended if is_past else ~has_ended),

@@ -8,11 +8,12 @@ from earshot.core.database import DatabaseSession
 from earshot.core.pagination import Page, PageQuery
 from earshot.gigs.listings import service
 from earshot.gigs.listings.managed_gigs import list_managed_gigs
-from earshot.gigs.listings.schemas import GigAction, GigCreate, GigFields, GigPeriod, ManagedGig
+from earshot.gigs.listings.schemas import GigAction, GigCreate, GigFields, ManagedGig
 from earshot.gigs.listings.venue_updates import update_venue_and_gigs
 from earshot.gigs.models import Gig
 from earshot.gigs.queries import get_gig_detail
 from earshot.gigs.schemas import GigDetail
+from earshot.gigs.timing import GigPeriod
 from earshot.venues.managed_venues import get_managed_venue
 from earshot.venues.schemas import ManagedVenue, VenueUpdate
 from earshot.venues.service import get_owned_venue

@@ -20,11 +20,6 @@ class GigAction(StrEnum):
     REMOVE = "remove"
 
 
-class GigPeriod(StrEnum):
-    UPCOMING = "upcoming"
-    PAST = "past"
-
-
 class GigFields(ApiModel):
     """Send `venueId`, or else `placeName`, `lat`, `lng` and optionally `timeZone`."""
 

@@ -16,8 +16,8 @@ from earshot.accounts.service import lock_active_user
 from earshot.bands.models import Band
 from earshot.bands.service import lock_owned_band
 from earshot.core.database import lock_rows
-from earshot.core.errors import ForbiddenError, InvalidInputError, NotFoundError
-from earshot.core.local_time import convert_to_instant, format_local_time
+from earshot.core.errors import ForbiddenError, InvalidInputError
+from earshot.core.local_time import convert_to_instant
 from earshot.core.rate_limits import RateLimit, consume_rate_limit
 from earshot.gigs import lifecycle
 from earshot.gigs.listings.errors import (
@@ -32,10 +32,11 @@ from earshot.gigs.listings.locations import (
     resolve_place_location,
     set_gig_location,
 )
+from earshot.gigs.listings.notifications import notify_band_of_removal, notify_venue_of_listing
 from earshot.gigs.listings.schemas import GigCreate, GigFields
 from earshot.gigs.models import Gig, GigSource, GigState
-from earshot.notifications.models import NotificationType
-from earshot.notifications.service import NotificationContent, notify_users
+from earshot.gigs.queries import get_gig
+from earshot.gigs.timing import is_gig_upcoming
 from earshot.venues.models import Venue
 from earshot.venues.service import lock_venue
 
@@ -62,19 +63,19 @@ async def create_listing(session: AsyncSession, user: User, fields: GigCreate) -
 
     await consume_rate_limit(session, LISTING_LIMIT, band.id)
     await lifecycle.publish_gig(session, gig, band)
-    await _notify_venue_owner(session, gig, band, venue)
+    await notify_venue_of_listing(session, gig, band, venue)
     return gig
 
 
 async def update_listing(
     session: AsyncSession, user: User, gig_id: UUID, fields: GigFields
 ) -> None:
-    gig = await _get_gig(session, gig_id)
+    gig = await get_gig(session, gig_id)
     band = await lock_owned_band(session, user, gig.band_id)
     venue = await _lock_host_venue(session, fields.venue_id, user)
     await lock_rows(session, Gig, [gig.id])
     _require_band_source(gig)
-    if not lifecycle.is_gig_upcoming(gig):
+    if not is_gig_upcoming(gig):
         raise GigClosedError
 
     draft = await _build_draft(session, band, venue, fields)
@@ -89,11 +90,11 @@ async def update_listing(
     gig.starts_at = draft.starts_at
     set_gig_location(gig, get_gig_location(draft))
     await lifecycle.notify_gig_changed(session, gig, band)
-    await _notify_venue_owner(session, gig, band, venue)
+    await notify_venue_of_listing(session, gig, band, venue)
 
 
 async def cancel_listing(session: AsyncSession, user: User, gig_id: UUID) -> None:
-    gig = await _get_gig(session, gig_id)
+    gig = await get_gig(session, gig_id)
     await lock_owned_band(session, user, gig.band_id)
     await lock_rows(session, Gig, [gig.id])
     _require_cancellable(gig)
@@ -102,7 +103,7 @@ async def cancel_listing(session: AsyncSession, user: User, gig_id: UUID) -> Non
 
 async def remove_listing(session: AsyncSession, user: User, gig_id: UUID) -> None:
     """Cancel a band's listing on behalf of the owner of its venue, and notify the band."""
-    gig = await _get_gig(session, gig_id)
+    gig = await get_gig(session, gig_id)
     await lock_rows(session, Gig, [gig.id])
     venue = await session.get(Venue, gig.venue_id) if gig.venue_id else None
     if venue is None or not venue.is_owned_by(user.id):
@@ -112,23 +113,7 @@ async def remove_listing(session: AsyncSession, user: User, gig_id: UUID) -> Non
         return
 
     await lifecycle.cancel_gig(session, gig)
-    await notify_users(
-        session,
-        select(Band.owner_id).where(Band.id == gig.band_id, Band.owner_id != user.id),
-        NotificationContent(
-            type=NotificationType.GIG_CANCELLED,
-            title=f"{venue.name} removed your gig",
-            body=f"Your gig on {format_local_time(gig.starts_at, gig.time_zone)} is off the map.",
-            gig_id=gig.id,
-        ),
-    )
-
-
-async def _get_gig(session: AsyncSession, gig_id: UUID) -> Gig:
-    gig = await session.get(Gig, gig_id)
-    if gig is None or gig.removed_at:
-        raise NotFoundError("gig")
-    return gig
+    await notify_band_of_removal(session, gig, venue)
 
 
 async def _lock_host_venue(
@@ -160,7 +145,7 @@ async def _build_draft(
         state=GigState.SCHEDULED,
     )
     set_gig_location(gig, location)
-    if not lifecycle.is_gig_upcoming(gig):
+    if not is_gig_upcoming(gig):
         raise InvalidInputError({"startsAtLocal": "That time has passed. Choose a later one."})
     return gig
 
@@ -191,24 +176,5 @@ def _require_band_source(gig: Gig) -> None:
 def _require_cancellable(gig: Gig) -> None:
     """Accept a gig that is already cancelled, so that a repeated request succeeds."""
     _require_band_source(gig)
-    if gig.state != GigState.CANCELLED and not lifecycle.is_gig_upcoming(gig):
+    if gig.state != GigState.CANCELLED and not is_gig_upcoming(gig):
         raise GigClosedError
-
-
-async def _notify_venue_owner(
-    session: AsyncSession, gig: Gig, band: Band, venue: Venue | None
-) -> None:
-    owner_id = venue.claimed_by if venue and venue.verified else None
-    if owner_id is None or owner_id == band.owner_id:
-        return
-    await notify_users(
-        session,
-        [owner_id],
-        NotificationContent(
-            type=NotificationType.GIG_LISTED_AT_VENUE,
-            title=f"{band.name} listed a gig at your venue",
-            body=f"{lifecycle.describe_gig(gig)}. If that isn't right, you can remove it.",
-            gig_id=gig.id,
-            venue_id=gig.venue_id,
-        ),
-    )

@@ -6,13 +6,12 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band
-from earshot.core.clock import get_current_time
 from earshot.core.geography import Point, build_distance_expression
 from earshot.core.local_time import convert_to_instant, convert_to_local_time
-from earshot.gigs.lifecycle import describe_gig, notify_gig_changed
-from earshot.gigs.models import GIG_DURATION, Gig, GigSource, GigState, Plan
-from earshot.notifications.models import NotificationType
-from earshot.notifications.service import NotificationContent, notify_users
+from earshot.gigs.lifecycle import notify_gig_changed
+from earshot.gigs.listings.notifications import notify_band_of_move
+from earshot.gigs.models import Gig, GigSource, Plan
+from earshot.gigs.timing import build_upcoming_gig_condition
 from earshot.venues.models import Venue
 from earshot.venues.schemas import VenueUpdate
 from earshot.venues.service import lock_editable_venue, update_venue
@@ -36,11 +35,7 @@ async def _update_upcoming_gigs(session: AsyncSession, venue: Venue) -> None:
     rows = await session.execute(
         select(Gig, Band, move_km, exists().where(Plan.gig_id == Gig.id))
         .join(Gig.band)
-        .where(
-            Gig.venue_id == venue.id,
-            Gig.state == GigState.SCHEDULED,
-            Gig.starts_at >= get_current_time() - GIG_DURATION,
-        )
+        .where(Gig.venue_id == venue.id, build_upcoming_gig_condition())
         .order_by(Gig.id)
         .with_for_update(key_share=True, of=Gig)
     )
@@ -51,17 +46,7 @@ async def _update_upcoming_gigs(session: AsyncSession, venue: Venue) -> None:
         if has_moved and has_planners:
             await notify_gig_changed(session, gig, band)
         if has_moved and not venue.is_editable_by(band.owner_id):
-            await _notify_band(session, gig, band)
-
-
-async def _notify_band(session: AsyncSession, gig: Gig, band: Band) -> None:
-    content = NotificationContent(
-        type=NotificationType.GIG_CHANGED,
-        title=f"{gig.place_name} changed its location",
-        body=f"Check the address and time of your gig: {describe_gig(gig)}.",
-        gig_id=gig.id,
-    )
-    await notify_users(session, [band.owner_id], content)
+            await notify_band_of_move(session, gig, band)
 
 
 def _copy_venue_fields(venue: Venue, gig: Gig) -> None:

@@ -10,24 +10,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from earshot.accounts.models import Block, ProfileType, User
 from earshot.bands.service import get_public_band
 from earshot.bookings.locking import get_application
-from earshot.core.errors import ConflictError, NotFoundError
+from earshot.core.errors import NotFoundError
 from earshot.core.pagination import Page, PageRequest, fetch_page
 from earshot.core.rate_limits import RateLimit, consume_rate_limit
+from earshot.moderation.blocks.errors import OwnProfileError, VenueUnclaimedError
 from earshot.moderation.blocks.schemas import BlockResponse, BlockTarget, BlockTargetType
 from earshot.moderation.locking import lock_caller_and_author
 from earshot.venues.service import get_venue
 
 BLOCK_LIMIT = RateLimit("blocks", 100, timedelta(days=1), "You can block 100 profiles a day.")
-
-
-class OwnProfileError(ConflictError):
-    code = "own_profile"
-    message = "You can't block your own band or venue."
-
-
-class VenueUnclaimedError(ConflictError):
-    code = "venue_unclaimed"
-    message = "Nobody runs this venue on Earshot, so there's no one to block."
 
 
 @dataclass(frozen=True)

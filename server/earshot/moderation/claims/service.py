@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from earshot.accounts.models import User, UserState
 from earshot.core.clock import get_current_time
 from earshot.core.database import lock_rows
-from earshot.core.errors import ConflictError, ForbiddenError
+from earshot.moderation.claims.errors import ClaimantInactiveError, OwnClaimError
 from earshot.notifications.models import NotificationType
 from earshot.notifications.service import NotificationContent, notify_users
 from earshot.venues.claims import get_claim
@@ -17,16 +17,6 @@ from earshot.venues.models import ClaimState, Venue, VenueClaim
 from earshot.venues.service import lock_venue
 
 RIVAL_REJECTION_REASON = "Another claim for this venue was approved."
-
-
-class OwnClaimError(ForbiddenError):
-    code = "own_claim"
-    message = "Another moderator has to decide your own claim."
-
-
-class ClaimantInactiveError(ConflictError):
-    code = "claimant_inactive"
-    message = "The claimant's account is suspended or closed, so this claim can only be rejected."
 
 
 async def approve_claim(session: AsyncSession, claim_id: UUID, moderator: User) -> VenueClaim:

@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from earshot.bookings.account_locking import lock_accounts
 from earshot.core.clock import get_current_time
 from earshot.core.database import lock_rows
-from earshot.core.errors import ConflictError
 from earshot.core.file_storage import FileStorage
 from earshot.moderation.models import ModerationAction, Report, ReportState
+from earshot.moderation.reports.errors import ActionUnavailableError, ReportAlreadyDecidedError
 from earshot.moderation.reports.queries import get_report
 from earshot.moderation.reports.schemas import ModerationReport
 from earshot.moderation.suspensions.service import suspend_user
@@ -19,16 +19,6 @@ from earshot.moderation.takedowns import take_down_content
 from earshot.moderation.verification import revoke_verification
 
 logger = structlog.get_logger()
-
-
-class ReportAlreadyDecidedError(ConflictError):
-    code = "report_already_decided"
-    message = "This report has already been decided."
-
-
-class ActionUnavailableError(ConflictError):
-    code = "action_unavailable"
-    message = "One of those actions no longer applies. Look at the report again."
 
 
 async def dismiss_report(session: AsyncSession, report_id: UUID, moderator_id: UUID) -> None:

@@ -14,7 +14,7 @@ from earshot.bookings.negotiation_models import Message
 from earshot.bookings.parties import build_party_condition
 from earshot.core.errors import NotFoundError
 from earshot.gigs.lifecycle import describe_gig
-from earshot.gigs.models import Gig
+from earshot.gigs.queries import get_gig
 from earshot.moderation.models import ReportTargetType
 from earshot.venues.service import get_venue
 
@@ -45,9 +45,7 @@ async def capture_content(
 
 
 async def _capture_gig(session: AsyncSession, gig_id: UUID) -> ContentSnapshot:
-    gig = await session.get(Gig, gig_id)
-    if gig is None or gig.removed_at:
-        raise NotFoundError("gig")
+    gig = await get_gig(session, gig_id)
     band = await session.get_one(Band, gig.band_id)
     text = f"{describe_gig(gig)}\n{gig.price_note}".strip()
     return ContentSnapshot(band.owner_id, band.name, text, band_id=band.id)
@@ -69,8 +67,7 @@ async def _capture_track(session: AsyncSession, track_id: UUID) -> ContentSnapsh
 async def _capture_venue(session: AsyncSession, venue_id: UUID) -> ContentSnapshot:
     venue = await get_venue(session, venue_id)
     text = f"{venue.address}, {venue.town}\n{', '.join(venue.gear)}".strip()
-    editor_id = venue.claimed_by or venue.created_by
-    return ContentSnapshot(editor_id, venue.name, text, venue_id=venue.id)
+    return ContentSnapshot(venue.editor_id, venue.name, text, venue_id=venue.id)
 
 
 async def _capture_message(

@@ -5,26 +5,16 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.models import Role, User
-from earshot.core.errors import ConflictError
 from earshot.core.rate_limits import RateLimit, consume_rate_limit
 from earshot.moderation.locking import lock_caller_and_author
 from earshot.moderation.models import Report, ReportState
+from earshot.moderation.reports.errors import AlreadyReportedError, OwnContentError
 from earshot.moderation.reports.schemas import ReportCreate
 from earshot.moderation.reports.snapshots import capture_content
 from earshot.notifications.models import NotificationType
 from earshot.notifications.service import NotificationContent, notify_users
 
 REPORT_LIMIT = RateLimit("reports", 20, timedelta(days=1), "You can send up to 20 reports a day.")
-
-
-class OwnContentError(ConflictError):
-    code = "own_content"
-    message = "That's your own, so you can't report it."
-
-
-class AlreadyReportedError(ConflictError):
-    code = "already_reported"
-    message = "You've already reported this. A moderator will look at it."
 
 
 async def submit_report(session: AsyncSession, reporter: User, request: ReportCreate) -> Report:
