@@ -26,6 +26,8 @@ MAX_CONSECUTIVE_MARKS = 30
 
 def normalize_text(value: object) -> object:
     """Trim, apply NFC, and drop the control characters and surrogates that are not text."""
+    if value is None:
+        return ""
     if not isinstance(value, str):
         return value
     text = NON_TEXT_CHARACTERS.sub("", value)

@@ -1,5 +1,6 @@
 """Every background job and its interval."""
 
+import asyncio
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
 from functools import partial
@@ -27,13 +28,16 @@ ArgumentsT = TypeVarTuple("ArgumentsT")
 
 
 def build_jobs(database: Database, mailer: Mailer, file_storage: FileStorage) -> list[Job]:
+    # A new leader starts every job at once, which would take the whole pool from requests.
+    transaction_lock = asyncio.Lock()
+
     def build_transaction_job(
         interval: timedelta,
         operation: Callable[[AsyncSession, *ArgumentsT], Awaitable[None]],
         *arguments: *ArgumentsT,
     ) -> Job:
         async def run_in_transaction() -> None:
-            async with database.begin_transaction() as session:
+            async with transaction_lock, database.begin_transaction() as session:
                 await operation(session, *arguments)
 
         return Job(operation.__name__, interval, run_in_transaction)

@@ -15,7 +15,7 @@ ENCRYPTED_MODES = ["starttls", "tls"]
 def create_tls_context(tmp_path, monkeypatch):
     def create_context(subject_alt_name="IP:127.0.0.1", is_trusted=True):
         certificate_path, key_path = tmp_path / "certificate.pem", tmp_path / "key.pem"
-        command = ["openssl", "req", "-x509", "-newkey", "rsa:2048", "-nodes", "-subj", "/CN=smtp"]
+        command = ["openssl", "req", "-x509", "-newkey", "ed25519", "-nodes", "-subj", "/CN=smtp"]
         command += ["-addext", f"subjectAltName={subject_alt_name}"]
         command += ["-out", certificate_path, "-keyout", key_path]
         subprocess.run(command, check=True, capture_output=True)

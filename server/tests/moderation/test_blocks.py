@@ -4,7 +4,6 @@ import pytest
 
 from earshot.bookings.negotiations.errors import PartyUnavailableError
 from tests.support.moderation import post_block
-from tests.support.negotiations import create_negotiation, create_signed_booking
 from tests.support.responses import get_refusal
 from tests.support.venues import create_venue, create_verified_venue
 
@@ -50,41 +49,36 @@ async def test_status_hides_that_another_profile_has_the_same_owner(
     assert await get_block(user_client, "venue", venue) is None
 
 
-async def test_block_from_a_thread_shows_on_the_profile(app, session):
-    booking = await create_negotiation(app, session)
-    client = booking.band_actor.client
+async def test_block_from_a_thread_shows_on_the_profile(negotiation):
+    client = negotiation.band_actor.client
 
-    block = (await post_block(client, "application", booking.application)).json()
+    block = (await post_block(client, "application", negotiation.application)).json()
 
-    assert await get_block(client, "venue", booking.venue) == block
+    assert await get_block(client, "venue", negotiation.venue) == block
 
 
-async def test_block_stops_messages(app, session):
-    booking = await create_negotiation(app, session)
-
-    await post_block(booking.venue_actor.client, "application", booking.application)
+async def test_block_stops_messages(negotiation):
+    await post_block(negotiation.venue_actor.client, "application", negotiation.application)
 
     with pytest.raises(PartyUnavailableError):
-        await booking.band_actor.send_message("Hello?")
+        await negotiation.band_actor.send_message("Hello?")
 
 
-async def test_unblock_restores_messages(app, session):
-    booking = await create_negotiation(app, session)
-    client = booking.venue_actor.client
-    block = (await post_block(client, "band", booking.band)).json()
+async def test_unblock_restores_messages(negotiation):
+    client = negotiation.venue_actor.client
+    block = (await post_block(client, "band", negotiation.band)).json()
 
     await client.delete(f"/blocks/{block['id']}")
 
-    assert (await booking.band_actor.send_message("Hello")).body == "Hello"
+    assert (await negotiation.band_actor.send_message("Hello")).body == "Hello"
 
 
-async def test_blocker_is_notified_of_a_cancellation(app, session):
-    booking = await create_signed_booking(app, session)
-    await post_block(booking.venue_actor.client, "band", booking.band)
+async def test_blocker_is_notified_of_a_cancellation(signed_booking):
+    await post_block(signed_booking.venue_actor.client, "band", signed_booking.band)
 
-    await booking.band_actor.cancel_agreement()
+    await signed_booking.band_actor.cancel_agreement()
 
-    assert len(await booking.venue_actor.list_notifications("agreement_cancelled")) == 1
+    assert len(await signed_booking.venue_actor.list_notifications("agreement_cancelled")) == 1
 
 
 async def test_block_of_own_band_is_refused(band_client, band):
@@ -97,10 +91,8 @@ async def test_block_of_unclaimed_venue_is_refused(session, user_client, band_ow
     assert get_refusal(response) == (409, "venue_unclaimed")
 
 
-async def test_block_from_another_users_thread_is_refused(app, session, user_client):
-    booking = await create_negotiation(app, session)
-
-    response = await post_block(user_client, "application", booking.application)
+async def test_block_from_another_users_thread_is_refused(user_client, negotiation):
+    response = await post_block(user_client, "application", negotiation.application)
 
     assert get_refusal(response) == (404, "not_found")
 

@@ -9,7 +9,6 @@ from tests.support.bands import create_band
 from tests.support.database import record_statements
 from tests.support.gigs import create_gig
 from tests.support.moderation import list_reports, post_decision, post_report
-from tests.support.negotiations import create_negotiation
 from tests.support.responses import get_refusal
 from tests.support.venues import create_venue, create_verified_venue
 
@@ -33,19 +32,17 @@ async def test_moderator_sees_the_content_as_it_was_reported(
     assert (item["contentTitle"], item["band"]["name"]) == ("Paper Lanterns", "Edited Name")
 
 
-async def test_moderator_sees_the_reported_message(app, session, moderator_client):
-    booking = await create_negotiation(app, session)
-    message = await booking.venue_actor.send_message("Pay to play")
-    await post_report(booking.band_actor.client, "message", message.id)
+async def test_moderator_sees_the_reported_message(moderator_client, negotiation):
+    message = await negotiation.venue_actor.send_message("Pay to play")
+    await post_report(negotiation.band_actor.client, "message", message.id)
 
     [item] = await list_reports(moderator_client)
 
-    assert (item["contentTitle"], item["contentText"]) == (booking.venue.name, "Pay to play")
+    assert (item["contentTitle"], item["contentText"]) == (negotiation.venue.name, "Pay to play")
 
 
-async def test_message_of_another_users_thread_cannot_be_reported(app, session, user_client):
-    booking = await create_negotiation(app, session)
-    message = await booking.venue_actor.send_message("Private")
+async def test_message_of_another_users_thread_cannot_be_reported(user_client, negotiation):
+    message = await negotiation.venue_actor.send_message("Private")
 
     assert get_refusal(await post_report(user_client, "message", message.id)) == (404, "not_found")
 

@@ -1,6 +1,5 @@
 from tests.support.accounts import create_token
 from tests.support.gigs import create_gig
-from tests.support.negotiations import create_negotiation, create_signed_booking
 from tests.support.responses import get_refusal
 from tests.support.sockets import receive_closure
 
@@ -33,28 +32,22 @@ async def test_suspension_cancels_own_listings(session, client, apply_actions, b
     assert (await client.get(f"/gigs/{gig.id}")).json()["state"] == "cancelled"
 
 
-async def test_suspension_withdraws_applications(app, session, apply_actions):
-    booking = await create_negotiation(app, session)
+async def test_suspension_withdraws_applications(apply_actions, negotiation):
+    await apply_actions("band", negotiation.band.id, "suspend")
 
-    await apply_actions("band", booking.band.id, "suspend")
-
-    assert (await booking.venue_actor.get_application())["closureReason"] == "withdrawn_by_band"
+    assert (await negotiation.venue_actor.get_application())["closureReason"] == "withdrawn_by_band"
 
 
-async def test_suspension_withdraws_slots(app, session, apply_actions):
-    booking = await create_negotiation(app, session)
+async def test_suspension_withdraws_slots(apply_actions, negotiation):
+    await apply_actions("venue", negotiation.venue.id, "suspend")
 
-    await apply_actions("venue", booking.venue.id, "suspend")
-
-    assert (await booking.band_actor.get_application())["closureReason"] == "slot_withdrawn"
+    assert (await negotiation.band_actor.get_application())["closureReason"] == "slot_withdrawn"
 
 
-async def test_suspension_keeps_signed_agreements(app, session, apply_actions):
-    booking = await create_signed_booking(app, session)
+async def test_suspension_keeps_signed_agreements(apply_actions, signed_booking):
+    await apply_actions("band", signed_booking.band.id, "suspend")
 
-    await apply_actions("band", booking.band.id, "suspend")
-
-    assert (await booking.venue_actor.get_agreement())["state"] == "active"
+    assert (await signed_booking.venue_actor.get_agreement())["state"] == "active"
 
 
 async def test_suspension_is_listed_with_its_reason(

@@ -2,7 +2,6 @@ from earshot.venues.models import ClaimState
 from tests.support.accounts import create_user
 from tests.support.gigs import create_gig
 from tests.support.media_files import build_wav, list_stored_files
-from tests.support.negotiations import create_negotiation, create_signed_booking
 from tests.support.notifications import list_notification_types, list_notifications
 from tests.support.venues import create_claim, create_venue
 
@@ -25,13 +24,13 @@ async def test_gig_takedown_notifies_planners(session, user_client, apply_action
     assert notification["type"] == "gig_cancelled"
 
 
-async def test_takedown_of_a_booked_gig_keeps_the_agreement(app, session, apply_actions):
-    booking = await create_signed_booking(app, session)
+async def test_takedown_of_a_booked_gig_keeps_the_agreement(apply_actions, signed_booking):
+    await apply_actions(
+        "gig", (await signed_booking.band_actor.get_agreement())["gigId"], "take_down"
+    )
 
-    await apply_actions("gig", (await booking.band_actor.get_agreement())["gigId"], "take_down")
-
-    assert (await booking.band_actor.get_agreement())["state"] == "active"
-    assert len(await booking.venue_actor.list_notifications("content_removed")) == 1
+    assert (await signed_booking.band_actor.get_agreement())["state"] == "active"
+    assert len(await signed_booking.venue_actor.list_notifications("content_removed")) == 1
 
 
 async def test_removed_band_is_absent(client, apply_actions, band):
@@ -47,21 +46,17 @@ async def test_takedown_tells_the_author_what_was_removed(session, apply_actions
     assert notification.body == "Paper Lanterns was taken down after a report."
 
 
-async def test_band_takedown_cancels_its_agreements(app, session, apply_actions):
-    booking = await create_signed_booking(app, session)
+async def test_band_takedown_cancels_its_agreements(apply_actions, signed_booking):
+    await apply_actions("band", signed_booking.band.id, "take_down")
 
-    await apply_actions("band", booking.band.id, "take_down")
-
-    agreement = await booking.venue_actor.get_agreement()
+    agreement = await signed_booking.venue_actor.get_agreement()
     assert (agreement["state"], agreement["cancelledByParty"]) == ("cancelled", "band")
 
 
-async def test_band_takedown_withdraws_its_applications(app, session, apply_actions):
-    booking = await create_negotiation(app, session)
+async def test_band_takedown_withdraws_its_applications(apply_actions, negotiation):
+    await apply_actions("band", negotiation.band.id, "take_down")
 
-    await apply_actions("band", booking.band.id, "take_down")
-
-    assert (await booking.venue_actor.get_application())["state"] == "withdrawn"
+    assert (await negotiation.venue_actor.get_application())["state"] == "withdrawn"
 
 
 async def test_track_takedown_deletes_its_file(settings, band_client, apply_actions, band):
@@ -76,10 +71,9 @@ async def test_track_takedown_deletes_its_file(settings, band_client, apply_acti
     assert list_stored_files(settings) == []
 
 
-async def test_message_takedown_empties_the_message(app, session, apply_actions):
-    booking = await create_negotiation(app, session)
-    reporter = booking.venue_actor
-    message = await booking.band_actor.send_message("Abuse")
+async def test_message_takedown_empties_the_message(apply_actions, negotiation):
+    reporter = negotiation.venue_actor
+    message = await negotiation.band_actor.send_message("Abuse")
 
     await apply_actions("message", message.id, "take_down", reporter_client=reporter.client)
 
@@ -94,12 +88,14 @@ async def test_venue_that_nobody_manages_can_be_removed(session, client, apply_a
     assert (await client.get(f"/venues/{venue.id}")).status_code == 404
 
 
-async def test_venue_takedown_with_every_action_cancels_its_agreements(app, session, apply_actions):
-    booking = await create_signed_booking(app, session)
+async def test_venue_takedown_with_every_action_cancels_its_agreements(
+    apply_actions, signed_booking
+):
+    await apply_actions(
+        "venue", signed_booking.venue.id, "take_down", "revoke_verification", "suspend"
+    )
 
-    await apply_actions("venue", booking.venue.id, "take_down", "revoke_verification", "suspend")
-
-    agreement = await booking.band_actor.get_agreement()
+    agreement = await signed_booking.band_actor.get_agreement()
     assert (agreement["state"], agreement["cancelledByParty"]) == ("cancelled", "venue")
 
 
@@ -122,20 +118,16 @@ async def test_venue_takedown_rejects_pending_claims(session, apply_actions, ban
     assert claim.state == ClaimState.REJECTED
 
 
-async def test_revocation_withdraws_open_slots(app, session, apply_actions):
-    booking = await create_negotiation(app, session)
+async def test_revocation_withdraws_open_slots(apply_actions, negotiation):
+    await apply_actions("venue", negotiation.venue.id, "revoke_verification")
 
-    await apply_actions("venue", booking.venue.id, "revoke_verification")
-
-    assert (await booking.band_actor.get_application())["closureReason"] == "slot_withdrawn"
+    assert (await negotiation.band_actor.get_application())["closureReason"] == "slot_withdrawn"
 
 
-async def test_revoked_owner_can_only_claim_again(app, session, apply_actions):
-    booking = await create_negotiation(app, session)
+async def test_revoked_owner_can_only_claim_again(apply_actions, negotiation):
+    await apply_actions("venue", negotiation.venue.id, "revoke_verification")
 
-    await apply_actions("venue", booking.venue.id, "revoke_verification")
-
-    response = await booking.venue_actor.client.get(f"/me/venues/{booking.venue.id}")
+    response = await negotiation.venue_actor.client.get(f"/me/venues/{negotiation.venue.id}")
     assert response.json()["allowedActions"] == ["claim"]
 
 

@@ -1,5 +1,5 @@
 from tests.support.bands import create_band
-from tests.support.negotiations import create_booking, create_signed_booking
+from tests.support.negotiations import create_booking
 from tests.support.responses import get_refusal
 
 
@@ -14,10 +14,8 @@ async def test_deletion_keeps_the_owners_other_bands(app, session):
     assert [band["name"] for band in bands] == ["Night Ferry"]
 
 
-async def test_band_with_a_signed_agreement_cannot_be_deleted(app, session):
-    booking = await create_signed_booking(app, session)
-
-    response = await booking.band_actor.client.delete(f"/bands/{booking.band.id}")
+async def test_band_with_a_signed_agreement_cannot_be_deleted(signed_booking):
+    response = await signed_booking.band_actor.client.delete(f"/bands/{signed_booking.band.id}")
 
     assert get_refusal(response) == (409, "band_booked")
 

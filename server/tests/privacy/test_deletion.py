@@ -4,7 +4,6 @@ from datetime import timedelta
 from tests.support.accounts import create_token, create_user
 from tests.support.bands import create_band
 from tests.support.gigs import create_gig
-from tests.support.negotiations import create_negotiation, create_signed_booking
 from tests.support.responses import get_refusal
 from tests.support.sockets import receive_closure
 from tests.support.venues import create_venue
@@ -47,31 +46,26 @@ async def test_email_can_sign_up_again_at_once(client, mailer):
     assert second["user"]["id"] != first["user"]["id"]
 
 
-async def test_other_party_keeps_an_anonymised_agreement(app, session):
-    booking = await create_signed_booking(app, session)
+async def test_other_party_keeps_an_anonymised_agreement(signed_booking):
+    await signed_booking.band_actor.client.delete("/me")
 
-    await booking.band_actor.client.delete("/me")
-
-    agreement = await booking.venue_actor.get_agreement()
+    agreement = await signed_booking.venue_actor.get_agreement()
     assert (agreement["state"], agreement["fee"]) == ("cancelled", "400.00")
     assert agreement["band"]["name"] == "Deleted band"
 
 
-async def test_other_party_is_notified_of_the_cancellation(app, session):
-    booking = await create_signed_booking(app, session)
+async def test_other_party_is_notified_of_the_cancellation(signed_booking):
+    await signed_booking.venue_actor.client.delete("/me")
 
-    await booking.venue_actor.client.delete("/me")
-
-    assert len(await booking.band_actor.list_notifications("agreement_cancelled")) == 1
+    assert len(await signed_booking.band_actor.list_notifications("agreement_cancelled")) == 1
 
 
-async def test_agreement_of_a_started_gig_is_not_cancelled(app, session, time_machine):
-    booking = await create_signed_booking(app, session)
-    time_machine.move_to(booking.slot.starts_at + timedelta(hours=2))
+async def test_agreement_of_a_started_gig_is_not_cancelled(time_machine, signed_booking):
+    time_machine.move_to(signed_booking.slot.starts_at + timedelta(hours=2))
 
-    (await booking.venue_actor.client.delete("/me")).raise_for_status()
+    (await signed_booking.venue_actor.client.delete("/me")).raise_for_status()
 
-    assert (await booking.band_actor.get_agreement())["state"] == "active"
+    assert (await signed_booking.band_actor.get_agreement())["state"] == "active"
 
 
 async def test_planner_is_notified_of_a_cancelled_listing(create_client, user_client, session):
@@ -86,39 +80,32 @@ async def test_planner_is_notified_of_a_cancelled_listing(create_client, user_cl
     assert (notification["type"], plan["gig"]["state"]) == ("gig_cancelled", "cancelled")
 
 
-async def test_earlier_cancellation_stays_in_the_other_partys_inbox(app, session):
-    booking = await create_signed_booking(app, session)
-    await booking.band_actor.cancel_agreement()
+async def test_earlier_cancellation_stays_in_the_other_partys_inbox(signed_booking):
+    await signed_booking.band_actor.cancel_agreement()
 
-    await booking.band_actor.client.delete("/me")
+    await signed_booking.band_actor.client.delete("/me")
 
-    [notification] = await booking.venue_actor.list_notifications("agreement_cancelled")
+    [notification] = await signed_booking.venue_actor.list_notifications("agreement_cancelled")
     assert notification["title"] == "A gig was cancelled"
 
 
-async def test_band_deletion_returns_the_negotiated_slot_to_open(app, session):
-    booking = await create_negotiation(app, session)
+async def test_band_deletion_returns_the_negotiated_slot_to_open(negotiation):
+    await negotiation.band_actor.client.delete("/me")
 
-    await booking.band_actor.client.delete("/me")
-
-    application = await booking.venue_actor.get_application()
+    application = await negotiation.venue_actor.get_application()
     assert (application["state"], application["slot"]["state"]) == ("withdrawn", "open")
 
 
-async def test_venue_owner_deletion_withdraws_open_slots(app, session):
-    booking = await create_negotiation(app, session)
+async def test_venue_owner_deletion_withdraws_open_slots(negotiation):
+    await negotiation.venue_actor.client.delete("/me")
 
-    await booking.venue_actor.client.delete("/me")
-
-    assert (await booking.band_actor.get_application())["closureReason"] == "slot_withdrawn"
+    assert (await negotiation.band_actor.get_application())["closureReason"] == "slot_withdrawn"
 
 
-async def test_deletion_releases_the_venue_without_its_reliability_mark(app, session, client):
-    booking = await create_signed_booking(app, session)
+async def test_deletion_releases_the_venue_without_its_reliability_mark(client, signed_booking):
+    await signed_booking.venue_actor.client.delete("/me")
 
-    await booking.venue_actor.client.delete("/me")
-
-    venue = (await client.get(f"/venues/{booking.venue.id}")).json()
+    venue = (await client.get(f"/venues/{signed_booking.venue.id}")).json()
     assert (venue["verified"], venue["agreementCount"]) == (False, 0)
 
 

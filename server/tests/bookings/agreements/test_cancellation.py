@@ -128,3 +128,9 @@ async def test_only_venue_is_offered_reopen_after_cancellation(signed_booking):
 
     assert "reopen" in (await signed_booking.venue_actor.get_agreement())["allowedActions"]
     assert "reopen" not in (await signed_booking.band_actor.get_agreement())["allowedActions"]
+
+
+async def test_null_reason_means_no_reason(signed_booking):
+    response = await signed_booking.band_actor.cancel_agreement({"reason": None})
+
+    assert response.json()["cancelReason"] == ""

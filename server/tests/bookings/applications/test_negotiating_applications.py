@@ -1,26 +1,8 @@
-from uuid import uuid4
-
-import pytest
-
-from earshot.bookings.negotiations.messages import send_message
-from earshot.bookings.negotiations.schemas import MessageSend
 from tests.support.accounts import create_user
 from tests.support.bands import create_band
 from tests.support.booking_requests import list_offers, post_application_action
 from tests.support.bookings import create_application, create_slot
 from tests.support.clients import list_items
-
-
-@pytest.fixture
-async def negotiation(venue_client, application):
-    response = await post_application_action(venue_client, application, "negotiate")
-    return response.raise_for_status().json()
-
-
-async def sign_latest_proposal(client, negotiation):
-    path = f"/agreements/{negotiation['agreement']['id']}/sign"
-    response = await client.post(path, json={"proposalId": negotiation["latestProposal"]["id"]})
-    response.raise_for_status()
 
 
 async def count_unanswered(client):
@@ -57,17 +39,15 @@ async def test_slot_stays_negotiating_while_another_negotiation_runs(
 async def test_proposal_needs_an_answer_only_from_the_party_that_has_not_signed(
     venue_client, band_client, negotiation
 ):
-    await sign_latest_proposal(venue_client, negotiation)
+    await negotiation.venue_actor.sign_agreement()
 
     assert (await count_unanswered(venue_client), await count_unanswered(band_client)) == (0, 1)
 
 
-async def test_unread_message_needs_an_answer(app, venue_client, application, negotiation):
-    await sign_latest_proposal(venue_client, negotiation)
-    message = MessageSend(application_id=application.id, client_message_id=uuid4(), body="Hello")
+async def test_unread_message_needs_an_answer(venue_client, negotiation):
+    await negotiation.venue_actor.sign_agreement()
 
-    async with app.state.database.begin_transaction() as transaction:
-        await send_message(transaction, application.band_user_id, message)
+    await negotiation.band_actor.send_message("Hello")
 
     assert await count_unanswered(venue_client) == 1
 
@@ -87,14 +67,13 @@ async def test_unanswered_application_is_listed_before_a_newer_one(
 
 
 async def test_date_reopened_after_a_cancellation_is_offered_to_an_earlier_applicant(
-    session, create_client, venue_client, band_client, slot, negotiation
+    session, create_client, venue_client, slot, negotiation
 ):
     other_owner = await create_user(session)
     other_band = await create_band(session, other_owner)
     await create_application(session, slot, other_band)
-    await sign_latest_proposal(venue_client, negotiation)
-    await sign_latest_proposal(band_client, negotiation)
-    await band_client.post(f"/agreements/{negotiation['agreement']['id']}/cancel", json={})
+    await negotiation.sign_by_both_parties()
+    await negotiation.band_actor.cancel_agreement()
 
     copy = (await venue_client.post(f"/slots/{slot.id}/reopen")).json()
 
