@@ -1,59 +1,20 @@
-"""Loads and locks bookings.
+"""Locks bookings.
 
-Locks are taken first, in the order users, slots, bands, applications. A slot's lock guards the
-states of the slot, its applications and their agreements. A user's lock serializes an action
-against the suspension or deletion of that account.
+Every transaction takes its locks in the order users, slots, bands, applications, venues, gigs. A
+slot's lock guards the states of the slot, its applications and their agreements. A user's lock
+serializes an action against the suspension or deletion of that account.
 """
 
 from uuid import UUID
 
-from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager
 
 from earshot.accounts.models import User
 from earshot.accounts.service import lock_active_user
 from earshot.bands.models import Band
 from earshot.bookings.models import Application, Slot
-from earshot.bookings.parties import build_party_condition
+from earshot.bookings.queries import get_application, get_published_slot, get_slot
 from earshot.core.database import lock_rows
-from earshot.core.errors import NotFoundError
-
-
-def select_slots() -> Select[Slot]:
-    """Select slots, joined to and loaded with their venue."""
-    return select(Slot).join(Slot.venue).options(contains_eager(Slot.venue))
-
-
-def select_applications() -> Select[Application]:
-    """Select applications, joined to and loaded with their band, slot and venue."""
-    return (
-        select(Application)
-        .join(Application.band)
-        .join(Application.slot)
-        .join(Slot.venue)
-        .options(
-            contains_eager(Application.band),
-            contains_eager(Application.slot).contains_eager(Slot.venue),
-        )
-    )
-
-
-async def get_slot(session: AsyncSession, slot_id: UUID) -> Slot:
-    slot = await session.scalar(
-        select_slots().where(Slot.id == slot_id).execution_options(populate_existing=True)
-    )
-    if slot is None:
-        raise NotFoundError("slot")
-    return slot
-
-
-async def get_published_slot(session: AsyncSession, slot_id: UUID, publisher_id: UUID) -> Slot:
-    """Return the slot, or raise NotFoundError unless `publisher_id` published it."""
-    slot = await get_slot(session, slot_id)
-    if slot.publisher_id != publisher_id:
-        raise NotFoundError("slot")
-    return slot
 
 
 async def lock_published_slot(session: AsyncSession, slot_id: UUID, publisher: User) -> Slot:
@@ -70,20 +31,6 @@ async def lock_booking_rows(
     await lock_rows(session, User, user_ids)
     await lock_rows(session, Slot, [slot_id])
     await lock_rows(session, Band, [band_id])
-
-
-async def get_application(
-    session: AsyncSession, application_id: UUID, user_id: UUID
-) -> Application:
-    """Return the application, or raise NotFoundError unless `user_id` is one of its parties."""
-    application = await session.scalar(
-        select_applications()
-        .where(Application.id == application_id, build_party_condition(user_id))
-        .execution_options(populate_existing=True)
-    )
-    if application is None:
-        raise NotFoundError("application")
-    return application
 
 
 async def lock_application(

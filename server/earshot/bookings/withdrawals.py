@@ -7,9 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from earshot.bookings.agreements.ending import cancel_agreement
-from earshot.bookings.locking import select_applications, select_slots
 from earshot.bookings.models import IS_SLOT_UNFILLED, OPEN_APPLICATION_STATES, Application, Slot
 from earshot.bookings.negotiation_models import Agreement, AgreementState
+from earshot.bookings.queries import select_applications, select_slots
 from earshot.bookings.transitions import withdraw_application, withdraw_slot
 from earshot.core.clock import get_current_time
 from earshot.gigs.lifecycle import cancel_gig

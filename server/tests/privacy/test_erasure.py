@@ -60,11 +60,11 @@ async def test_deletion_leaves_no_text_of_the_account_in_any_table(session, acco
     assert await find_tables_with_text(session, account.marker) == set()
 
 
-async def test_deletion_erases_the_birth_date(session, account):
-    await account.client.delete("/me")
+async def test_deletion_erases_the_birth_date(session, user_client, user):
+    await user_client.delete("/me")
 
-    await session.refresh(account.user)
-    assert account.user.birth_date is None
+    await session.refresh(user)
+    assert user.birth_date is None
 
 
 async def test_deletion_removes_photos_tracks_and_proofs(settings, account):

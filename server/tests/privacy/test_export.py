@@ -30,10 +30,10 @@ async def test_export_holds_the_account_with_its_badges(account):
     assert (exported_account["email"], len(exported_account["badges"])) == (account.user.email, 1)
 
 
-async def test_export_holds_private_band_fields(account):
-    [band] = (await get_records(account.client))["bands"]
+async def test_export_holds_private_band_fields(band_client, band):
+    [record] = (await get_records(band_client))["bands"]
 
-    assert (band["minFee"], band["homeLat"]) == ("300.00", 30.2672)
+    assert (record["minFee"], record["homeLat"]) == ("300.00", 30.2672)
 
 
 async def test_exported_track_url_serves_the_file(account):

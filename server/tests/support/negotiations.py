@@ -47,13 +47,14 @@ class Actor:
         return await self.client.post("/proposals", json=proposal | changes)
 
     async def sign_agreement(self, proposal_id=None):
-        agreement = await self.get_agreement()
-        body = {"proposalId": proposal_id or agreement["proposals"][-1]["id"]}
-        return await self.client.post(f"/agreements/{agreement['id']}/sign", json=body)
+        application = await self.get_application()
+        agreement_id = application["agreement"]["id"]
+        body = {"proposalId": proposal_id or application["latestProposal"]["id"]}
+        return await self.client.post(f"/agreements/{agreement_id}/sign", json=body)
 
     async def cancel_agreement(self, body=None):
-        agreement = await self.get_agreement()
-        return await self.client.post(f"/agreements/{agreement['id']}/cancel", json=body)
+        agreement_id = (await self.get_application())["agreement"]["id"]
+        return await self.client.post(f"/agreements/{agreement_id}/cancel", json=body)
 
     async def send_message(self, body, client_message_id=None):
         request = build_message_request(self.application, body, client_message_id)

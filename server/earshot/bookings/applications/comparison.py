@@ -17,8 +17,8 @@ from earshot.bookings.applications.schemas import (
     ComparedApplication,
     ComparisonColumn,
 )
-from earshot.bookings.locking import select_applications
 from earshot.bookings.models import Application, Slot
+from earshot.bookings.queries import select_applications
 from earshot.core.pagination import Page, PageRequest, SortColumn, fetch_page
 
 SORT_EXPRESSIONS: dict[ComparisonColumn, SortColumn] = {

@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from earshot.bookings.applications.responses import build_application_responses
 from earshot.bookings.applications.schemas import ApplicationResponse
 from earshot.bookings.applications.unanswered import build_unanswered_condition
-from earshot.bookings.locking import select_applications
 from earshot.bookings.models import OPEN_APPLICATION_STATES, Application, Slot
 from earshot.bookings.parties import build_party_condition
+from earshot.bookings.queries import select_applications
 from earshot.core.clock import get_current_time
 from earshot.core.pagination import Page, PageRequest, fetch_page
 

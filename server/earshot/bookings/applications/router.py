@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query
 
 from earshot.accounts.dependencies import CurrentUser
 from earshot.bookings import locking
+from earshot.bookings import queries as booking_queries
 from earshot.bookings.applications import queries, service
 from earshot.bookings.applications.comparison import ComparisonOrder, compare_applications
 from earshot.bookings.applications.responses import build_application_response
@@ -57,7 +58,7 @@ async def list_slot_applications(
     sort: ComparisonColumn = ComparisonColumn.RIDER_MATCH,
     descending: bool = True,
 ) -> Page[ComparedApplication]:
-    slot = await locking.get_published_slot(session, slot_id, user.id)
+    slot = await booking_queries.get_published_slot(session, slot_id, user.id)
     return await compare_applications(session, slot, ComparisonOrder(sort, descending), page)
 
 
@@ -65,7 +66,7 @@ async def list_slot_applications(
 async def get_application(
     application_id: UUID, user: CurrentUser, session: DatabaseSession
 ) -> ApplicationResponse:
-    application = await locking.get_application(session, application_id, user.id)
+    application = await booking_queries.get_application(session, application_id, user.id)
     return await build_application_response(session, application, user.id)
 
 

@@ -17,9 +17,10 @@ from earshot.bookings.applications.errors import (
     OwnVenueError,
 )
 from earshot.bookings.applications.schemas import ApplicationCreate
-from earshot.bookings.locking import get_slot, lock_booking_rows
+from earshot.bookings.locking import lock_booking_rows
 from earshot.bookings.models import Application, ApplicationState, ClosureReason, Slot
 from earshot.bookings.offers.matching import select_slots_in_reach
+from earshot.bookings.queries import get_slot
 from earshot.core.errors import ForbiddenError
 from earshot.core.money import format_fee
 from earshot.notifications.models import NotificationType

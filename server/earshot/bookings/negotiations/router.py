@@ -8,7 +8,6 @@ from earshot.bookings.agreements.responses import build_proposal_response
 from earshot.bookings.agreements.schemas import ProposalResponse
 from earshot.bookings.applications.responses import build_application_response
 from earshot.bookings.applications.schemas import ApplicationResponse
-from earshot.bookings.locking import get_application
 from earshot.bookings.negotiations import proposals, read_positions, timeline
 from earshot.bookings.negotiations.schemas import (
     MessageResponse,
@@ -17,6 +16,7 @@ from earshot.bookings.negotiations.schemas import (
     SequenceNumber,
     TimelineEntry,
 )
+from earshot.bookings.queries import get_application
 from earshot.core.database import DatabaseSession
 from earshot.core.pagination import Page, PageQuery
 

@@ -7,9 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.blocks import build_unblocked_condition
 from earshot.accounts.models import User, UserState
-from earshot.bookings.locking import get_application
 from earshot.bookings.models import Application
 from earshot.bookings.negotiations.errors import PartyUnavailableError
+from earshot.bookings.queries import get_application
 from earshot.core.database import lock_rows
 
 

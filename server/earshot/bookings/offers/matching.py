@@ -19,8 +19,8 @@ from sqlalchemy import (
 from earshot.accounts.blocks import UserIdOperand, build_unblocked_condition
 from earshot.accounts.models import Role, User, UserState
 from earshot.bands.models import Band
-from earshot.bookings.locking import select_slots
 from earshot.bookings.models import IS_SLOT_UNFILLED, Slot
+from earshot.bookings.queries import select_slots
 from earshot.core.clock import get_current_time
 from earshot.core.field_types import MAX_RADIUS_KM
 from earshot.core.geography import Point, build_bounding_box_condition, build_distance_expression

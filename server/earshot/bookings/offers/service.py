@@ -10,10 +10,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band
-from earshot.bookings.locking import get_slot, select_slots
 from earshot.bookings.models import Application, DeclinedOffer, Slot
 from earshot.bookings.offers.matching import select_offers
 from earshot.bookings.offers.schemas import Offer, OfferPage, SameDayGig
+from earshot.bookings.queries import get_slot, select_slots
 from earshot.bookings.slots.schemas import SlotResponse
 from earshot.core.local_time import convert_to_local_time
 from earshot.core.pagination import PageRequest, fetch_page

@@ -1,7 +1,7 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from earshot.bookings.locking import select_slots
 from earshot.bookings.models import IS_SLOT_UNFILLED, Slot
+from earshot.bookings.queries import select_slots
 from earshot.bookings.transitions import expire_slot
 from earshot.core.clock import get_current_time
 

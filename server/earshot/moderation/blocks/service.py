@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.models import Block, ProfileType, User
 from earshot.bands.service import get_public_band
-from earshot.bookings.locking import get_application
+from earshot.bookings.queries import get_application
 from earshot.core.errors import NotFoundError
 from earshot.core.pagination import Page, PageRequest, fetch_page
 from earshot.core.rate_limits import RateLimit, consume_rate_limit

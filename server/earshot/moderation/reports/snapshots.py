@@ -8,10 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band, Track
 from earshot.bands.service import get_public_band
-from earshot.bookings.locking import get_application
 from earshot.bookings.models import Application
 from earshot.bookings.negotiation_models import Message
 from earshot.bookings.parties import build_party_condition
+from earshot.bookings.queries import get_application
 from earshot.core.errors import NotFoundError
 from earshot.gigs.lifecycle import describe_gig
 from earshot.gigs.queries import get_gig

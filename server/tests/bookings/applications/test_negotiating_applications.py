@@ -9,29 +9,27 @@ async def count_unanswered(client):
     return len(await list_items(client, "/applications", unansweredOnly=True))
 
 
-async def test_rejection_cancels_the_pending_agreement(venue_client, application, negotiation):
-    response = await post_application_action(venue_client, application, "reject")
+async def test_rejection_cancels_the_pending_agreement(negotiation):
+    response = await negotiation.venue_actor.post_action("reject")
 
     agreement = response.json()["agreement"]
     assert (agreement["state"], agreement["cancelledBy"]) == ("cancelled", None)
 
 
-async def test_closing_the_last_negotiation_returns_the_slot_to_open(
-    band_client, application, negotiation
-):
-    response = await post_application_action(band_client, application, "withdraw")
+async def test_closing_the_last_negotiation_returns_the_slot_to_open(negotiation):
+    response = await negotiation.band_actor.post_action("withdraw")
 
     assert response.json()["slot"]["state"] == "open"
 
 
 async def test_slot_stays_negotiating_while_another_negotiation_runs(
-    session, venue_client, slot, application, negotiation
+    session, venue_client, slot, negotiation
 ):
     other_band = await create_band(session, await create_user(session))
     other_application = await create_application(session, slot, other_band)
     await post_application_action(venue_client, other_application, "negotiate")
 
-    response = await post_application_action(venue_client, application, "reject")
+    response = await negotiation.venue_actor.post_action("reject")
 
     assert response.json()["slot"]["state"] == "negotiating"
 
