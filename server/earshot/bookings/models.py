@@ -62,6 +62,7 @@ class Slot(Base):
     __tablename__ = "slots"
     __table_args__ = (
         Index(None, "venue_id", "starts_at"),
+        Index(None, "starts_at", postgresql_where=text("state IN ('open', 'negotiating')")),
         Index(
             "ix_slots_unfilled",
             "venue_id",

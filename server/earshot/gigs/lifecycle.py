@@ -6,10 +6,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from earshot.bands.models import Band, Follow
 from earshot.core.database import lock_rows
 from earshot.core.local_time import format_local_time
-from earshot.gigs.models import Gig, GigState, Plan
+from earshot.gigs.models import IS_GIG_SCHEDULED, Gig, GigState, Plan
 from earshot.gigs.timing import build_ended_condition
 from earshot.notifications.models import NotificationType
 from earshot.notifications.service import NotificationContent, notify_users
+
+# PostgreSQL overestimates the ended gigs, and without a limit it would scan the whole table.
+COMPLETION_BATCH_SIZE = 2000
 
 
 def describe_gig(gig: Gig) -> str:
@@ -73,7 +76,9 @@ async def complete_ended_gigs(session: AsyncSession) -> None:
     # SKIP LOCKED prevents a deadlock with a request. The next run completes a skipped gig.
     ended_gig_ids = (
         select(Gig.id)
-        .where(Gig.state == GigState.SCHEDULED, build_ended_condition(Gig.starts_at))
+        .where(IS_GIG_SCHEDULED, build_ended_condition(Gig.starts_at))
+        .order_by(Gig.starts_at)
+        .limit(COMPLETION_BATCH_SIZE)
         .with_for_update(key_share=True, skip_locked=True)
     )
     await session.execute(

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from earshot.bands.models import Band
@@ -35,6 +35,7 @@ class Gig(Base):
             postgresql_include=["style", "id"],
             postgresql_where=text("state = 'scheduled'"),
         ),
+        Index(None, "starts_at", postgresql_where=text("state = 'scheduled'")),
         Index(None, "band_id", "starts_at"),
         Index(None, "venue_id", "starts_at"),
     )
@@ -59,6 +60,10 @@ class Gig(Base):
 
     band: Mapped[Band] = relationship(lazy="raise")
     venue: Mapped[Venue | None] = relationship(lazy="raise")
+
+
+# The state is a SQL literal, so that prepared plans can use the partial indexes.
+IS_GIG_SCHEDULED = Gig.state == literal_column("'scheduled'")
 
 
 class Plan(Base):

@@ -12,7 +12,6 @@ from sqlalchemy import (
     bindparam,
     cast,
     func,
-    literal_column,
     select,
     true,
     tuple_,
@@ -27,7 +26,7 @@ from earshot.core.geography import (
     calculate_bounding_box,
 )
 from earshot.core.pagination import decode_cursor
-from earshot.gigs.models import Gig
+from earshot.gigs.models import IS_GIG_SCHEDULED, Gig
 from earshot.gigs.queries import select_gig_summaries
 from earshot.gigs.schemas import GigFilters, GigSearch
 from earshot.gigs.time_windows import TimeWindow
@@ -36,8 +35,7 @@ from earshot.styles.models import StyleId
 # An exclusion, because the usual search has every style and an empty array costs nothing.
 EXCLUDED_STYLES = all_(bindparam("excluded_styles", type_=ARRAY(Text)))
 AREA_AND_TIME_CONDITIONS = (
-    # A literal, so that the generic plan of a prepared statement can use the partial index.
-    Gig.state == literal_column("'scheduled'"),
+    IS_GIG_SCHEDULED,
     Gig.lat.between(bindparam("south"), bindparam("north")),
     Gig.lng.between(bindparam("west"), bindparam("east")),
     Gig.starts_at >= bindparam("starts_from"),

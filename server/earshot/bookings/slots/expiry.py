@@ -13,6 +13,7 @@ async def expire_slots(session: AsyncSession) -> None:
     slots = await session.scalars(
         select_slots()
         .where(IS_SLOT_UNFILLED, Slot.starts_at <= get_current_time())
+        .order_by(Slot.starts_at)
         .limit(EXPIRY_BATCH_SIZE)
         .with_for_update(key_share=True, of=Slot, skip_locked=True)
     )
