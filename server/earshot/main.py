@@ -60,6 +60,7 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     ]
     with suppress(TimeoutError):
         await asyncio.wait_for(dispatcher.first_listen_event.wait(), LIFESPAN_TIMEOUT_SECONDS)
+    gc.collect()
     # Otherwise each full collection scans every imported object, and pauses for about 100 ms.
     gc.freeze()
     try:

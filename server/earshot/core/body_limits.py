@@ -20,6 +20,9 @@ class BodyLimitMiddleware:
         self._app = RequestBodyLimitMiddleware(app, MAX_JSON_BODY_KB * 1024)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self._app(scope, receive, send)
+            return
         is_response_replaced = False
 
         async def send_or_replace(message: Message) -> None:

@@ -35,6 +35,9 @@ class RequestLogMiddleware:
         self._app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self._app(scope, receive, send)
+            return
         start_time = time.perf_counter()
 
         async def send_and_log(message: Message) -> None:

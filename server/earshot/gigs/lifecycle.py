@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from earshot.bands.models import Band, Follow
 from earshot.core.database import lock_rows
 from earshot.core.local_time import format_local_time
+from earshot.core.pagination import build_literal_limit
 from earshot.gigs.models import IS_GIG_SCHEDULED, Gig, GigState, Plan
 from earshot.gigs.timing import build_ended_condition
 from earshot.notifications.models import NotificationType
@@ -78,7 +79,7 @@ async def complete_ended_gigs(session: AsyncSession) -> None:
         select(Gig.id)
         .where(IS_GIG_SCHEDULED, build_ended_condition(Gig.starts_at))
         .order_by(Gig.starts_at)
-        .limit(COMPLETION_BATCH_SIZE)
+        .limit(build_literal_limit(COMPLETION_BATCH_SIZE))
         .with_for_update(key_share=True, skip_locked=True)
     )
     await session.execute(

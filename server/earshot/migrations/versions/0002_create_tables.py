@@ -480,6 +480,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_slots_publisher_id"), "slots", ["publisher_id"], unique=False)
     op.create_index(
+        op.f("ix_slots_starts_at"),
+        "slots",
+        ["starts_at"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('open', 'negotiating')"),
+    )
+    op.create_index(
         "ix_slots_unfilled",
         "slots",
         ["venue_id", "apply_by"],
@@ -802,6 +809,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'scheduled'"),
     )
     op.create_index(
+        op.f("ix_gigs_starts_at"),
+        "gigs",
+        ["starts_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'scheduled'"),
+    )
+    op.create_index(
         op.f("ix_gigs_venue_id_starts_at"), "gigs", ["venue_id", "starts_at"], unique=False
     )
     op.create_table(
@@ -869,6 +883,11 @@ def downgrade() -> None:
     op.drop_table("signatures")
     op.drop_index(op.f("ix_gigs_venue_id_starts_at"), table_name="gigs")
     op.drop_index(
+        op.f("ix_gigs_starts_at"),
+        table_name="gigs",
+        postgresql_where=sa.text("state = 'scheduled'"),
+    )
+    op.drop_index(
         "ix_gigs_search",
         table_name="gigs",
         postgresql_include=["style", "id"],
@@ -919,6 +938,11 @@ def downgrade() -> None:
         "ix_slots_unfilled",
         table_name="slots",
         postgresql_include=["id", "publisher_id", "starts_at", "styles", "fee_offered", "currency"],
+        postgresql_where=sa.text("state IN ('open', 'negotiating')"),
+    )
+    op.drop_index(
+        op.f("ix_slots_starts_at"),
+        table_name="slots",
         postgresql_where=sa.text("state IN ('open', 'negotiating')"),
     )
     op.drop_index(op.f("ix_slots_publisher_id"), table_name="slots")
