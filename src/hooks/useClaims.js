@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useAdapters } from "../adapters/AdapterContext";
 import * as claimApi from "../services/claimApi";
+import { showToast } from "../stores/toastStore";
 import usePagedQuery from "./usePagedQuery";
 import useUpload from "./useUpload";
 
@@ -14,7 +15,10 @@ export function useClaimUpload(venueId) {
 }
 
 export function useWithdrawClaimMutation() {
-  return useMutation({ mutationFn: claimApi.withdrawClaim });
+  return useMutation({
+    mutationFn: claimApi.withdrawClaim,
+    onSuccess: () => showToast("Claim withdrawn"),
+  });
 }
 
 export function useModerationClaimsQuery(state) {
@@ -25,7 +29,10 @@ export function useModerationClaimsQuery(state) {
 }
 
 export function useApproveClaimMutation() {
-  return useMutation({ mutationFn: claimApi.approveClaim });
+  return useMutation({
+    mutationFn: claimApi.approveClaim,
+    onSuccess: () => showToast("Claim approved"),
+  });
 }
 
 export function useRejectClaimMutation() {

@@ -3,6 +3,7 @@ import { getOwnedBand } from "../services/bandApi";
 import { getGig } from "../services/gigApi";
 import * as listingApi from "../services/listingApi";
 import { getVenue } from "../services/venueApi";
+import { showToast } from "../stores/toastStore";
 import { GIG_LISTS_KEY } from "./useGigs";
 import usePagedQuery from "./usePagedQuery";
 
@@ -43,5 +44,6 @@ export function useSaveGigMutation({ bandId, gigId }) {
 export function useCancelGigMutation(action) {
   return useMutation({
     mutationFn: action === "remove" ? listingApi.removeGig : listingApi.cancelGig,
+    onSuccess: () => showToast(action === "remove" ? "Gig removed" : "Gig cancelled"),
   });
 }

@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import * as reportApi from "../services/reportApi";
+import { showToast } from "../stores/toastStore";
 import usePagedQuery from "./usePagedQuery";
 
 const REPORTS_KEY = ["moderationReports"];
@@ -19,7 +20,10 @@ export function useModerationReportsQuery(state) {
 }
 
 export function useDismissReportMutation() {
-  return useMutation({ mutationFn: reportApi.dismissReport });
+  return useMutation({
+    mutationFn: reportApi.dismissReport,
+    onSuccess: () => showToast("Report dismissed"),
+  });
 }
 
 export function useUpholdReportMutation() {
@@ -34,5 +38,8 @@ export function useSuspensionsQuery() {
 }
 
 export function useLiftSuspensionMutation() {
-  return useMutation({ mutationFn: reportApi.liftSuspension });
+  return useMutation({
+    mutationFn: reportApi.liftSuspension,
+    onSuccess: () => showToast("Suspension lifted"),
+  });
 }

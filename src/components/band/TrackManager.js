@@ -8,8 +8,8 @@ import { pickAudio } from "../../services/filePickers";
 import FieldFrame from "../form/FieldFrame";
 import TrackRow from "../player/TrackRow";
 import Card from "../ui/Card";
-import Dialog from "../ui/Dialog";
 import IconButton from "../ui/IconButton";
+import MutationDialog from "../ui/MutationDialog";
 import Notice from "../ui/Notice";
 import UploadTile from "../upload/UploadTile";
 import TrackUploadSheet from "./TrackUploadSheet";
@@ -81,16 +81,17 @@ export default function TrackManager({ band }) {
 function DeleteTrackDialog({ track, onClose }) {
   const deleteTrack = useDeleteTrackMutation();
   return (
-    <Dialog
+    <MutationDialog
       icon={Trash}
       tone="danger"
       title="Delete this track?"
       message={`“${track.title}” leaves your profile and the radio for good.`}
       confirmLabel="Delete track"
       cancelLabel="Keep it"
-      isBusy={deleteTrack.isPending}
-      onConfirm={() => deleteTrack.mutate(track, { onSuccess: onClose })}
-      onCancel={onClose}
+      mutation={deleteTrack}
+      variables={track}
+
+      onClose={onClose}
     />
   );
 }

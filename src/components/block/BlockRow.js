@@ -2,13 +2,13 @@ import Ban from "lucide-react-native/icons/ban";
 import { useState } from "react";
 import { useBlockMutation, useBlockStatusQuery } from "../../hooks/useBlocks";
 import DetailRow from "../ui/DetailRow";
-import Dialog from "../ui/Dialog";
+import MutationDialog from "../ui/MutationDialog";
 import UnblockButton from "./UnblockButton";
 
 /** @param {{target: import("../../lib/apiTypes").BlockTarget, name: string}} props */
 export default function BlockRow({ target, name, onChange }) {
   const block = useBlockStatusQuery(target).data?.block;
-  const blocking = useBlockMutation();
+  const createBlock = useBlockMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (block) {
@@ -28,15 +28,16 @@ export default function BlockRow({ target, name, onChange }) {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Dialog
+        <MutationDialog
           icon={Ban}
           tone="danger"
           title={`Block ${name}?`}
           message="Messages, offers and applications stop in both directions. Signed agreements still stand, and you'll hear if one is cancelled. We won't notify them."
           confirmLabel="Block them"
-          isBusy={blocking.isPending}
-          onConfirm={() => blocking.mutate(target, { onSuccess: onChange })}
-          onCancel={() => setIsConfirming(false)}
+          mutation={createBlock}
+          variables={target}
+          onSuccess={onChange}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

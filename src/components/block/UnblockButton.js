@@ -2,13 +2,13 @@ import { useUnblockMutation } from "../../hooks/useBlocks";
 import TextButton from "../ui/TextButton";
 
 export default function UnblockButton({ block, onSuccess }) {
-  const unblocking = useUnblockMutation();
+  const deleteBlock = useUnblockMutation();
   return (
     <TextButton
       label="Unblock"
       aria-label={`Unblock ${block.label}`}
-      disabled={unblocking.isPending}
-      onPress={() => unblocking.mutate(block, { onSuccess })}
+      disabled={deleteBlock.isPending}
+      onPress={() => deleteBlock.mutate(block, { onSuccess })}
     />
   );
 }

@@ -14,17 +14,17 @@ import Touchable from "../ui/Touchable";
 
 /** Opens a claim's proof in the phone's viewer. A photo also shows inline, unless `isCompact`. */
 export default function ProofPreview({ claim, isCompact = false }) {
-  const opening = useOpenProofMutation();
+  const openProof = useOpenProofMutation();
   if (!claim.proofUrl) return <IconLabel icon={FileX} label="The proof has been deleted." />;
 
   const isPhoto = claim.proofMediaType.startsWith("image/");
   return (
     <Touchable
       aria-label="Open proof"
-      aria-busy={opening.isPending}
-      disabled={opening.isPending}
+      aria-busy={openProof.isPending}
+      disabled={openProof.isPending}
       style={styles.frame}
-      onPress={() => opening.mutate(claim)}
+      onPress={() => openProof.mutate(claim)}
     >
       {isPhoto && !isCompact && <ProofPhoto proofUrl={claim.proofUrl} />}
       <View style={styles.caption}>
@@ -34,7 +34,7 @@ export default function ProofPreview({ claim, isCompact = false }) {
           title="Proof"
           subtitle={isPhoto ? "Photo" : "PDF document"}
         >
-          {opening.isPending ? (
+          {openProof.isPending ? (
             <ActivityIndicator color={colors.primary} />
           ) : (
             <Text variant="label" color={colors.primary}>

@@ -14,10 +14,10 @@ const COMMON_REASONS = {
 };
 
 export default function RejectClaimSheet({ claim, onClose }) {
-  const rejection = useRejectClaimMutation();
+  const rejectClaim = useRejectClaimMutation();
   const form = useApiForm({
     defaultValues: { reason: "" },
-    onSubmit: ({ reason }) => rejection.mutateAsync({ claimId: claim.id, reason }),
+    onSubmit: ({ reason }) => rejectClaim.mutateAsync({ claimId: claim.id, reason }),
     onSuccess() {
       showToast("Claim rejected");
       onClose();

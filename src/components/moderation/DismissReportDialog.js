@@ -1,21 +1,20 @@
 import FlagOff from "lucide-react-native/icons/flag-off";
 import { useDismissReportMutation } from "../../hooks/useReports";
-import { showToast } from "../../stores/toastStore";
-import Dialog from "../ui/Dialog";
+import MutationDialog from "../ui/MutationDialog";
 
 export default function DismissReportDialog({ report, onClose }) {
-  const dismissal = useDismissReportMutation();
-  const callbacks = { onSuccess: () => showToast("Report dismissed"), onSettled: onClose };
+  const dismissReport = useDismissReportMutation();
   return (
-    <Dialog
+    <MutationDialog
       icon={FlagOff}
       tone="info"
       title="Dismiss this report?"
       message={`The ${report.targetType} stays as it is, and nobody is notified.`}
       confirmLabel="Dismiss report"
-      isBusy={dismissal.isPending}
-      onConfirm={() => dismissal.mutate(report.id, callbacks)}
-      onCancel={onClose}
+      mutation={dismissReport}
+      variables={report.id}
+
+      onClose={onClose}
     />
   );
 }

@@ -8,10 +8,10 @@ import ToggleRow from "../ui/ToggleRow";
 import { MODERATION_ACTIONS } from "./moderationActions";
 
 export default function UpholdReportSheet({ report, onClose }) {
-  const decision = useUpholdReportMutation();
+  const upholdReport = useUpholdReportMutation();
   const form = useApiForm({
     defaultValues: { actions: [] },
-    onSubmit: ({ actions }) => decision.mutateAsync({ reportId: report.id, actions }),
+    onSubmit: ({ actions }) => upholdReport.mutateAsync({ reportId: report.id, actions }),
     onSuccess() {
       showToast("Report upheld");
       onClose();

@@ -15,10 +15,10 @@ function validateNote(note, { reason }) {
 
 /** @param {{targetType: import("../../lib/apiTypes").ReportTargetType, target: {id: string, name: string}}} props */
 export default function ReportSheet({ targetType, target, onClose, onSent = onClose }) {
-  const submission = useSubmitReportMutation();
+  const submitReport = useSubmitReportMutation();
   const form = useApiForm({
     defaultValues: { reason: "", note: "" },
-    onSubmit: (values) => submission.mutateAsync({ ...values, targetType, targetId: target.id }),
+    onSubmit: (values) => submitReport.mutateAsync({ ...values, targetType, targetId: target.id }),
     onSuccess() {
       showToast("Report sent. A moderator will look at it.");
       onSent();

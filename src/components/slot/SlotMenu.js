@@ -7,8 +7,8 @@ import { useState } from "react";
 import { useWithdrawSlotMutation } from "../../hooks/useSlots";
 import { formatLocalDateTime } from "../../utils/dateFormats";
 import DetailRow from "../ui/DetailRow";
-import Dialog from "../ui/Dialog";
 import IconButton from "../ui/IconButton";
+import MutationDialog from "../ui/MutationDialog";
 import Sheet from "../ui/Sheet";
 
 export default function SlotMenu({ slot }) {
@@ -53,16 +53,17 @@ function SlotMenuSheet({ slot, onClose }) {
         />
       )}
       {isConfirming && (
-        <Dialog
+        <MutationDialog
           icon={CalendarX}
           tone="danger"
           title="Withdraw this slot?"
           message="Its applications and negotiations close, and those bands are told."
           confirmLabel="Withdraw"
           cancelLabel="Keep it"
-          isBusy={withdrawSlot.isPending}
-          onConfirm={() => withdrawSlot.mutate(id, { onSuccess: onClose })}
-          onCancel={() => setIsConfirming(false)}
+          mutation={withdrawSlot}
+          variables={id}
+          onSuccess={onClose}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Sheet>

@@ -8,7 +8,7 @@ import { resolveApiUrl } from "../../lib/apiClient";
 import { pickPhoto } from "../../services/filePickers";
 import { showToast } from "../../stores/toastStore";
 import FieldFrame from "../form/FieldFrame";
-import Dialog from "../ui/Dialog";
+import MutationDialog from "../ui/MutationDialog";
 import UploadTile from "./UploadTile";
 
 /** The photo of a saved band or venue. Changes apply at once, not when the form is submitted. */
@@ -16,10 +16,7 @@ export default function PhotoField({ photoUrl, uploadPhoto, deletePhoto }) {
   const upload = useUpload(uploadPhoto);
   const [errorMessage, setErrorMessage] = useState(null);
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({
-    mutationFn: () => deletePhoto(),
-    onSuccess: () => setIsConfirming(false),
-  });
+  const removePhoto = useMutation({ mutationFn: () => deletePhoto() });
 
   async function replacePhoto() {
     setErrorMessage(null);
@@ -51,16 +48,16 @@ export default function PhotoField({ photoUrl, uploadPhoto, deletePhoto }) {
         onRemove={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Dialog
+        <MutationDialog
           icon={Trash}
           tone="danger"
           title="Remove this photo?"
           message="A generated poster takes its place."
           confirmLabel="Remove"
           cancelLabel="Keep it"
-          isBusy={deletion.isPending}
-          onConfirm={() => deletion.mutate()}
-          onCancel={() => setIsConfirming(false)}
+          mutation={removePhoto}
+
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </FieldFrame>

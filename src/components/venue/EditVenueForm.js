@@ -10,10 +10,10 @@ import VenueFields from "./VenueFields";
 
 export default function EditVenueForm({ venue }) {
   const navigation = useNavigation();
-  const update = useSaveVenueMutation(venue.id);
+  const saveVenue = useSaveVenueMutation(venue.id);
   const form = useApiForm({
     defaultValues: buildVenueValues(venue),
-    onSubmit: (values) => update.mutateAsync(buildVenueRequest(values)),
+    onSubmit: (values) => saveVenue.mutateAsync(buildVenueRequest(values)),
     onSuccess() {
       showToast("Venue saved");
       navigation.goBack();

@@ -11,8 +11,8 @@ import VenueFields from "./VenueFields";
 
 export default function NewVenueForm({ initialName }) {
   const navigation = useNavigation();
-  const namesakeSearch = useFindNamesakesMutation();
-  const creation = useSaveVenueMutation();
+  const findNamesakes = useFindNamesakesMutation();
+  const saveVenue = useSaveVenueMutation();
   const [namesakes, setNamesakes] = useState([]);
   const isWarningOpen = namesakes.length > 0;
 
@@ -22,7 +22,7 @@ export default function NewVenueForm({ initialName }) {
       const request = buildVenueRequest(values);
       // A submit from the open warning confirms that the venue is a different one.
       if (!isWarningOpen) await requireNoNamesakes(request);
-      return creation.mutateAsync(request);
+      return saveVenue.mutateAsync(request);
     },
     onSuccess(venue) {
       showToast("Venue added");
@@ -31,7 +31,7 @@ export default function NewVenueForm({ initialName }) {
   });
 
   async function requireNoNamesakes(request) {
-    const { items } = await namesakeSearch.mutateAsync(request);
+    const { items } = await findNamesakes.mutateAsync(request);
     if (items.length === 0) return;
     setNamesakes(items);
     throw new ApiError({

@@ -8,7 +8,7 @@ import StatementCard from "../../components/account/StatementCard";
 import Button from "../../components/ui/Button";
 import Card from "../../components/ui/Card";
 import ConnectivityBanner from "../../components/ui/ConnectivityBanner";
-import Dialog from "../../components/ui/Dialog";
+import MutationDialog from "../../components/ui/MutationDialog";
 import Screen from "../../components/ui/Screen";
 import ScreenFooter from "../../components/ui/ScreenFooter";
 import ScreenHeader from "../../components/ui/ScreenHeader";
@@ -47,7 +47,7 @@ const CONSEQUENCES = [
 export default function DeleteAccountScreen({ navigation }) {
   const { data: user } = useCurrentUserQuery();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useDeleteAccountMutation({
+  const deleteAccount = useDeleteAccountMutation({
     onSuccess() {
       navigation.popTo("Tabs", { screen: "Map" });
       showToast("Your account has been deleted");
@@ -70,16 +70,16 @@ export default function DeleteAccountScreen({ navigation }) {
         <Button label="Delete my account" variant="danger" onPress={() => setIsConfirming(true)} />
       </ScreenFooter>
       {isConfirming && (
-        <Dialog
+        <MutationDialog
           icon={Trash}
           tone="danger"
           title="Delete your account?"
           message="Your data is erased and your bookings are cancelled at once. This can't be undone."
           confirmLabel="Delete for good"
           cancelLabel="Keep my account"
-          isBusy={deletion.isPending}
-          onConfirm={() => deletion.mutate()}
-          onCancel={() => setIsConfirming(false)}
+          mutation={deleteAccount}
+
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Screen>
