@@ -11,10 +11,8 @@ import TabNavigator from "./TabNavigator";
 import accountScreens from "./screenGroups/accountScreens";
 import audienceScreens from "./screenGroups/audienceScreens";
 import bandScreens from "./screenGroups/bandScreens";
-import gigScreens from "./screenGroups/gigScreens";
-import negotiationScreens from "./screenGroups/negotiationScreens";
-import notificationScreens from "./screenGroups/notificationScreens";
-import slotScreens from "./screenGroups/slotScreens";
+import bookingScreens from "./screenGroups/bookingScreens";
+import moderationScreens from "./screenGroups/moderationScreens";
 import venueScreens from "./screenGroups/venueScreens";
 
 const Stack = createNativeStackNavigator();
@@ -26,10 +24,8 @@ const SCREENS = [
   ...accountScreens,
   ...audienceScreens,
   ...bandScreens,
-  ...gigScreens,
-  ...negotiationScreens,
-  ...notificationScreens,
-  ...slotScreens,
+  ...bookingScreens,
+  ...moderationScreens,
   ...venueScreens,
 ];
 

@@ -1,11 +1,11 @@
 import AboutScreen from "../../screens/stack/AboutScreen";
 import BlockedProfilesScreen from "../../screens/stack/BlockedProfilesScreen";
 import DeleteAccountScreen from "../../screens/stack/DeleteAccountScreen";
-import ModerationReportsScreen from "../../screens/stack/ModerationReportsScreen";
-import ModerationSuspensionsScreen from "../../screens/stack/ModerationSuspensionsScreen";
+import InboxScreen from "../../screens/stack/InboxScreen";
 import SettingsScreen from "../../screens/stack/SettingsScreen";
 
 export default [
+  { name: "Inbox", component: InboxScreen, path: "inbox", isPrivate: true },
   { name: "Settings", component: SettingsScreen, path: "settings" },
   { name: "About", component: AboutScreen, path: "about" },
   {
@@ -18,18 +18,6 @@ export default [
     name: "DeleteAccount",
     component: DeleteAccountScreen,
     path: "settings/delete-account",
-    isPrivate: true,
-  },
-  {
-    name: "ModerationReports",
-    component: ModerationReportsScreen,
-    path: "moderation/reports",
-    isPrivate: true,
-  },
-  {
-    name: "ModerationSuspensions",
-    component: ModerationSuspensionsScreen,
-    path: "moderation/suspensions",
     isPrivate: true,
   },
 ];

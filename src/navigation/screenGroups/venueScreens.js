@@ -1,5 +1,3 @@
-import GigEditorScreen from "../../screens/stack/GigEditorScreen";
-import ModerationClaimsScreen from "../../screens/stack/ModerationClaimsScreen";
 import VenueClaimScreen from "../../screens/stack/VenueClaimScreen";
 import VenueEditorScreen from "../../screens/stack/VenueEditorScreen";
 import VenueProfileScreen from "../../screens/stack/VenueProfileScreen";
@@ -18,18 +16,6 @@ export default [
     name: "VenueClaim",
     component: VenueClaimScreen,
     path: "venues/:venueId/claim",
-    isPrivate: true,
-  },
-  {
-    name: "GigEditor",
-    component: GigEditorScreen,
-    path: "bands/:bandId/gig-editor/:gigId?",
-    isPrivate: true,
-  },
-  {
-    name: "ModerationClaims",
-    component: ModerationClaimsScreen,
-    path: "moderation/claims",
     isPrivate: true,
   },
 ];

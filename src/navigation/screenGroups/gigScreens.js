@@ -1,3 +1,0 @@
-import GigListScreen from "../../screens/stack/GigListScreen";
-
-export default [{ name: "GigList", component: GigListScreen }];
