@@ -24,6 +24,7 @@ module.exports = function createAppConfig() {
     platforms: ["ios", "android"],
     orientation: "portrait",
     userInterfaceStyle: "light",
+    updates: { enabled: false },
     icon: "./assets/icon.png",
     primaryColor: BRAND_COLOR,
     ios: { bundleIdentifier: "app.earshot.mobile", config: { usesNonExemptEncryption: false } },

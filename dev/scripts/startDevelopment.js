@@ -2,7 +2,12 @@
 const { parseArgs } = require("node:util");
 const logins = require("../demo/logins.json");
 const { runPhoneBundler, runPreviewBundler, waitForBundler } = require("./bundler");
-const prerequisites = require("./prerequisites");
+const {
+  findLocalNetworkHost,
+  requireAppPackages,
+  requireServerPackages,
+  selectPort,
+} = require("./prerequisites");
 const { runProcess, runScript, waitForResponse } = require("./processes");
 const { PYTHON_PATH, SERVER_DIRECTORY } = require("./serverPaths");
 
@@ -16,9 +21,9 @@ function runServerModule(moduleName, moduleArguments) {
 }
 
 async function selectAddresses(isPhone) {
-  const host = isPhone ? prerequisites.findLocalNetworkHost() : "localhost";
-  const apiPort = await prerequisites.selectPort("API_PORT", 8000);
-  const appPort = await prerequisites.selectPort("APP_PORT", 8081);
+  const host = isPhone ? findLocalNetworkHost() : "localhost";
+  const apiPort = await selectPort("API_PORT", 8000);
+  const appPort = await selectPort("APP_PORT", 8081);
   const apiUrl = `http://${host}:${apiPort}`;
   return { host, apiPort, appPort, apiUrl, appUrl: `http://${host}:${appPort}` };
 }
@@ -38,8 +43,8 @@ The DEV tab on the app's right edge signs in, shows emailed codes and moves the 
 
 async function startDevelopment() {
   const { phone: isPhone, reset: shouldReset } = parseArgs({ options: OPTIONS }).values;
-  prerequisites.requireAppPackages();
-  prerequisites.requireServerPackages();
+  requireAppPackages();
+  requireServerPackages();
   const addresses = await selectAddresses(isPhone);
   await runServerModule("dev.prepare", shouldReset ? ["--reset"] : []);
 

@@ -3,12 +3,19 @@ import apiClient from "../lib/apiClient";
 
 // The client is loaded with the globals of React Native, which has no MessageEvent.
 delete global.MessageEvent;
-const client = require("./realtimeClient");
+const {
+  connectRealtime,
+  disconnectRealtime,
+  PING_INTERVAL_MS,
+  RESPONSE_TIMEOUT_MS,
+  sendFrame,
+  subscribeToConnection,
+} = require("./realtimeClient");
 
 const MESSAGE_FRAME = { type: "message.send", body: "Hello" };
 
 async function connectClient(token = "token") {
-  client.connectRealtime(token);
+  connectRealtime(token);
   await jest.advanceTimersByTimeAsync(1);
 }
 
@@ -18,7 +25,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  client.disconnectRealtime();
+  disconnectRealtime();
   jest.useRealTimers();
 });
 
@@ -32,7 +39,7 @@ test("the token is in the first frame and not in the URL", async () => {
 test("a frame is sent once the server has accepted the token", async () => {
   await connectClient();
 
-  expect(client.sendFrame(MESSAGE_FRAME)).toBe(true);
+  expect(sendFrame(MESSAGE_FRAME)).toBe(true);
   expect(fakeSocketServer.sentFrames).toContainEqual(MESSAGE_FRAME);
 });
 
@@ -40,7 +47,7 @@ test("a frame is discarded before the server has accepted the token", async () =
   fakeSocketServer.isResponsive = false;
   await connectClient();
 
-  expect(client.sendFrame(MESSAGE_FRAME)).toBe(false);
+  expect(sendFrame(MESSAGE_FRAME)).toBe(false);
   expect(fakeSocketServer.sentFrames).not.toContainEqual(MESSAGE_FRAME);
 });
 
@@ -52,7 +59,7 @@ test("only a changed token replaces the connection", async () => {
 
 test("subscribers see an outage and the reconnection", async () => {
   const listener = jest.fn();
-  const unsubscribe = client.subscribeToConnection(listener);
+  const unsubscribe = subscribeToConnection(listener);
   await connectClient();
 
   fakeSocketServer.setAvailable(false);
@@ -83,7 +90,7 @@ test.each([
     await connectClient();
     fakeSocketServer.isResponsive = isResponsive;
 
-    await jest.advanceTimersByTimeAsync(client.PING_INTERVAL_MS + client.RESPONSE_TIMEOUT_MS + 10);
+    await jest.advanceTimersByTimeAsync(PING_INTERVAL_MS + RESPONSE_TIMEOUT_MS + 10);
 
     expect(fakeSocketServer.connectionUrls).toHaveLength(expectedConnectionCount);
   },
@@ -93,7 +100,7 @@ test("a disconnect during a backoff delay cancels the reconnection", async () =>
   await connectClient();
   fakeSocketServer.setAvailable(false);
 
-  client.disconnectRealtime();
+  disconnectRealtime();
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(fakeSocketServer.connectionUrls).toHaveLength(1);

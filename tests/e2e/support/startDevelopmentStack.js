@@ -5,7 +5,11 @@ const { tmpdir } = require("node:os");
 const path = require("node:path");
 const { createInterface } = require("node:readline");
 const getPort = require("get-port");
-const databases = require("../../support/node/testDatabases");
+const {
+  buildDatabaseUrl,
+  dropDatabase,
+  generateDatabaseName,
+} = require("../../support/node/testDatabases");
 
 function waitUntilRunning(child) {
   return new Promise((resolve, reject) => {
@@ -18,7 +22,7 @@ function waitUntilRunning(child) {
 
 /** Runs `npm run dev` on free ports and a new database. Returns the function that stops it. */
 module.exports = async function startDevelopmentStack() {
-  const databaseName = databases.generateDatabaseName();
+  const databaseName = generateDatabaseName();
   const uploadDirectory = await mkdtemp(path.join(tmpdir(), "earshot-uploads-"));
   const [apiPort, appPort] = [await getPort(), await getPort()];
   process.env.E2E_API_URL = `http://localhost:${apiPort}`;
@@ -30,7 +34,7 @@ module.exports = async function startDevelopmentStack() {
       ...process.env,
       API_PORT: apiPort,
       APP_PORT: appPort,
-      DATABASE_URL: databases.buildDatabaseUrl(databaseName),
+      DATABASE_URL: buildDatabaseUrl(databaseName),
       UPLOAD_DIRECTORY: uploadDirectory,
     },
   });
@@ -39,7 +43,7 @@ module.exports = async function startDevelopmentStack() {
   async function stopDevelopmentStack() {
     child.kill();
     await exitPromise;
-    await databases.dropDatabase(databaseName);
+    await dropDatabase(databaseName);
     await rm(uploadDirectory, { recursive: true });
   }
 

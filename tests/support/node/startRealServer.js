@@ -7,7 +7,13 @@ const path = require("node:path");
 const { createInterface } = require("node:readline");
 const { PYTHON_PATH, SERVER_DIRECTORY } = require("../../../dev/scripts/serverPaths");
 const startSmtpInbox = require("./startSmtpInbox");
-const databases = require("./testDatabases");
+const {
+  buildDatabaseUrl,
+  createMigratedDatabase,
+  dropDatabase,
+  runServerCommand,
+  runWithClient,
+} = require("./testDatabases");
 
 const UVICORN_ARGUMENTS =
   "-m uvicorn earshot.main:create_app --factory --port 0 --timeout-keep-alive 120".split(" ");
@@ -37,7 +43,7 @@ async function deleteUserData(client) {
 
 /** Starts the production server with its own database, upload directory and SMTP inbox. */
 module.exports = async function startRealServer() {
-  const databaseName = await databases.createMigratedDatabase();
+  const databaseName = await createMigratedDatabase();
   const uploadDirectory = await mkdtemp(path.join(tmpdir(), "earshot-uploads-"));
   const inbox = await startSmtpInbox();
   const serverProcess = spawn(PYTHON_PATH, UVICORN_ARGUMENTS, {
@@ -45,7 +51,7 @@ module.exports = async function startRealServer() {
     stdio: ["ignore", "pipe", "inherit"],
     env: {
       ...process.env,
-      DATABASE_URL: databases.buildDatabaseUrl(databaseName),
+      DATABASE_URL: buildDatabaseUrl(databaseName),
       JWT_SECRET: randomUUID(),
       UPLOAD_DIRECTORY: uploadDirectory,
       MAIL_FROM: "Earshot <hello@example.com>",
@@ -60,16 +66,15 @@ module.exports = async function startRealServer() {
   return {
     url: await waitForServerUrl(serverProcess),
     getEmails: inbox.getEmails,
-    runCommand: (...commandArguments) =>
-      databases.runServerCommand(databaseName, ...commandArguments),
+    runCommand: (...commandArguments) => runServerCommand(databaseName, ...commandArguments),
     executeSql: (statement, values) =>
-      databases.runWithClient(databaseName, (client) => client.query(statement, values)),
-    resetState: () => databases.runWithClient(databaseName, deleteUserData),
+      runWithClient(databaseName, (client) => client.query(statement, values)),
+    resetState: () => runWithClient(databaseName, deleteUserData),
     async stopServer() {
       serverProcess.kill("SIGKILL");
       await exitPromise;
       await inbox.stopInbox();
-      await databases.dropDatabase(databaseName);
+      await dropDatabase(databaseName);
       await rm(uploadDirectory, { recursive: true });
     },
   };
