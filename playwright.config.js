@@ -1,5 +1,5 @@
 const { defineConfig } = require("@playwright/test");
-const findChromium = require("./tests/e2e/support/findChromium");
+const findChromium = require("./tests/support/node/findChromium");
 
 module.exports = defineConfig({
   testDir: "tests/e2e",

@@ -50,6 +50,8 @@ async function startStubServer({ port = 0 } = {}) {
 
   return {
     url: `http://127.0.0.1:${server.address().port}`,
+    /** The session token that every sign-in returns. */
+    token: buildFixture("SessionResponse").token,
     buildFixture,
 
     /** `fields`, or the result of `fields(request)`, is merged over the route's fixture. */

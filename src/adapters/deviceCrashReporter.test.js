@@ -19,15 +19,21 @@ test("without an API key nothing is reported", () => {
   expect(Bugsnag.notify).not.toHaveBeenCalled();
 });
 
-test("with an API key errors are reported and delivery failures are not logged", () => {
-  process.env.EXPO_PUBLIC_BUGSNAG_API_KEY = "key";
-  const error = new Error("render failed");
+describe("with an API key", () => {
+  beforeEach(() => {
+    process.env.EXPO_PUBLIC_BUGSNAG_API_KEY = "key";
+    deviceCrashReporter.startReporting();
+  });
 
-  deviceCrashReporter.startReporting();
-  deviceCrashReporter.reportError(error);
+  test("an error is reported", () => {
+    const error = new Error("render failed");
 
-  expect(Bugsnag.start).toHaveBeenCalledWith(
-    expect.objectContaining({ apiKey: "key", logger: null }),
-  );
-  expect(Bugsnag.notify).toHaveBeenCalledWith(error);
+    deviceCrashReporter.reportError(error);
+
+    expect(Bugsnag.notify).toHaveBeenCalledWith(error);
+  });
+
+  test("delivery failures are not logged", () => {
+    expect(Bugsnag.start.mock.lastCall[0]).toMatchObject({ apiKey: "key", logger: null });
+  });
 });

@@ -1,7 +1,7 @@
 import { renderHook, waitFor } from "@testing-library/react-native";
 import * as Location from "expo-location";
+import createProviders from "../../tests/support/createProviders";
 import { useLocateUser, usePositionTracking, useUserPosition } from "../hooks/useUserPosition";
-import { AdapterContext } from "./AdapterContext";
 import deviceLocation from "./deviceLocation";
 
 jest.mock("expo-location", () => ({
@@ -18,8 +18,7 @@ const FRESH_FIX = { coords: { latitude: 30, longitude: -97, accuracy: 5 } };
 const CACHED_FIX = { coords: { latitude: 31, longitude: -98, accuracy: 80 } };
 
 function renderWithAdapters(useHook) {
-  const wrapper = ({ children }) => <AdapterContext value={ADAPTERS}>{children}</AdapterContext>;
-  return renderHook(useHook, { wrapper });
+  return renderHook(useHook, { wrapper: createProviders(ADAPTERS) });
 }
 
 function locateUser(options) {

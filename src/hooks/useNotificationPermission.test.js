@@ -1,12 +1,13 @@
 import { renderHook } from "@testing-library/react-native";
 import createFakePushService from "../../dev/fakes/createFakePushService";
-import { AdapterContext } from "../adapters/AdapterContext";
+import createProviders from "../../tests/support/createProviders";
 import { useAskNotificationPermission } from "./useNotificationPermission";
 
 function askPermission(pushService, reportError = jest.fn()) {
   const adapters = { pushService, crashReporter: { reportError } };
-  const wrapper = ({ children }) => <AdapterContext value={adapters}>{children}</AdapterContext>;
-  return renderHook(useAskNotificationPermission, { wrapper }).result.current();
+  return renderHook(useAskNotificationPermission, {
+    wrapper: createProviders(adapters),
+  }).result.current();
 }
 
 test("a declined prompt is not repeated", async () => {

@@ -1,5 +1,5 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
+import createProviders from "../../tests/support/createProviders";
 import useSaveProfileMutation from "./useSaveProfileMutation";
 
 function renderCreation() {
@@ -7,11 +7,8 @@ function renderCreation() {
     createProfile: jest.fn().mockResolvedValue({ id: "band-id" }),
     updateProfile: jest.fn().mockResolvedValue({ id: "band-id" }),
   };
-  const client = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
   const { result } = renderHook(() => useSaveProfileMutation(undefined, api), {
-    wrapper: ({ children }) => (
-      <QueryClientProvider client={client}>{children}</QueryClientProvider>
-    ),
+    wrapper: createProviders(),
   });
 
   async function saveProfile(fields, expectedStatus) {

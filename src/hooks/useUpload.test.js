@@ -1,12 +1,7 @@
-import { QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 import { CanceledError } from "axios";
-import queryClient from "../lib/queryClient";
+import createProviders from "../../tests/support/createProviders";
 import useUpload from "./useUpload";
-
-function QueryProvider({ children }) {
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
-}
 
 /** Reports 40% and then stays pending until `signal` aborts. */
 function sendStalledUpload(file, { onProgress, signal }) {
@@ -17,7 +12,7 @@ function sendStalledUpload(file, { onProgress, signal }) {
 }
 
 async function startStalledUpload() {
-  const { result } = renderHook(() => useUpload(sendStalledUpload), { wrapper: QueryProvider });
+  const { result } = renderHook(() => useUpload(sendStalledUpload), { wrapper: createProviders() });
   const response = result.current.startUpload();
   await waitFor(() => expect(result.current.progress).toBeGreaterThan(0));
   return { result, response };

@@ -13,8 +13,7 @@ import { connectRealtime, disconnectRealtime } from "./realtimeClient";
 const onStorageError = jest.fn();
 let stopOutbox;
 
-const getSentMessages = () =>
-  fakeSocketServer.sentFrames.filter(({ type }) => type === "message.send");
+const { getSentMessages } = fakeSocketServer;
 const getSentBodies = () => getSentMessages().map(({ body }) => body);
 const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 
@@ -110,7 +109,7 @@ test("a manual retry skips the backoff delay", async () => {
   expect(getSentBodies()).toEqual(["one", "one"]);
 });
 
-test("a refused message is kept and does not hold back later messages", async () => {
+test("a refused message does not hold back later messages", async () => {
   queueMessage("closed-thread", "one");
   queueMessage("open-thread", "two");
 
@@ -118,6 +117,13 @@ test("a refused message is kept and does not hold back later messages", async ()
   await acknowledgeLastMessage();
 
   expect(getSentBodies()).toEqual(["one", "two"]);
+});
+
+test("a refused message stays in the outbox", async () => {
+  queueMessage("closed-thread", "one");
+
+  await refuseLastMessage("negotiation_closed");
+
   expect(useOutboxStore.getState().messages).toMatchObject([{ body: "one" }]);
 });
 
@@ -149,13 +155,20 @@ test("a message queued during the restore follows the stored ones", async () => 
   expect(useOutboxStore.getState().messages).toMatchObject([{ body: "stored" }, { body: "new" }]);
 });
 
-test("a storage failure is reported and does not stop the send", async () => {
+describe("a storage failure", () => {
   const error = new Error("disk full");
-  AsyncStorage.setItem.mockRejectedValueOnce(error);
 
-  queueMessage("thread", "one");
-  await advanceTime(0);
+  beforeEach(async () => {
+    AsyncStorage.setItem.mockRejectedValueOnce(error);
+    queueMessage("thread", "one");
+    await advanceTime(0);
+  });
 
-  expect(onStorageError).toHaveBeenCalledWith(error);
-  expect(getSentBodies()).toEqual(["one"]);
+  test("is reported", () => {
+    expect(onStorageError).toHaveBeenCalledWith(error);
+  });
+
+  test("does not stop the send", () => {
+    expect(getSentBodies()).toEqual(["one"]);
+  });
 });

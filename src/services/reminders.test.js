@@ -39,12 +39,19 @@ test("adding works while the server is unreachable", async () => {
   expect(await addReminder(calendar, USER_ID, gig)).toEqual([gig.id]);
 });
 
-test("removing deletes the event and clears its id on the server", async () => {
+test("removing deletes the event", async () => {
   await addReminder(calendar, USER_ID, gig);
 
   await removeReminder(calendar, USER_ID, gig);
 
   expect(listEvents()).toEqual([]);
+});
+
+test("removing clears the event's id on the server", async () => {
+  await addReminder(calendar, USER_ID, gig);
+
+  await removeReminder(calendar, USER_ID, gig);
+
   expect(server.getRequests("PATCH /plans/{gig_id}").at(-1).body).toEqual({
     calendarEventId: null,
   });

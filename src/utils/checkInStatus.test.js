@@ -1,6 +1,6 @@
+import { getPointNorthOf } from "../../tests/support/points";
 import { getCheckInStatus } from "./checkInStatus";
 
-const METERS_PER_DEGREE = 111_250;
 // Starts on Friday at 22:30 in Austin.
 const GIG = {
   state: "scheduled",
@@ -17,7 +17,7 @@ const GIG = {
 };
 
 function buildPosition(distanceMeters, accuracyMeters = 10) {
-  return { lat: GIG.lat + distanceMeters / METERS_PER_DEGREE, lng: GIG.lng, accuracyMeters };
+  return { ...getPointNorthOf(GIG, distanceMeters), accuracyMeters };
 }
 
 function getStatus(overrides) {

@@ -1,11 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { milliseconds } from "date-fns/milliseconds";
-import { isRealtimeConnected } from "../../src/services/realtimeClient";
 import { fillField, pressButton } from "../support/interactions";
 import { createAccount } from "../support/realAccounts";
 import { createNegotiation, createSignedAgreement, signAgreement } from "../support/realAgreements";
 import { getAustinTime } from "../support/realGigs";
-import { renderApp, restartApp } from "../support/renderApp";
+import { renderApp, restartApp, waitForRealtimeConnection } from "../support/renderApp";
 import { setUpRealServer } from "../support/servers";
 
 const server = setUpRealServer();
@@ -68,7 +67,7 @@ test("acceptance check 9: cancelling 3 days ahead with 7 days' notice is late, a
   const fanAccount = await createAccount(server);
   await fanAccount.api.post("/plans", { gigId: agreement.gigId });
   const { pushService } = await renderApp({ token: fanAccount.token, path: "plans" });
-  await waitFor(() => expect(isRealtimeConnected()).toBe(true));
+  await waitForRealtimeConnection();
 
   const { lateCancel } = await bandAccount.api.post(`/agreements/${agreement.id}/cancel`);
 

@@ -1,17 +1,16 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import createFakeCalendar from "../../dev/fakes/createFakeCalendar";
 import createFakeLocation from "../../dev/fakes/createFakeLocation";
 import apiClient from "../../src/lib/apiClient";
 import { fillField, pressButton, pressControl } from "../support/interactions";
+import { getPointNorthOf } from "../support/points";
 import { createAccount, readEmailedCode } from "../support/realAccounts";
 import { createBand } from "../support/realBands";
 import { publishGig } from "../support/realGigs";
 import { createVenue } from "../support/realVenues";
 import { renderApp, restartApp } from "../support/renderApp";
 import { setUpRealServer, setUpStubServer } from "../support/servers";
-
-const METERS_PER_DEGREE = 111_250;
+import { readStoredText } from "../support/storage";
 
 const unreachableServer = setUpStubServer();
 const server = setUpRealServer();
@@ -30,10 +29,6 @@ const openTab = (path) => renderApp({ token: fan.token, path });
 const startGig = () => server.executeSql("UPDATE gigs SET starts_at = now() - interval '10 min'");
 const listPlans = async () => (await fan.api.get("/plans")).items;
 
-function buildPosition(distanceMeters) {
-  return { lat: gig.lat + distanceMeters / METERS_PER_DEGREE, lng: gig.lng };
-}
-
 async function openGigWithReminder() {
   const adapters = await openGig();
   await pressButton("Remind me");
@@ -45,14 +40,14 @@ describe("check-in", () => {
   beforeEach(startGig);
 
   test("acceptance check 10: 1 km away, the button is disabled and names the distance", async () => {
-    await openGig({ location: createFakeLocation({ position: buildPosition(1000) }) });
+    await openGig({ location: createFakeLocation({ position: getPointNorthOf(gig, 1000) }) });
 
     expect(await screen.findByText("You're 1 km from the venue")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Check in" })).toBeDisabled();
   });
 
   test("acceptance check 10: the server refuses an attempt from 1 km away", async () => {
-    const { getCurrentPosition } = createFakeLocation({ position: buildPosition(1000) });
+    const { getCurrentPosition } = createFakeLocation({ position: getPointNorthOf(gig, 1000) });
     const { location } = await openGig();
     // The tracked position is at the venue and enables the button, but the fresh fix is not.
     location.getCurrentPosition = getCurrentPosition;
@@ -64,7 +59,7 @@ describe("check-in", () => {
   });
 
   test("acceptance check 10: at 100 m it adds 10 points and awards the first badge", async () => {
-    await openGig({ location: createFakeLocation({ position: buildPosition(100) }) });
+    await openGig({ location: createFakeLocation({ position: getPointNorthOf(gig, 100) }) });
 
     await pressButton("Check in");
 
@@ -78,7 +73,7 @@ describe("check-in", () => {
 
   test("a check-in from My plans shows on the profile", async () => {
     await fan.api.post("/plans", { gigId: gig.id });
-    const location = createFakeLocation({ position: buildPosition(100) });
+    const location = createFakeLocation({ position: getPointNorthOf(gig, 100) });
     await renderApp({ token: fan.token, path: "plans", adapters: { location } });
 
     await pressButton("Check in");
@@ -90,7 +85,7 @@ describe("check-in", () => {
   });
 
   test("the history lists a check-in", async () => {
-    await fan.api.post("/checkins", { gigId: gig.id, ...buildPosition(0) });
+    await fan.api.post("/checkins", { gigId: gig.id, ...getPointNorthOf(gig, 0) });
     await openTab("profile");
 
     await pressButton("Check-ins: 1");
@@ -163,10 +158,7 @@ describe("My plans", () => {
   test("after an offline start, a plan opens with its address", async () => {
     await fan.api.post("/plans", { gigId: gig.id });
     const adapters = await openTab("plans");
-    await waitFor(async () => {
-      const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-      expect(entries.join()).toContain(`"gigId":"${gig.id}"`);
-    });
+    await waitFor(async () => expect(await readStoredText()).toContain(`"gigId":"${gig.id}"`));
     unreachableServer.setSwitches({ isUnreachable: true });
     apiClient.defaults.baseURL = unreachableServer.url;
 

@@ -6,13 +6,13 @@ import { parseISO } from "date-fns/parseISO";
 import { setISODay } from "date-fns/setISODay";
 import createFakeLocation, { DOWNTOWN_AUSTIN } from "../../dev/fakes/createFakeLocation";
 import { fillField, pressButton, pressControl } from "../support/interactions";
+import { getPointNorthOf } from "../support/points";
 import { createAccount } from "../support/realAccounts";
 import { createBand } from "../support/realBands";
 import { getAustinTime, publishGig } from "../support/realGigs";
 import { renderApp } from "../support/renderApp";
 import { setUpRealServer } from "../support/servers";
 
-const KM_PER_LATITUDE_DEGREE = 111.2;
 const DALLAS = { lat: 32.7831, lng: -96.8067 };
 const ISO_SATURDAY = 6;
 
@@ -27,7 +27,7 @@ beforeEach(async () => {
 
 /** Publishes gigs on consecutive days, `distanceKm` north of the user. */
 async function publishGigs(gigCount, { distanceKm = 0, hour = 21, ...overrides } = {}) {
-  const lat = DOWNTOWN_AUSTIN.lat + distanceKm / KM_PER_LATITUDE_DEGREE;
+  const { lat } = getPointNorthOf(DOWNTOWN_AUSTIN, distanceKm * 1000);
   for (let index = 1; index <= gigCount; index += 1) {
     const startsAtLocal = `${formatDate(addDays(getAustinDate(), index))}T${hour}:00:00`;
     await publishGig(account, band, { lat, startsAtLocal, ...overrides });
@@ -123,7 +123,15 @@ test("gigs at one point share a counted pin that lists all of them", async () =>
   await pressButton("8 gigs at Lantern Yard");
 
   expect(await screen.findAllByText("Paper Lanterns")).toHaveLength(8);
-  expect(screen.getByRole("checkbox", { name: "Rock 5" })).toBeOnTheScreen();
+});
+
+test("each style chip counts its gigs", async () => {
+  await publishGigs(5, { style: "rock" });
+  await publishGigs(3, { style: "folk", hour: 14 });
+
+  await renderApp();
+
+  expect(await screen.findByRole("checkbox", { name: "Rock 5" })).toBeOnTheScreen();
   expect(screen.getByRole("checkbox", { name: "Folk & country 3" })).toBeOnTheScreen();
 });
 

@@ -1,12 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import createFakePushService from "../../dev/fakes/createFakePushService";
-import { isRealtimeConnected } from "../../src/services/realtimeClient";
 import { pressButton } from "../support/interactions";
 import { createAccount } from "../support/realAccounts";
 import { createNegotiation, sendMessage } from "../support/realAgreements";
 import { createBand } from "../support/realBands";
 import { publishGig } from "../support/realGigs";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForRealtimeConnection } from "../support/renderApp";
 import { setUpRealServer } from "../support/servers";
 
 const server = setUpRealServer();
@@ -21,7 +20,7 @@ async function planGig() {
 async function launchConnectedApp({ token }, path) {
   const pushService = createFakePushService({ permission: "granted" });
   await renderApp({ token, path, adapters: { pushService } });
-  await waitFor(() => expect(isRealtimeConnected()).toBe(true));
+  await waitForRealtimeConnection();
   return pushService;
 }
 

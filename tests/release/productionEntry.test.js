@@ -68,8 +68,7 @@ test("the first search is around the phone's position", async () => {
 });
 
 test("the token in the keychain restores the session", async () => {
-  const { token } = server.buildFixture("SessionResponse");
-  ExpoSecureStore.getValueWithKeyAsync.mockResolvedValue(token);
+  ExpoSecureStore.getValueWithKeyAsync.mockResolvedValue(server.token);
   server.setResponse("GET /me", { displayName: "Noor Vale" });
   render(<RootComponent />);
 

@@ -66,11 +66,10 @@ test("playback progress renders neither the map nor the gig list", async () => {
 });
 
 test("typing in the composer renders neither the map nor the timeline", async () => {
-  const { token } = server.buildFixture("SessionResponse");
   const negotiation = { agreement: buildAgreement(server), latestProposal: buildProposal(server) };
   server.setResponse("GET /applications/{application_id}", negotiation);
   server.setResponse("GET /applications/{application_id}/timeline", { items: [] });
-  await renderApp({ token, adapters, path: "negotiations/application-id" });
+  await renderApp({ token: server.token, adapters, path: "negotiations/application-id" });
   await waitForMapAndList();
   const input = screen.getByLabelText("Message");
   fireEvent.changeText(input, "Load-in");

@@ -51,6 +51,8 @@ export const fakeSocketServer = {
   /** False imitates a dead connection, which stays open and answers nothing. */
   isResponsive: true,
 
+  getSentMessages: () => fakeSocketServer.sentFrames.filter(({ type }) => type === "message.send"),
+
   /** Waits for the app to connect, and sends it `frames` in order. */
   async replayFrames(...frames) {
     await waitFor(() => expect(openSockets.size).toBe(1));

@@ -3,8 +3,8 @@ import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
+import findChromium from "./node/findChromium";
 
-const CHROMIUM_PATH = process.env.CHROMIUM_PATH ?? "chromium";
 const PRINT_FLAGS = ["--headless", "--no-sandbox", "--no-pdf-header-footer"];
 
 /**
@@ -46,7 +46,7 @@ async function printPdf(html) {
   try {
     await writeFile(htmlPath, html);
     const pathFlags = [`--user-data-dir=${directory}`, `--print-to-pdf=${pdfPath}`];
-    await promisify(execFile)(CHROMIUM_PATH, [...PRINT_FLAGS, ...pathFlags, htmlPath]);
+    await promisify(execFile)(findChromium(), [...PRINT_FLAGS, ...pathFlags, htmlPath]);
     return await readFile(pdfPath, "latin1");
   } finally {
     await rm(directory, { recursive: true, force: true, maxRetries: 5 });

@@ -1,10 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { render, screen } from "@testing-library/react-native";
+import { render, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import App from "../../src/App";
 import { TOKEN_STORAGE_KEY } from "../../src/hooks/useSessionPersistence";
+import { isRealtimeConnected } from "../../src/services/realtimeClient";
 import createTestAdapters from "./adapters/createTestAdapters";
 import { rehydrateStores, resetAppMemory } from "./appMemory";
+import { readStoredEntries } from "./storage";
 
 /**
  * Launches the whole app and returns its adapters.
@@ -26,9 +28,13 @@ export async function renderApp({ token, path, adapters: adapterOverrides } = {}
 /** Ends the app and launches it again. Only AsyncStorage and `options.adapters` survive. */
 export async function restartApp(options) {
   screen.unmount();
-  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  const storedEntries = await readStoredEntries();
   // Resetting a persisted store overwrites its entry, so the entries are written back.
   resetAppMemory();
   await AsyncStorage.multiSet(storedEntries);
   return renderApp(options);
+}
+
+export function waitForRealtimeConnection() {
+  return waitFor(() => expect(isRealtimeConnected()).toBe(true));
 }

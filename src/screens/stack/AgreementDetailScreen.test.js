@@ -14,7 +14,7 @@ const ACTIVE_FIELDS = {
 const server = setUpStubServer();
 
 function openList() {
-  return renderApp({ token: server.buildFixture("SessionResponse").token, path: "agreements" });
+  return renderApp({ token: server.token, path: "agreements" });
 }
 
 async function openAgreement(overrides) {

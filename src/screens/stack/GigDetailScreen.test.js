@@ -16,8 +16,7 @@ beforeEach(() => server.setSwitches({ isEmpty: true }));
 async function openGig(gigOverrides, appOptions) {
   const gig = buildGigFixture(server, gigOverrides);
   server.setResponse("GET /gigs/{gig_id}", gig);
-  const { token } = server.buildFixture("SessionResponse");
-  const adapters = await renderApp({ token, path: `gigs/${gig.id}`, ...appOptions });
+  const adapters = await renderApp({ token: server.token, path: `gigs/${gig.id}`, ...appOptions });
   await screen.findByRole("heading", { name: gig.bandName });
   return { gig, adapters };
 }

@@ -4,9 +4,8 @@ import createFakePushService from "../../../dev/fakes/createFakePushService";
 import { fakeSocketServer } from "../../../tests/support/fakeSocket";
 import { pressButton, pressControl } from "../../../tests/support/interactions";
 import { setNetworkConnected } from "../../../tests/support/network";
-import { renderApp } from "../../../tests/support/renderApp";
+import { renderApp, waitForRealtimeConnection } from "../../../tests/support/renderApp";
 import { setUpStubServer } from "../../../tests/support/servers";
-import { isRealtimeConnected } from "../../services/realtimeClient";
 
 const TITLE = "Cancelled: Paper Lanterns";
 const GIG_ID = "7b0c2c0e-5d0f-4a55-9f43-0c1d3f6f8a11";
@@ -26,9 +25,8 @@ function setInbox(items) {
 }
 
 async function launchApp({ path = "inbox", pushService = createFakePushService() } = {}) {
-  const { token } = server.buildFixture("SessionResponse");
-  await renderApp({ token, path, adapters: { pushService } });
-  await waitFor(() => expect(isRealtimeConnected()).toBe(true));
+  await renderApp({ token: server.token, path, adapters: { pushService } });
+  await waitForRealtimeConnection();
   return pushService;
 }
 

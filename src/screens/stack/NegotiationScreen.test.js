@@ -31,12 +31,10 @@ function setApplication({ latestProposal = buildProposal(server), ...overrides }
 }
 
 function openThread() {
-  const { token } = server.buildFixture("SessionResponse");
-  return renderApp({ token, path: `negotiations/${APPLICATION_ID}` });
+  return renderApp({ token: server.token, path: `negotiations/${APPLICATION_ID}` });
 }
 
-const getSentMessages = () =>
-  fakeSocketServer.sentFrames.filter(({ type }) => type === "message.send");
+const { getSentMessages } = fakeSocketServer;
 
 /** Sends a message from the composer, and returns its frame. */
 async function submitMessage() {
@@ -116,20 +114,25 @@ test("a message over the limit names the limit and cannot be sent", async () => 
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
 });
 
-test("a refused message shows its reason, and Retry resends it under the same id", async () => {
-  await openThread();
-  const frame = await submitMessage();
-  await fakeSocketServer.replayFrames({
-    ...frame,
-    type: "error",
-    code: "forbidden",
-    message: "Refused.",
+describe("a refused message", () => {
+  let frame;
+
+  beforeEach(async () => {
+    await openThread();
+    frame = await submitMessage();
+    const refusal = { ...frame, type: "error", code: "forbidden", message: "Refused." };
+    await fakeSocketServer.replayFrames(refusal);
   });
-  expect(screen.getByText("Refused.")).toBeOnTheScreen();
 
-  await pressButton("Retry");
+  test("shows its reason", () => {
+    expect(screen.getByText("Refused.")).toBeOnTheScreen();
+  });
 
-  expect(getSentMessages()).toEqual([frame, frame]);
+  test("is resent under the same id by Retry", async () => {
+    await pressButton("Retry");
+
+    expect(getSentMessages()).toEqual([frame, frame]);
+  });
 });
 
 test("an unsent message outlives an expired token and goes out after the next sign-in", async () => {
@@ -138,7 +141,7 @@ test("an unsent message outlives an expired token and goes out after the next si
   await fakeSocketServer.replayFrames({ type: "error", code: "unauthenticated" });
   await screen.findByRole("button", { name: "Sign in" });
 
-  await restartApp({ token: server.buildFixture("SessionResponse").token });
+  await restartApp({ token: server.token });
 
   await waitFor(() => expect(getSentMessages()).toEqual([frame, frame]));
 });

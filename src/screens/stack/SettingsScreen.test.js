@@ -6,6 +6,7 @@ import { pressButton } from "../../../tests/support/interactions";
 import { setNetworkConnected } from "../../../tests/support/network";
 import { renderApp } from "../../../tests/support/renderApp";
 import { setUpStubServer } from "../../../tests/support/servers";
+import { readStoredText } from "../../../tests/support/storage";
 import { TOKEN_STORAGE_KEY } from "../../hooks/useSessionPersistence";
 import { getAccountStorageKey } from "../../lib/accountStorage";
 
@@ -13,23 +14,17 @@ const EMAIL = "noor@example.com";
 const UNSENT_BODY = "Load-in at six?";
 
 const server = setUpStubServer();
-let token;
 
 beforeEach(() => {
-  ({ token } = server.buildFixture("SessionResponse"));
   server.setResponse("GET /me", { email: EMAIL });
 });
 
-async function readStoredText() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
-
 async function openSettingsWithUnsentMessage() {
   const message = { clientMessageId: "1", applicationId: "2", body: UNSENT_BODY, failure: null };
-  const storageKey = getAccountStorageKey(jwtDecode(token).sub, "outbox");
+  const storageKey = getAccountStorageKey(jwtDecode(server.token).sub, "outbox");
   await AsyncStorage.setItem(storageKey, JSON.stringify([message]));
   setNetworkConnected(false);
-  await renderApp({ token, path: "settings" });
+  await renderApp({ token: server.token, path: "settings" });
   await screen.findByText(EMAIL);
 }
 
@@ -42,14 +37,29 @@ test("a guest reaches the attributions from Profile", async () => {
   expect(await screen.findByText(/^Place and postcode data from GeoNames/)).toBeOnTheScreen();
 });
 
-test("sign-out removes the token, the cached account and the shared files", async () => {
-  const { secureStore, sharing } = await renderApp({ token, path: "settings" });
+async function signOut() {
+  const adapters = await renderApp({ token: server.token, path: "settings" });
   await waitFor(async () => expect(await readStoredText()).toContain(EMAIL));
-
   await pressButton(/Sign out/);
+  await screen.findByText("You're signed out");
+  return adapters;
+}
+
+test("sign-out removes the token", async () => {
+  const { secureStore } = await signOut();
+
+  expect(await secureStore.getItem(TOKEN_STORAGE_KEY)).toBeNull();
+});
+
+test("sign-out removes the cached account", async () => {
+  await signOut();
 
   await waitFor(async () => expect(await readStoredText()).not.toContain(EMAIL));
-  expect(await secureStore.getItem(TOKEN_STORAGE_KEY)).toBeNull();
+});
+
+test("sign-out deletes the shared files", async () => {
+  const { sharing } = await signOut();
+
   expect(sharing.deleteSharedFiles).toHaveBeenCalled();
 });
 
@@ -74,7 +84,7 @@ test("a confirmed sign-out deletes the unsent message", async () => {
 
 test("sign-out succeeds when the session is already revoked", async () => {
   server.setRefusal("POST /auth/sign-out", 401, { code: "unauthenticated", message: "Sign in." });
-  await renderApp({ token, path: "settings" });
+  await renderApp({ token: server.token, path: "settings" });
 
   await pressButton(/Sign out/);
 
@@ -83,7 +93,7 @@ test("sign-out succeeds when the session is already revoked", async () => {
 
 test("a failed deletion shows the cause and keeps the session", async () => {
   server.setRefusal("DELETE /me", 503, { code: "database_unavailable", message: "Try later." });
-  const { secureStore } = await renderApp({ token, path: "settings/delete-account" });
+  const { secureStore } = await renderApp({ token: server.token, path: "settings/delete-account" });
 
   await pressButton("Delete my account");
   await pressButton("Delete for good");
@@ -95,7 +105,7 @@ test("a failed deletion shows the cause and keeps the session", async () => {
 test("an export that cannot be saved shows an error", async () => {
   const sharing = createFakeSharing();
   sharing.shareJson.mockRejectedValue(new Error("ENOSPC"));
-  await renderApp({ token, path: "settings", adapters: { sharing } });
+  await renderApp({ token: server.token, path: "settings", adapters: { sharing } });
 
   await pressButton(/Export my data/);
 

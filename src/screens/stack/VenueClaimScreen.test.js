@@ -21,8 +21,7 @@ function setVenue(claimStatus, allowedActions = []) {
 
 function openClaim(claimStatus, allowedActions) {
   setVenue(claimStatus, allowedActions);
-  const { token } = server.buildFixture("SessionResponse");
-  return renderApp({ token, path: `venues/${VENUE_ID}/claim` });
+  return renderApp({ token: server.token, path: `venues/${VENUE_ID}/claim` });
 }
 
 async function submitProof() {

@@ -41,7 +41,7 @@ function setOffer(fields) {
 }
 
 function openSignedIn(path = "bookings") {
-  return renderApp({ token: server.buildFixture("SessionResponse").token, path });
+  return renderApp({ token: server.token, path });
 }
 
 test("a guest who starts a set-up is asked to sign in", async () => {

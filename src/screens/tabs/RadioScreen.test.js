@@ -9,7 +9,7 @@ import { clearToken } from "../../stores/authStore";
 const server = setUpStubServer();
 
 function openRadio() {
-  return renderApp({ token: server.buildFixture("SessionResponse").token, path: "radio" });
+  return renderApp({ token: server.token, path: "radio" });
 }
 
 function setQueueResponse() {
