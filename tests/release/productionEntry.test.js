@@ -8,6 +8,7 @@ import { pressControl } from "../support/interactions";
 import { setUpStubServer } from "../support/servers";
 
 // jest-expo mocks the other native modules that the device adapters import.
+jest.unmock("react-native-svg");
 jest.mock("expo/src/environment/ExpoGo", () => ({ isRunningInExpoGo: () => false }));
 jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
 jest.mock("expo-notifications/build/NotificationChannelManager", () => ({

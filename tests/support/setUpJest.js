@@ -30,3 +30,6 @@ afterEach(async () => {
   setNetworkConnected(true);
   await AsyncStorage.clear();
 });
+
+// React captures a stack trace for each element, and Jest raises the depth to 100 frames.
+Error.stackTraceLimit = 10;

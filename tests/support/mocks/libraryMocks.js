@@ -52,3 +52,10 @@ jest.mock("@tanstack/query-async-storage-persister", () => {
       library.createAsyncStoragePersister({ ...options, throttleTime: 0 }),
   };
 });
+
+// Converting SVG props for the native views takes much of a screen's render time in Jest.
+// The production entry test uses the real library.
+jest.mock("react-native-svg", () => {
+  const names = "Circle Defs Ellipse G Line LinearGradient Path Polygon Polyline Rect Stop Svg";
+  return Object.fromEntries(names.split(" ").map((name) => [name, name]));
+});
