@@ -15,8 +15,8 @@ import RadioQueueSheet from "./RadioQueueSheet";
 export default function RadioHeader({ track }) {
   const insets = useSafeAreaInsets();
   const { data: user } = useCurrentUserQuery();
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isQueueOpen, setIsQueueOpen] = useState(false);
+  const [isChoosingStyles, setIsChoosingStyles] = useState(false);
   return (
     <Row style={[styles.header, { paddingTop: insets.top + 16 }]}>
       <View style={styles.titles}>
@@ -39,17 +39,20 @@ export default function RadioHeader({ track }) {
           icon={ListMusic}
           label="Up next"
           style={styles.button}
-          onPress={() => setOpenSheet("queue")}
+          onPress={() => setIsQueueOpen(true)}
         />
       )}
-      {openSheet === "queue" && (
+      {isQueueOpen && (
         <RadioQueueSheet
-          onChooseStyles={user && (() => setOpenSheet("styles"))}
-          onClose={closeSheet}
+          onChooseStyles={user && (() => setIsChoosingStyles(true))}
+          onClose={() => setIsQueueOpen(false)}
         />
       )}
-      {openSheet === "styles" && user && (
-        <PreferredStylesSheet preferredStyles={user.preferredStyles} onClose={closeSheet} />
+      {isChoosingStyles && user && (
+        <PreferredStylesSheet
+          preferredStyles={user.preferredStyles}
+          onClose={() => setIsChoosingStyles(false)}
+        />
       )}
     </Row>
   );
