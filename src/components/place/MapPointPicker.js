@@ -82,7 +82,13 @@ export default function MapPointPicker({ initialPoint, onSelect, onClose }) {
 
 const styles = StyleSheet.create({
   layer: { backgroundColor: colors.card },
-  bar: { gap: 12, paddingVertical: 12, paddingHorizontal: sizes.gutter },
+  // Without a background the bar has no native view, and its touches would reach the backdrop.
+  bar: {
+    gap: 12,
+    paddingVertical: 12,
+    paddingHorizontal: sizes.gutter,
+    backgroundColor: colors.card,
+  },
   flexible: { flex: 1 },
   hint: { textAlign: "center" },
 });
