@@ -98,3 +98,11 @@ test.each([
   expect(await devicePushService.getPermission()).toBe(expectedPermission);
   expect(await devicePushService.requestPermission()).toBe(expectedPermission);
 });
+
+test("a failed presentation reaches the caller", async () => {
+  NotificationScheduler.scheduleNotificationAsync.mockRejectedValueOnce(new Error("not scheduled"));
+
+  await expect(devicePushService.presentNotification(NOTIFICATION)).rejects.toThrow(
+    "not scheduled",
+  );
+});
