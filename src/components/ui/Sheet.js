@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes } from "../../constants/theme";
+import useFocusedInputScroll from "../../hooks/useFocusedInputScroll";
 import useLayoutSize from "../../hooks/useLayoutSize";
 import IconButton from "./IconButton";
 import ModalLayer from "./ModalLayer";
@@ -24,6 +25,7 @@ export default function Sheet({
 }) {
   const insets = useSafeAreaInsets();
   const [containerSize, updateContainerSize] = useLayoutSize();
+  const { scrollViewProps, contentProps } = useFocusedInputScroll();
   const topInset = insets.top + 24;
   // When the keyboard shrinks the container, the library ignores a move to position 0.
   const maxHeight = containerSize.height - topInset - 1;
@@ -39,11 +41,13 @@ export default function Sheet({
             snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
             maxDynamicContentSize={maxHeight}
             topInset={topInset}
-
             onClose={onClose}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + sizes.gutter }]}>
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...scrollViewProps}>
+              <View
+                style={[styles.content, { paddingBottom: insets.bottom + sizes.gutter }]}
+                {...contentProps}
+              >
                 <Row style={styles.header}>
                   <View style={styles.titles}>
                     <Text role="heading" variant="heading">
