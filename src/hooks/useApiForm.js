@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useForm } from "react-hook-form";
+import { useAdapters } from "../adapters/AdapterContext";
 import ApiError from "../lib/ApiError";
 
 /**
@@ -8,9 +9,10 @@ import ApiError from "../lib/ApiError";
  * in `inputNamesByField`.
  *
  * `onSuccess` receives the result of `onSubmit`. It runs after the render that disables the discard
- * confirmation, so it can navigate.
+ * confirmation, so it can navigate. A null result means that the user cancelled the submission.
  */
 export default function useApiForm({ defaultValues, inputNamesByField = {}, onSubmit, onSuccess }) {
+  const { crashReporter } = useAdapters();
   const form = useForm({ defaultValues });
   const [success, setSuccess] = useState(null);
   const { errors, isDirty, isSubmitting } = form.formState;
@@ -22,10 +24,15 @@ export default function useApiForm({ defaultValues, inputNamesByField = {}, onSu
 
   async function submitValues(values) {
     try {
-      setSuccess({ result: await onSubmit(values) });
+      const result = await onSubmit(values);
+      if (result !== null) setSuccess({ result });
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      showRefusal(error);
+      if (error instanceof ApiError) {
+        showRefusal(error);
+      } else {
+        crashReporter.reportError(error);
+        form.setError("root", { message: "Something went wrong. Please try again." });
+      }
     }
   }
 

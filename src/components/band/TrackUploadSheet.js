@@ -36,9 +36,9 @@ export default function TrackUploadSheet({ band, initialFile, onClose }) {
     onSuccess: finishUpload,
   });
 
-  function finishUpload(track) {
+  function finishUpload() {
     onClose();
-    if (track) showToast("Track added");
+    showToast("Track added");
   }
 
   function closeSheet() {

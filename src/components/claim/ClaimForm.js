@@ -19,10 +19,11 @@ export default function ClaimForm({ venue }) {
   const form = useApiForm({
     defaultValues: { proof: null },
     async onSubmit({ proof }) {
-      const isCancelled = (await upload.startUpload(proof)) === null;
-      if (isCancelled) return;
+      const claim = await upload.startUpload(proof);
+      if (claim === null) return null;
       showToast("Claim sent");
       askNotificationPermission();
+      return claim;
     },
   });
 
