@@ -1,16 +1,20 @@
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import { formatLocal } from "./dateFormats";
 
+// The server's GIG_DURATION, repeated so that a cached gig also ends while the phone is offline.
 const GIG_DURATION_MS = 4 * millisecondsInHour;
 const NIGHT_START_HOUR = 17;
 const NIGHT_END_HOUR = 6;
 
+export function hasGigTimePassed(gig, nowMs) {
+  return nowMs > Date.parse(gig.startsAt) + GIG_DURATION_MS;
+}
+
 /** @returns {"cancelled" | "past" | "onNow" | "upcoming"} */
 export function getGigPhase(gig, nowMs) {
-  const elapsedMs = nowMs - Date.parse(gig.startsAt);
   if (gig.state === "cancelled") return "cancelled";
-  if (elapsedMs > GIG_DURATION_MS) return "past";
-  return elapsedMs >= 0 ? "onNow" : "upcoming";
+  if (hasGigTimePassed(gig, nowMs)) return "past";
+  return nowMs >= Date.parse(gig.startsAt) ? "onNow" : "upcoming";
 }
 
 /** Returns the start and the current time on the venue's clock, as the UTC fields of Dates. */

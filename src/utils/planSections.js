@@ -1,4 +1,4 @@
-import { getGigPhase } from "./gigTiming";
+import { getGigPhase, hasGigTimePassed } from "./gigTiming";
 import { insertSectionLabels } from "./sectionRows";
 
 /** Splits plans into those that are on now, and list rows: upcoming in order, then past. */
@@ -7,8 +7,8 @@ export function buildPlanSections(plans, nowMs) {
     .map((plan) => ({ ...plan, id: plan.gig.id }))
     .sort((first, second) => Date.parse(first.gig.startsAt) - Date.parse(second.gig.startsAt));
   const isOnNow = ({ gig }) => getGigPhase(gig, nowMs) === "onNow";
-  // Only the start counts here, so a cancelled gig stays upcoming until its time has passed.
-  const isPast = ({ gig }) => getGigPhase({ startsAt: gig.startsAt }, nowMs) === "past";
+  // A cancelled gig stays upcoming until its time has passed.
+  const isPast = ({ gig }) => hasGigTimePassed(gig, nowMs);
 
   const upcomingPlans = sortedPlans.filter((plan) => !isOnNow(plan) && !isPast(plan));
   const pastPlans = sortedPlans.filter(isPast).reverse();

@@ -4,7 +4,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { colors } from "../../constants/theme";
-import { useSharePdfMutation } from "../../hooks/useSharePdf";
+import useSharePdfMutation from "../../hooks/useSharePdfMutation";
 import { buildAgreementPdf } from "../../utils/agreementDocument";
 import Button from "../ui/Button";
 import Row from "../ui/Row";

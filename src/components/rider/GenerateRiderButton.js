@@ -1,5 +1,5 @@
 import FileText from "lucide-react-native/icons/file-text";
-import { useSharePdfMutation } from "../../hooks/useSharePdf";
+import useSharePdfMutation from "../../hooks/useSharePdfMutation";
 import { getRiderDocument } from "../../services/bandApi";
 import { buildRiderPdf } from "../../utils/riderDocument";
 import Button from "../ui/Button";

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useAdapters } from "../adapters/AdapterContext";
 
 /** @param {() => Promise<{html: string, fileName: string}>} buildDocument */
-export function useSharePdfMutation(buildDocument) {
+export default function useSharePdfMutation(buildDocument) {
   const { sharing, crashReporter } = useAdapters();
 
   async function shareDocument() {
