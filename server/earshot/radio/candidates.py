@@ -21,15 +21,15 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.blocks import build_unblocked_condition
-from earshot.accounts.models import User, UserState
 from earshot.bands.models import Band, Track
+from earshot.bands.service import build_public_band_condition
 from earshot.core.clock import get_current_time
 from earshot.core.geography import Point
 from earshot.core.pagination import build_literal_limit
 from earshot.gigs.models import Gig
 from earshot.gigs.search_statements import AREA_AND_TIME_CONDITIONS, build_area_parameters
 from earshot.gigs.time_windows import TimeWindow
-from earshot.radio.ranking import Candidate, Taste
+from earshot.radio.ranking import Candidate, ListenerProfile
 from earshot.styles.models import Style
 
 NEARBY_RADIUS_KM = 50
@@ -43,12 +43,12 @@ OTHER_STYLE_SAMPLE_SIZE = 4
 
 
 async def sample_candidates(
-    session: AsyncSession, user_id: UUID, taste: Taste, origin: Point | None
+    session: AsyncSession, user_id: UUID, profile: ListenerProfile, origin: Point | None
 ) -> list[Candidate]:
     parameters: dict[str, Any] = {
         "user_id": user_id,
         "pivot_id": uuid4(),
-        "familiar_styles": [*taste.preferred_styles, *taste.check_in_counts_by_style],
+        "familiar_styles": [*profile.preferred_styles, *profile.check_in_counts_by_style],
     }
     if origin:
         now = get_current_time()
@@ -72,10 +72,8 @@ def _select_candidates(*, has_origin: bool) -> Select[*tuple[Any, ...]]:
         select(Track.id, Track.band_id, Track.style, has_nearby_gig)
         .join(sample, sample.c.id == Track.id)
         .join(Band, Band.id == Track.band_id)
-        .join(User, User.id == Band.owner_id)
         .where(
-            Band.removed_at.is_(None),
-            User.state == UserState.ACTIVE,
+            build_public_band_condition(),
             build_unblocked_condition(bindparam("user_id"), Band.owner_id),
         )
     )

@@ -19,7 +19,7 @@ NEARBY_GIG_SCORE = 2
 
 
 @dataclass(frozen=True)
-class Taste:
+class ListenerProfile:
     preferred_styles: Sequence[str]
     check_in_counts_by_style: Mapping[str, int]
 
@@ -34,7 +34,7 @@ class Candidate:
 
 def build_queue(
     candidates: Sequence[Candidate],
-    taste: Taste,
+    profile: ListenerProfile,
     *,
     recent_track_ids: Sequence[UUID],
     previous_band_id: UUID | None,
@@ -43,19 +43,19 @@ def build_queue(
     """Return the next tracks to play. A band follows itself only when there is no other band."""
     ranked = sorted(
         _exclude_recent_tracks(candidates, recent_track_ids, previous_band_id),
-        key=lambda item: _calculate_score(item, taste) + random.random(),
+        key=lambda item: _calculate_score(item, profile) + random.random(),
         reverse=True,
     )
     return _separate_bands(_promote_other_styles(ranked), previous_band_id) or ranked[:QUEUE_LENGTH]
 
 
-def describe_reason(candidate: Candidate, taste: Taste) -> str:
+def describe_reason(candidate: Candidate, profile: ListenerProfile) -> str:
     style_name, _ = STYLE_NAMES_AND_COLORS[StyleId(candidate.style)]
     if candidate.style != StyleId.LATIN:
         style_name = style_name.lower()
-    if candidate.style in taste.preferred_styles:
+    if candidate.style in profile.preferred_styles:
         return f"Because you like {style_name}"
-    if check_in_count := taste.check_in_counts_by_style.get(candidate.style):
+    if check_in_count := profile.check_in_counts_by_style.get(candidate.style):
         noun = "gig" if check_in_count == 1 else "gigs"
         return f"Because you checked in at {check_in_count} {style_name} {noun}"
     if candidate.has_nearby_gig:
@@ -66,19 +66,19 @@ def describe_reason(candidate: Candidate, taste: Taste) -> str:
 def _exclude_recent_tracks(
     candidates: Sequence[Candidate], recent_track_ids: Sequence[UUID], previous_band_id: UUID | None
 ) -> Sequence[Candidate]:
-    """Recent tracks repeat only when no other band has an unheard track."""
-    unheard = [item for item in candidates if item.track_id not in recent_track_ids]
-    if any(item.band_id != previous_band_id for item in unheard):
-        return unheard
+    """Recent tracks repeat only when no other band has an unplayed track."""
+    unplayed = [item for item in candidates if item.track_id not in recent_track_ids]
+    if any(item.band_id != previous_band_id for item in unplayed):
+        return unplayed
     return [item for item in candidates if item.track_id not in recent_track_ids[-1:]] or candidates
 
 
-def _calculate_score(candidate: Candidate, taste: Taste) -> float:
+def _calculate_score(candidate: Candidate, profile: ListenerProfile) -> float:
     score = 0.0
-    if candidate.style in taste.preferred_styles:
+    if candidate.style in profile.preferred_styles:
         score += PREFERRED_STYLE_SCORE
-    if check_in_count := taste.check_in_counts_by_style.get(candidate.style):
-        check_in_share = check_in_count / sum(taste.check_in_counts_by_style.values())
+    if check_in_count := profile.check_in_counts_by_style.get(candidate.style):
+        check_in_share = check_in_count / sum(profile.check_in_counts_by_style.values())
         score += CHECK_IN_STYLE_SCORE + check_in_share
     if candidate.has_nearby_gig:
         score += NEARBY_GIG_SCORE

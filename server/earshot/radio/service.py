@@ -15,41 +15,41 @@ from earshot.gigs.queries import build_gig_summary, select_gig_summaries
 from earshot.gigs.schemas import GigSummary
 from earshot.gigs.timing import build_upcoming_gig_condition
 from earshot.radio.candidates import sample_candidates
-from earshot.radio.ranking import Candidate, Taste, build_queue, describe_reason
+from earshot.radio.ranking import Candidate, ListenerProfile, build_queue, describe_reason
 from earshot.radio.schemas import RadioTrack
 
 
 async def list_radio_tracks(
     session: AsyncSession, user: User, origin: Point | None, recent_track_ids: Sequence[UUID]
 ) -> list[RadioTrack]:
-    taste = await _load_taste(session, user)
+    profile = await _load_listener_profile(session, user)
     previous_band_id = await session.scalar(
         select(Track.band_id).where(Track.id.in_(recent_track_ids[-1:]))
     )
     queue = build_queue(
-        await sample_candidates(session, user.id, taste, origin),
-        taste,
+        await sample_candidates(session, user.id, profile, origin),
+        profile,
         recent_track_ids=recent_track_ids,
         previous_band_id=previous_band_id,
         random=Random(),
     )
-    return await _load_radio_tracks(session, queue, taste)
+    return await _load_radio_tracks(session, queue, profile)
 
 
-async def _load_taste(session: AsyncSession, user: User) -> Taste:
+async def _load_listener_profile(session: AsyncSession, user: User) -> ListenerProfile:
     rows = await session.execute(
         select(Gig.style, func.count())
         .join(CheckIn, CheckIn.gig_id == Gig.id)
         .where(CheckIn.user_id == user.id)
         .group_by(Gig.style)
     )
-    return Taste(user.preferred_styles, dict(rows.all()))
+    return ListenerProfile(user.preferred_styles, dict(rows.all()))
 
 
 async def _load_radio_tracks(
-    session: AsyncSession, queue: Sequence[Candidate], taste: Taste
+    session: AsyncSession, queue: Sequence[Candidate], profile: ListenerProfile
 ) -> list[RadioTrack]:
-    reasons = {item.track_id: describe_reason(item, taste) for item in queue}
+    reasons = {item.track_id: describe_reason(item, profile) for item in queue}
     track_ids = [item.track_id for item in queue]
     next_gigs = await _load_next_gigs(session, [item.band_id for item in queue])
     rows = await session.execute(

@@ -37,7 +37,6 @@ class GearItem:
     category: GearCategory
     name: str
     aliases: tuple[str, ...]
-    has_quantity: bool
 
 
 @cache
@@ -50,7 +49,6 @@ def load_gear_catalogue() -> dict[str, GearItem]:
             category=GearCategory(row["category"]),
             name=row["name"],
             aliases=tuple(row["aliases"].split("|")),
-            has_quantity=row["has_quantity"] == "true",
         )
         for row in csv.DictReader(content.splitlines())
     }

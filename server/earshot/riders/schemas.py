@@ -59,7 +59,6 @@ class GearItemResponse(ApiModel):
     category: GearCategory
     name: str
     aliases: list[str]
-    has_quantity: bool
 
 
 class StarterRider(ApiModel):

@@ -92,11 +92,11 @@ async def test_next_gig_is_the_earliest_scheduled_gig(session, fetch_queue):
 async def test_queue_omits_recent_tracks(session, fetch_queue):
     for _ in range(3):
         await create_band_with_track(session)
-    *recent_ids, unheard_id = [track["id"] for track in await fetch_queue()]
+    *recent_ids, unplayed_id = [track["id"] for track in await fetch_queue()]
 
     tracks = await fetch_queue(recentTrackId=recent_ids)
 
-    assert [track["id"] for track in tracks] == [unheard_id]
+    assert [track["id"] for track in tracks] == [unplayed_id]
 
 
 async def test_queue_omits_removed_band(session, fetch_queue):

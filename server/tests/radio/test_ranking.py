@@ -6,19 +6,25 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from earshot.radio.ranking import QUEUE_LENGTH, Candidate, Taste, build_queue, describe_reason
+from earshot.radio.ranking import (
+    QUEUE_LENGTH,
+    Candidate,
+    ListenerProfile,
+    build_queue,
+    describe_reason,
+)
 
-NO_TASTE = Taste([], {})
+EMPTY_PROFILE = ListenerProfile([], {})
 
 
 def build_candidate(style="rock", *, band_id=None, has_nearby_gig=False):
     return Candidate(uuid4(), band_id or uuid4(), style, has_nearby_gig)
 
 
-def rank_candidates(candidates, taste=NO_TASTE, *, recent=(), seed=0):
+def rank_candidates(candidates, profile=EMPTY_PROFILE, *, recent=(), seed=0):
     return build_queue(
         candidates,
-        taste,
+        profile,
         recent_track_ids=[item.track_id for item in recent],
         previous_band_id=recent[-1].band_id if recent else None,
         random=Random(seed),
@@ -35,7 +41,9 @@ def test_queue_ranks_by_preference_then_check_ins_then_nearby_gigs(seed):
         build_candidate("rock"),
     ]
 
-    queue = rank_candidates(expected_queue[::-1], Taste(["jazz"], {"indie": 30}), seed=seed)
+    queue = rank_candidates(
+        expected_queue[::-1], ListenerProfile(["jazz"], {"indie": 30}), seed=seed
+    )
 
     assert queue == expected_queue
 
@@ -53,7 +61,9 @@ def test_queue_does_not_start_with_the_previous_band():
     previous = build_candidate("jazz")
     same_band, other_band = build_candidate("jazz", band_id=previous.band_id), build_candidate()
 
-    queue = rank_candidates([same_band, other_band], Taste(["jazz"], {}), recent=[previous])
+    queue = rank_candidates(
+        [same_band, other_band], ListenerProfile(["jazz"], {}), recent=[previous]
+    )
 
     assert queue == [other_band, same_band]
 
@@ -86,7 +96,7 @@ def test_queue_varies_between_requests():
 def test_full_queue_ends_with_other_styles():
     candidates = [build_candidate(style) for style in ["jazz", "punk"] * 30]
 
-    queue = rank_candidates(candidates, Taste(["jazz"], {}))
+    queue = rank_candidates(candidates, ListenerProfile(["jazz"], {}))
 
     assert [item.style for item in queue] == ["jazz"] * 16 + ["punk"] * 4
 
@@ -104,4 +114,7 @@ def test_full_queue_ends_with_other_styles():
 def test_reason_names_the_strongest_criterion(style, has_nearby_gig, expected_reason):
     candidate = build_candidate(style, has_nearby_gig=has_nearby_gig)
 
-    assert describe_reason(candidate, Taste(["jazz"], {"indie": 3, "latin": 1})) == expected_reason
+    assert (
+        describe_reason(candidate, ListenerProfile(["jazz"], {"indie": 3, "latin": 1}))
+        == expected_reason
+    )

@@ -9,7 +9,8 @@ from tests.support.database import save_row
 
 
 async def create_slot(session, venue, **overrides):
-    default_start = get_current_time().replace(second=0, microsecond=0) + timedelta(days=21)
+    # An evening in Austin, which no clock change skips or repeats.
+    default_start = get_current_time().replace(hour=2, second=0, microsecond=0) + timedelta(days=21)
     starts_at = overrides.get("starts_at", default_start)
     defaults = {
         "venue_id": venue.id,
