@@ -1,4 +1,5 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
+import { OFFLINE_BOOKING_OPTIONS } from "../lib/queryPersistence";
 import * as applicationApi from "../services/applicationApi";
 import { useUserId } from "../stores/authStore";
 import { showToast } from "../stores/toastStore";
@@ -9,25 +10,31 @@ export const BOOKINGS_KEY = ["bookings"];
 
 /** @param {{bandId?: string, venueId?: string, unansweredOnly?: boolean}} filters */
 export function useApplicationsQuery(filters) {
+  const userId = useUserId();
   return usePagedQuery({
-    queryKey: [...BOOKINGS_KEY, "applications", filters],
+    queryKey: [...BOOKINGS_KEY, "applications", userId, filters],
     fetchPage: (cursor) => applicationApi.listApplications({ ...filters, cursor }),
+    ...OFFLINE_BOOKING_OPTIONS,
   });
 }
 
 /** @param {{sort: import("../lib/apiTypes").ComparisonColumn, descending: boolean}} order */
 export function useSlotApplicationsQuery(slotId, order) {
+  const userId = useUserId();
   return usePagedQuery({
-    queryKey: [...BOOKINGS_KEY, "slotApplications", slotId, order],
+    queryKey: [...BOOKINGS_KEY, "slotApplications", userId, slotId, order],
     fetchPage: (cursor) => applicationApi.listSlotApplications(slotId, { ...order, cursor }),
     placeholderData: keepPreviousData,
+    ...OFFLINE_BOOKING_OPTIONS,
   });
 }
 
 export function useApplicationQuery(applicationId) {
+  const userId = useUserId();
   return useQuery({
-    queryKey: [...BOOKINGS_KEY, "application", applicationId],
+    queryKey: [...BOOKINGS_KEY, "application", userId, applicationId],
     queryFn: () => applicationApi.getApplication(applicationId),
+    ...OFFLINE_BOOKING_OPTIONS,
   });
 }
 
@@ -38,6 +45,7 @@ export function useUnansweredCounts() {
     queryKey: [...BOOKINGS_KEY, "unansweredCounts", userId],
     queryFn: applicationApi.getUnansweredCounts,
     enabled: userId !== null,
+    ...OFFLINE_BOOKING_OPTIONS,
   });
   return query.data?.counts ?? {};
 }

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { OFFLINE_BOOKING_OPTIONS } from "../lib/queryPersistence";
 import * as bandApi from "../services/bandApi";
 import { removeTrack } from "../services/playback";
 import { useUserId } from "../stores/authStore";
@@ -20,6 +21,7 @@ export function useOwnedBandsQuery() {
     queryKey: ["ownedBands", userId],
     fetchPage: bandApi.listOwnedBands,
     enabled: userId !== null,
+    ...OFFLINE_BOOKING_OPTIONS,
   });
 }
 

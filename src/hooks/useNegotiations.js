@@ -1,15 +1,24 @@
 import { useMutation } from "@tanstack/react-query";
 import queryClient from "../lib/queryClient";
+import { OFFLINE_BOOKING_OPTIONS } from "../lib/queryPersistence";
 import * as negotiationApi from "../services/negotiationApi";
+import { useAuthStore, useUserId } from "../stores/authStore";
 import usePagedQuery from "./usePagedQuery";
 
-const getTimelineKey = (applicationId) => ["negotiations", applicationId, "timeline"];
+const getTimelineKey = (userId, applicationId) => [
+  "negotiations",
+  userId,
+  applicationId,
+  "timeline",
+];
 
 /** The items are ordered newest first. */
 export function useTimelineQuery(applicationId) {
+  const userId = useUserId();
   return usePagedQuery({
-    queryKey: getTimelineKey(applicationId),
+    queryKey: getTimelineKey(userId, applicationId),
     fetchPage: (cursor) => negotiationApi.listTimelineEntries(applicationId, cursor),
+    ...OFFLINE_BOOKING_OPTIONS,
   });
 }
 
@@ -23,7 +32,7 @@ export function useCreateProposalMutation() {
 /** Adds a message from the socket to its cached timeline, and refetches if entries are missing. */
 export async function addMessageToTimeline(message) {
   const { applicationId, sequenceNumber } = message;
-  const queryKey = getTimelineKey(applicationId);
+  const queryKey = getTimelineKey(useAuthStore.getState().userId, applicationId);
   const timeline = queryClient.getQueryData(queryKey);
   const latestSequenceNumber = timeline?.pages[0].items[0]?.sequenceNumber ?? 0;
   if (sequenceNumber <= latestSequenceNumber) return;

@@ -1,25 +1,31 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
+import { OFFLINE_BOOKING_OPTIONS } from "../lib/queryPersistence";
 import * as slotApi from "../services/slotApi";
+import { useUserId } from "../stores/authStore";
 import { showToast } from "../stores/toastStore";
 import { BOOKINGS_KEY } from "./useApplications";
 import usePagedQuery from "./usePagedQuery";
 
 /** @param {"upcoming" | "past"} period */
 export function useSlotsQuery(venueId, period) {
+  const userId = useUserId();
   return usePagedQuery({
-    queryKey: [...BOOKINGS_KEY, "slots", venueId, period],
+    queryKey: [...BOOKINGS_KEY, "slots", userId, venueId, period],
     fetchPage: (cursor) => slotApi.listSlots(venueId, { period, cursor }),
+    ...OFFLINE_BOOKING_OPTIONS,
   });
 }
 
 /** The query is disabled without a `slotId`. */
 export function useSlotQuery(slotId) {
+  const userId = useUserId();
   return useQuery({
-    queryKey: [...BOOKINGS_KEY, "slot", slotId],
+    queryKey: [...BOOKINGS_KEY, "slot", userId, slotId],
     queryFn: () => slotApi.getSlot(slotId),
     enabled: Boolean(slotId),
+    ...OFFLINE_BOOKING_OPTIONS,
   });
 }
 

@@ -1,5 +1,6 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
+import { OFFLINE_BOOKING_OPTIONS } from "../lib/queryPersistence";
 import * as venueApi from "../services/venueApi";
 import { useUserId } from "../stores/authStore";
 import useDebouncedSearchText from "./useDebouncedSearchText";
@@ -37,6 +38,7 @@ export function useManagedVenuesQuery() {
     queryKey: ["managedVenues", userId],
     fetchPage: venueApi.listManagedVenues,
     enabled: userId !== null,
+    ...OFFLINE_BOOKING_OPTIONS,
   });
 }
 

@@ -10,6 +10,7 @@ import { isConflict } from "./ApiError";
  * - `isPublic`: the data is the same for every user, so it survives a change of account.
  * - `isPersisted`: the data is stored on the phone for offline use.
  * - `maxPersistedPages`: how many pages of a paged query are stored.
+ * - `isEvictable`: a full cache drops the data by age, as it does public data.
  *
  * Mutation `meta`:
  * - `invalidates`: the query keys to refetch after success. The default is every query.

@@ -6,10 +6,16 @@ import { isAccessRefused } from "./ApiError";
 // takes at most 3 bytes in UTF-8.
 const MAX_CACHE_LENGTH = 600_000;
 
+/** The query options that make a booking record, or a list's first page, open offline. */
+export const OFFLINE_BOOKING_OPTIONS = {
+  gcTime: Infinity,
+  meta: { isPersisted: true, isEvictable: true, maxPersistedPages: 1 },
+};
+
 /** Returns `query` as it is stored: stale, with no error, and cut to `meta.maxPersistedPages`. */
 function convertToStoredQuery(query) {
-  const pageCount = query.meta.maxPersistedPages;
   const { data } = query.state;
+  const pageCount = data?.pages && query.meta.maxPersistedPages;
   const state = {
     ...query.state,
     data: pageCount
@@ -23,10 +29,14 @@ function convertToStoredQuery(query) {
   return { ...query, state };
 }
 
-/** Orders the user's own data before public data, and newer data before older. */
+function isEvictable({ meta }) {
+  return Boolean(meta.isPublic || meta.isEvictable);
+}
+
+/** Orders evictable data last, and newer data before older. */
 function comparePriority(first, second) {
   return (
-    Number(Boolean(first.meta.isPublic)) - Number(Boolean(second.meta.isPublic)) ||
+    Number(isEvictable(first)) - Number(isEvictable(second)) ||
     second.state.dataUpdatedAt - first.state.dataUpdatedAt
   );
 }

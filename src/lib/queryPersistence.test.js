@@ -4,7 +4,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
-import { persistOptions } from "./queryPersistence";
+import { OFFLINE_BOOKING_OPTIONS, persistOptions } from "./queryPersistence";
 
 const PUBLIC_META = { isPersisted: true, isPublic: true };
 // Each character takes 3 bytes in UTF-8.
@@ -43,6 +43,12 @@ describe("a cache that exceeds the size limit", () => {
   });
 
   test("loses its oldest public data first", async () => {
+    expect(Object.keys(await saveAndRestoreCache())).toEqual(["plans", "newerSearch"]);
+  });
+
+  test("loses an old thread before a newer search", async () => {
+    addQuery("thread", OFFLINE_BOOKING_OPTIONS.meta, { data: LARGE_TEXT, dataUpdatedAt: 2 });
+
     expect(Object.keys(await saveAndRestoreCache())).toEqual(["plans", "newerSearch"]);
   });
 });
