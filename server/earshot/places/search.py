@@ -21,6 +21,8 @@ MAX_CANDIDATE_COUNT = 200
 # Added to each distance, so that a village next door does not outrank a nearby city.
 RANKING_DISTANCE_OFFSET_KM = 20
 WHOLE_NAME_WEIGHT = 30.0
+# "cologne" means Köln, because the town that has that name now is smaller by more than this factor.
+ALTERNATE_NAME_POPULATION_RATIO = 20
 
 # GeoNames lists only the first part of these postcodes. Each pattern captures that part.
 POSTCODE_STEM_PATTERNS = (
@@ -84,11 +86,15 @@ async def _search_towns(
     matches = [
         row for row in candidates if _matches_qualifier(row.Place, query_key[len(row.search_key) :])
     ]
-    current_keys = {row.search_key for row in matches if not row.is_alternate}
+    current_names = [row for row in matches if not row.is_alternate]
 
     def is_secondary(row: Row[*tuple[Any, ...]]) -> bool:
-        """An alternate name ranks last, unless it is typed in full and no town has it now."""
-        is_unambiguous = row.search_key in leading_keys and row.search_key not in current_keys
+        """An alternate name ranks last, unless it is typed in full and has no sizeable namesake."""
+        is_unambiguous = row.search_key in leading_keys and all(
+            row.Place.population > namesake.Place.population * ALTERNATE_NAME_POPULATION_RATIO
+            for namesake in current_names
+            if namesake.search_key == row.search_key
+        )
         return row.is_alternate and not is_unambiguous
 
     matches.sort(key=is_secondary)

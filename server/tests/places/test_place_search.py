@@ -24,6 +24,8 @@ async def find_first_place(client, query, **params):
         ("tromso", "Tromsø"),
         ("giessen", "Gießen"),
         ("München", "Munich"),
+        ("cologne", "Köln"),
+        ("cologne italy", "Cologne"),
         ("cologne germany", "Köln"),
         ("lodz", "Łódź"),
         ("new york", "New York City"),
