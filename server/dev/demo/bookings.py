@@ -108,7 +108,9 @@ async def _seed_applications_to_compare(driver: BookingDriver) -> None:
     shortlisted = await driver.send_application(
         slot, LOGIN_BAND, fee=500, note="It would be the launch night of our new single."
     )
-    set_shortlisted(shortlisted, shortlisted.venue_user_id, is_shortlisted=True)
+    await set_shortlisted(
+        driver.session, shortlisted, shortlisted.venue_user_id, is_shortlisted=True
+    )
     await driver.send_application(slot, "Velvet Antler", fee=380)
     await driver.send_application(slot, "Night Ferry")
 

@@ -75,7 +75,7 @@ async def shortlist_application(
     application_id: UUID, user: CurrentUser, session: DatabaseSession
 ) -> ApplicationResponse:
     application = await locking.lock_application(session, application_id, user.id)
-    service.set_shortlisted(application, user.id, is_shortlisted=True)
+    await service.set_shortlisted(session, application, user.id, is_shortlisted=True)
     return await build_application_response(session, application, user.id)
 
 
@@ -84,7 +84,7 @@ async def unshortlist_application(
     application_id: UUID, user: CurrentUser, session: DatabaseSession
 ) -> ApplicationResponse:
     application = await locking.lock_application(session, application_id, user.id)
-    service.set_shortlisted(application, user.id, is_shortlisted=False)
+    await service.set_shortlisted(session, application, user.id, is_shortlisted=False)
     return await build_application_response(session, application, user.id)
 
 

@@ -1,8 +1,9 @@
 """Applying for a slot, and the decisions on an application short of a negotiation."""
 
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.models import User
@@ -19,13 +20,20 @@ from earshot.bookings.applications.errors import (
 from earshot.bookings.applications.schemas import ApplicationCreate
 from earshot.bookings.locking import lock_booking_rows
 from earshot.bookings.models import Application, ApplicationState, ClosureReason, Slot
-from earshot.bookings.offers.matching import select_slots_in_reach
+from earshot.bookings.offers.matching import IS_APPLICATION_REPLACEABLE, select_slots_in_reach
 from earshot.bookings.queries import get_slot
 from earshot.core.errors import ForbiddenError
 from earshot.core.money import format_fee
+from earshot.core.rate_limits import RateLimit, consume_rate_limit
+from earshot.notifications.inbox import mark_thread_notifications_read
 from earshot.notifications.models import NotificationType
 from earshot.notifications.service import NotificationContent, notify_users
 from earshot.riders.service import calculate_rider_matches
+
+# Each withdrawal and each application emails the venue.
+REAPPLICATION_LIMIT = RateLimit(
+    "reapplication", 10, timedelta(days=1), "A band can apply again up to 10 times a day."
+)
 
 
 async def create_application(
@@ -35,6 +43,7 @@ async def create_application(
     slot = await get_slot(session, request.slot_id)
     await lock_booking_rows(session, [user.id, slot.publisher_id], slot.id, band.id)
     slot = await get_slot(session, slot.id)
+    await _delete_replaceable_application(session, band, slot)
     await _require_eligibility(session, band, slot)
 
     await session.refresh(band, ["rider_items"])
@@ -53,6 +62,17 @@ async def create_application(
     await session.flush()
     await _notify_venue(session, application)
     return application
+
+
+async def _delete_replaceable_application(session: AsyncSession, band: Band, slot: Slot) -> None:
+    deleted_id = await session.scalar(
+        delete(Application)
+        .where(Application.slot_id == slot.id, Application.band_id == band.id)
+        .where(IS_APPLICATION_REPLACEABLE)
+        .returning(Application.id)
+    )
+    if deleted_id:
+        await consume_rate_limit(session, REAPPLICATION_LIMIT, band.id)
 
 
 async def _require_eligibility(session: AsyncSession, band: Band, slot: Slot) -> None:
@@ -82,13 +102,16 @@ async def _notify_venue(session: AsyncSession, application: Application) -> None
     await notify_users(session, [slot.publisher_id], content)
 
 
-def set_shortlisted(application: Application, user_id: UUID, *, is_shortlisted: bool) -> None:
+async def set_shortlisted(
+    session: AsyncSession, application: Application, user_id: UUID, *, is_shortlisted: bool
+) -> None:
     """Change a locked application. The band is not notified."""
     _require_venue_party(application, user_id)
     transitions.require_open_application(application)
     if application.state == ApplicationState.NEGOTIATING:
         raise AlreadyNegotiatingError
     application.state = ApplicationState.SHORTLISTED if is_shortlisted else ApplicationState.SENT
+    await mark_thread_notifications_read(session, user_id, application.id)
 
 
 async def reject_as_venue(session: AsyncSession, application: Application, user_id: UUID) -> None:
@@ -97,6 +120,7 @@ async def reject_as_venue(session: AsyncSession, application: Application, user_
     if application.closure_reason != ClosureReason.REJECTED_BY_VENUE:
         transitions.require_open_application(application)
         await transitions.reject_application(session, application)
+        await mark_thread_notifications_read(session, user_id, application.id)
 
 
 async def withdraw_as_band(session: AsyncSession, application: Application, user_id: UUID) -> None:

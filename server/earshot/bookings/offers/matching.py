@@ -19,7 +19,7 @@ from sqlalchemy import (
 from earshot.accounts.blocks import UserIdOperand, build_unblocked_condition
 from earshot.accounts.models import Role, User, UserState
 from earshot.bands.models import Band
-from earshot.bookings.models import IS_SLOT_UNFILLED, Slot
+from earshot.bookings.models import IS_SLOT_UNFILLED, Application, ClosureReason, Slot
 from earshot.bookings.queries import select_slots
 from earshot.core.clock import get_current_time
 from earshot.core.field_types import MAX_RADIUS_KM
@@ -29,6 +29,12 @@ from earshot.venues.models import Venue
 # The class matches every band by its columns. An instance matches one band by its values, which
 # `type_coerce` turns into bind parameters. That is faster than a join to the band's row.
 BandOperand = type[Band] | Band
+
+# The band withdrew it before a negotiation opened, so the slot is on offer to that band again.
+IS_APPLICATION_REPLACEABLE = and_(
+    Application.closure_reason.is_not_distinct_from(ClosureReason.WITHDRAWN_BY_BAND),
+    Application.last_sequence_number == 0,
+)
 
 
 def select_bands_in_reach(venue: Venue, publisher_id: UUID, styles: Sequence[str]) -> Select[UUID]:

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band
 from earshot.bookings.models import Application, DeclinedOffer, Slot
-from earshot.bookings.offers.matching import select_offers
+from earshot.bookings.offers.matching import IS_APPLICATION_REPLACEABLE, select_offers
 from earshot.bookings.offers.schemas import Offer, OfferPage, SameDayGig
 from earshot.bookings.queries import get_slot, select_slots
 from earshot.bookings.slots.schemas import SlotResponse
@@ -48,7 +48,9 @@ async def list_offers(
 
 
 def _select_matches(band: Band, *, declined: bool) -> Select[*tuple[Any, ...]]:
-    applied_slot_ids = select(Application.slot_id).where(Application.band_id == band.id)
+    applied_slot_ids = select(Application.slot_id).where(
+        Application.band_id == band.id, ~IS_APPLICATION_REPLACEABLE
+    )
     is_declined = Slot.id.in_(select(DeclinedOffer.slot_id).where(DeclinedOffer.band_id == band.id))
     offers = select_offers(band).where(
         Slot.id.not_in(applied_slot_ids), is_declined if declined else ~is_declined

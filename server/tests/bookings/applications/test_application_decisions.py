@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from earshot.core.clock import get_current_time
-from tests.support.booking_requests import post_application_action
+from tests.support.booking_requests import post_application_action, send_application
 from tests.support.bookings import create_application, create_slot
 from tests.support.clients import list_items
 from tests.support.notifications import list_notification_types
@@ -30,6 +30,17 @@ async def test_shortlisting_can_be_undone(venue_client, application):
     response = await post_application_action(venue_client, application, "unshortlist")
 
     assert response.json()["state"] == "sent"
+
+
+@pytest.mark.parametrize("action", ["shortlist", "reject"])
+async def test_decision_marks_the_notification_as_read(
+    venue_client, band_client, slot, band, action
+):
+    application_id = (await send_application(band_client, slot, band)).json()["id"]
+
+    await venue_client.post(f"/applications/{application_id}/{action}")
+
+    assert (await venue_client.get("/notifications/unread-count")).json() == {"unreadCount": 0}
 
 
 async def test_repeated_rejection_notifies_the_band_once(session, venue_client, application):

@@ -1,0 +1,49 @@
+from earshot.bookings.applications.service import REAPPLICATION_LIMIT
+from earshot.core.rate_limits import consume_rate_limit
+from tests.support.booking_requests import list_offers, post_application_action, send_application
+from tests.support.clients import list_items
+from tests.support.responses import get_refusal
+
+
+async def test_withdrawal_returns_the_slot_to_the_offers(band_client, band, application):
+    await post_application_action(band_client, application, "withdraw")
+
+    offers = await list_offers(band_client, band)
+
+    assert [offer["slot"]["id"] for offer in offers] == [str(application.slot_id)]
+
+
+async def test_new_application_replaces_the_withdrawn_one(
+    band_client, venue_client, slot, band, application
+):
+    await post_application_action(band_client, application, "withdraw")
+
+    await send_application(band_client, slot, band, askingFee="320")
+
+    rows = await list_items(venue_client, f"/slots/{slot.id}/applications")
+    assert [(row["state"], row["askingFee"]) for row in rows] == [("sent", "320.00")]
+
+
+async def test_withdrawal_from_a_negotiation_is_final(
+    band_client, venue_client, slot, band, application
+):
+    await post_application_action(venue_client, application, "negotiate")
+    await post_application_action(band_client, application, "withdraw")
+
+    assert get_refusal(await send_application(band_client, slot, band)) == (409, "already_applied")
+
+
+async def test_rejection_is_final(band_client, venue_client, slot, band, application):
+    await post_application_action(venue_client, application, "reject")
+
+    assert get_refusal(await send_application(band_client, slot, band)) == (409, "already_applied")
+
+
+async def test_reapplications_are_rate_limited(session, band_client, slot, band, application):
+    await consume_rate_limit(session, REAPPLICATION_LIMIT, band.id, REAPPLICATION_LIMIT.max_count)
+    await session.commit()
+    await post_application_action(band_client, application, "withdraw")
+
+    response = await send_application(band_client, slot, band)
+
+    assert response.status_code == 429
