@@ -16,6 +16,18 @@ CsvRow = dict[str, str]
 
 ABBREVIATIONS = {"saint": "st", "sainte": "ste", "fort": "ft", "mount": "mt"}
 EQUIVALENT_WORDS = ABBREVIATIONS | {short: word for word, short in ABBREVIATIONS.items()}
+# The bundled alternate names include no initialisms. The keys are (name, region).
+INITIALISMS = {
+    ("Austin", "Texas"): "atx",
+    ("Kansas City", "Missouri"): "kc",
+    ("Los Angeles", "California"): "la",
+    ("New Orleans", "Louisiana"): "nola",
+    ("New York City", "New York"): "nyc",
+    ("Oklahoma City", "Oklahoma"): "okc",
+    ("Salt Lake City", "Utah"): "slc",
+    ("San Francisco", "California"): "sf",
+    ("Washington", "District of Columbia"): "dc",
+}
 
 
 async def load_bundled_places(session: AsyncSession) -> None:
@@ -58,6 +70,7 @@ def _build_name_rows(place_id: int, row: CsvRow) -> list[tuple[str, int, bool, f
     if row["ascii_name"] != row["name"]:
         primary_keys.add(build_search_key(row["ascii_name"]))
     alternate_keys = {build_search_key(name) for name in row["alternate_names"].split("|")}
+    alternate_keys.add(INITIALISMS.get((row["name"], row["region"]), ""))
     return [
         (key, place_id, key not in primary_keys, *_read_point_and_population(row))
         for key in primary_keys | alternate_keys
