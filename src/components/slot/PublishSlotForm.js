@@ -11,6 +11,7 @@ import {
   SLOT_INPUT_NAMES_BY_FIELD,
 } from "../../validation/slotForm";
 import FormScreen from "../form/FormScreen";
+import OccupiedDatesNotice from "./OccupiedDatesNotice";
 import SlotContentFields from "./SlotContentFields";
 import SlotScheduleFields from "./SlotScheduleFields";
 import WeeklyRepeatFields from "./WeeklyRepeatFields";
@@ -48,6 +49,7 @@ export default function PublishSlotForm({ venue, templateSlot }) {
     >
       <SlotScheduleFields form={form} town={venue.town} suggestsDeadline>
         <WeeklyRepeatFields control={form.control} />
+        <OccupiedDatesNotice control={form.control} venueId={venue.id} />
       </SlotScheduleFields>
       <SlotContentFields control={form.control} venueId={venue.id} currency={venue.currency} />
     </FormScreen>
