@@ -6,7 +6,7 @@ import {
   reconnectRealtime,
   subscribeToFrames,
 } from "../services/realtimeClient";
-import { clearToken, useAuthStore } from "../stores/authStore";
+import { clearRefusedToken, useAuthStore } from "../stores/authStore";
 import { useConnectivityStore } from "../stores/connectivityStore";
 
 /** The system can drop a suspended app's connection without a close event. */
@@ -31,7 +31,7 @@ export default function useRealtimeSession() {
     if (isNetworkConnected) connectRealtime(token);
     const appStateSubscription = reconnectAfterBackground();
     const unsubscribe = subscribeToFrames((frame) => {
-      if (frame.type === "error" && frame.code === "unauthenticated") clearToken();
+      if (frame.type === "error" && frame.code === "unauthenticated") clearRefusedToken();
     });
     return () => {
       unsubscribe();

@@ -1,5 +1,5 @@
 import { create, isCancel } from "axios";
-import { clearToken, useAuthStore } from "../stores/authStore";
+import { clearRefusedToken, useAuthStore } from "../stores/authStore";
 import { useConnectivityStore } from "../stores/connectivityStore";
 import ApiError from "./ApiError";
 
@@ -43,7 +43,7 @@ function throwApiError(error) {
 
   // A late refusal of an earlier token must not end the current session.
   if (response.status === 401 && config.headers.Authorization === getAuthorizationHeader()) {
-    clearToken();
+    clearRefusedToken();
   }
   throw new ApiError({ ...response.data, status: response.status });
 }

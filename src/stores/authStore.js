@@ -1,5 +1,6 @@
 import { jwtDecode } from "jwt-decode";
 import { create } from "zustand";
+import { showToast } from "./toastStore";
 
 const SIGNED_OUT_STATE = { token: null, userId: null, expiresAtMs: null };
 
@@ -16,6 +17,13 @@ export function setToken(token) {
 
 export function clearToken() {
   useAuthStore.setState(SIGNED_OUT_STATE);
+}
+
+/** Ends a session that the server refused as expired or revoked, and tells the user. */
+export function clearRefusedToken() {
+  if (!useAuthStore.getState().token) return;
+  clearToken();
+  showToast("You've been signed out. Sign in again to use your account.", { tone: "info" });
 }
 
 /** Calls `listener` when an account signs out or is replaced. Returns the unsubscribe function. */
