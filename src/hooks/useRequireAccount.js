@@ -5,12 +5,12 @@ import { useAuthStore } from "../stores/authStore";
 export default function useRequireAccount() {
   const navigation = useNavigation();
 
-  return function requireAccount(action) {
+  return function requireAccount(action, { skipsRoleStep } = {}) {
     if (useAuthStore.getState().token) {
       action();
       return;
     }
     useAuthStore.setState({ pendingAction: action });
-    navigation.navigate("SignIn");
+    navigation.navigate("SignIn", { skipsRoleStep });
   };
 }

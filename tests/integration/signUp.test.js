@@ -11,9 +11,9 @@ const EMAIL = "noor@example.com";
 
 const server = setUpRealServer();
 
-async function signUp(birthDate) {
-  const adapters = await renderApp({ path: "profile" });
-  await pressButton("Sign in");
+async function signUp(birthDate, { path = "profile", buttonLabel = "Sign in" } = {}) {
+  const adapters = await renderApp({ path });
+  await pressButton(buttonLabel);
   await fillField("Email", EMAIL);
   await pressButton("Email me a code");
   await screen.findByText("Check your email");
@@ -43,6 +43,12 @@ test("the role step enables the band role and opens Bookings", async () => {
 
   expect(await screen.findByRole("tab", { name: "Bookings", selected: true })).toBeOnTheScreen();
   expect((await getSignedInUser()).roles).toEqual(["audience", "band"]);
+});
+
+test("a sign-up for a band's set-up skips the role step", async () => {
+  await signUp("1995-04-12", { path: "bookings", buttonLabel: "Set up your band" });
+
+  expect(await screen.findByLabelText("Band name")).toBeOnTheScreen();
 });
 
 test("a sign-in survives a restart", async () => {

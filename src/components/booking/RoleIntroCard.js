@@ -50,6 +50,11 @@ export default function RoleIntroCard({ kind, roles, hasHiddenProfile }) {
     updateUser.mutate({ roles: [kind, ...roles.filter((role) => role in ROLE_INTROS)] });
   }
 
+  // Creating a band or claiming a venue turns its role on.
+  function startSetup() {
+    requireAccount(() => navigation.navigate(setupScreen), { skipsRoleStep: true });
+  }
+
   return (
     <Card>
       <DetailRow {...heading} />
@@ -68,10 +73,7 @@ export default function RoleIntroCard({ kind, roles, hasHiddenProfile }) {
           onPress={enableRole}
         />
       ) : (
-        <Button
-          label={setupLabel}
-          onPress={() => requireAccount(() => navigation.navigate(setupScreen))}
-        />
+        <Button label={setupLabel} onPress={startSetup} />
       )}
     </Card>
   );

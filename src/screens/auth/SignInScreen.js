@@ -14,12 +14,17 @@ function settlePendingAction() {
   if (token) pendingAction?.();
 }
 
-export default function SignInScreen({ navigation }) {
+export default function SignInScreen({ navigation, route }) {
   const [{ step, email, code }, setProgress] = useState({ step: "email", email: "" });
   const showEmailStep = () => setProgress({ step: "email", email });
   const isSigningUp = step === "profile" || step === "roles";
 
   useEffect(() => settlePendingAction, []);
+
+  function continueAfterProfile() {
+    if (route.params?.skipsRoleStep) navigation.goBack();
+    else setProgress({ step: "roles" });
+  }
 
   function finishSignUp({ hasBookingRole }) {
     if (hasBookingRole && !useAuthStore.getState().pendingAction) {
@@ -52,7 +57,7 @@ export default function SignInScreen({ navigation }) {
         <ProfileStep
           email={email}
           code={code}
-          onSignedUp={() => setProgress({ step: "roles" })}
+          onSignedUp={continueAfterProfile}
           onRestart={showEmailStep}
         />
       )}
