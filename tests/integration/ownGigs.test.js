@@ -35,7 +35,7 @@ async function enterCurrentPosition(placeName) {
   await pressControl("tab", "Somewhere else");
   await fillField("Place name", placeName);
   await pressButton("Use my location");
-  await screen.findByRole("radio", { name: /Europe/, checked: true });
+  await screen.findByRole("radio", { name: / time \(UTC/, checked: true });
 }
 
 async function openGigList(account) {

@@ -87,14 +87,15 @@ function ProfileSection({ band, control, onDeleted }) {
         uploadPhoto={(file, options) => uploadBandPhoto(band.id, file, options)}
         deletePhoto={() => deleteBandPhoto(band.id)}
       />
-      <BandIdentityFields control={control} />
-      <TextField
-        control={control}
-        name="biography"
-        label="Biography"
-        placeholder="Who you are and what a night with you sounds like"
-        multiline
-      />
+      <BandIdentityFields control={control}>
+        <TextField
+          control={control}
+          name="biography"
+          label="Biography"
+          placeholder="Who you are and what a night with you sounds like"
+          multiline
+        />
+      </BandIdentityFields>
       <DeleteBandButton band={band} onDeleted={onDeleted} />
     </>
   );

@@ -1,8 +1,10 @@
+import Handshake from "lucide-react-native/icons/handshake";
 import Lock from "lucide-react-native/icons/lock";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import CurrencyField from "../form/CurrencyField";
 import FeeField from "../form/FeeField";
+import FormSection from "../form/FormSection";
 import MapPointField from "../place/MapPointField";
 import Notice from "../ui/Notice";
 import Row from "../ui/Row";
@@ -14,7 +16,7 @@ const HOME_RULES = { required: "Choose where your band is based." };
 export default function BandOfferFields({ control }) {
   const radiusKm = useWatch({ control, name: "radiusKm" });
   return (
-    <>
+    <FormSection icon={Handshake} title="Your offers" subtitle="Which open dates reach you">
       <MapPointField
         control={control}
         name="homePoint"
@@ -23,7 +25,7 @@ export default function BandOfferFields({ control }) {
         radiusKm={radiusKm}
       />
       <TravelRadiusField control={control} name="radiusKm" />
-      <Row gap={12} style={styles.feeRow}>
+      <Row wraps gap={12} style={styles.feeRow}>
         <FeeField
           control={control}
           name="minFee"
@@ -38,12 +40,12 @@ export default function BandOfferFields({ control }) {
         icon={Lock}
         message="Your home point and minimum fee stay private. People see only your town."
       />
-    </>
+    </FormSection>
   );
 }
 
 const styles = StyleSheet.create({
   feeRow: { alignItems: "flex-start" },
-  fee: { flex: 4 },
-  currency: { flex: 3 },
+  fee: { flexGrow: 2, flexBasis: 140 },
+  currency: { flexGrow: 1, flexBasis: 112 },
 });

@@ -50,7 +50,7 @@ export default function BandProfileHeader({ band }) {
           </Card>
         </>
       )}
-      <SectionLabel>Coming gigs</SectionLabel>
+      <SectionLabel>Coming up</SectionLabel>
     </>
   );
 }

@@ -30,7 +30,7 @@ export default function ProofField({ control, name, upload }) {
   }
 
   return (
-    <FieldFrame label="Your proof" error={error?.message}>
+    <FieldFrame focusRef={field.ref} label="Your proof" error={error?.message}>
       <UploadTile
         icon={FileText}
         title="Choose a document"

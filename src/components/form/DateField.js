@@ -45,7 +45,13 @@ export default function DateField({
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message} style={style}>
+    <FieldFrame
+      focusRef={field.ref}
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      style={style}
+    >
       <PickerButton
         icon={icon}
         label={label}

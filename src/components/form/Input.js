@@ -33,7 +33,7 @@ export default function Input({ icon: Icon, suffix, hasError, onBlur, style, ...
         onBlur={handleBlur}
         {...inputProps}
       />
-      {Boolean(suffix) && <Text color={colors.textMuted}>{suffix}</Text>}
+      {Boolean(suffix) && <Text>{suffix}</Text>}
     </InputBox>
   );
 }

@@ -21,7 +21,7 @@ export default function StylesField({ control, name, rules, label, hint, maxCoun
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame focusRef={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
       <ChipGroup>
         {MUSIC_STYLES.map((style) => (
           <Chip

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import Megaphone from "lucide-react-native/icons/megaphone";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import useApiForm from "../../hooks/useApiForm";
 import { useSaveGigMutation } from "../../hooks/useListings";
 import { useAskNotificationPermission } from "../../hooks/useNotificationPermission";
 import { showToast } from "../../stores/toastStore";
 import { buildGigRequest, buildGigValues, buildNewGigValues } from "../../validation/gigForm";
 import FormScreen from "../form/FormScreen";
+import FormSection from "../form/FormSection";
 import TextField from "../form/TextField";
 import Notice from "../ui/Notice";
 import GigLocationFields from "./GigLocationFields";
@@ -44,14 +46,16 @@ export default function GigForm({ title, band, gig, venue }) {
     >
       <GigLocationFields form={form} />
       <GigStartFields control={form.control} />
-      <GigStyleField control={form.control} name="style" bandStyleIds={band.styles} />
-      <TextField
-        control={form.control}
-        name="priceNote"
-        label="Price note"
-        placeholder="e.g. Free entry"
-        hint="Optional. What it costs, or where to get tickets."
-      />
+      <FormSection icon={NotebookPen} title="Details">
+        <GigStyleField control={form.control} name="style" bandStyleIds={band.styles} />
+        <TextField
+          control={form.control}
+          name="priceNote"
+          label="Price note"
+          placeholder="e.g. Free entry"
+          hint="Optional. What it costs, or where to get tickets."
+        />
+      </FormSection>
       <Notice icon={Megaphone} message={gig ? EDIT_NOTICE : PUBLISH_NOTICE} />
     </FormScreen>
   );

@@ -1,4 +1,6 @@
+import MapPin from "lucide-react-native/icons/map-pin";
 import { useController, useWatch } from "react-hook-form";
+import FormSection from "../form/FormSection";
 import TextField from "../form/TextField";
 import MapPointField from "../place/MapPointField";
 import TimeZoneField from "../place/TimeZoneField";
@@ -26,7 +28,7 @@ export default function GigLocationFields({ form }) {
   }
 
   return (
-    <>
+    <FormSection icon={MapPin} title="Where">
       <Segments options={LOCATION_TYPES} value={locationType.value} onChange={selectLocationType} />
       {locationType.value === "venue" ? (
         <VenueField control={control} name="venue" onUnlistedPlace={enterUnlistedPlace} />
@@ -36,7 +38,7 @@ export default function GigLocationFields({ form }) {
             control={control}
             name="placeName"
             label="Place name"
-            placeholder="A park, a shop, a back garden"
+            placeholder="Such as a park or a shop"
             rules={{ required: "Name the place." }}
             autoCapitalize="words"
           />
@@ -50,6 +52,6 @@ export default function GigLocationFields({ form }) {
           <TimeZoneField control={control} name="timeZone" point={point} />
         </>
       )}
-    </>
+    </FormSection>
   );
 }

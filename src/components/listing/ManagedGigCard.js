@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 4 },
   details: { rowGap: 2 },
   status: { alignSelf: "flex-start", marginTop: 2 },
-  action: { flex: 1, paddingHorizontal: 10 },
+  action: { flexGrow: 1, paddingHorizontal: 10 },
 });

@@ -41,7 +41,7 @@ export default function MapPointField({ control, name, rules, label, hint, radiu
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame focusRef={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
       {field.value && <MapPointPreview point={field.value} radiusKm={radiusKm} />}
       {!disabled && (
         <Row wraps>

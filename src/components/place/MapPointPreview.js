@@ -23,9 +23,7 @@ export default function MapPointPreview({ point: { lat, lng }, radiusKm }) {
         : { lat, lng, zoom: STREET_ZOOM },
     [lat, lng, radiusKm],
   );
-  const caption = nearestPlace
-    ? `Near ${formatPlaceName(nearestPlace)}`
-    : `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+  const caption = nearestPlace ? `Near ${formatPlaceName(nearestPlace)}` : "Marked on the map";
 
   return (
     <View style={styles.frame}>

@@ -6,8 +6,9 @@ import { formatUtcOffset } from "../../utils/placeFormats";
 import FieldFrame from "../form/FieldFrame";
 import RadioChips from "../ui/RadioChips";
 
+/** `Chicago time (UTC−6)` */
 function formatTimeZone({ timeZone, utcOffsetMinutes }) {
-  const zoneName = timeZone.replaceAll("_", " ");
+  const zoneName = `${timeZone.split("/").at(-1).replaceAll("_", " ")} time`;
   if (utcOffsetMinutes === undefined) return zoneName;
   return `${zoneName} (${formatUtcOffset(utcOffsetMinutes)})`;
 }

@@ -62,6 +62,7 @@ export default function RiderField({ control, name, label, children }) {
   );
   return (
     <FieldFrame
+      focusRef={field.ref}
       label={isEmpty ? label : `${label} · ${formatCount(items.length, "item")}`}
       error={fieldState.error?.message}
     >

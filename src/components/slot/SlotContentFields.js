@@ -2,27 +2,23 @@ import Handshake from "lucide-react-native/icons/handshake";
 import Music from "lucide-react-native/icons/music";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import { useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
 import { SLOT_RULES } from "../../validation/slotForm";
 import CancelNoticeField from "../form/CancelNoticeField";
 import FeeField from "../form/FeeField";
+import FormSection from "../form/FormSection";
 import StylesField from "../form/StylesField";
 import TextField from "../form/TextField";
-import Card from "../ui/Card";
-import DetailRow from "../ui/DetailRow";
 import MatchCountNotice from "./MatchCountNotice";
 
 export default function SlotContentFields({ control, venueId, currency, areTermsFrozen = false }) {
   const styleIds = useWatch({ control, name: "styles" });
   return (
     <>
-      <Card style={styles.card}>
-        <DetailRow icon={Music} title="Who" subtitle="Bands nearby that share a style" />
+      <FormSection icon={Music} title="Who" subtitle="Bands nearby that share a style">
         <StylesField control={control} name="styles" rules={SLOT_RULES.styles} label="Styles" />
         {styleIds.length > 0 && <MatchCountNotice venueId={venueId} styleIds={styleIds} />}
-      </Card>
-      <Card style={styles.card}>
-        <DetailRow icon={Handshake} title="Terms" subtitle="Earshot takes no commission" />
+      </FormSection>
+      <FormSection icon={Handshake} title="Terms" subtitle="Earshot takes no commission">
         <FeeField
           control={control}
           name="feeOffered"
@@ -32,9 +28,8 @@ export default function SlotContentFields({ control, venueId, currency, areTerms
           readOnly={areTermsFrozen}
         />
         <CancelNoticeField control={control} readOnly={areTermsFrozen} />
-      </Card>
-      <Card style={styles.card}>
-        <DetailRow icon={NotebookPen} title="Details" subtitle="Optional" />
+      </FormSection>
+      <FormSection icon={NotebookPen} title="Details" subtitle="Optional">
         <TextField
           control={control}
           name="priceNote"
@@ -49,11 +44,7 @@ export default function SlotContentFields({ control, venueId, currency, areTerms
           placeholder="Load-in, soundcheck, food and drink"
           multiline
         />
-      </Card>
+      </FormSection>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: 16 },
-});

@@ -5,9 +5,8 @@ import { StyleSheet } from "react-native";
 import { getPhoneDate, shiftDate } from "../../utils/localDates";
 import { SLOT_RULES, suggestDeadlineDate } from "../../validation/slotForm";
 import DateField from "../form/DateField";
+import FormSection from "../form/FormSection";
 import TextField from "../form/TextField";
-import Card from "../ui/Card";
-import DetailRow from "../ui/DetailRow";
 import Row from "../ui/Row";
 
 /** With `suggestsDeadline`, the deadline follows the start until the user picks a deadline. */
@@ -32,8 +31,7 @@ export default function SlotScheduleFields({
   }, [followsStart, date, time, today, setValue]);
 
   return (
-    <Card style={styles.card}>
-      <DetailRow icon={Calendar} title="When" subtitle={`Local time in ${town}`} />
+    <FormSection icon={Calendar} title="When" subtitle={`Local time in ${town}`}>
       <Row wraps gap={12} style={styles.fieldPair}>
         <DateField
           control={control}
@@ -83,12 +81,11 @@ export default function SlotScheduleFields({
         />
       </Row>
       {children}
-    </Card>
+    </FormSection>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 16 },
   fieldPair: { alignItems: "flex-start" },
   date: { flexGrow: 1, flexBasis: 164 },
   time: { flexGrow: 1, flexBasis: 132 },

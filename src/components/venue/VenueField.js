@@ -20,6 +20,7 @@ export default function VenueField({ control, name, onUnlistedPlace }) {
 
   return (
     <FieldFrame
+      focusRef={field.ref}
       label="Venue"
       hint={field.value && formatVenueAddress(field.value)}
       error={fieldState.error?.message}

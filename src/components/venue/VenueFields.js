@@ -1,8 +1,11 @@
+import Handshake from "lucide-react-native/icons/handshake";
 import Lock from "lucide-react-native/icons/lock";
+import Store from "lucide-react-native/icons/store";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { parseCapacity } from "../../validation/venueForm";
 import CurrencyField from "../form/CurrencyField";
+import FormSection from "../form/FormSection";
 import TextField from "../form/TextField";
 import MapPointField from "../place/MapPointField";
 import TimeZoneField from "../place/TimeZoneField";
@@ -27,50 +30,54 @@ export default function VenueFields({ control, isIdentityFrozen = false }) {
           message="The name, address and map point are locked while a claim is in review."
         />
       )}
-      <TextField
-        control={control}
-        name="name"
-        label="Venue name"
-        rules={{ required: "Enter the venue's name." }}
-        autoCapitalize="words"
-        {...identityProps}
-      />
-      <TextField
-        control={control}
-        name="address"
-        label="Address"
-        placeholder="Street and number"
-        rules={{ required: "Enter the address." }}
-        autoCapitalize="words"
-        autoComplete="street-address"
-        {...identityProps}
-      />
-      <MapPointField
-        control={control}
-        name="point"
-        label="Map point"
-        hint="Put the pin on the door. Directions and check-ins use it."
-        rules={{ required: "Mark the venue on the map." }}
-        disabled={isIdentityFrozen}
-      />
-      <TimeZoneField control={control} name="timeZone" point={point} />
-      <Row gap={12} style={styles.columns}>
+      <FormSection icon={Store} title="Your venue" subtitle="How fans and bands find it">
         <TextField
           control={control}
-          name="capacity"
-          label="Capacity"
-          hint="People it holds"
-          rules={CAPACITY_RULES}
-          inputMode="numeric"
-          style={styles.column}
+          name="name"
+          label="Venue name"
+          rules={{ required: "Enter the venue's name." }}
+          autoCapitalize="words"
+          {...identityProps}
         />
-        <CurrencyField
+        <TextField
           control={control}
-          name="currency"
-          hint="For the fees you offer"
-          style={styles.column}
+          name="address"
+          label="Address"
+          placeholder="Street and number"
+          rules={{ required: "Enter the address." }}
+          autoCapitalize="words"
+          autoComplete="street-address"
+          {...identityProps}
         />
-      </Row>
+        <MapPointField
+          control={control}
+          name="point"
+          label="Map point"
+          hint="Put the pin on the door. Directions and check-ins use it."
+          rules={{ required: "Mark the venue on the map." }}
+          disabled={isIdentityFrozen}
+        />
+        <TimeZoneField control={control} name="timeZone" point={point} />
+      </FormSection>
+      <FormSection icon={Handshake} title="Bookings" subtitle="What bands need to know">
+        <Row gap={12} style={styles.columns}>
+          <TextField
+            control={control}
+            name="capacity"
+            label="Capacity"
+            hint="People it holds"
+            rules={CAPACITY_RULES}
+            inputMode="numeric"
+            style={styles.column}
+          />
+          <CurrencyField
+            control={control}
+            name="currency"
+            hint="For the fees you offer"
+            style={styles.column}
+          />
+        </Row>
+      </FormSection>
       <VenueGearFields control={control} />
     </>
   );

@@ -1,5 +1,6 @@
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import Plus from "lucide-react-native/icons/plus";
+import Speaker from "lucide-react-native/icons/speaker";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useController } from "react-hook-form";
@@ -7,10 +8,10 @@ import { StyleSheet } from "react-native";
 import { colors, sizes } from "../../constants/theme";
 import { useParseGearMutation } from "../../hooks/useGear";
 import FieldFrame from "../form/FieldFrame";
+import FormSection from "../form/FormSection";
 import Input from "../form/Input";
 import Button from "../ui/Button";
 import ChipGroup from "../ui/ChipGroup";
-import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import GearEntryLabel from "./GearEntryLabel";
 import GearPickerSheet from "./GearPickerSheet";
@@ -33,9 +34,8 @@ export default function VenueGearFields({ control }) {
   }
 
   return (
-    <>
-      <FieldFrame label="Gear">
-        <Text>Bands see how much of their rider you cover before they apply.</Text>
+    <FormSection icon={Speaker} title="Gear" subtitle="Bands check it against their rider">
+      {gear.value.length > 0 && (
         <ChipGroup>
           {gear.value.map((entry) => (
             <Touchable
@@ -50,14 +50,15 @@ export default function VenueGearFields({ control }) {
             </Touchable>
           ))}
         </ChipGroup>
-        <Button
-          label="Choose gear"
-          icon={LayoutGrid}
-          variant="secondary"
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </FieldFrame>
+      )}
+      <Button
+        label="Choose gear"
+        icon={LayoutGrid}
+        variant="secondary"
+        onPress={() => setIsPickerOpen(true)}
+      />
       <FieldFrame
+        focusRef={gear.ref}
         label="Or type or paste a list"
         hint="One item a line, or separated by commas."
         error={error?.message}
@@ -88,7 +89,7 @@ export default function VenueGearFields({ control }) {
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </>
+    </FormSection>
   );
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import BandCreationForm from "../../components/band/BandCreationForm";
 import BandEditForm from "../../components/band/BandEditForm";
+import FormSkeleton from "../../components/skeletons/FormSkeleton";
 import QueryView from "../../components/ui/QueryView";
 import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
@@ -36,7 +37,7 @@ function ExistingBandEditor({ bandId, initialSection }) {
   return (
     <Screen>
       <ScreenHeader title="Edit band" />
-      <QueryView query={bandQuery} />
+      <QueryView query={bandQuery} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

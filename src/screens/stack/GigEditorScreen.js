@@ -1,4 +1,5 @@
 import GigForm from "../../components/listing/GigForm";
+import FormSkeleton from "../../components/skeletons/FormSkeleton";
 import QueryView from "../../components/ui/QueryView";
 import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
@@ -12,7 +13,7 @@ export default function GigEditorScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <QueryView query={query} />
+      <QueryView query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

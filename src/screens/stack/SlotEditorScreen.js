@@ -1,3 +1,4 @@
+import FormSkeleton from "../../components/skeletons/FormSkeleton";
 import EditSlotForm from "../../components/slot/EditSlotForm";
 import PublishSlotForm from "../../components/slot/PublishSlotForm";
 import UnverifiedVenueView from "../../components/slot/UnverifiedVenueView";
@@ -18,7 +19,7 @@ export default function SlotEditorScreen({ route }) {
     return (
       <Screen>
         <ScreenHeader title={slotId ? "Edit slot" : "Publish slot"} />
-        <QueryView query={unloadedQuery ?? venueQuery}>
+        <QueryView query={unloadedQuery ?? venueQuery} skeleton={<FormSkeleton />}>
           {(venue) => <UnverifiedVenueView venue={venue} />}
         </QueryView>
       </Screen>

@@ -1,5 +1,6 @@
 import ClaimForm from "../../components/claim/ClaimForm";
 import ClaimOutcome from "../../components/claim/ClaimOutcome";
+import FormSkeleton from "../../components/skeletons/FormSkeleton";
 import QueryView from "../../components/ui/QueryView";
 import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
@@ -13,7 +14,7 @@ export default function VenueClaimScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader title="Claim venue" subtitle={query.data?.name} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {(venue) => <ClaimOutcome venue={venue} onRefresh={query.refetch} />}
       </QueryView>
     </Screen>

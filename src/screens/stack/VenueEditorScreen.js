@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Lock from "lucide-react-native/icons/lock";
+import FormSkeleton from "../../components/skeletons/FormSkeleton";
 import EmptyResultView from "../../components/ui/EmptyResultView";
 import QueryView from "../../components/ui/QueryView";
 import Screen from "../../components/ui/Screen";
@@ -22,7 +23,7 @@ function SavedVenueEditor({ venueId }) {
   return (
     <Screen>
       <ScreenHeader title="Edit venue" subtitle={query.data?.name} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {() => (
           <EmptyResultView
             icon={Lock}
