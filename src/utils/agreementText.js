@@ -35,7 +35,7 @@ export function hasSigned({ bandSignedAt, venueSignedAt }, party) {
  */
 export function getAgreementStatus(agreement) {
   const { state, cancelledBy, lateCancel, allowedActions, viewerParty } = agreement;
-  if (state === "active") return { label: "Active", tone: "success" };
+  if (state === "active") return { label: "Booked", tone: "success" };
   if (state === "completed") return { label: "Completed", tone: "neutral" };
   if (cancelledBy) return { label: lateCancel ? "Cancelled late" : "Cancelled", tone: "danger" };
   if (state === "cancelled") return { label: "Not signed", tone: "neutral" };

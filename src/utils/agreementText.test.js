@@ -12,7 +12,7 @@ test.each([
   ["Your turn", { allowedActions: ["sign"] }],
   ["Their turn", { bandSignedAt: "2030-04-02T21:05:00Z" }],
   ["Date passed", {}],
-  ["Active", { state: "active" }],
+  ["Booked", { state: "active" }],
   ["Completed", { state: "completed" }],
   ["Not signed", { state: "cancelled" }],
   ["Cancelled", { state: "cancelled", cancelledBy: "user" }],

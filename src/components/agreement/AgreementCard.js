@@ -28,10 +28,10 @@ export default function AgreementCard({ agreement }) {
       aria-label={[name, formatLocalDateTime(startsAtLocal), fee, status.label].join(", ")}
       onPress={() => navigation.navigate("AgreementDetail", { agreementId: id })}
     >
-      <Row gap={12}>
+      <Row gap={12} style={styles.content}>
         <DateTile localDateTime={startsAtLocal} />
         <View style={styles.details}>
-          <Row>
+          <Row wraps gap={2} style={styles.title}>
             <Text variant="subheading" numberOfLines={2} style={styles.name}>
               {name}
             </Text>
@@ -56,7 +56,9 @@ export default function AgreementCard({ agreement }) {
 }
 
 const styles = StyleSheet.create({
+  content: { alignItems: "flex-start" },
   details: { flex: 1 },
-  name: { flex: 1 },
+  title: { justifyContent: "space-between" },
+  name: { flexShrink: 1 },
   statusRow: { justifyContent: "space-between", marginTop: 4 },
 });

@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
   },
   button: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center" },
   nameColumn: { flex: 1 },
-  figureColumn: { justifyContent: "flex-end" },
+  figureColumn: { justifyContent: "flex-end", paddingLeft: 6 },
   label: { letterSpacing: 0.5 },
 });

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../constants/theme";
+import useScreenSize from "../../hooks/useScreenSize";
 import LateCancelPill from "../booking/LateCancelPill";
 import ProfileArtwork from "../booking/ProfileArtwork";
 import Row from "../ui/Row";
@@ -11,13 +12,10 @@ import { FIGURE_COLUMNS } from "./comparisonColumns";
 
 const ARTWORK_SIZE = 44;
 const ARTWORK_GAP = 10;
-// Below this width, scaled by the text size, the artwork would leave too little for the name.
-const MIN_WIDTH_FOR_ARTWORK = 360;
 
 /** One band's figures. `children` show while the row is expanded. */
 export default function ComparisonRow({ application, isExpanded, isLast, onPress, children }) {
-  const { width, fontScale } = useWindowDimensions();
-  const hasArtwork = width / fontScale >= MIN_WIDTH_FOR_ARTWORK;
+  const hasArtwork = !useScreenSize().isNarrow;
   const { band, sharedStyle, closureReason } = application;
 
   return (

@@ -8,7 +8,7 @@ export default function ThreadButton({ application, style }) {
   const isNegotiating = application.state === "negotiating";
   return (
     <Button
-      label={isNegotiating ? "Negotiate" : "View thread"}
+      label={isNegotiating ? "Negotiate" : "Messages"}
       icon={MessageCircle}
       variant={isNegotiating ? "primary" : "secondary"}
       style={style}

@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Rect, Svg } from "react-native-svg";
-import { mutedPalette, radii, stylePalettes } from "../../constants/theme";
+import { colors, mutedPalette, radii, stylePalettes } from "../../constants/theme";
 import { resolveApiUrl } from "../../lib/apiClient";
 import { createSeededRandom } from "../../utils/seededRandom";
 import { POSTER_MOTIFS } from "./posterMotifs";
@@ -29,12 +29,15 @@ export default memo(function Artwork({ seed, styleId, photoUrl, size, isMuted = 
         {drawMotif(palette, getRandomNumber)}
       </Svg>
       {Boolean(photoUrl) && !isMuted && (
-        <Image
-          source={{ uri: resolveApiUrl(photoUrl) }}
-          recyclingKey={photoUrl}
-          contentFit="cover"
-          style={StyleSheet.absoluteFill}
-        />
+        <>
+          <Image
+            source={{ uri: resolveApiUrl(photoUrl) }}
+            recyclingKey={photoUrl}
+            contentFit="cover"
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={[StyleSheet.absoluteFill, styles.photoShade]} />
+        </>
       )}
     </View>
   );
@@ -42,4 +45,6 @@ export default memo(function Artwork({ seed, styleId, photoUrl, size, isMuted = 
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden" },
+  // Separates a white photo from a white card.
+  photoShade: { backgroundColor: colors.textStrong, opacity: 0.06 },
 });

@@ -1,11 +1,18 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, mutedPalette, radii, sizes, stylePalettes } from "../../constants/theme";
+import { useHeroTitleOffset } from "../../hooks/useHeroScroll";
 import Text from "../ui/Text";
 import Artwork from "./Artwork";
 import ArtworkScrim from "./ArtworkScrim";
 
-const MAX_DISPLAY_TITLE_LENGTH = 28;
+const STATUS_BAR_SCRIM = [`${colors.textStrong}B3`, `${colors.textStrong}00`];
+
+function getTitleVariant({ length }) {
+  if (length <= 28) return "display";
+  return length <= 56 ? "title" : "heading";
+}
 
 /**
  * The poster at the top of a gig, band or venue. It extends over the padding of a ScreenScrollView
@@ -14,7 +21,7 @@ const MAX_DISPLAY_TITLE_LENGTH = 28;
 export default function ArtworkHero({ seed, styleId, photoUrl, isMuted, overline, title }) {
   const insets = useSafeAreaInsets();
   const palette = isMuted ? { ...mutedPalette, deep: colors.textStrong } : stylePalettes[styleId];
-  const textTop = insets.top + 176;
+  const textTop = insets.top + useHeroTitleOffset();
   return (
     <View style={[styles.hero, { paddingTop: textTop }]}>
       <Artwork
@@ -24,16 +31,16 @@ export default function ArtworkHero({ seed, styleId, photoUrl, isMuted, overline
         isMuted={isMuted}
         style={StyleSheet.absoluteFill}
       />
-      <ArtworkScrim color={palette.deep} textTop={textTop} isOverPhoto={Boolean(photoUrl)} />
+      <ArtworkScrim posterColor={palette.deep} textTop={textTop} isOverPhoto={Boolean(photoUrl)} />
+      <LinearGradient
+        colors={STATUS_BAR_SCRIM}
+        style={[styles.statusBarScrim, { height: insets.top + 32 }]}
+      />
       <View style={styles.titles}>
-        <Text variant="overline" color={palette.highlight}>
+        <Text variant="overline" color={photoUrl ? colors.textInverse : palette.highlight}>
           {overline}
         </Text>
-        <Text
-          role="heading"
-          variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? "title" : "display"}
-          color={colors.textInverse}
-        >
+        <Text role="heading" variant={getTitleVariant(title)} color={colors.textInverse}>
           {title}
         </Text>
       </View>
@@ -44,6 +51,7 @@ export default function ArtworkHero({ seed, styleId, photoUrl, isMuted, overline
 
 const styles = StyleSheet.create({
   hero: { marginTop: -sizes.gutter, marginHorizontal: -sizes.gutter, marginBottom: -20 },
+  statusBarScrim: { position: "absolute", top: 0, left: 0, right: 0 },
   titles: { gap: 4, paddingHorizontal: 20, paddingBottom: 24 },
   pageEdge: {
     height: radii.card,

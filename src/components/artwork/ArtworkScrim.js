@@ -1,20 +1,21 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
+import { colors } from "../../constants/theme";
 
 /**
- * Darkens artwork with a `#RRGGBB` colour, so that light text below `textTop` is legible. A photo
- * may be light anywhere, so its upper part is dimmed too.
+ * Darkens artwork so that light text below `textTop` is legible. A poster takes `posterColor`,
+ * as `#RRGGBB`. A photo takes a neutral colour, which does not tint faces.
  */
-export default function ArtworkScrim({ color, textTop, isOverPhoto = false }) {
-  const upperAlpha = isOverPhoto ? "4D" : "00";
+export default function ArtworkScrim({ posterColor, textTop, isOverPhoto }) {
+  const color = isOverPhoto ? colors.textStrong : posterColor;
   return (
     <View style={StyleSheet.absoluteFill}>
       <LinearGradient
-        colors={[`${color}${upperAlpha}`, `${color}BF`]}
-        locations={[0.45, 1]}
+        colors={[`${color}00`, `${color}26`, `${color}BF`]}
+        locations={[0.4, 0.62, 1]}
         style={{ height: textTop }}
       />
-      <LinearGradient colors={[`${color}BF`, `${color}D9`]} style={styles.textArea} />
+      <LinearGradient colors={[`${color}BF`, `${color}E0`]} style={styles.textArea} />
     </View>
   );
 }

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../constants/theme";
+import useScreenSize from "../../hooks/useScreenSize";
 import Artwork from "../artwork/Artwork";
 
 export default function PosterFan() {
+  if (useScreenSize().isShort) return null;
   return (
     <View style={styles.fan}>
       <Artwork seed="left poster" styleId="rock" size={104} style={[styles.poster, styles.left]} />

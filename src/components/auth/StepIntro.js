@@ -1,11 +1,13 @@
 import { StyleSheet, View } from "react-native";
+import useScreenSize from "../../hooks/useScreenSize";
 import IconSquare from "../ui/IconSquare";
 import Text from "../ui/Text";
 
 export default function StepIntro({ icon, title, message }) {
+  const { isShort } = useScreenSize();
   return (
     <View style={styles.intro}>
-      {icon && <IconSquare icon={icon} size={56} style={styles.icon} />}
+      {icon && !isShort && <IconSquare icon={icon} size={56} style={styles.icon} />}
       <Text role="heading" variant="title">
         {title}
       </Text>

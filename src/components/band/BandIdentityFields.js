@@ -1,5 +1,5 @@
-import { MAX_BAND_STYLE_COUNT } from "../../constants/apiLimits";
 import Guitar from "lucide-react-native/icons/guitar";
+import { MAX_BAND_STYLE_COUNT } from "../../constants/apiLimits";
 import FormSection from "../form/FormSection";
 import StylesField from "../form/StylesField";
 import TextField from "../form/TextField";

@@ -12,7 +12,7 @@ export default function VenueDateHeading({ venue, startsAtLocal, feeLabel, isMut
       <DateTile localDateTime={startsAtLocal} />
       <View style={styles.details}>
         <Row wraps gap={2} style={styles.title}>
-          <VenueName name={venue.name} isVerified={venue.verified} />
+          <VenueName name={venue.name} isVerified={venue.verified} numberOfLines={2} />
           <Text variant="heading" color={isMuted ? colors.textMuted : colors.primary}>
             {feeLabel}
           </Text>

@@ -14,7 +14,6 @@ import { useLocateUser } from "../../hooks/useUserPosition";
 import { openPhoneSettings } from "../../services/externalApps";
 import Card from "../ui/Card";
 import IconSquare from "../ui/IconSquare";
-import Row from "../ui/Row";
 import Text from "../ui/Text";
 import TextButton from "../ui/TextButton";
 
@@ -50,12 +49,12 @@ export default function CheckInStatusCard({ status }) {
           {status.message}
         </Text>
         {locateLabel && (
-          <Row wraps gap={0} style={styles.actions}>
+          <View style={styles.actions}>
             <LocateButton label={locateLabel} color={text} />
             {linksToSettings && (
               <TextButton label="Settings" color={text} onPress={openPhoneSettings} />
             )}
-          </Row>
+          </View>
         )}
       </View>
     </Card>
@@ -81,5 +80,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row" },
   icon: { backgroundColor: colors.card },
   lines: { flex: 1, justifyContent: "center" },
-  actions: { columnGap: 20, marginBottom: -12 },
+  actions: { flexDirection: "row", flexWrap: "wrap", columnGap: 20, marginBottom: -12 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
 import useCurrentTime from "../../hooks/useCurrentTime";
+import useScreenSize from "../../hooks/useScreenSize";
 import { formatGigStart } from "../../utils/gigTiming";
 import Artwork from "../artwork/Artwork";
 import Card from "../ui/Card";
@@ -13,6 +14,7 @@ import Text from "../ui/Text";
 export default function GigRow({ gig, trailing, onPress }) {
   const navigation = useNavigation();
   const nowMs = useCurrentTime();
+  const { isNarrow } = useScreenSize();
   const isCancelled = gig.state === "cancelled";
   const openDetail = () => navigation.push("GigDetail", { gigId: gig.id });
 
@@ -22,7 +24,7 @@ export default function GigRow({ gig, trailing, onPress }) {
         seed={gig.bandId}
         styleId={gig.style}
         photoUrl={gig.bandPhotoUrl}
-        size={72}
+        size={isNarrow ? 56 : 72}
         isMuted={isCancelled}
       />
       <View style={styles.lines}>
@@ -32,7 +34,7 @@ export default function GigRow({ gig, trailing, onPress }) {
         <Text variant="subheading" numberOfLines={2}>
           {gig.bandName}
         </Text>
-        <Row>
+        <Row wraps gap={4}>
           <Text variant="caption" numberOfLines={1} style={styles.placeName}>
             {gig.placeName}
           </Text>
@@ -46,5 +48,5 @@ export default function GigRow({ gig, trailing, onPress }) {
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", padding: 12 },
   lines: { flex: 1, gap: 2 },
-  placeName: { flex: 1 },
+  placeName: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

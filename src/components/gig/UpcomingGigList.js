@@ -1,4 +1,5 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { StyleSheet } from "react-native";
 import { useUpcomingGigsQuery } from "../../hooks/useGigs";
 import CardListSkeleton from "../skeletons/CardListSkeleton";
 import Card from "../ui/Card";
@@ -24,10 +25,10 @@ export default function UpcomingGigList({ bandId, venueId, header, ...scrollProp
         {header}
         {query.error ? (
           <Notice tone="danger" title="The gigs didn't load" message={query.error.message}>
-            <TextButton label="Retry" onPress={() => query.refetch()} />
+            <TextButton label="Try again" onPress={() => query.refetch()} />
           </Notice>
         ) : (
-          <CardListSkeleton rowCount={2} />
+          <CardListSkeleton rowCount={2} style={styles.skeleton} />
         )}
       </ScreenScrollView>
     );
@@ -52,3 +53,7 @@ export default function UpcomingGigList({ bandId, venueId, header, ...scrollProp
     />
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { padding: 0 },
+});

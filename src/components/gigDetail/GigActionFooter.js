@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { usePlan } from "../../hooks/usePlans";
+import useScreenSize from "../../hooks/useScreenSize";
 import CheckInButton from "../checkIn/CheckInButton";
 import PlanButton from "../plan/PlanButton";
 import Button from "../ui/Button";
@@ -13,6 +14,7 @@ export default function GigActionFooter({ gig, checkIn, isOver }) {
   const navigation = useNavigation();
   const { isPlanned, togglePlan } = usePlan(gig);
   const { code, reason } = checkIn.status;
+  const iconProps = useScreenSize().isNarrow ? { icon: null } : {};
 
   if (isOver) {
     return (
@@ -48,8 +50,9 @@ export default function GigActionFooter({ gig, checkIn, isOver }) {
           gig={gig}
           variant={code === "ready" ? "secondary" : "primary"}
           style={styles.button}
+          {...iconProps}
         />
-        <CheckInButton checkIn={checkIn} style={styles.button} />
+        <CheckInButton checkIn={checkIn} style={styles.button} {...iconProps} />
       </Row>
     </ScreenFooter>
   );

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import Calendar from "lucide-react-native/icons/calendar";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Ticket from "lucide-react-native/icons/ticket";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { sizes } from "../../constants/theme";
 import { useDistanceKm } from "../../hooks/useUserPosition";
 import { openDirections } from "../../services/externalApps";
 import { formatInstant, formatLocal } from "../../utils/dateFormats";
@@ -10,7 +11,7 @@ import { formatDistance } from "../../utils/numberFormats";
 import ReminderButton from "../plan/ReminderButton";
 import Card from "../ui/Card";
 import DetailRow from "../ui/DetailRow";
-import Row from "../ui/Row";
+import Text from "../ui/Text";
 import TextButton from "../ui/TextButton";
 import Touchable from "../ui/Touchable";
 import VenueName from "../ui/VenueName";
@@ -33,15 +34,12 @@ export default function GigFactsCard({ gig, isUpcoming }) {
       >
         {isUpcoming && <ReminderButton gig={gig} />}
       </DetailRow>
-      <Row gap={12}>
-        <View style={styles.place}>
-          <PlaceRow gig={gig} />
-        </View>
+      <DetailRow icon={MapPin} title={<PlaceSummary gig={gig} />}>
         <TextButton
           label="Directions"
           onPress={() => openDirections({ lat: gig.lat, lng: gig.lng, name: gig.placeName })}
         />
-      </Row>
+      </DetailRow>
       <DetailRow
         icon={Ticket}
         title={gig.priceNote || "No price listed"}
@@ -51,31 +49,32 @@ export default function GigFactsCard({ gig, isUpcoming }) {
   );
 }
 
-function PlaceRow({ gig }) {
+function PlaceSummary({ gig }) {
   const navigation = useNavigation();
   const distanceKm = useDistanceKm(gig);
   const details = [gig.venue?.address, distanceKm !== null && `${formatDistance(distanceKm)} away`];
-  const row = (
-    <DetailRow
-      icon={MapPin}
-      title={<VenueName name={gig.placeName} isVerified={gig.venueVerified} numberOfLines={4} />}
-      subtitle={details.filter(Boolean).join(" · ")}
-    />
+  const caption = details.filter(Boolean).join(" · ");
+  const summary = (
+    <>
+      <VenueName name={gig.placeName} isVerified={gig.venueVerified} numberOfLines={4} />
+      {caption !== "" && <Text variant="caption">{caption}</Text>}
+    </>
   );
 
   // `venue` is null for a removed venue, and undefined in a GigSummary.
-  if (gig.venueId === null || gig.venue === null) return row;
+  if (gig.venueId === null || gig.venue === null) return summary;
   return (
     <Touchable
       role="link"
+      style={styles.venueLink}
       accessibilityHint="Opens the venue's profile"
       onPress={() => navigation.push("VenueProfile", { venueId: gig.venueId })}
     >
-      {row}
+      {summary}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { flex: 1 },
+  venueLink: { minHeight: sizes.touchTarget, justifyContent: "center" },
 });

@@ -3,7 +3,7 @@ import List from "lucide-react-native/icons/list";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
-import { colors, sizes } from "../../constants/theme";
+import { colors, radii, shadows, sizes } from "../../constants/theme";
 import { formatCount } from "../../utils/numberFormats";
 import Skeleton from "../skeletons/Skeleton";
 import SkeletonBlock from "../skeletons/SkeletonBlock";
@@ -39,8 +39,8 @@ function GigListButton({ search: { data, isLoading } }) {
   if (!data) {
     return (
       isLoading && (
-        <Skeleton>
-          <SkeletonBlock width={104} height={sizes.touchTarget} />
+        <Skeleton style={styles.skeleton}>
+          <SkeletonBlock width={72} />
         </Skeleton>
       )
     );
@@ -67,6 +67,12 @@ const styles = StyleSheet.create({
     bottom: 34,
     gap: 12,
     pointerEvents: "box-none",
+  },
+  skeleton: {
+    padding: 16,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
   },
   buttons: { justifyContent: "space-between", pointerEvents: "box-none" },
 });

@@ -23,12 +23,6 @@ export default function ReportCard({ report, onDismiss, onUphold }) {
         <Text variant="caption">{formatInstantDateTime(report.createdAt)}</Text>
       </Row>
       <ReportedContent report={report} />
-      {report.note !== "" && (
-        <View style={styles.note}>
-          <Text variant="overline">The reporter says</Text>
-          <NoteQuote note={report.note} />
-        </View>
-      )}
       {author && (
         <DetailRow
           icon={User}
@@ -36,6 +30,12 @@ export default function ReportCard({ report, onDismiss, onUphold }) {
           title={`Posted by ${author.displayName}`}
           subtitle={author.state === "suspended" ? `${author.email} · suspended` : author.email}
         />
+      )}
+      {report.note !== "" && (
+        <View style={styles.note}>
+          <Text variant="overline">The reporter says</Text>
+          <NoteQuote note={report.note} />
+        </View>
       )}
       {report.state === "open" ? (
         <Row>

@@ -1,4 +1,5 @@
 import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import useApiForm from "../../hooks/useApiForm";
 import { useUpholdReportMutation } from "../../hooks/useReports";
 import { showToast } from "../../stores/toastStore";
@@ -37,7 +38,7 @@ export default function UpholdReportSheet({ report, onClose }) {
       submitVariant="danger"
       onClose={onClose}
     >
-      <FieldFrame label="Actions" error={fieldState.error?.message}>
+      <FieldFrame label="Actions" error={fieldState.error?.message} style={styles.actions}>
         {report.allowedActions.map((action) => {
           const { icon, title, describeConsequence } = MODERATION_ACTIONS[action];
           return (
@@ -55,3 +56,7 @@ export default function UpholdReportSheet({ report, onClose }) {
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: 16 },
+});

@@ -10,6 +10,7 @@ import LatestTermsBar from "./LatestTermsBar";
 import TimelineRow from "./TimelineRow";
 
 const ANCHORED_TO_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const MAX_END_DISTANCE = 120;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 20 };
 
 export default function Timeline({ application, query, onDialogRequest }) {
@@ -17,6 +18,7 @@ export default function Timeline({ application, query, onDialogRequest }) {
   const userId = useUserId();
   const unsentMessages = useUnsentMessages(id);
   const listRef = useRef(null);
+  const isNearEnd = useRef(true);
   const [isProposalVisible, setIsProposalVisible] = useState(true);
   const entries = query.data.items;
   // FlashList scrolls to its end when `data` changes, so `rows` must change only with its content.
@@ -35,12 +37,22 @@ export default function Timeline({ application, query, onDialogRequest }) {
     if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
   }
 
+  function trackScrollPosition({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const endDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    isNearEnd.current = endDistance < MAX_END_DISTANCE;
+  }
+
+  // The keyboard shrinks the list from below, which would hide the latest messages.
+  function keepEndVisible() {
+    if (isNearEnd.current) listRef.current.scrollToEnd({ animated: false });
+  }
+
   function trackProposalVisibility({ viewableItems }) {
     setIsProposalVisible(viewableItems.some(({ item }) => item.type === "latestProposal"));
   }
 
   return (
-    <View style={styles.timeline}>
+    <View style={styles.timeline} onLayout={keepEndVisible}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -64,6 +76,7 @@ export default function Timeline({ application, query, onDialogRequest }) {
         keyboardShouldPersistTaps="handled"
         viewabilityConfig={VIEWABILITY_CONFIG}
         contentContainerStyle={styles.content}
+        onScroll={trackScrollPosition}
         onStartReached={loadEarlierEntries}
         onViewableItemsChanged={trackProposalVisibility}
       />

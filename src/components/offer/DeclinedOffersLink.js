@@ -37,7 +37,11 @@ function DeclinedOffers({ bandId, query }) {
             <Row key={slot.id} gap={12}>
               <DateTile localDateTime={slot.startsAtLocal} />
               <View style={styles.details}>
-                <VenueName name={slot.venue.name} isVerified={slot.venue.verified} />
+                <VenueName
+                  name={slot.venue.name}
+                  isVerified={slot.venue.verified}
+                  numberOfLines={2}
+                />
                 <Text variant="caption">{formatTimeAndFee(slot)}</Text>
               </View>
               <TextButton label="Restore" onPress={() => restoreAndClose(slot.id)} />

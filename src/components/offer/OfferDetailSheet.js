@@ -3,6 +3,7 @@ import Calendar from "lucide-react-native/icons/calendar";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Ticket from "lucide-react-native/icons/ticket";
+import { useState } from "react";
 import { formatStyleNames } from "../../constants/musicStyles";
 import { colors } from "../../constants/theme";
 import { formatLocalDateTime } from "../../utils/dateFormats";
@@ -12,11 +13,14 @@ import ProfileRow from "../booking/ProfileRow";
 import ReliabilityMark from "../profile/ReliabilityMark";
 import GenerateRiderButton from "../rider/GenerateRiderButton";
 import RiderMatchSummary from "../rider/RiderMatchSummary";
+import Button from "../ui/Button";
 import DetailRow from "../ui/DetailRow";
 import Sheet from "../ui/Sheet";
+import ApplySheet from "./ApplySheet";
 
-export default function OfferDetailSheet({ offer, bandId, onClose }) {
+export default function OfferDetailSheet({ offer, band, onClose }) {
   const navigation = useNavigation();
+  const [isApplying, setIsApplying] = useState(false);
   const { slot } = offer;
   const { venue } = slot;
 
@@ -57,7 +61,11 @@ export default function OfferDetailSheet({ offer, bandId, onClose }) {
         agreementCount={venue.agreementCount}
       />
       <RiderMatchSummary riderMatch={offer.riderMatch} />
-      <GenerateRiderButton bandId={bandId} venueId={venue.id} />
+      <GenerateRiderButton bandId={band.id} venueId={venue.id} />
+      {!offer.isOwnVenue && (
+        <Button label="Apply for this date" onPress={() => setIsApplying(true)} />
+      )}
+      {isApplying && <ApplySheet offer={offer} band={band} onClose={onClose} />}
     </Sheet>
   );
 }

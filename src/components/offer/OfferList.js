@@ -65,7 +65,7 @@ export default function OfferList({ band, header }) {
       {detailedOffer && (
         <OfferDetailSheet
           offer={detailedOffer}
-          bandId={band.id}
+          band={band}
           onClose={() => setDetailedOffer(null)}
         />
       )}

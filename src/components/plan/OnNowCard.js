@@ -35,10 +35,14 @@ export default function OnNowCard({ gig }) {
             photoUrl={gig.bandPhotoUrl}
             style={StyleSheet.absoluteFill}
           />
-          <ArtworkScrim color={stylePalettes[gig.style].deep} textTop={TEXT_TOP} />
+          <ArtworkScrim
+            posterColor={stylePalettes[gig.style].deep}
+            isOverPhoto={Boolean(gig.bandPhotoUrl)}
+            textTop={TEXT_TOP}
+          />
           <StatusPill label="On now" tone="success" style={styles.pill} />
         </Touchable>
-        <Row gap={12} style={styles.footer}>
+        <Row wraps gap={12} style={styles.footer}>
           <View style={styles.titles}>
             <Text variant="heading" color={colors.textInverse} numberOfLines={2}>
               {gig.bandName}
@@ -61,5 +65,5 @@ const styles = StyleSheet.create({
   pill: { position: "absolute", top: 12, right: 16 },
   // Touches on the text reach the poster behind it.
   footer: { pointerEvents: "box-none", alignItems: "flex-end" },
-  titles: { flex: 1, pointerEvents: "none" },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140, pointerEvents: "none" },
 });

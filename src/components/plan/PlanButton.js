@@ -6,7 +6,7 @@ import { usePlan } from "../../hooks/usePlans";
 import Button from "../ui/Button";
 
 /** `variant` applies while the gig is not planned. */
-export default function PlanButton({ gig, variant = "secondary", style }) {
+export default function PlanButton({ gig, variant = "secondary", style, ...buttonProps }) {
   const { isPlanned, togglePlan } = usePlan(gig);
   return (
     <Button
@@ -16,6 +16,7 @@ export default function PlanButton({ gig, variant = "secondary", style }) {
       accessibilityHint={isPlanned ? "Removes the gig from your plans" : undefined}
       style={[isPlanned && styles.planned, style]}
       onPress={togglePlan}
+      {...buttonProps}
     />
   );
 }

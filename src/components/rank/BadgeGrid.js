@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import useScreenSize from "../../hooks/useScreenSize";
 import { showToast } from "../../stores/toastStore";
 import { formatInstant } from "../../utils/dateFormats";
 import { formatCount } from "../../utils/numberFormats";
@@ -20,6 +21,7 @@ export default function BadgeGrid({ badges }) {
 }
 
 function BadgeTile({ badge }) {
+  const { isNarrow } = useScreenSize();
   const isLocked = badge.awardedAt === null;
   const detail = isLocked
     ? `${badge.currentCount} of ${formatCount(badge.requiredCount, METRIC_NOUNS[badge.metric])}`
@@ -27,7 +29,7 @@ function BadgeTile({ badge }) {
   return (
     <Card
       aria-label={`${badge.name}, ${isLocked ? "locked" : "earned"}, ${detail}`}
-      style={styles.tile}
+      style={[styles.tile, !isNarrow && styles.horizontalTile]}
       onPress={() => showToast(`${badge.rule}.`, { tone: isLocked ? "info" : "success" })}
     >
       <BadgeEmblem badgeId={badge.id} isLocked={isLocked} />
@@ -41,14 +43,7 @@ function BadgeTile({ badge }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
-  tile: {
-    flexGrow: 1,
-    flexBasis: "45%",
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    padding: 12,
-    paddingRight: 4,
-  },
-  lines: { flex: 1 },
+  tile: { flexGrow: 1, flexBasis: "45%", gap: 8, padding: 12, paddingRight: 4 },
+  horizontalTile: { flexDirection: "row", alignItems: "center" },
+  lines: { flexShrink: 1 },
 });

@@ -38,7 +38,7 @@ export default function RankCard({ displayName, progress }) {
           </Text>
         </View>
       </Row>
-      <Row wraps>
+      <Row wraps gap={4}>
         <Figure label="Points" value={rankPoints} />
         <Figure
           label="Check-ins"
@@ -78,7 +78,7 @@ function Figure({ label, value, ...props }) {
       <Text variant="title" color={colors.textInverse}>
         {value}
       </Text>
-      <Text variant="overline" color={colors.tint}>
+      <Text variant="overline" color={colors.tint} style={styles.figureLabel}>
         {label}
       </Text>
     </Container>
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
   },
   flexible: { flex: 1, gap: 2 },
   figure: { flexGrow: 1 },
+  figureLabel: { letterSpacing: 0.5 },
   progress: { gap: 8 },
   track: { overflow: "hidden", borderRadius: radii.pill, backgroundColor: colors.backdrop },
   fill: { height: 8, borderRadius: radii.pill, backgroundColor: colors.mint },

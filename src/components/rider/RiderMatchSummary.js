@@ -16,14 +16,16 @@ export default function RiderMatchSummary({ riderMatch }) {
 
   return (
     <View style={styles.summary}>
-      <Row wraps>
+      <Row wraps gap={6}>
         <Text variant="label">{formatRiderCoverage(riderMatch)}</Text>
-        <Row aria-hidden gap={3} style={styles.segments}>
-          {Array.from({ length: segmentCount }, (_, index) => (
-            <View key={index} style={[styles.segment, index < filledCount && styles.filled]} />
-          ))}
+        <Row style={styles.meter}>
+          <Row aria-hidden gap={3} style={styles.segments}>
+            {Array.from({ length: segmentCount }, (_, index) => (
+              <View key={index} style={[styles.segment, index < filledCount && styles.filled]} />
+            ))}
+          </Row>
+          <Text variant="captionStrong">{percent}%</Text>
         </Row>
-        <Text variant="captionStrong">{percent}%</Text>
       </Row>
       <Text variant="caption">{describeMissingItems(riderMatch)}</Text>
       {shortages.map((shortage) => (
@@ -45,7 +47,8 @@ function describeMissingItems({ requiredCount, missingItems }) {
 
 const styles = StyleSheet.create({
   summary: { gap: 4, padding: 12, borderRadius: radii.nested, backgroundColor: colors.page },
-  segments: { flex: 1, minWidth: 56 },
+  meter: { flexGrow: 1, flexBasis: 120 },
+  segments: { flex: 1 },
   segment: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.border },
   filled: { backgroundColor: colors.accent },
 });

@@ -5,9 +5,9 @@ import Row from "../ui/Row";
 import Skeleton from "./Skeleton";
 import SkeletonBlock from "./SkeletonBlock";
 
-export default function CardListSkeleton({ rowCount = 5 }) {
+export default function CardListSkeleton({ rowCount = 5, style }) {
   return (
-    <Skeleton style={styles.list}>
+    <Skeleton style={[styles.list, style]}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index}>
           <Row gap={12}>

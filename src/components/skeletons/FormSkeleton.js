@@ -1,16 +1,16 @@
 import { StyleSheet } from "react-native";
 import { sizes } from "../../constants/theme";
 import Card from "../ui/Card";
-import DetailRowSkeleton from "./DetailRowSkeleton";
 import Skeleton from "./Skeleton";
 import SkeletonBlock from "./SkeletonBlock";
+import SkeletonDetailRow from "./SkeletonDetailRow";
 
 export default function FormSkeleton() {
   return (
     <Skeleton style={styles.form}>
       {[0, 1].map((index) => (
         <Card key={index}>
-          <DetailRowSkeleton width="45%" />
+          <SkeletonDetailRow titleWidth="45%" />
           <SkeletonBlock width="25%" height={10} />
           <SkeletonBlock height={sizes.control} />
           <SkeletonBlock width="35%" height={10} />

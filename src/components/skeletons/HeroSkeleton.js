@@ -1,20 +1,32 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { mutedPalette, radii, sizes } from "../../constants/theme";
+import { mutedPalette, sizes } from "../../constants/theme";
+import { useHeroTitleOffset } from "../../hooks/useHeroScroll";
+import Card from "../ui/Card";
 import Skeleton from "./Skeleton";
 import SkeletonBlock from "./SkeletonBlock";
+import SkeletonDetailRow from "./SkeletonDetailRow";
+
+const TITLES_HEIGHT = 86;
 
 export default function HeroSkeleton() {
   const insets = useSafeAreaInsets();
+  const heroHeight = insets.top + useHeroTitleOffset() + TITLES_HEIGHT;
   return (
     <Skeleton style={styles.page}>
-      <View style={[styles.hero, { height: insets.top + 262 }]}>
+      <View style={[styles.hero, { height: heroHeight }]}>
         <SkeletonBlock width="35%" height={10} />
         <SkeletonBlock width="70%" height={30} />
       </View>
       <View style={styles.cards}>
-        <SkeletonBlock height={188} radius={radii.card} />
-        <SkeletonBlock height={76} radius={radii.card} />
+        <Card>
+          {["55%", "65%", "40%"].map((width) => (
+            <SkeletonDetailRow key={width} titleWidth={width} />
+          ))}
+        </Card>
+        <Card>
+          <SkeletonDetailRow titleWidth="50%" />
+        </Card>
       </View>
     </Skeleton>
   );

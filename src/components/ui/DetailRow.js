@@ -14,11 +14,13 @@ export default function DetailRow({ icon, tone, title, subtitle, children, ...pr
   return (
     <Container style={styles.row} {...props}>
       <IconSquare icon={icon} tone={tone} />
-      <View style={styles.text}>
-        {typeof title === "string" ? <Text variant="subheading">{title}</Text> : title}
-        {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          {typeof title === "string" ? <Text variant="subheading">{title}</Text> : title}
+          {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+        </View>
+        {children}
       </View>
-      {children}
       {props.onPress && <ChevronRight size={18} color={colors.textMuted} />}
     </Container>
   );
@@ -26,5 +28,7 @@ export default function DetailRow({ icon, tone, title, subtitle, children, ...pr
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: 12 },
-  text: { flex: 1 },
+  // Where `children` would leave the text too little width, they wrap below it.
+  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
 });

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, radii, sizes } from "../../constants/theme";
+import useScreenSize from "../../hooks/useScreenSize";
 import Button from "./Button";
 import IconSquare from "./IconSquare";
 import ModalLayer from "./ModalLayer";
@@ -18,26 +19,33 @@ export default function Dialog({
   onCancel,
   children,
 }) {
+  const { isShort } = useScreenSize();
   return (
     <ModalLayer onClose={onCancel} style={styles.layer}>
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <IconSquare icon={icon} tone={tone} size={56} isRound style={styles.icon} />
+          <IconSquare
+            icon={icon}
+            tone={tone}
+            size={isShort ? 40 : 56}
+            isRound
+            style={styles.icon}
+          />
           <Text role="heading" variant="heading" style={styles.text}>
             {title}
           </Text>
           <Text style={styles.text}>{message}</Text>
           {children}
-          <View style={styles.actions}>
-            <Button
-              label={confirmLabel}
-              variant={tone === "danger" ? "danger" : "primary"}
-              isBusy={isBusy}
-              onPress={onConfirm}
-            />
-            <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            label={confirmLabel}
+            variant={tone === "danger" ? "danger" : "primary"}
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+        </View>
       </View>
     </ModalLayer>
   );
@@ -52,8 +60,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  content: { gap: 12, padding: 24 },
+  content: { gap: 12, padding: 20, paddingTop: 24, paddingBottom: 8 },
   icon: { alignSelf: "center" },
   text: { textAlign: "center" },
-  actions: { gap: 8, marginTop: 8 },
+  actions: { gap: 8, padding: 20, paddingTop: 12 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Circle, Path, Rect, Svg } from "react-native-svg";
 import { colors, mutedPalette, radii, shadows, stylePalettes } from "../../constants/theme";
+import useScreenSize from "../../hooks/useScreenSize";
 import Button from "./Button";
 import IconSquare from "./IconSquare";
 import Text from "./Text";
@@ -14,11 +15,14 @@ const BRAND_PALETTE = {
 /** An empty, error or signed-out state: an illustration, a title, a sentence and an action. */
 export default function EmptyResultView({ icon, title, message, action, isError = false }) {
   const { base, deep, highlight } = isError ? mutedPalette : BRAND_PALETTE;
+  const { isShort } = useScreenSize();
+  const posterSize = isShort ? 72 : 112;
+
   return (
     <View style={styles.container}>
       <View aria-hidden style={styles.illustration}>
         <View style={styles.poster}>
-          <Svg width={112} height={112} viewBox="0 0 100 100">
+          <Svg width={posterSize} height={posterSize} viewBox="0 0 100 100">
             <Rect width={100} height={100} fill={deep} />
             <Circle cx={42} cy={42} r={44} fill={base} opacity={0.25} />
             <Circle cx={42} cy={42} r={32} fill={base} opacity={0.35} />
@@ -30,7 +34,7 @@ export default function EmptyResultView({ icon, title, message, action, isError 
         <IconSquare
           icon={icon}
           tone={isError ? "danger" : "success"}
-          size={52}
+          size={isShort ? 40 : 52}
           isRound
           style={styles.icon}
         />
@@ -38,7 +42,7 @@ export default function EmptyResultView({ icon, title, message, action, isError 
       <Text role="heading" variant="heading" style={styles.text}>
         {title}
       </Text>
-      <Text style={styles.text}>{message}</Text>
+      <Text style={[styles.text, styles.message]}>{message}</Text>
       {action && <Button {...action} style={styles.action} />}
     </View>
   );
@@ -56,5 +60,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   text: { maxWidth: 300, textAlign: "center" },
+  message: { maxWidth: 268 },
   action: { marginTop: 12, paddingHorizontal: 28 },
 });

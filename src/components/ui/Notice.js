@@ -4,7 +4,7 @@ import { radii, tones } from "../../constants/theme";
 import Row from "./Row";
 import Text from "./Text";
 
-/** An inline message on a tinted fill. `children` trail the text. */
+/** An inline message on a tinted fill. `children` is a TextButton below the text. */
 export default function Notice({
   tone = "info",
   icon: Icon = CircleAlert,
@@ -28,8 +28,8 @@ export default function Notice({
           </Text>
         )}
         <Text color={text}>{message}</Text>
+        {children && <View style={styles.action}>{children}</View>}
       </View>
-      {children}
     </Row>
   );
 }
@@ -37,4 +37,5 @@ export default function Notice({
 const styles = StyleSheet.create({
   notice: { padding: 12, borderRadius: radii.nested, borderWidth: 1 },
   text: { flex: 1 },
+  action: { alignSelf: "flex-start", marginBottom: -10 },
 });

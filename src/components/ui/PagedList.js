@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, sizes } from "../../constants/theme";
+import usePagePadding from "../../hooks/usePagePadding";
 import useRefreshControl from "../../hooks/useRefreshControl";
 import QueryView from "./QueryView";
 import ScreenScrollView from "./ScreenScrollView";
@@ -25,6 +26,7 @@ export default function PagedList({
   ...listProps
 }) {
   const refreshControl = useRefreshControl(query.refetch);
+  const pagePadding = usePagePadding();
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchNextPageError) {
@@ -68,7 +70,7 @@ export default function PagedList({
             renderItem={renderRow}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={UNANCHORED}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={pagePadding}
             refreshControl={refreshControl}
             ItemSeparatorComponent={RowSeparator}
             ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
@@ -99,7 +101,6 @@ function NextPageStatus({ query }) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: sizes.gutter, paddingBottom: 40 },
   header: { gap: 12, marginBottom: 12 },
   // A skeleton or an error view has its own padding.
   placeholder: { flexGrow: 1, margin: -sizes.gutter },

@@ -1,16 +1,11 @@
-import SearchX from "lucide-react-native/icons/search-x";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import WifiOff from "lucide-react-native/icons/wifi-off";
+import { createContext, use } from "react";
 import { isAccessRefused } from "../../lib/ApiError";
 import CardListSkeleton from "../skeletons/CardListSkeleton";
 import ConnectivityBanner from "./ConnectivityBanner";
-import EmptyResultView from "./EmptyResultView";
+import LoadErrorView from "./LoadErrorView";
 
-function describeLoadError(error) {
-  if (error.isUnreachable) return { icon: WifiOff, title: "No connection" };
-  if (error.status === 404) return { icon: SearchX, title: "Not available" };
-  return { icon: TriangleAlert, title: "That didn't load" };
-}
+// Only the outermost QueryView shows the offline banner.
+const IsNestedContext = createContext(false);
 
 /**
  * Renders a query's loading, error and offline states, and otherwise `children(data)`.
@@ -23,22 +18,16 @@ export default function QueryView({
   children,
 }) {
   const { data, error } = query;
+  const isNested = use(IsNestedContext);
 
   if (error && (data === undefined || isAccessRefused(error))) {
-    return wrapPlaceholder(
-      <EmptyResultView
-        {...describeLoadError(error)}
-        isError
-        message={error.message}
-        action={{ label: "Try again", isBusy: query.isFetching, onPress: () => query.refetch() }}
-      />,
-    );
+    return wrapPlaceholder(<LoadErrorView query={query} />);
   }
   if (data === undefined) return wrapPlaceholder(skeleton);
   return (
-    <>
-      <ConnectivityBanner updatedAtMs={query.dataUpdatedAt} />
+    <IsNestedContext value>
+      {!isNested && <ConnectivityBanner updatedAtMs={query.dataUpdatedAt} />}
       {children(data)}
-    </>
+    </IsNestedContext>
   );
 }

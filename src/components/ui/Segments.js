@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes } from "../../constants/theme";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -7,47 +7,47 @@ import Touchable from "./Touchable";
 export default function Segments({ options, value, onChange }) {
   return (
     <View role="tablist" style={styles.track}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-      >
-        {options.map((option) => {
-          const isActive = option.value === value;
-          const label = option.count ? `${option.label} ${option.count}` : option.label;
-          return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-label={label}
-              aria-selected={isActive}
-              style={[styles.segment, isActive && styles.activeSegment]}
-              onPress={() => onChange(option.value)}
+      {options.map((option) => {
+        const isActive = option.value === value;
+        const label = option.count ? `${option.label} ${option.count}` : option.label;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-label={label}
+            aria-selected={isActive}
+            style={[styles.segment, isActive && styles.activeSegment]}
+            onPress={() => onChange(option.value)}
+          >
+            <Text
+              variant="overline"
+              maxFontSizeMultiplier={1.15}
+              style={[styles.label, isActive && styles.activeLabel]}
             >
-              <Text variant="overline" style={[styles.label, isActive && styles.activeLabel]}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   track: {
-    overflow: "hidden",
-    borderRadius: radii.pill,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    padding: 3,
+    borderRadius: sizes.touchTarget / 2 + 4,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  content: { flexGrow: 1, padding: 3 },
   segment: {
     flexGrow: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: 7,
+    paddingHorizontal: 6,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.pill,

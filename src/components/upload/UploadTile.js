@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../constants/theme";
 import IconButton from "../ui/IconButton";
 import IconSquare from "../ui/IconSquare";
-import Row from "../ui/Row";
 import Text from "../ui/Text";
 import TextButton from "../ui/TextButton";
 import Touchable from "../ui/Touchable";
@@ -42,13 +41,13 @@ export default function UploadTile({
     return (
       <View style={tileStyle}>
         <FilePreview icon={icon} file={file} />
-        <Text variant="label" numberOfLines={2} style={styles.content}>
-          {file.name}
-        </Text>
-        <Row>
-          <TextButton label="Replace" onPress={onPress} />
-          {onRemove && <IconButton icon={Trash} label={`Remove ${file.name}`} onPress={onRemove} />}
-        </Row>
+        <View style={styles.content}>
+          <Text variant="label" numberOfLines={2}>
+            {file.name}
+          </Text>
+          <TextButton label="Replace" style={styles.replaceButton} onPress={onPress} />
+        </View>
+        {onRemove && <IconButton icon={Trash} label={`Remove ${file.name}`} onPress={onRemove} />}
       </View>
     );
   }
@@ -114,6 +113,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fill,
   },
   content: { flex: 1, minWidth: 0, gap: 2 },
+  replaceButton: { alignSelf: "flex-start", marginVertical: -10 },
   track: { marginTop: 6, borderRadius: radii.pill, backgroundColor: colors.border },
   bar: { height: 6, borderRadius: radii.pill, backgroundColor: colors.accent },
 });

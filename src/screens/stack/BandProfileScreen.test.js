@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { audioPlayerMock } from "../../../tests/support/audio";
 import { pressButton } from "../../../tests/support/interactions";
+import { setNetworkConnected } from "../../../tests/support/network";
 import { renderApp } from "../../../tests/support/renderApp";
 import { setUpStubServer } from "../../../tests/support/servers";
 
@@ -72,4 +73,23 @@ test("a removed band shows the server's reason", async () => {
   await renderApp({ path: `bands/${BAND_ID}` });
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test("a removed band offers the way back instead of a retry", async () => {
+  server.setRefusal(PROFILE_ROUTE, 404, { code: "not_found", message: "Not found." });
+  await renderApp({ path: `bands/${BAND_ID}` });
+
+  await pressButton("Go back");
+
+  expect(await screen.findByRole("tab", { name: "Map" })).toBeOnTheScreen();
+});
+
+test("offline, the profile and its gig list share one banner", async () => {
+  server.setSwitches({ isEmpty: true });
+  await openProfile();
+  await screen.findByText("No gigs coming up");
+
+  setNetworkConnected(false);
+
+  expect(screen.getAllByText(/^You're offline/)).toHaveLength(1);
 });

@@ -18,7 +18,7 @@ export default function SlotApplicationsScreen({ navigation, route }) {
       <ScreenHeader title="Applications" subtitle={slot?.venue.name}>
         {slot?.allowedActions.length > 0 && <SlotMenu slot={slot} />}
       </ScreenHeader>
-      {/* The table has its own QueryView, and a nested one would repeat the offline banner. */}
+
       {slot ? (
         <ComparisonTable
           key={slot.id}

@@ -36,7 +36,7 @@ export default function VenueProfileScreen({ navigation, route }) {
   );
 
   return (
-    <HeroScreen query={query} title={query.data?.name} actions={actions}>
+    <HeroScreen query={query} title={query.data?.name ?? "Venue"} actions={actions}>
       {(scrollProps) => (
         <UpcomingGigList
           venueId={query.data.id}

@@ -1,5 +1,5 @@
 const { getEmailedCode } = require("../../e2e/support/actions");
-const { DETAIL_STATES, LIST_STATES } = require("../support/states");
+const { DETAIL_STATES } = require("../support/states");
 const { fillField, pickDate, pressButton } = require("../support/steps");
 
 const PROFILE = { login: "fan", path: "/profile" };

@@ -3,7 +3,14 @@ const { disconnectNetwork, waitForText } = require("./steps");
 const MAX_NAME_LENGTH = 80;
 const NAME_PADDING =
   " and the Extraordinarily Wonderful Midnight Company of Greater Williamson County";
-const NAME_FIELDS = ["bandName", "placeName", "displayName", "bookedBandName"];
+const NAME_FIELDS = [
+  "bandName",
+  "placeName",
+  "displayName",
+  "bookedBandName",
+  "contentTitle",
+  "label",
+];
 const PHOTO_FIELDS = ["photoUrl", "bandPhotoUrl"];
 const PHOTO_URL = "/media/photos/bright-photo.svg";
 const SERVER_ERROR = {
