@@ -1,7 +1,9 @@
 import { renderHook, waitFor } from "@testing-library/react-native";
 import * as Location from "expo-location";
 import createProviders from "../../tests/support/createProviders";
-import { useLocateUser, usePositionTracking, useUserPosition } from "../hooks/useUserPosition";
+import useLocateUser from "../hooks/useLocateUser";
+import usePositionTracking from "../hooks/usePositionTracking";
+import { useUserPosition } from "../hooks/useUserPosition";
 import deviceLocation from "./deviceLocation";
 
 jest.mock("expo-location", () => ({

@@ -6,9 +6,9 @@ import { useIsOffline } from "../stores/connectivityStore";
 import { usePositionStore } from "../stores/positionStore";
 import { getCheckInStatus, getPositionStatus } from "../utils/checkInStatus";
 import useCurrentTime from "./useCurrentTime";
+import useLocateUser from "./useLocateUser";
 import usePagedQuery from "./usePagedQuery";
 import useRequireAccount from "./useRequireAccount";
-import { useLocateUser } from "./useUserPosition";
 
 export function useProgressQuery() {
   const userId = useUserId();

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { shallow } from "zustand/shallow";
 import { updateFilters, useMapStore } from "../stores/mapStore";
 import { calculateDistanceKm, roundPoint } from "../utils/geography";
-import { useLocateUser } from "./useUserPosition";
+import useLocateUser from "./useLocateUser";
 
 // A smaller move repeats the last search, whose results are cached.
 const MIN_AREA_CHANGE_KM = 0.25;

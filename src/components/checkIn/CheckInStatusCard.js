@@ -10,7 +10,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { StyleSheet, View } from "react-native";
 import { colors, tones } from "../../constants/theme";
-import { useLocateUser } from "../../hooks/useUserPosition";
+import useLocateUser from "../../hooks/useLocateUser";
 import { openPhoneSettings } from "../../services/externalApps";
 import Card from "../ui/Card";
 import IconSquare from "../ui/IconSquare";

@@ -22,11 +22,11 @@ const EDIT_NOTICE = "If you change the time or place, we tell everyone who plann
 export default function GigForm({ title, band, gig, venue }) {
   const navigation = useNavigation();
   const askNotificationPermission = useAskNotificationPermission();
-  const saving = useSaveGigMutation({ bandId: band.id, gigId: gig?.id });
+  const saveGig = useSaveGigMutation({ bandId: band.id, gigId: gig?.id });
   const form = useApiForm({
     defaultValues: gig ? buildGigValues(gig) : buildNewGigValues(band, venue),
     inputNamesByField: { startsAtLocal: "time" },
-    onSubmit: (values) => saving.mutateAsync(buildGigRequest(values)),
+    onSubmit: (values) => saveGig.mutateAsync(buildGigRequest(values)),
     onSuccess(savedGig) {
       const openGig = () => navigation.navigate("GigDetail", { gigId: savedGig.id });
       showToast(gig ? "Gig saved" : "Your gig is on the map", {

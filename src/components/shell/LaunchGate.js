@@ -3,9 +3,9 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import { fontAssets } from "../../constants/fontAssets";
 import useConnectivityMonitor from "../../hooks/useConnectivityMonitor";
+import usePositionTracking from "../../hooks/usePositionTracking";
 import useSessionPersistence from "../../hooks/useSessionPersistence";
 import useTokenRefresh from "../../hooks/useTokenRefresh";
-import { usePositionTracking } from "../../hooks/useUserPosition";
 
 SplashScreen.preventAutoHideAsync();
 

@@ -20,12 +20,12 @@ import GearPickerSheet from "./GearPickerSheet";
 export default function VenueGearFields({ control }) {
   const { field: gear, fieldState } = useController({ control, name: "gear" });
   const { field: gearText } = useController({ control, name: "gearText" });
-  const parsing = useParseGearMutation({ showsErrorInline: true });
+  const parseGear = useParseGearMutation({ showsErrorInline: true });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const error = fieldState.error ?? parsing.error;
+  const error = fieldState.error ?? parseGear.error;
 
   function addTypedGear() {
-    parsing.mutate([...gear.value.map((entry) => entry.text), gearText.value], {
+    parseGear.mutate([...gear.value.map((entry) => entry.text), gearText.value], {
       onSuccess({ items }) {
         gear.onChange(items);
         gearText.onChange("");
@@ -67,7 +67,7 @@ export default function VenueGearFields({ control }) {
           multiline
           aria-label="Gear list"
           placeholder="e.g. 4 x wedges, drum kit"
-          readOnly={parsing.isPending}
+          readOnly={parseGear.isPending}
           hasError={Boolean(error)}
           value={gearText.value}
           onChangeText={gearText.onChange}
@@ -78,7 +78,7 @@ export default function VenueGearFields({ control }) {
           label="Add to gear"
           icon={Plus}
           variant="secondary"
-          isBusy={parsing.isPending}
+          isBusy={parseGear.isPending}
           onPress={addTypedGear}
         />
       )}
