@@ -15,11 +15,11 @@ import {
   getOtherParty,
   hasSigned,
 } from "../../utils/agreementText";
-import NoteQuote from "../booking/NoteQuote";
 import ReopenSlotButton from "../slot/ReopenSlotButton";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import IconLabel from "../ui/IconLabel";
+import NoteQuote from "../ui/NoteQuote";
 import Notice from "../ui/Notice";
 import Row from "../ui/Row";
 import StatusPill from "../ui/StatusPill";

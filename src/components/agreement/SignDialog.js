@@ -8,7 +8,7 @@ import { playErrorHaptic, playSuccessHaptic } from "../../services/haptics";
 import { showToast } from "../../stores/toastStore";
 import { getOtherParty, getOtherPartyName, hasSigned } from "../../utils/agreementText";
 import { formatLocalDateTime } from "../../utils/dateFormats";
-import ProfileArtwork from "../booking/ProfileArtwork";
+import ProfileArtwork from "../artwork/ProfileArtwork";
 import Dialog from "../ui/Dialog";
 import Notice from "../ui/Notice";
 import ProposalTerms from "./ProposalTerms";

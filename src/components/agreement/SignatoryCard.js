@@ -5,7 +5,7 @@ import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
 import { formatRecordTime } from "../../utils/dateFormats";
-import ProfileArtwork from "../booking/ProfileArtwork";
+import ProfileArtwork from "../artwork/ProfileArtwork";
 import Card from "../ui/Card";
 import IconLabel from "../ui/IconLabel";
 import Row from "../ui/Row";

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import Speaker from "lucide-react-native/icons/speaker";
 import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../constants/theme";
-import NoteQuote from "../booking/NoteQuote";
 import TrackRow from "../player/TrackRow";
 import ReliabilityMark from "../profile/ReliabilityMark";
 import DetailRow from "../ui/DetailRow";
+import NoteQuote from "../ui/NoteQuote";
 import TextButton from "../ui/TextButton";
 
 export default function ApplicantDetails({ application }) {

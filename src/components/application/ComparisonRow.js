@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../constants/theme";
 import useScreenSize from "../../hooks/useScreenSize";
-import LateCancelPill from "../booking/LateCancelPill";
-import ProfileArtwork from "../booking/ProfileArtwork";
+import ProfileArtwork from "../artwork/ProfileArtwork";
+import LateCancelPill from "../profile/LateCancelPill";
 import Row from "../ui/Row";
 import StyleTag from "../ui/StyleTag";
 import Text from "../ui/Text";

@@ -1,9 +1,9 @@
 import Mail from "lucide-react-native/icons/mail";
 import { useRequestCodeMutation } from "../../hooks/useAccount";
 import useApiForm from "../../hooks/useApiForm";
+import PosterFan from "../artwork/PosterFan";
 import FormBody from "../form/FormBody";
 import TextField from "../form/TextField";
-import PosterFan from "./PosterFan";
 import StepIntro from "./StepIntro";
 
 export default function EmailStep({ initialEmail, onCodeSent }) {

@@ -2,7 +2,7 @@ import { useOffersQuery } from "../../hooks/useOffers";
 import { selectProfile } from "../../stores/activeProfileStore";
 import AgreementList from "../agreement/AgreementList";
 import BandApplicationList from "../application/BandApplicationList";
-import ManagedGigList from "../gig/ManagedGigList";
+import ManagedGigList from "../listing/ManagedGigList";
 import OfferList from "../offer/OfferList";
 import BookingSegments from "./BookingSegments";
 import UnansweredCard from "./UnansweredCard";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useUserId } from "../../stores/authStore";
-import PosterFan from "../auth/PosterFan";
+import PosterFan from "../artwork/PosterFan";
 import ScreenScrollView from "../ui/ScreenScrollView";
 import Text from "../ui/Text";
 import TextButton from "../ui/TextButton";

@@ -3,11 +3,11 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, sizes } from "../../constants/theme";
 import { describeProfile, sumUnansweredCounts } from "../../utils/bookingProfiles";
+import ProfileArtwork from "../artwork/ProfileArtwork";
 import CountBadge from "../ui/CountBadge";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
-import ProfileArtwork from "./ProfileArtwork";
 import ProfileSwitcherSheet from "./ProfileSwitcherSheet";
 
 /** The header's title. Its badge counts what needs an answer in the user's other profiles. */

@@ -8,10 +8,10 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, tones } from "../../constants/theme";
 import { selectProfile } from "../../stores/activeProfileStore";
 import { describeProfile } from "../../utils/bookingProfiles";
+import ProfileRow from "../profile/ProfileRow";
 import DetailRow from "../ui/DetailRow";
 import Sheet from "../ui/Sheet";
 import StatusPill from "../ui/StatusPill";
-import ProfileRow from "./ProfileRow";
 
 const PROFILE_ROUTES = {
   band: { editor: "BandEditor", page: "BandProfile", idParam: "bandId" },

@@ -7,11 +7,11 @@ import { colors, radii, tones } from "../../constants/theme";
 import { useApplicationsQuery } from "../../hooks/useApplications";
 import { formatLocal } from "../../utils/dateFormats";
 import { formatCount } from "../../utils/numberFormats";
+import ProfileRow from "../profile/ProfileRow";
 import SkeletonBlock from "../skeletons/SkeletonBlock";
 import Card from "../ui/Card";
 import IconLabel from "../ui/IconLabel";
 import TextButton from "../ui/TextButton";
-import ProfileRow from "./ProfileRow";
 
 const COLLAPSED_ROW_COUNT = 3;
 

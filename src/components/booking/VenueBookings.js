@@ -1,8 +1,8 @@
 import { selectProfile } from "../../stores/activeProfileStore";
 import AgreementList from "../agreement/AgreementList";
 import ClaimStatusCard from "../claim/ClaimStatusCard";
-import ManagedGigList from "../gig/ManagedGigList";
 import UpcomingGigList from "../gig/UpcomingGigList";
+import ManagedGigList from "../listing/ManagedGigList";
 import SlotList from "../slot/SlotList";
 import UnverifiedVenueView from "../slot/UnverifiedVenueView";
 import BookingSegments from "./BookingSegments";

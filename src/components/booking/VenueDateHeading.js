@@ -3,7 +3,7 @@ import { colors } from "../../constants/theme";
 import DateTile from "../ui/DateTile";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
-import VenueName from "../ui/VenueName";
+import VenueName from "../venue/VenueName";
 
 /** The top of an offer or application card: the date, venue and fee, above `children`. */
 export default function VenueDateHeading({ venue, startsAtLocal, feeLabel, isMuted, children }) {

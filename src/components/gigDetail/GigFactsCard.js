@@ -14,7 +14,7 @@ import DetailRow from "../ui/DetailRow";
 import Text from "../ui/Text";
 import TextButton from "../ui/TextButton";
 import Touchable from "../ui/Touchable";
-import VenueName from "../ui/VenueName";
+import VenueName from "../venue/VenueName";
 
 const SOURCE_LABELS = { agreement: "Booked through Earshot", band: "Listed by the band" };
 

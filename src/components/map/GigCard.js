@@ -11,7 +11,7 @@ import Row from "../ui/Row";
 import StyleTag from "../ui/StyleTag";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
-import VenueName from "../ui/VenueName";
+import VenueName from "../venue/VenueName";
 
 /** A gig in the map's sheet. It opens Gig detail. */
 export default function GigCard({ gig, isCompact }) {

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../constants/theme";
-import ProfileArtwork from "../booking/ProfileArtwork";
+import ProfileArtwork from "../artwork/ProfileArtwork";
 import TrackRow from "../player/TrackRow";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";

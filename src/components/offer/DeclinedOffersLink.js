@@ -7,7 +7,7 @@ import Row from "../ui/Row";
 import Sheet from "../ui/Sheet";
 import Text from "../ui/Text";
 import TextButton from "../ui/TextButton";
-import VenueName from "../ui/VenueName";
+import VenueName from "../venue/VenueName";
 
 /** Opens the declined offers that are still open. It renders nothing if there are none. */
 export default function DeclinedOffersLink({ bandId }) {

@@ -8,13 +8,13 @@ import { formatStyleNames } from "../../constants/musicStyles";
 import { colors } from "../../constants/theme";
 import { formatLocalDateTime } from "../../utils/dateFormats";
 import { formatDistance, formatFee } from "../../utils/numberFormats";
-import NoteQuote from "../booking/NoteQuote";
-import ProfileRow from "../booking/ProfileRow";
+import ProfileRow from "../profile/ProfileRow";
 import ReliabilityMark from "../profile/ReliabilityMark";
 import GenerateRiderButton from "../rider/GenerateRiderButton";
 import RiderMatchSummary from "../rider/RiderMatchSummary";
 import Button from "../ui/Button";
 import DetailRow from "../ui/DetailRow";
+import NoteQuote from "../ui/NoteQuote";
 import Sheet from "../ui/Sheet";
 import ApplySheet from "./ApplySheet";
 

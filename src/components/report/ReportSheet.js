@@ -3,10 +3,10 @@ import { REPORT_REASONS } from "../../constants/reportReasons";
 import useApiForm from "../../hooks/useApiForm";
 import { useSubmitReportMutation } from "../../hooks/useReports";
 import { showToast } from "../../stores/toastStore";
-import NoteQuote from "../booking/NoteQuote";
 import FieldFrame from "../form/FieldFrame";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
+import NoteQuote from "../ui/NoteQuote";
 import RadioChips from "../ui/RadioChips";
 
 function validateNote(note, { reason }) {

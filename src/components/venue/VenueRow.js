@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
 import { formatDistance } from "../../utils/numberFormats";
 import { formatVenueAddress } from "../../utils/venueFormats";
+import VenueArtwork from "../artwork/VenueArtwork";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
-import VenueName from "../ui/VenueName";
-import VenueArtwork from "./VenueArtwork";
+import VenueName from "./VenueName";
 
 /** A venue's picture, name and address. A search result also shows its distance. */
 export default function VenueRow({ venue, onPress }) {

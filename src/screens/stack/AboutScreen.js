@@ -3,11 +3,11 @@ import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import CreditsCard from "../../components/about/CreditsCard";
 import dataStatements from "../../components/about/dataStatements";
-import StatementCard from "../../components/account/StatementCard";
 import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
 import ScreenScrollView from "../../components/ui/ScreenScrollView";
 import SectionLabel from "../../components/ui/SectionLabel";
+import StatementCard from "../../components/ui/StatementCard";
 import Text from "../../components/ui/Text";
 import { radii } from "../../constants/theme";
 

@@ -4,7 +4,6 @@ import Store from "lucide-react-native/icons/store";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import ExportDataRow from "../../components/account/ExportDataRow";
-import StatementCard from "../../components/account/StatementCard";
 import Button from "../../components/ui/Button";
 import Card from "../../components/ui/Card";
 import ConnectivityBanner from "../../components/ui/ConnectivityBanner";
@@ -14,6 +13,7 @@ import ScreenFooter from "../../components/ui/ScreenFooter";
 import ScreenHeader from "../../components/ui/ScreenHeader";
 import ScreenScrollView from "../../components/ui/ScreenScrollView";
 import SectionLabel from "../../components/ui/SectionLabel";
+import StatementCard from "../../components/ui/StatementCard";
 import { useCurrentUserQuery, useDeleteAccountMutation } from "../../hooks/useAccount";
 import { showToast } from "../../stores/toastStore";
 

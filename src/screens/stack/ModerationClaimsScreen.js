@@ -1,8 +1,8 @@
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import { useState } from "react";
-import ApproveClaimDialog from "../../components/claim/ApproveClaimDialog";
-import ModerationClaimCard from "../../components/claim/ModerationClaimCard";
-import RejectClaimSheet from "../../components/claim/RejectClaimSheet";
+import ApproveClaimDialog from "../../components/moderation/ApproveClaimDialog";
+import ModerationClaimCard from "../../components/moderation/ModerationClaimCard";
+import RejectClaimSheet from "../../components/moderation/RejectClaimSheet";
 import EmptyResultView from "../../components/ui/EmptyResultView";
 import PagedList from "../../components/ui/PagedList";
 import Screen from "../../components/ui/Screen";

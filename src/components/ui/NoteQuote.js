@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
-import Text from "../ui/Text";
+import Text from "./Text";
 
 /** A note that a band or venue wrote. It renders nothing for an empty note. */
 export default function NoteQuote({ note, numberOfLines }) {

@@ -1,8 +1,8 @@
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
-import Row from "./Row";
-import Text from "./Text";
+import Row from "../ui/Row";
+import Text from "../ui/Text";
 
 /** A venue's name, followed by a mark when it is verified. */
 export default function VenueName({ name, isVerified, variant = "subheading", ...textProps }) {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import Card from "../ui/Card";
-import IconSquare from "../ui/IconSquare";
-import Row from "../ui/Row";
-import Text from "../ui/Text";
+import Card from "./Card";
+import IconSquare from "./IconSquare";
+import Row from "./Row";
+import Text from "./Text";
 
 /** @param {{statements: {icon: Function, tone?: string, title: string, text: string}[]}} props */
 export default function StatementCard({ statements }) {

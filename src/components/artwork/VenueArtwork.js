@@ -1,5 +1,5 @@
 import { getVenuePaletteId } from "../../utils/venueFormats";
-import Artwork from "../artwork/Artwork";
+import Artwork from "./Artwork";
 
 export default function VenueArtwork({ venue, ...artworkProps }) {
   return (

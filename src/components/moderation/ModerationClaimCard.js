@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { radii, tones } from "../../constants/theme";
 import { formatInstantDateTime } from "../../utils/dateFormats";
 import { formatCount } from "../../utils/numberFormats";
+import ProofPreview from "../claim/ProofPreview";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import DetailRow from "../ui/DetailRow";
@@ -12,7 +13,6 @@ import IconLabel from "../ui/IconLabel";
 import Notice from "../ui/Notice";
 import Row from "../ui/Row";
 import VenueRow from "../venue/VenueRow";
-import ProofPreview from "./ProofPreview";
 
 /** @param {{claim: import("../../lib/apiTypes").ModerationClaim}} props */
 export default function ModerationClaimCard({ claim, onApprove, onReject }) {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { colors, sizes } from "../../constants/theme";
+import ProfileArtwork from "../artwork/ProfileArtwork";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
-import ProfileArtwork from "./ProfileArtwork";
 
 /** A pressable band or venue, with a subtitle. `children` trail the text. */
 export default function ProfileRow({ profile, subtitle, style, children, ...props }) {

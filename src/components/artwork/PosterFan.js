@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../constants/theme";
 import useScreenSize from "../../hooks/useScreenSize";
-import Artwork from "../artwork/Artwork";
+import Artwork from "./Artwork";
 
 export default function PosterFan() {
   if (useScreenSize().isShort) return null;

@@ -1,5 +1,5 @@
-import Artwork from "../artwork/Artwork";
-import VenueArtwork from "../venue/VenueArtwork";
+import Artwork from "./Artwork";
+import VenueArtwork from "./VenueArtwork";
 
 /** The picture of a band or a venue. Only a band has `styles`. */
 export default function ProfileArtwork({ profile, ...artworkProps }) {

@@ -3,13 +3,13 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useManagedGigsQuery } from "../../hooks/useListings";
-import CancelGigDialog from "../listing/CancelGigDialog";
-import ManagedGigCard from "../listing/ManagedGigCard";
 import BookingListSkeleton from "../skeletons/BookingListSkeleton";
 import Button from "../ui/Button";
 import EmptyResultView from "../ui/EmptyResultView";
 import PagedList from "../ui/PagedList";
 import PeriodChips from "../ui/PeriodChips";
+import CancelGigDialog from "./CancelGigDialog";
+import ManagedGigCard from "./ManagedGigCard";
 
 function describeEmptyList(period, isBand) {
   if (period === "past") {
