@@ -17,30 +17,34 @@ class Client:
     def __init__(self, user_id: UUID, auth_session_id: UUID) -> None:
         self.user_id = user_id
         self.auth_session_id = auth_session_id
-        # A list and an event take a third of the memory of an asyncio.Queue.
+        # A list and a future, because an asyncio.Queue adds 3 KB to every idle socket.
         self._frames: list[str] = []
-        self._change_event = asyncio.Event()
+        self._waiter: asyncio.Future[None] | None = None
         self._close_error: ApiError | None = None
 
     def queue_frame(self, frame: str) -> None:
         if len(self._frames) < MAX_QUEUED_FRAME_COUNT:
             self._frames.append(frame)
-            self._change_event.set()
+            self._resolve_waiter()
         else:
             self.close_with_error(ClientTooSlowError())
 
     def close_with_error(self, error: ApiError) -> None:
         self._close_error = error
-        self._change_event.set()
+        self._resolve_waiter()
 
     async def dequeue_frame(self) -> str:
         """Wait for the next frame, or raise the error with which the client was closed."""
         while not self._frames and not self._close_error:
-            self._change_event.clear()
-            await self._change_event.wait()
+            self._waiter = asyncio.get_running_loop().create_future()
+            await self._waiter
         if self._close_error:
             raise self._close_error
         return self._frames.pop(0)
+
+    def _resolve_waiter(self) -> None:
+        if self._waiter and not self._waiter.done():
+            self._waiter.set_result(None)
 
 
 class ClientRegistry:

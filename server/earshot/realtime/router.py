@@ -1,12 +1,8 @@
-from fastapi import APIRouter, WebSocket
+from fastapi import WebSocket
 
 from earshot.realtime.socket_handler import SocketHandler
 
-router = APIRouter(tags=["realtime"])
 
-
-# A plain Starlette route, because FastAPI's dependency state adds memory to every idle socket.
-@router.websocket_route("/ws")
 async def serve_socket(websocket: WebSocket) -> None:
     state = websocket.app.state
     jwt_secret = state.settings.jwt_secret.get_secret_value()
