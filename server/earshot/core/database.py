@@ -35,6 +35,8 @@ class Database:
             pool_size=POOL_SIZE,
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SECONDS,
+            # The latest connection is the likeliest to have a statement prepared and planned.
+            pool_use_lifo=True,
             hide_parameters=True,
         )
         event.listen(self.engine.sync_engine, "checkout", _ping_connection)
