@@ -9,6 +9,7 @@ import MapHeader from "../../components/map/MapHeader";
 import MapStatus from "../../components/map/MapStatus";
 import SearchAreaButton from "../../components/map/SearchAreaButton";
 import Screen from "../../components/ui/Screen";
+import { MAX_SHEET_HEIGHT_RATIO } from "../../constants/mapDefaults";
 import useGigFocus from "../../hooks/useGigFocus";
 import { MAX_MAP_GIG_COUNT, useGigSearch } from "../../hooks/useGigSearch";
 import useLayoutSize from "../../hooks/useLayoutSize";
@@ -47,7 +48,9 @@ export default function MapScreen({ route }) {
     [gigs, selectedPointIds],
   );
   const hasSelection = selectedGigs.length > 0;
-  const bottomInset = hasSelection ? sheetHeight : 0;
+  // The sheet does not report its new height when the window shrinks.
+  const maxSheetHeight = size.height * MAX_SHEET_HEIGHT_RATIO;
+  const bottomInset = hasSelection ? Math.min(sheetHeight, maxSheetHeight) : 0;
 
   return (
     <Screen style={styles.screen} onLayout={updateSize}>
