@@ -16,7 +16,11 @@ const { STATES } = require("./support/states");
  * @property {boolean} [isLong] Adds the tall displays.
  */
 
-/** @type {Record<string, Record<string, Scene>>} */
+/**
+ * The scenes share one database and run in this order.
+ *
+ * @type {Record<string, Record<string, Scene>>}
+ */
 const SCENES_BY_AREA = {
   map: require("./scenes/map"),
   audience: require("./scenes/audience"),

@@ -28,6 +28,10 @@ module.exports = {
     states: ["loaded", "long-names"],
   },
   apply: { ...BOOKINGS, steps: [pressButton("Apply")], states: ["loaded", "long-names"] },
+  "apply-from-detail": {
+    ...BOOKINGS,
+    steps: [pressButton(/Details and rider/), pressButton("Apply for this date")],
+  },
   "apply-invalid": {
     ...BOOKINGS,
     steps: [pressButton("Apply"), fillField("Asking fee", "lots"), pressButton("Send application")],
