@@ -21,7 +21,7 @@ async function submitNewVenue(name) {
   await fillField("Address", "12 Cedar St");
   await fillField("Capacity", "1,200");
   await pressButton("Use my location");
-  await screen.findByRole("radio", { name: /America\/Chicago/, checked: true });
+  await screen.findByRole("radio", { name: /^Chicago time/, checked: true });
   await pressButton("Add venue");
 }
 
