@@ -24,7 +24,9 @@ QUALITY = (
 )
 MODEL_NUMBER = r"(?:(?!no )[a-z]{1,2} )?[a-z]*\d\w*"
 MEASUREMENT_UNIT = r"(?:channel|ch|piece|inch|way|gang|string|key|watt|w|kw)"
-DESCRIPTOR = re.compile(rf"(?:\w+ {MEASUREMENT_UNIT}|{MANUFACTURER}|{QUALITY}|{MODEL_NUMBER}) ")
+# After a word without digits, "w" abbreviates "with": "PA w/ subs".
+MEASUREMENT = rf"(?![a-z]+ w )\w+ {MEASUREMENT_UNIT}"
+DESCRIPTOR = re.compile(rf"(?:{MEASUREMENT}|{MANUFACTURER}|{QUALITY}|{MODEL_NUMBER}) ")
 # "Ampeg SVT" or "Pearl Export". It is accepted only before an alias of several words.
 PRODUCT_NAME = re.compile(rf"{MANUFACTURER} (?:(?!(?:no|for|without) )\w+ ){{1,3}}")
 NAME_WITH_NOTE = re.compile(r"(?P<name>.+?)(?:\(|:|\s[-–—]\s)(?P<note>.+)")

@@ -22,7 +22,7 @@ SECTION_HEADING = re.compile(
     r"\s*:\s*(?P<entry>.+)",
     re.IGNORECASE,
 )
-CONJUNCTION = re.compile(r"\s(?:and|with|plus|[&+/])\s", re.IGNORECASE)
+CONJUNCTION = re.compile(r"\s(?:and|with|w/|plus|[&+/])\s", re.IGNORECASE)
 
 
 def split_gear_list(text: str) -> Iterator[str]:

@@ -11,6 +11,7 @@ from earshot.riders.gear_lists import normalize_gear_entries
         ("1. PA\n2) 3.5mm input", ["PA", "3.5mm input"]),
         ("Sound:\nPA\nBackline: drums and bass amp", ["PA", "drums", "bass amp"]),
         ("PA, mixer, and lights", ["PA", "mixer", "lights"]),
+        ("house PA w/ subs", ["house PA", "subs"]),
         ("4 x SM58,2 x SM57", ["4 x SM58", "2 x SM57"]),
         ("PA, pa", ["PA"]),
         (" \n ,", []),
