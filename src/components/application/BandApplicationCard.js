@@ -5,6 +5,7 @@ import { colors } from "../../constants/theme";
 import { formatLocal } from "../../utils/dateFormats";
 import { formatFee } from "../../utils/numberFormats";
 import VenueDateHeading from "../booking/VenueDateHeading";
+import SlotDetailsHint from "../slot/SlotDetailsHint";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import IconLabel from "../ui/IconLabel";
@@ -12,29 +13,33 @@ import NoteQuote from "../ui/NoteQuote";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 import TextButton from "../ui/TextButton";
+import Touchable from "../ui/Touchable";
 import ApplicationPills from "./ApplicationPills";
 import ThreadButton from "./ThreadButton";
 
 /** Shows the latest negotiated date and fee, or else the slot's date and the asking fee. */
-export default function BandApplicationCard({ application, onWithdraw }) {
+export default function BandApplicationCard({ application, onOpen, onWithdraw }) {
   const { slot, agreement, askingFee, currency } = application;
   const { startsAtLocal } = agreement ?? slot;
   const canWithdraw = application.allowedActions.includes("withdraw");
 
   return (
     <Card>
-      <VenueDateHeading
-        venue={slot.venue}
-        startsAtLocal={startsAtLocal}
-        feeLabel={formatFee(agreement?.fee ?? askingFee, currency)}
-        isMuted={application.closureReason !== null}
-      >
-        <IconLabel icon={Clock} label={formatLocal(startsAtLocal, "time")} />
-        <IconLabel icon={Banknote} label={`${formatFee(slot.feeOffered, currency)} offered`} />
-        <Row wraps gap={6} style={styles.pills}>
-          <ApplicationPills application={application} />
-        </Row>
-      </VenueDateHeading>
+      <Touchable onPress={onOpen}>
+        <VenueDateHeading
+          venue={slot.venue}
+          startsAtLocal={startsAtLocal}
+          feeLabel={formatFee(agreement?.fee ?? askingFee, currency)}
+          isMuted={application.closureReason !== null}
+        >
+          <IconLabel icon={Clock} label={formatLocal(startsAtLocal, "time")} />
+          <IconLabel icon={Banknote} label={`${formatFee(slot.feeOffered, currency)} offered`} />
+          <Row wraps gap={6} style={styles.pills}>
+            <ApplicationPills application={application} />
+            <SlotDetailsHint style={styles.hint} />
+          </Row>
+        </VenueDateHeading>
+      </Touchable>
       {application.state === "sent" && <NoteQuote note={application.note} numberOfLines={3} />}
       {agreement && (
         <Row wraps>
@@ -63,6 +68,7 @@ export default function BandApplicationCard({ application, onWithdraw }) {
 
 const styles = StyleSheet.create({
   pills: { width: "100%" },
+  hint: { marginLeft: "auto" },
   action: { flexGrow: 1 },
   footer: { marginBottom: -14, borderTopWidth: 1, borderTopColor: colors.border },
   footerText: { flex: 1 },

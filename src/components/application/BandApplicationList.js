@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useApplicationsQuery } from "../../hooks/useApplications";
 import { selectProfile } from "../../stores/activeProfileStore";
 import BookingListSkeleton from "../skeletons/BookingListSkeleton";
+import SlotDetailSheet from "../slot/SlotDetailSheet";
 import EmptyResultView from "../ui/EmptyResultView";
 import PagedList from "../ui/PagedList";
 import BandApplicationCard from "./BandApplicationCard";
@@ -10,6 +11,7 @@ import WithdrawApplicationDialog from "./WithdrawApplicationDialog";
 
 export default function BandApplicationList({ bandId }) {
   const query = useApplicationsQuery({ bandId });
+  const [detailedSlot, setDetailedSlot] = useState(null);
   const [applicationToWithdraw, setApplicationToWithdraw] = useState(null);
 
   return (
@@ -28,10 +30,18 @@ export default function BandApplicationList({ bandId }) {
         renderItem={({ item }) => (
           <BandApplicationCard
             application={item}
+            onOpen={() => setDetailedSlot(item.slot)}
             onWithdraw={() => setApplicationToWithdraw(item)}
           />
         )}
       />
+      {detailedSlot && (
+        <SlotDetailSheet
+          slot={detailedSlot}
+          bandId={bandId}
+          onClose={() => setDetailedSlot(null)}
+        />
+      )}
       {applicationToWithdraw && (
         <WithdrawApplicationDialog
           application={applicationToWithdraw}

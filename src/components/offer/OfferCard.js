@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Clock from "lucide-react-native/icons/clock";
 import MapPin from "lucide-react-native/icons/map-pin";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { StyleSheet } from "react-native";
-import { colors } from "../../constants/theme";
 import useCurrentTime from "../../hooks/useCurrentTime";
 import { describeDeadline } from "../../utils/bookingStatus";
 import { formatLocal } from "../../utils/dateFormats";
@@ -12,6 +10,7 @@ import { formatDistance, formatFee } from "../../utils/numberFormats";
 import VenueDateHeading from "../booking/VenueDateHeading";
 import LateCancelPill from "../profile/LateCancelPill";
 import RiderMatchSummary from "../rider/RiderMatchSummary";
+import SlotDetailsHint from "../slot/SlotDetailsHint";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import IconLabel from "../ui/IconLabel";
@@ -49,10 +48,7 @@ export default function OfferCard({ offer, bandId, isDeclining, onOpen, onApply,
           <Text variant="caption" style={styles.growing}>
             {describeDeadline(slot, nowMs)}
           </Text>
-          <Text variant="captionStrong" color={colors.primary}>
-            Details and rider
-          </Text>
-          <ChevronRight size={14} color={colors.primary} />
+          <SlotDetailsHint />
         </Row>
       </Touchable>
       {offer.sameDayGig && <SameDayNotice gig={offer.sameDayGig} />}

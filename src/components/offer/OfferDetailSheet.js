@@ -1,71 +1,22 @@
-import { useNavigation } from "@react-navigation/native";
-import Calendar from "lucide-react-native/icons/calendar";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import Hourglass from "lucide-react-native/icons/hourglass";
-import Ticket from "lucide-react-native/icons/ticket";
 import { useState } from "react";
-import { formatStyleNames } from "../../constants/musicStyles";
-import { colors } from "../../constants/theme";
-import { formatLocalDateTime } from "../../utils/dateFormats";
-import { formatDistance, formatFee } from "../../utils/numberFormats";
-import ProfileRow from "../profile/ProfileRow";
-import ReliabilityMark from "../profile/ReliabilityMark";
-import GenerateRiderButton from "../rider/GenerateRiderButton";
-import RiderMatchSummary from "../rider/RiderMatchSummary";
+import SlotDetailSheet from "../slot/SlotDetailSheet";
 import Button from "../ui/Button";
-import DetailRow from "../ui/DetailRow";
-import NoteQuote from "../ui/NoteQuote";
-import Sheet from "../ui/Sheet";
 import ApplySheet from "./ApplySheet";
 
 export default function OfferDetailSheet({ offer, band, onClose }) {
-  const navigation = useNavigation();
   const [isApplying, setIsApplying] = useState(false);
-  const { slot } = offer;
-  const { venue } = slot;
-
-  function openVenue() {
-    onClose();
-    navigation.navigate("VenueProfile", { venueId: venue.id });
-  }
-
   return (
-    <Sheet
-      title={`${formatFee(slot.feeOffered, slot.currency)} offer`}
-      subtitle={`No commission · ${slot.cancelNoticeDays} days’ cancellation notice`}
+    <SlotDetailSheet
+      slot={offer.slot}
+      bandId={band.id}
+      distanceKm={offer.distanceKm}
+      riderMatch={offer.riderMatch}
       onClose={onClose}
     >
-      <ProfileRow
-        profile={venue}
-        subtitle={`${venue.address} · ${formatDistance(offer.distanceKm)} from home`}
-        onPress={openVenue}
-      >
-        <ChevronRight size={18} color={colors.textMuted} />
-      </ProfileRow>
-      <NoteQuote note={slot.note} />
-      <DetailRow
-        icon={Calendar}
-        title={formatLocalDateTime(slot.startsAtLocal)}
-        subtitle={`${slot.durationMinutes} minutes · ${formatStyleNames(slot.styles)}`}
-      />
-      <DetailRow
-        icon={Hourglass}
-        title={formatLocalDateTime(slot.applyByLocal)}
-        subtitle="Application deadline, in venue time"
-      />
-      {Boolean(slot.priceNote) && (
-        <DetailRow icon={Ticket} title={slot.priceNote} subtitle="What the audience pays" />
-      )}
-      <ReliabilityMark
-        lateCancelCount={venue.lateCancelCount}
-        agreementCount={venue.agreementCount}
-      />
-      <RiderMatchSummary riderMatch={offer.riderMatch} />
-      <GenerateRiderButton bandId={band.id} venueId={venue.id} />
       {!offer.isOwnVenue && (
         <Button label="Apply for this date" onPress={() => setIsApplying(true)} />
       )}
       {isApplying && <ApplySheet offer={offer} band={band} onClose={onClose} />}
-    </Sheet>
+    </SlotDetailSheet>
   );
 }

@@ -116,6 +116,18 @@ test("an offer warns of a gig on the same day", async () => {
   expect(await screen.findByText("9:00 PM at Lantern Yard")).toBeOnTheScreen();
 });
 
+test("an application still opens the venue's note", async () => {
+  const slot = server.buildFixture("SlotResponse", { note: "Load-in is at 6." });
+  server.setResponse("GET /applications", {
+    items: [server.buildFixture("ApplicationResponse", { slot })],
+  });
+  await openSignedIn("bookings?segment=applied");
+
+  await pressButton(/Details and rider/);
+
+  expect(await screen.findByText("Load-in is at 6.")).toBeOnTheScreen();
+});
+
 test("a refused application shows the reason and keeps the note", async () => {
   server.setRefusal("POST /applications", 409, { code: "slot_filled", message: "It is filled." });
   await openSignedIn();
