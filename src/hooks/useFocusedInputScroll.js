@@ -10,10 +10,11 @@ export default function useFocusedInputScroll() {
   const focusedInputRef = useRef(null);
 
   function revealFocusedInput({ nativeEvent: { layout } }) {
-    focusedInputRef.current?.measureLayout(contentRef.current, (left, top, width, height) => {
-      const y = top + height + BOTTOM_MARGIN - layout.height;
-      if (y > 0) scrollViewRef.current?.scrollTo({ y, animated: false });
-    });
+    if (!focusedInputRef.current) return;
+    const { bottom } = focusedInputRef.current.getBoundingClientRect();
+    const { top } = contentRef.current.getBoundingClientRect();
+    const y = bottom - top + BOTTOM_MARGIN - layout.height;
+    if (y > 0) scrollViewRef.current.scrollTo({ y, animated: false });
   }
 
   return {
