@@ -19,11 +19,11 @@ function shouldAnimate(start, end) {
 
 /** Interpolates the scale rather than the zoom, so that points move in straight lines. */
 function interpolateCamera(start, end, progress) {
-  const interpolate = (from, to) => from + (to - from) * (1 - (1 - progress) ** 3);
+  const interpolateValue = (from, to) => from + (to - from) * (1 - (1 - progress) ** 3);
   return {
-    lat: interpolate(start.lat, end.lat),
-    lng: interpolate(start.lng, end.lng),
-    zoom: -Math.log2(interpolate(2 ** -start.zoom, 2 ** -end.zoom)),
+    lat: interpolateValue(start.lat, end.lat),
+    lng: interpolateValue(start.lng, end.lng),
+    zoom: -Math.log2(interpolateValue(2 ** -start.zoom, 2 ** -end.zoom)),
   };
 }
 

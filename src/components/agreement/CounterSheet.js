@@ -1,14 +1,12 @@
-import { StyleSheet } from "react-native";
 import useApiForm from "../../hooks/useApiForm";
 import { useCreateProposalMutation } from "../../hooks/useNegotiations";
 import { showToast } from "../../stores/toastStore";
 import { joinLocalDateTime, splitLocalDateTime } from "../../utils/localDates";
 import { formatFeeInput, parseFee } from "../../validation/fee";
 import CancelNoticeField from "../form/CancelNoticeField";
-import DateField from "../form/DateField";
+import DateTimeFields from "../form/DateTimeFields";
 import FeeField from "../form/FeeField";
 import FormSheet from "../form/FormSheet";
-import Row from "../ui/Row";
 
 export default function CounterSheet({ agreement, proposal, onClose }) {
   const createProposal = useCreateProposalMutation();
@@ -41,23 +39,12 @@ export default function CounterSheet({ agreement, proposal, onClose }) {
       onClose={onClose}
     >
       <FeeField control={form.control} name="fee" label="Fee" currency={proposal.currency} />
-      <Row wraps gap={12} style={styles.schedule}>
-        <DateField control={form.control} name="date" label="Date" style={styles.date} />
-        <DateField
-          control={form.control}
-          name="time"
-          mode="time"
-          label="Venue time"
-          style={styles.time}
-        />
-      </Row>
+      <DateTimeFields
+        control={form.control}
+        dateProps={{ name: "date", label: "Date" }}
+        timeProps={{ name: "time", label: "Venue time" }}
+      />
       <CancelNoticeField control={form.control} />
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  schedule: { alignItems: "flex-start" },
-  date: { flexGrow: 1, flexBasis: 164 },
-  time: { flexGrow: 1, flexBasis: 132 },
-});

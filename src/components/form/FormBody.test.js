@@ -1,5 +1,6 @@
 import { render, screen } from "@testing-library/react-native";
 import { ScrollView, View } from "react-native";
+import createProviders from "../../../tests/support/createProviders";
 import { pressButton } from "../../../tests/support/interactions";
 import { sizes } from "../../constants/theme";
 import useApiForm from "../../hooks/useApiForm";
@@ -20,7 +21,7 @@ test("submitting scrolls to an invalid field that has no text input", async () =
   View.prototype.measureLayout.mockImplementationOnce((ancestor, reportLayout) =>
     reportLayout(0, fieldY),
   );
-  render(<StylesForm />);
+  render(<StylesForm />, { wrapper: createProviders() });
 
   await pressButton("Save");
 

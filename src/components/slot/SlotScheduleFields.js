@@ -1,13 +1,11 @@
 import Calendar from "lucide-react-native/icons/calendar";
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
 import { getPhoneDate, shiftDate } from "../../utils/localDates";
 import { SLOT_RULES, suggestDeadlineDate } from "../../validation/slotForm";
-import DateField from "../form/DateField";
+import DateTimeFields from "../form/DateTimeFields";
 import FormSection from "../form/FormSection";
 import TextField from "../form/TextField";
-import Row from "../ui/Row";
 
 /** With `suggestsDeadline`, the deadline follows the start until the user picks a deadline. */
 export default function SlotScheduleFields({
@@ -32,26 +30,18 @@ export default function SlotScheduleFields({
 
   return (
     <FormSection icon={Calendar} title="When" subtitle={`Local time in ${town}`}>
-      <Row wraps gap={12} style={styles.fieldPair}>
-        <DateField
-          control={control}
-          name="date"
-          rules={SLOT_RULES.date}
-          label="Date"
-          initialValue={shiftDate(today, { days: 14 })}
-          minimumDate={minimumDate}
-          disabled={areTermsFrozen}
-          style={styles.date}
-        />
-        <DateField
-          control={control}
-          name="time"
-          mode="time"
-          label="Start time"
-          disabled={areTermsFrozen}
-          style={styles.time}
-        />
-      </Row>
+      <DateTimeFields
+        control={control}
+        disabled={areTermsFrozen}
+        dateProps={{
+          name: "date",
+          rules: SLOT_RULES.date,
+          label: "Date",
+          initialValue: shiftDate(today, { days: 14 }),
+          minimumDate,
+        }}
+        timeProps={{ name: "time", label: "Start time" }}
+      />
       <TextField
         control={control}
         name="durationMinutes"
@@ -61,32 +51,22 @@ export default function SlotScheduleFields({
         suffix="minutes"
         readOnly={areTermsFrozen}
       />
-      <Row wraps gap={12} style={styles.fieldPair}>
-        <DateField
-          control={control}
-          name="deadlineDate"
-          rules={{ ...SLOT_RULES.deadlineDate, onChange: stopFollowing }}
-          label="Apply by"
-          initialValue={shiftDate(today, { days: 7 })}
-          minimumDate={minimumDate}
-          style={styles.date}
-        />
-        <DateField
-          control={control}
-          name="deadlineTime"
-          rules={{ onChange: stopFollowing }}
-          mode="time"
-          label="Closing time"
-          style={styles.time}
-        />
-      </Row>
+      <DateTimeFields
+        control={control}
+        dateProps={{
+          name: "deadlineDate",
+          rules: { ...SLOT_RULES.deadlineDate, onChange: stopFollowing },
+          label: "Apply by",
+          initialValue: shiftDate(today, { days: 7 }),
+          minimumDate,
+        }}
+        timeProps={{
+          name: "deadlineTime",
+          rules: { onChange: stopFollowing },
+          label: "Closing time",
+        }}
+      />
       {children}
     </FormSection>
   );
 }
-
-const styles = StyleSheet.create({
-  fieldPair: { alignItems: "flex-start" },
-  date: { flexGrow: 1, flexBasis: 164 },
-  time: { flexGrow: 1, flexBasis: 132 },
-});
