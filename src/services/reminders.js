@@ -4,6 +4,7 @@ import { addHours } from "date-fns/addHours";
 import { isPast } from "date-fns/isPast";
 import { createURL } from "expo-linking";
 import { getAccountStorageKey } from "../lib/accountStorage";
+import { formatVenueAddress } from "../utils/venueFormats";
 import * as planApi from "./planApi";
 
 export const REMINDER_LEAD_HOURS = 2;
@@ -44,7 +45,7 @@ function buildEventMarker(gigId) {
 function buildEventDetails(gig) {
   return {
     title: `${gig.bandName} at ${gig.placeName}`,
-    location: [gig.placeName, gig.venue?.address, gig.venue?.town].filter(Boolean).join(", "),
+    location: gig.venue ? `${gig.placeName}, ${formatVenueAddress(gig.venue)}` : gig.placeName,
     notes: [gig.priceNote, buildEventMarker(gig.id)].filter(Boolean).join("\n"),
     startsAt: gig.startsAt,
     endsAt: addHours(gig.startsAt, EVENT_DURATION_HOURS).toISOString(),

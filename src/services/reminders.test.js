@@ -33,6 +33,14 @@ test("adding after the event was deleted in the calendar creates one new event",
   expect([...calendar.events.keys()]).toEqual(["2"]);
 });
 
+test("an address that names its town is not followed by the town again", async () => {
+  const venue = { address: "410 Alder St, Austin", town: "Austin" };
+
+  await addReminder(calendar, USER_ID, { ...gig, placeName: "The Kiln", venue });
+
+  expect(listEvents()[0].location).toBe("The Kiln, 410 Alder St, Austin");
+});
+
 test("adding works while the server is unreachable", async () => {
   server.setSwitches({ isUnreachable: true });
 

@@ -9,6 +9,7 @@ import { formatLocal, formatRecordTime } from "./dateFormats";
 import { buildHtmlDocument, html, renderDefinitionList } from "./htmlDocument";
 import { getLocalDate } from "./localDates";
 import { formatFee } from "./numberFormats";
+import { formatVenueAddress } from "./venueFormats";
 
 /**
  * @param {import("../lib/apiTypes").AgreementDetail} agreement
@@ -37,7 +38,7 @@ function renderTerms(agreement) {
   const { band, venue } = agreement;
   return renderSection("Terms", [
     ["Band", band.name],
-    ["Venue", `${venue.name}, ${venue.address}, ${venue.town}`],
+    ["Venue", `${venue.name}, ${formatVenueAddress(venue)}`],
     ["Start", formatRecordTime(agreement.startsAtLocal)],
     ["Length", `${agreement.durationMinutes} minutes`],
     ["Fee", `${formatFee(agreement.fee, agreement.currency)} (${agreement.currency})`],
