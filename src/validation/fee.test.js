@@ -1,4 +1,4 @@
-import { parseFee } from "./fee";
+import { parseCurrency, parseFee } from "./fee";
 
 test.each([
   ["275,50", "275.50"],
@@ -22,3 +22,12 @@ test.each(["-40", "12,3,4", "1.5k", "0.250", "1.250.00", ".", "", "free"])(
     expect(parseFee(text)).toBeNull();
   },
 );
+
+test.each([
+  ["€320", "EUR"],
+  ["320 usd", "USD"],
+  ["$320", undefined],
+  ["320", undefined],
+])("parseCurrency reads %s as %s", (text, expected) => {
+  expect(parseCurrency(text)).toBe(expected);
+});
