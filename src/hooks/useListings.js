@@ -2,6 +2,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { getOwnedBand } from "../services/bandApi";
 import { getGig } from "../services/gigApi";
 import * as listingApi from "../services/listingApi";
+import { getSlot } from "../services/slotApi";
 import { getVenue } from "../services/venueApi";
 import { showToast } from "../stores/toastStore";
 import { GIG_LISTS_KEY } from "./useGigs";
@@ -16,16 +17,17 @@ export function useManagedGigsQuery(filter) {
 }
 
 /** Loads the gig editor's initial data, never from a cache. `gigId` and `venueId` are optional. */
-export function useGigEditorQuery({ bandId, gigId, venueId }) {
+export function useGigEditorQuery({ bandId, gigId, venueId, slotId }) {
   return useQuery({
-    queryKey: ["gigEditor", { bandId, gigId, venueId }],
+    queryKey: ["gigEditor", { bandId, gigId, venueId, slotId }],
     async queryFn() {
-      const [band, gig, venue] = await Promise.all([
+      const [band, gig, venue, slot] = await Promise.all([
         getOwnedBand(bandId),
         gigId ? getGig(gigId) : null,
         venueId ? getVenue(venueId) : null,
+        slotId ? getSlot(slotId) : null,
       ]);
-      return { band, gig, venue };
+      return { band, gig, venue, slot };
     },
     gcTime: 0,
   });

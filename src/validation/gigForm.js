@@ -1,15 +1,14 @@
 import { joinLocalDateTime, splitLocalDateTime } from "../utils/localDates";
 
-/** `venue` is a preselected venue, or null. */
-export function buildNewGigValues(band, venue) {
+/** `venue` is a preselected venue, or null. `startsAtLocal` is an optional preselected start. */
+export function buildNewGigValues(band, venue, startsAtLocal) {
   return {
     locationType: "venue",
     venue,
     placeName: "",
     point: null,
     timeZone: null,
-    date: "",
-    time: "",
+    ...(startsAtLocal ? splitLocalDateTime(startsAtLocal) : { date: "", time: "" }),
     style: band.styles[0],
     priceNote: "",
   };

@@ -18,13 +18,13 @@ const PUBLISH_NOTICE =
   "It goes on the map as “Listed by the band”. We tell your followers, and the owner of a verified venue.";
 const EDIT_NOTICE = "If you change the time or place, we tell everyone who planned this gig.";
 
-/** Edits `gig`, or publishes a new one if it is null. `venue` preselects a new gig's venue. */
-export default function GigForm({ title, band, gig, venue }) {
+/** Edits `gig`, or publishes a new one if it is null. `venue` and `slot` prefill a new gig. */
+export default function GigForm({ title, band, gig, venue, slot }) {
   const navigation = useNavigation();
   const askNotificationPermission = useAskNotificationPermission();
   const saveGig = useSaveGigMutation({ bandId: band.id, gigId: gig?.id });
   const form = useApiForm({
-    defaultValues: gig ? buildGigValues(gig) : buildNewGigValues(band, venue),
+    defaultValues: gig ? buildGigValues(gig) : buildNewGigValues(band, venue, slot?.startsAtLocal),
     inputNamesByField: { startsAtLocal: "time" },
     onSubmit: (values) => saveGig.mutateAsync(buildGigRequest(values)),
     onSuccess(savedGig) {

@@ -59,7 +59,9 @@ export default function OfferCard({ offer, bandId, isDeclining, onOpen, onApply,
             label="Publish own gig"
             variant="secondary"
             style={styles.growing}
-            onPress={() => navigation.navigate("GigEditor", { bandId, venueId: slot.venueId })}
+            onPress={() =>
+              navigation.navigate("GigEditor", { bandId, venueId: slot.venueId, slotId: slot.id })
+            }
           />
         </Row>
       ) : (
