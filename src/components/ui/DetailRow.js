@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: 12 },
   // Where `children` would leave the text too little width, they wrap below it.
   content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 128 },
 });
