@@ -43,7 +43,14 @@ function BadgeTile({ badge }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
-  tile: { flexGrow: 1, flexBasis: "45%", alignItems: "flex-start", gap: 8, padding: 12, paddingRight: 4 },
+  tile: {
+    flexGrow: 1,
+    flexBasis: "45%",
+    alignItems: "flex-start",
+    gap: 8,
+    padding: 12,
+    paddingRight: 4,
+  },
   horizontalTile: { flexDirection: "row", alignItems: "center" },
   lines: { flexShrink: 1 },
 });

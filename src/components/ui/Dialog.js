@@ -20,32 +20,40 @@ export default function Dialog({
   children,
 }) {
   const { isShort } = useScreenSize();
+  // With `children`, such as terms to sign, the buttons scroll too, so that none of it is skipped.
+  const actions = (
+    <View style={styles.actions}>
+      <Button
+        label={confirmLabel}
+        variant={tone === "danger" ? "danger" : "primary"}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+    </View>
+  );
+
   return (
     <ModalLayer onClose={onCancel} style={styles.layer}>
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <IconSquare
-            icon={icon}
-            tone={tone}
-            size={isShort ? 40 : 56}
-            isRound
-            style={styles.icon}
-          />
-          <Text role="heading" variant="heading" style={styles.text}>
-            {title}
-          </Text>
-          <Text style={styles.text}>{message}</Text>
-          {children}
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <View style={styles.content}>
+            <IconSquare
+              icon={icon}
+              tone={tone}
+              size={isShort ? 40 : 56}
+              isRound
+              style={styles.icon}
+            />
+            <Text role="heading" variant="heading" style={styles.text}>
+              {title}
+            </Text>
+            <Text style={styles.text}>{message}</Text>
+            {children}
+          </View>
+          {children && actions}
         </ScrollView>
-        <View style={styles.actions}>
-          <Button
-            label={confirmLabel}
-            variant={tone === "danger" ? "danger" : "primary"}
-            isBusy={isBusy}
-            onPress={onConfirm}
-          />
-          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-        </View>
+        {!children && actions}
       </View>
     </ModalLayer>
   );
