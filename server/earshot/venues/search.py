@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from earshot.core.geography import Point, build_distance_expression, build_radius_condition
 from earshot.core.pagination import Page, PageRequest, SortColumn, fetch_page
 from earshot.venues.models import Venue
-from earshot.venues.names import normalize_venue_name
+from earshot.venues.names import STOP_WORDS, normalize_venue_name
 from earshot.venues.schemas import VenueSearchResult, VenueSummary
 
 NEARBY_RADIUS_KM = 25
@@ -25,6 +25,9 @@ async def search_venues(
         return await _list_nearby_venues(session, origin, page)
 
     results = await _fetch_results(session, _build_words_condition(search_name), origin, page)
+    if not results.items and search_name in STOP_WORDS:
+        # Stored names omit stop words, so a query that has only reached "The" counts as blank.
+        return await _list_nearby_venues(session, origin, page)
     has_trigrams = any(character.isalnum() for character in search_name)
     if results.items or not has_trigrams:
         return results

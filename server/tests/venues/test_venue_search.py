@@ -74,6 +74,12 @@ async def test_search_pages_from_the_nearest_venue(client, add_venue):
     assert await list_names(client, **params, cursor=cursor) == ["Alder Hall"]
 
 
+async def test_query_of_one_stop_word_lists_nearby_venues(client, add_venue):
+    await add_venue("The Copper Heron")
+
+    assert await list_names(client, query="The ", **ORIGIN) == ["The Copper Heron"]
+
+
 async def test_blank_query_lists_nearby_venues(client, add_venue):
     await add_venue("Alder Hall", lat=AUSTIN.lat + 1)
     await add_venue("Juniper Hall")
