@@ -37,6 +37,7 @@ module.exports = {
   projects: [createProject("ios"), createProject("android")],
   globalSetup: "<rootDir>/tests/support/node/setUpRun.js",
   globalTeardown: "<rootDir>/tests/support/node/tearDownRun.js",
+  maxWorkers: "100%",
   testTimeout: 120_000,
   workerIdleMemoryLimit: "2GB",
 };
