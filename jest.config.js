@@ -11,6 +11,13 @@ const TRANSFORMED_PACKAGES = [
   "kdbush",
 ];
 
+// No code under these paths depends on the platform, so one preset covers them.
+const PLATFORM_INDEPENDENT_PATHS = [
+  "<rootDir>/dev/scripts/",
+  "<rootDir>/src/(constants|utils|validation)/",
+  "<rootDir>/tests/release/appConfig",
+];
+
 function createProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -18,6 +25,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/tests"],
     testMatch: ["**/*.test.js"],
+    testPathIgnorePatterns: platform === "android" ? PLATFORM_INDEPENDENT_PATHS : [],
     testEnvironment: "<rootDir>/tests/support/node/PhoneEnvironment.js",
     setupFilesAfterEnv: ["<rootDir>/tests/support/setUpJest.js"],
     resolver: "react-native-worklets/jest/resolver.js",

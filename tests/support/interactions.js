@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 /** Waits for an enabled control with the role and accessible name, and presses it. */
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  // One synchronous step, so that the control cannot remount between the query and the press.
+  await waitFor(() => fireEvent.press(screen.getByRole(role, { name, disabled: false })));
 }
 
 export function pressButton(name) {
