@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from earshot.bands.models import Band
 from earshot.bands.schemas import BandSummary, RiderDocument, RiderDocumentItem
 from earshot.core.errors import NotFoundError
-from earshot.riders.matching import calculate_item_coverage, calculate_rider_match
+from earshot.riders.matching import RiderMatcher
 from earshot.venues.models import Venue
 
 
@@ -24,8 +24,9 @@ async def build_rider_document(
     if venue is None or venue.removed_at:
         raise NotFoundError("venue")
     document.venue_name = venue.name
-    document.rider_match = await asyncio.to_thread(calculate_rider_match, items, venue.gear)
-    coverages = await asyncio.to_thread(calculate_item_coverage, items, venue.gear)
+    matcher = await asyncio.to_thread(RiderMatcher, items)
+    document.rider_match = await asyncio.to_thread(matcher.calculate_match, venue.gear)
+    coverages = await asyncio.to_thread(matcher.calculate_item_coverage, venue.gear)
     for item, coverage in zip(items, coverages, strict=True):
         item.coverage = coverage
     return document

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 
 from earshot.core.errors import InvalidInputError
 from earshot.riders.gear_lists import normalize_gear_entries
-from earshot.riders.matching import RiderRequirement, calculate_rider_match
+from earshot.riders.matching import RiderMatcher, RiderRequirement
 from earshot.riders.parsing import parse_gear_text
 from earshot.riders.schemas import GearEntryResponse, RiderMatch
 
@@ -32,5 +32,5 @@ async def calculate_rider_matches(
 ) -> list[RiderMatch]:
     """Return the match with each of `gear_lists`, in the same order."""
     return await asyncio.to_thread(
-        lambda: [calculate_rider_match(rider_items, gear_list) for gear_list in gear_lists]
+        lambda: list(map(RiderMatcher(rider_items).calculate_match, gear_lists))
     )

@@ -1,11 +1,15 @@
 import pytest
 
-from earshot.riders.matching import calculate_rider_match
+from earshot.riders.matching import RiderMatcher
 from earshot.riders.schemas import RiderItemFields, RiderShortage
 
 
 def build_item(name, quantity=1, required=True):
     return RiderItemFields(category="PA", name=name, quantity=quantity, required=required)
+
+
+def calculate_rider_match(rider_items, gear_entries):
+    return RiderMatcher(rider_items).calculate_match(gear_entries)
 
 
 def build_items(*names):
