@@ -1,17 +1,29 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    select,
+    type_coerce,
+    union_all,
+)
 
 from earshot.accounts.models import Block
 
-UserIdOperand = UUID | SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None]
+UserIdOperand = UUID | SQLColumnExpression[UUID]
 
 
 def build_unblocked_condition(
-    first_user_id: UserIdOperand, second_user_id: UserIdOperand
+    user_id: UUID | BindParameter[UUID], other_user_id: UserIdOperand
 ) -> ColumnElement[bool]:
-    """Return a condition that holds when neither user has blocked the other."""
-    return and_(
-        ~exists().where(Block.blocker_id == first_user_id, Block.blocked_id == second_user_id),
-        ~exists().where(Block.blocker_id == second_user_id, Block.blocked_id == first_user_id),
+    """Return a condition that holds when neither user has blocked the other.
+
+    PostgreSQL reads the blocks of `user_id` once, where NOT EXISTS would search them for each row.
+    """
+    excluded_user_ids = union_all(
+        select(Block.blocked_id).where(Block.blocker_id == user_id),
+        select(Block.blocker_id).where(Block.blocked_id == user_id),
     )
+    return type_coerce(other_user_id, Uuid).not_in(excluded_user_ids)

@@ -67,7 +67,7 @@ class Agreement(Base):
 
     @property
     def is_fully_signed(self) -> bool:
-        return all(self.is_signed_by(party) for party in Party)
+        return self.band_signed_at is not None and self.venue_signed_at is not None
 
     def is_signed_by(self, party: Party) -> bool:
         return (self.band_signed_at if party == Party.BAND else self.venue_signed_at) is not None

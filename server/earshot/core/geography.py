@@ -56,6 +56,12 @@ def calculate_bounding_box(origin: Point, radius_km: float) -> BoundingBox:
     return BoundingBox(south, north, origin.lng - lng_delta, origin.lng + lng_delta)
 
 
+def build_circle_parameters(origin: Point, radius_km: float) -> dict[str, float]:
+    """Return the bind parameters of a circle and its bounding box."""
+    box = calculate_bounding_box(origin, radius_km)
+    return {"lat": origin.lat, "lng": origin.lng, "radius_km": radius_km, **box._asdict()}
+
+
 def build_distance_expression(
     lat_column: CoordinateColumn, lng_column: CoordinateColumn, origin: Point | SqlPoint
 ) -> ColumnElement[float]:

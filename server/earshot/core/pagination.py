@@ -6,12 +6,25 @@ from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 from functools import cache
-from typing import Annotated, Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple
+from uuid import UUID
 
 from fastapi import Depends, Query
 from pydantic import AfterValidator, AwareDatetime, Field, FiniteFloat, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Integer, Select, literal, literal_column, tuple_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Integer,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    literal,
+    literal_column,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -31,6 +44,7 @@ CURSOR_VALUE_TYPES: dict[type, Any] = {
 }
 
 ItemT = TypeVar("ItemT")
+ColumnTs = TypeVarTuple("ColumnTs")
 SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
 
 
@@ -74,6 +88,17 @@ def _create_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[A
 def build_literal_limit(row_count: int) -> ColumnElement[int]:
     """With a bind parameter as its LIMIT, PostgreSQL often plans a statement on each execution."""
     return literal_column(f"{row_count:d}", Integer)
+
+
+def restrict_to_ids(
+    statement: Select[*ColumnTs], id_column: QueryableAttribute[UUID]
+) -> Select[*ColumnTs]:
+    """Select the rows in the `ids` parameter, in its order.
+
+    A list that no index can sort pages its ids first, so that only one page of rows is joined.
+    """
+    ids = bindparam("ids", type_=ARRAY(Uuid))
+    return statement.where(id_column == any_(ids)).order_by(func.array_position(ids, id_column))
 
 
 async def fetch_page(

@@ -21,9 +21,9 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from earshot.core.geography import (
     ORIGIN_PARAMETERS,
     Point,
+    build_circle_parameters,
     build_distance_condition,
     build_distance_expression,
-    calculate_bounding_box,
 )
 from earshot.core.pagination import decode_cursor
 from earshot.gigs.models import IS_GIG_SCHEDULED, Gig
@@ -46,13 +46,7 @@ AREA_AND_TIME_CONDITIONS = (
 
 def build_area_parameters(origin: Point, window: TimeWindow, radius_km: float) -> dict[str, Any]:
     """Return the bind parameters of AREA_AND_TIME_CONDITIONS."""
-    return {
-        "lat": origin.lat,
-        "lng": origin.lng,
-        "radius_km": radius_km,
-        **calculate_bounding_box(origin, radius_km)._asdict(),
-        **window._asdict(),
-    }
+    return {**build_circle_parameters(origin, radius_km), **window._asdict()}
 
 
 def build_filter_parameters(

@@ -5,7 +5,7 @@ from enum import StrEnum
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_
 
-from earshot.core.clock import get_current_time
+from earshot.core.clock import CURRENT_TIME, get_current_time
 from earshot.gigs.models import GIG_DURATION, Gig, GigState
 
 
@@ -19,7 +19,7 @@ def has_ended(starts_at: datetime) -> bool:
 
 
 def build_ended_condition(starts_at: SQLColumnExpression[datetime]) -> ColumnElement[bool]:
-    return starts_at < get_current_time() - GIG_DURATION
+    return starts_at < CURRENT_TIME - GIG_DURATION
 
 
 def is_gig_upcoming(gig: Gig) -> bool:

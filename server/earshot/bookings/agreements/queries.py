@@ -12,6 +12,7 @@ from earshot.bookings.agreements.responses import build_agreement_response, buil
 from earshot.bookings.agreements.schemas import AgreementDetail, AgreementResponse
 from earshot.bookings.models import Application, Slot
 from earshot.bookings.negotiation_models import Agreement, AgreementState, Proposal
+from earshot.bookings.nested_responses import NestedResponseBuilder
 from earshot.bookings.parties import build_party_condition
 from earshot.core.clock import get_current_time
 from earshot.core.errors import NotFoundError
@@ -45,7 +46,8 @@ def select_agreements(viewer_id: UUID) -> Select[Agreement, UUID]:
 
 
 def _build_responses(rows: Sequence[Any], viewer_id: UUID) -> list[AgreementResponse]:
-    return [build_agreement_response(row.Agreement, viewer_id, row.gig_id) for row in rows]
+    builder = NestedResponseBuilder()
+    return [build_agreement_response(row.Agreement, viewer_id, row.gig_id, builder) for row in rows]
 
 
 async def find_agreements(

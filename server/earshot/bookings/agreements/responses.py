@@ -3,7 +3,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from earshot.bands.schemas import BandSummary
 from earshot.bookings.agreements.deadlines import calculate_cancel_deadline
 from earshot.bookings.agreements.schemas import (
     AgreementAction,
@@ -12,10 +11,10 @@ from earshot.bookings.agreements.schemas import (
     ProposalTerms,
 )
 from earshot.bookings.negotiation_models import Agreement, AgreementState, Party, Proposal
+from earshot.bookings.nested_responses import NestedResponseBuilder
 from earshot.bookings.parties import get_party
 from earshot.core.clock import get_current_time
 from earshot.core.local_time import convert_to_local_time
-from earshot.venues.schemas import VenueSummary
 
 
 def build_proposal_response(proposal: Proposal) -> ProposalResponse:
@@ -23,7 +22,7 @@ def build_proposal_response(proposal: Proposal) -> ProposalResponse:
     previous_proposal = proposal.previous_proposal
     cancel_deadline = calculate_cancel_deadline(proposal.date, proposal.cancel_notice_days)
     return ProposalResponse(
-        **dict(_build_terms(proposal, slot.time_zone)),
+        **vars(_build_terms(proposal, slot.time_zone)),
         id=proposal.id,
         application_id=proposal.application_id,
         sequence_number=proposal.sequence_number,
@@ -50,11 +49,12 @@ def _build_terms(proposal: Proposal, time_zone: str) -> ProposalTerms:
 
 
 def build_agreement_response(
-    agreement: Agreement, viewer_id: UUID, gig_id: UUID | None
+    agreement: Agreement, viewer_id: UUID, gig_id: UUID | None, builder: NestedResponseBuilder
 ) -> AgreementResponse:
     application = agreement.application
     slot = application.slot
     cancel_deadline = calculate_cancel_deadline(agreement.starts_at, agreement.cancel_notice_days)
+    state = agreement.current_state
     cancelled_by = agreement.cancelled_by
     viewer_party = get_party(application, viewer_id)
 
@@ -68,9 +68,9 @@ def build_agreement_response(
         band_id=agreement.band_id,
         venue_id=agreement.venue_id,
         gig_id=gig_id,
-        band=BandSummary.model_validate(application.band),
-        venue=VenueSummary.model_validate(slot.venue),
-        state=agreement.current_state,
+        band=builder.build_band(application.band),
+        venue=builder.build_venue(slot.venue),
+        state=state,
         starts_at=agreement.starts_at,
         time_zone=slot.time_zone,
         duration_minutes=slot.duration_minutes,
@@ -90,13 +90,15 @@ def build_agreement_response(
         cancel_reason=agreement.cancel_reason,
         late_cancel=agreement.late_cancel,
         viewer_party=viewer_party,
-        allowed_actions=_list_allowed_actions(agreement, viewer_party),
+        allowed_actions=_list_allowed_actions(agreement, state, viewer_party),
     )
 
 
-def _list_allowed_actions(agreement: Agreement, party: Party) -> list[AgreementAction]:
+def _list_allowed_actions(
+    agreement: Agreement, state: AgreementState, party: Party
+) -> list[AgreementAction]:
     slot = agreement.application.slot
-    is_pending = agreement.current_state == AgreementState.PENDING_SIGNATURES
+    is_pending = state == AgreementState.PENDING_SIGNATURES
     is_upcoming = agreement.starts_at > get_current_time()
     manages_venue = party == Party.VENUE and slot.venue.is_owned_by(
         agreement.application.venue_user_id
@@ -106,7 +108,7 @@ def _list_allowed_actions(agreement: Agreement, party: Party) -> list[AgreementA
         AgreementAction.MESSAGE: is_pending or agreement.is_fully_signed,
         AgreementAction.COUNTER: is_pending,
         AgreementAction.SIGN: is_pending and is_upcoming and not agreement.is_signed_by(party),
-        AgreementAction.CANCEL: agreement.current_state == AgreementState.ACTIVE,
+        AgreementAction.CANCEL: state == AgreementState.ACTIVE,
         AgreementAction.REOPEN: manages_venue and is_date_free,
     }
     return [action for action, is_allowed in conditions.items() if is_allowed]

@@ -5,9 +5,10 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager, raiseload
 
 from earshot.bands.models import Band, Track
 from earshot.bands.schemas import TrackResponse
@@ -18,7 +19,6 @@ from earshot.bookings.applications.schemas import (
     ComparisonColumn,
 )
 from earshot.bookings.models import Application, Slot
-from earshot.bookings.queries import select_applications
 from earshot.core.pagination import Page, PageRequest, SortColumn, fetch_page
 
 SORT_EXPRESSIONS: dict[ComparisonColumn, SortColumn] = {
@@ -27,6 +27,32 @@ SORT_EXPRESSIONS: dict[ComparisonColumn, SortColumn] = {
     ComparisonColumn.RIDER_MATCH: Application.rider_match_pct,
     ComparisonColumn.FOLLOWER_COUNT: Band.follower_count,
 }
+# Null where all the applications have the same value.
+BEST_VALUE_EXPRESSIONS = {
+    column: func.nullif(best(SORT_EXPRESSIONS[column]), worst(SORT_EXPRESSIONS[column]))
+    for column, best, worst in (
+        (ComparisonColumn.ASKING_FEE, func.min, func.max),
+        (ComparisonColumn.RIDER_MATCH, func.max, func.min),
+        (ComparisonColumn.FOLLOWER_COUNT, func.max, func.min),
+    )
+}
+SELECT_BEST_VALUES = (
+    select(*BEST_VALUE_EXPRESSIONS.values())
+    .join_from(Application, Band)
+    .where(Application.slot_id == bindparam("slot_id"), Application.closure_reason.is_(None))
+)
+# `Application.slot` resolves to the slot that the session has already loaded.
+SELECT_APPLICATIONS_WITH_BANDS = (
+    select(Application)
+    .join(Application.band)
+    .options(contains_eager(Application.band), raiseload(Application.slot, sql_only=True))
+)
+SELECT_LATEST_TRACKS = (
+    select(Track)
+    .where(Track.band_id == any_(bindparam("band_ids", type_=ARRAY(Uuid))))
+    .ext(distinct_on(Track.band_id))
+    .order_by(Track.band_id, Track.created_at.desc())
+)
 
 BestValues = dict[ComparisonColumn, Decimal | int | None]
 
@@ -44,7 +70,7 @@ async def compare_applications(
     is_closed = Application.closure_reason.is_not(None)
     rows, next_cursor = await fetch_page(
         session,
-        select_applications().where(Application.slot_id == slot.id),
+        SELECT_APPLICATIONS_WITH_BANDS.where(Application.slot_id == slot.id),
         page,
         sort_columns=[
             ~is_closed if order.descending else is_closed,
@@ -61,7 +87,7 @@ async def compare_applications(
     return Page(
         items=[
             ComparedApplication(
-                **dict(application),
+                **vars(application),
                 shared_style=slot.get_shared_style(row.Application.band),
                 track=tracks.get(application.band_id),
                 best_columns=_list_best_columns(application, best_values),
@@ -75,33 +101,14 @@ async def compare_applications(
 async def _find_latest_tracks(
     session: AsyncSession, band_ids: Sequence[UUID]
 ) -> dict[UUID, TrackResponse]:
-    tracks = await session.scalars(
-        select(Track)
-        .where(Track.band_id.in_(band_ids))
-        .ext(distinct_on(Track.band_id))
-        .order_by(Track.band_id, Track.created_at.desc())
-    )
+    tracks = await session.scalars(SELECT_LATEST_TRACKS, {"band_ids": band_ids})
     return {track.band_id: TrackResponse.model_validate(track) for track in tracks}
 
 
 async def _find_best_values(session: AsyncSession, slot: Slot) -> BestValues:
     """Return the best value among the remaining applications, or None where they are all equal."""
-    fee, percent, followers = (
-        Application.asking_fee,
-        Application.rider_match_pct,
-        Band.follower_count,
-    )
-    expressions = {
-        ComparisonColumn.ASKING_FEE: func.nullif(func.min(fee), func.max(fee)),
-        ComparisonColumn.RIDER_MATCH: func.nullif(func.max(percent), func.min(percent)),
-        ComparisonColumn.FOLLOWER_COUNT: func.nullif(func.max(followers), func.min(followers)),
-    }
-    result = await session.execute(
-        select(*expressions.values())
-        .join_from(Application, Band)
-        .where(Application.slot_id == slot.id, Application.closure_reason.is_(None))
-    )
-    return dict(zip(expressions, result.one(), strict=True))
+    result = await session.execute(SELECT_BEST_VALUES, {"slot_id": slot.id})
+    return dict(zip(BEST_VALUE_EXPRESSIONS, result.one(), strict=True))
 
 
 def _list_best_columns(

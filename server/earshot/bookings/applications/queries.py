@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import and_, case
+from sqlalchemy import and_, bindparam, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bookings.applications.responses import build_application_responses
@@ -12,8 +12,13 @@ from earshot.bookings.applications.unanswered import build_unanswered_condition
 from earshot.bookings.models import OPEN_APPLICATION_STATES, Application, Slot
 from earshot.bookings.parties import build_party_condition
 from earshot.bookings.queries import select_applications
-from earshot.core.clock import get_current_time
-from earshot.core.pagination import Page, PageRequest, fetch_page
+from earshot.core.clock import CURRENT_TIME
+from earshot.core.pagination import Page, PageRequest, fetch_page, restrict_to_ids
+
+IS_UNANSWERED = build_unanswered_condition(bindparam("viewer_id"))
+IS_OPEN = and_(Application.state.in_(OPEN_APPLICATION_STATES), Slot.starts_at > CURRENT_TIME)
+PRIORITY = case((IS_UNANSWERED, 2), (IS_OPEN, 1), else_=0)
+SELECT_APPLICATIONS = restrict_to_ids(select_applications(), Application.id)
 
 
 @dataclass(frozen=True)
@@ -27,13 +32,7 @@ async def list_applications(
     session: AsyncSession, user_id: UUID, filters: ApplicationFilter, page: PageRequest
 ) -> Page[ApplicationResponse]:
     """List unanswered, then open, then other applications, each group from the newest."""
-    is_unanswered = build_unanswered_condition(user_id)
-    is_open = and_(
-        Application.state.in_(OPEN_APPLICATION_STATES), Slot.starts_at > get_current_time()
-    )
-    priority = case((is_unanswered, 2), (is_open, 1), else_=0)
-
-    statement = select_applications().where(build_party_condition(user_id))
+    statement = select(Application.id).join(Application.slot).where(build_party_condition(user_id))
     if filters.band_id:
         statement = statement.where(
             Application.band_id == filters.band_id, Application.band_user_id == user_id
@@ -43,14 +42,15 @@ async def list_applications(
             Slot.venue_id == filters.venue_id, Application.venue_user_id == user_id
         )
     if filters.unanswered_only:
-        statement = statement.where(is_unanswered)
+        statement = statement.where(IS_UNANSWERED)
 
     rows, next_cursor = await fetch_page(
         session,
-        statement,
+        statement.params(viewer_id=user_id),
         page,
-        sort_columns=[priority, Application.created_at, Application.id],
+        sort_columns=[PRIORITY, Application.created_at, Application.id],
         descending=True,
     )
-    items = await build_application_responses(session, [row.Application for row in rows], user_id)
+    applications = await session.scalars(SELECT_APPLICATIONS, {"ids": [row.id for row in rows]})
+    items = await build_application_responses(session, applications.all(), user_id)
     return Page(items=items, next_cursor=next_cursor)

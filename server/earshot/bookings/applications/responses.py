@@ -5,14 +5,13 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from earshot.bands.schemas import BandSummary
 from earshot.bookings.applications.schemas import ApplicationAction, ApplicationResponse
 from earshot.bookings.models import Application, ApplicationState
 from earshot.bookings.negotiation_models import Party
 from earshot.bookings.negotiations.schemas import NegotiationSummary
 from earshot.bookings.negotiations.summaries import load_negotiation_summaries
+from earshot.bookings.nested_responses import NestedResponseBuilder
 from earshot.bookings.parties import get_party
-from earshot.bookings.slots.schemas import SlotResponse
 
 VENUE_DECISIONS = [ApplicationAction.NEGOTIATE, ApplicationAction.REJECT]
 ALLOWED_ACTIONS = {
@@ -34,15 +33,19 @@ async def build_application_response(
 async def build_application_responses(
     session: AsyncSession, applications: Sequence[Application], viewer_id: UUID
 ) -> list[ApplicationResponse]:
-    summaries = await load_negotiation_summaries(session, applications, viewer_id)
+    builder = NestedResponseBuilder()
+    summaries = await load_negotiation_summaries(session, applications, viewer_id, builder)
     return [
-        _build_response(application, summaries[application.id], viewer_id)
+        _build_response(application, summaries[application.id], viewer_id, builder)
         for application in applications
     ]
 
 
 def _build_response(
-    application: Application, summary: NegotiationSummary, viewer_id: UUID
+    application: Application,
+    summary: NegotiationSummary,
+    viewer_id: UUID,
+    builder: NestedResponseBuilder,
 ) -> ApplicationResponse:
     party = get_party(application, viewer_id)
     state = application.current_state
@@ -50,12 +53,12 @@ def _build_response(
     if party == Party.BAND and state == ApplicationState.SHORTLISTED:
         state = ApplicationState.SENT
     return ApplicationResponse(
-        **dict(summary),
+        **vars(summary),
         id=application.id,
         slot_id=application.slot_id,
         band_id=application.band_id,
-        slot=SlotResponse.model_validate(application.slot),
-        band=BandSummary.model_validate(application.band),
+        slot=builder.build_slot(application.slot),
+        band=builder.build_band(application.band),
         asking_fee=application.asking_fee,
         currency=application.slot.currency,
         rider_match_pct=application.rider_match_pct,

@@ -20,7 +20,11 @@ from earshot.bookings.applications.errors import (
 from earshot.bookings.applications.schemas import ApplicationCreate
 from earshot.bookings.locking import lock_booking_rows
 from earshot.bookings.models import Application, ApplicationState, ClosureReason, Slot
-from earshot.bookings.offers.matching import IS_APPLICATION_REPLACEABLE, select_slots_in_reach
+from earshot.bookings.offers.matching import (
+    IS_APPLICATION_REPLACEABLE,
+    build_band_parameters,
+    select_slots_in_reach,
+)
 from earshot.bookings.queries import get_slot
 from earshot.core.errors import ForbiddenError
 from earshot.core.money import format_fee
@@ -84,7 +88,8 @@ async def _require_eligibility(session: AsyncSession, band: Band, slot: Slot) ->
     transitions.require_unfilled_slot(slot)
     if not slot.takes_applications:
         raise DeadlinePassedError
-    if await session.scalar(select_slots_in_reach(band).where(Slot.id == slot.id)) is None:
+    slot_in_reach = select_slots_in_reach().where(Slot.id == slot.id)
+    if await session.scalar(slot_in_reach, build_band_parameters(band)) is None:
         raise OfferUnavailableError
 
 

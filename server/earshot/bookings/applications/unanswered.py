@@ -2,17 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, exists, func, or_, select
+from sqlalchemy import BindParameter, ColumnElement, and_, case, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bookings.models import Application, ApplicationState, Slot
 from earshot.bookings.negotiation_models import Agreement
 from earshot.bookings.negotiations.read_positions import build_unread_count
 from earshot.bookings.parties import build_party_condition
-from earshot.core.clock import get_current_time
+from earshot.core.clock import CURRENT_TIME
 
 
-def build_unanswered_condition(user_id: UUID) -> ColumnElement[bool]:
+def build_unanswered_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """Return a condition on Application and Slot, for an application of `user_id`.
 
     It holds for an application that the venue has not decided on, a proposal that the user has not
@@ -26,7 +26,7 @@ def build_unanswered_condition(user_id: UUID) -> ColumnElement[bool]:
         exists().where(Agreement.application_id == Application.id, signed_at.is_(None)),
     )
     is_unread = and_(Application.last_sequence_number > 0, build_unread_count(user_id) > 0)
-    return or_(and_(Slot.starts_at > get_current_time(), or_(is_undecided, is_unsigned)), is_unread)
+    return or_(and_(Slot.starts_at > CURRENT_TIME, or_(is_undecided, is_unsigned)), is_unread)
 
 
 async def count_unanswered_applications(session: AsyncSession, user_id: UUID) -> dict[UUID, int]:

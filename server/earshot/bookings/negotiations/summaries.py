@@ -11,6 +11,7 @@ from earshot.bookings.models import Application
 from earshot.bookings.negotiation_models import Agreement, Proposal
 from earshot.bookings.negotiations.read_positions import build_unread_count
 from earshot.bookings.negotiations.schemas import NegotiationSummary
+from earshot.bookings.nested_responses import NestedResponseBuilder
 from earshot.gigs.models import Gig
 
 
@@ -39,7 +40,10 @@ SELECT_SUMMARIES = _build_summary_statement()
 
 
 async def load_negotiation_summaries(
-    session: AsyncSession, applications: Sequence[Application], viewer_id: UUID
+    session: AsyncSession,
+    applications: Sequence[Application],
+    viewer_id: UUID,
+    builder: NestedResponseBuilder,
 ) -> dict[UUID, NegotiationSummary]:
     """Return summaries by application id. `applications` are the viewer's, loaded in `session`."""
     rows = await session.execute(
@@ -49,7 +53,7 @@ async def load_negotiation_summaries(
     return {
         application_id: NegotiationSummary(
             latest_proposal=proposal and build_proposal_response(proposal),
-            agreement=agreement and build_agreement_response(agreement, viewer_id, gig_id),
+            agreement=agreement and build_agreement_response(agreement, viewer_id, gig_id, builder),
             unread_count=unread_count,
         )
         for application_id, agreement, gig_id, proposal, unread_count in rows

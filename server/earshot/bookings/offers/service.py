@@ -2,22 +2,27 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band
-from earshot.bookings.models import Application, DeclinedOffer, Slot
-from earshot.bookings.offers.matching import IS_APPLICATION_REPLACEABLE, select_offers
+from earshot.bookings.models import DeclinedOffer, Slot
+from earshot.bookings.offers.matching import build_band_parameters
 from earshot.bookings.offers.schemas import Offer, OfferPage, SameDayGig
-from earshot.bookings.queries import get_slot, select_slots
+from earshot.bookings.offers.statements import (
+    SELECT_RIDER_ITEMS,
+    SELECT_SCHEDULED_GIGS,
+    SELECT_SLOTS_WITH_DISTANCES,
+    build_matches_cte,
+)
+from earshot.bookings.queries import get_slot
 from earshot.bookings.slots.schemas import SlotResponse
 from earshot.core.local_time import convert_to_local_time
 from earshot.core.pagination import PageRequest, fetch_page
-from earshot.gigs.models import GIG_DURATION, Gig, GigState
+from earshot.gigs.models import GIG_DURATION
 from earshot.riders.schemas import RiderMatch
 from earshot.riders.service import calculate_rider_matches
 
@@ -29,55 +34,39 @@ async def list_offers(
     session: AsyncSession, band: Band, page: PageRequest, *, declined: bool
 ) -> OfferPage:
     """List the offers that `band` has not applied for, by date, with other currencies last."""
-    matches = _select_matches(band, declined=declined).cte()
+    matches = build_matches_cte(declined=declined)
+    parameters = build_band_parameters(band)
     count_statement = select(func.count()).where(
         ~matches.c.is_other_currency, matches.c.publisher_id != band.owner_id
     )
     # One statement pages and counts, so that the matching runs once.
+    count_column = count_statement.correlate(None).label("total_count")
     rows, next_cursor = await fetch_page(
         session,
-        select(matches, count_statement.correlate(None).label("total_count")),
+        select(matches.c.id, count_column).params(parameters),
         page,
         sort_columns=[matches.c.is_other_currency, matches.c.starts_at, matches.c.id],
     )
+    total_count = rows[0].total_count if rows else await session.scalar(count_statement, parameters)
     return OfferPage(
-        items=await _load_offers(session, band, {row.id: row.distance_km for row in rows}),
+        items=await _load_offers(session, band, [row.id for row in rows]),
         next_cursor=next_cursor,
-        total_count=rows[0].total_count if rows else await session.scalar(count_statement),
+        total_count=total_count,
     )
 
 
-def _select_matches(band: Band, *, declined: bool) -> Select[*tuple[Any, ...]]:
-    applied_slot_ids = select(Application.slot_id).where(
-        Application.band_id == band.id, ~IS_APPLICATION_REPLACEABLE
+async def _load_offers(session: AsyncSession, band: Band, slot_ids: list[UUID]) -> list[Offer]:
+    rows = await session.execute(
+        SELECT_SLOTS_WITH_DISTANCES, {"ids": slot_ids, "lat": band.home_lat, "lng": band.home_lng}
     )
-    is_declined = Slot.id.in_(select(DeclinedOffer.slot_id).where(DeclinedOffer.band_id == band.id))
-    offers = select_offers(band).where(
-        Slot.id.not_in(applied_slot_ids), is_declined if declined else ~is_declined
-    )
-    return offers.with_only_columns(
-        Slot.id,
-        Slot.starts_at,
-        Slot.publisher_id,
-        (Slot.currency != band.currency).label("is_other_currency"),
-        offers.selected_columns.distance_km,
-    )
-
-
-async def _load_offers(
-    session: AsyncSession, band: Band, distances_by_slot_id: dict[UUID, float]
-) -> list[Offer]:
-    """Return the offers in the order of `distances_by_slot_id`."""
-    slot_ids = list(distances_by_slot_id)
-    loaded_slots = await session.scalars(select_slots().where(Slot.id.in_(slot_ids)))
-    slots_by_id = {slot.id: slot for slot in loaded_slots}
-    slots = [slots_by_id[slot_id] for slot_id in slot_ids]
-    await session.refresh(band, ["rider_items"])
+    distances_by_slot: dict[Slot, float] = dict(rows.all())
+    slots = list(distances_by_slot)
     gigs = await _find_gigs_around(session, band, slots)
+    rider_items = await session.scalars(SELECT_RIDER_ITEMS, {"band_id": band.id})
     gear_lists = [slot.venue.gear for slot in slots]
-    rider_matches = await calculate_rider_matches(band.rider_items, gear_lists)
+    rider_matches = await calculate_rider_matches(rider_items.all(), gear_lists)
     return [
-        _build_offer(band, slot, distances_by_slot_id[slot.id], rider_match, gigs)
+        _build_offer(band, slot, distances_by_slot[slot], rider_match, gigs)
         for slot, rider_match in zip(slots, rider_matches, strict=True)
     ]
 
@@ -99,39 +88,35 @@ async def restore_offer(session: AsyncSession, band: Band, slot_id: UUID) -> Non
 
 async def _find_gigs_around(
     session: AsyncSession, band: Band, slots: Sequence[Slot]
-) -> Sequence[Gig]:
+) -> list[SameDayGig]:
     if not slots:
         return []
     start_times = [slot.starts_at for slot in slots]
-    gigs = await session.scalars(
-        select(Gig)
-        .where(
-            Gig.band_id == band.id,
-            Gig.state == GigState.SCHEDULED,
-            Gig.starts_at > min(start_times) - SAME_DAY_SEARCH_MARGIN,
-            Gig.starts_at < max(start_times) + SAME_DAY_SEARCH_MARGIN,
-        )
-        .order_by(Gig.starts_at)
-    )
-    return gigs.all()
+    parameters = {
+        "band_id": band.id,
+        "starts_after": min(start_times) - SAME_DAY_SEARCH_MARGIN,
+        "starts_before": max(start_times) + SAME_DAY_SEARCH_MARGIN,
+    }
+    rows = await session.execute(SELECT_SCHEDULED_GIGS, parameters)
+    return [SameDayGig.model_validate(row) for row in rows]
 
 
 def _build_offer(
-    band: Band, slot: Slot, distance_km: float, rider_match: RiderMatch, gigs: Sequence[Gig]
+    band: Band, slot: Slot, distance_km: float, rider_match: RiderMatch, gigs: Sequence[SameDayGig]
 ) -> Offer:
-    same_day_gig = next((gig for gig in gigs if _is_same_day(gig, slot)), None)
+    slot_response = SlotResponse.model_validate(slot)
     return Offer(
-        slot=SlotResponse.model_validate(slot),
+        slot=slot_response,
         distance_km=distance_km,
         rider_match=rider_match,
         shared_style=slot.get_shared_style(band),
         is_other_currency=slot.currency != band.currency,
         is_own_venue=slot.publisher_id == band.owner_id,
-        same_day_gig=SameDayGig.model_validate(same_day_gig) if same_day_gig else None,
+        same_day_gig=next((gig for gig in gigs if _is_same_day(gig, slot_response)), None),
     )
 
 
-def _is_same_day(gig: Gig, slot: Slot) -> bool:
+def _is_same_day(gig: SameDayGig, slot: SlotResponse) -> bool:
     """Compare local dates. Starts on either side of midnight count if they are close together."""
     gap = abs(gig.starts_at - slot.starts_at)
     if gap >= SAME_DAY_SEARCH_MARGIN:

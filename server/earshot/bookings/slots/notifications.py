@@ -27,7 +27,7 @@ async def notify_slot_changed(
     applicants = select(Application.band_user_id).where(
         Application.slot_id == slot.id,
         Application.state.in_(OPEN_APPLICATION_STATES),
-        build_unblocked_condition(Application.band_user_id, slot.publisher_id),
+        build_unblocked_condition(slot.publisher_id, Application.band_user_id),
     )
     content = NotificationContent(
         type=NotificationType.SLOT_CHANGED,
