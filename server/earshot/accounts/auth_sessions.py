@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.models import AuthSession, User, UserState
@@ -15,6 +15,7 @@ from earshot.core.events import EventType, publish_event
 
 SESSION_LIFETIME = timedelta(days=30)
 JWT_ALGORITHM = "HS256"
+SELECT_AUTH_SESSION = select(AuthSession).where(AuthSession.id == bindparam("id"))
 
 
 @dataclass(frozen=True)
@@ -53,7 +54,8 @@ def decode_token(token: str, jwt_secret: str) -> TokenClaims:
 
 
 async def authenticate_token(session: AsyncSession, token: str, jwt_secret: str) -> AuthSession:
-    auth_session = await session.get(AuthSession, decode_token(token, jwt_secret).auth_session_id)
+    claims = decode_token(token, jwt_secret)
+    auth_session = await session.scalar(SELECT_AUTH_SESSION, {"id": claims.auth_session_id})
     if auth_session is None or auth_session.user.state != UserState.ACTIVE:
         raise UnauthenticatedError
     return auth_session

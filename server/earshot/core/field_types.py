@@ -85,11 +85,15 @@ RequiredLongText = Annotated[
 ]
 Latitude = Annotated[float, Field(ge=-90, le=90), AfterValidator(_round_tiny_coordinate)]
 Longitude = Annotated[float, Field(ge=-180, le=180), AfterValidator(_round_tiny_coordinate)]
-Money = Annotated[
+# For responses. The column type and `Money` have already checked and rounded the value.
+StoredMoney = Annotated[
     Decimal,
+    WithJsonSchema({"type": "string", "pattern": r"^\d+(\.\d{1,2})?$", "examples": ["350.00"]}),
+]
+Money = Annotated[
+    StoredMoney,
     Field(ge=0, max_digits=12, decimal_places=2),
     AfterValidator(lambda amount: abs(amount).quantize(Decimal("0.01"))),
-    WithJsonSchema({"type": "string", "pattern": r"^\d+(\.\d{1,2})?$", "examples": ["350.00"]}),
 ]
 Currency = Annotated[str, AfterValidator(_validate_currency)]
 TimeZoneName = Annotated[str, AfterValidator(_validate_time_zone)]

@@ -4,7 +4,7 @@ from sqlalchemy import select
 from earshot.accounts.models import User
 from earshot.core.clock import get_current_time
 from earshot.core.errors import InvalidInputError
-from earshot.core.pagination import PageRequest, encode_cursor, fetch_page
+from earshot.core.pagination import PageRequest, encode_cursor, fetch_page, restrict_to_ids
 from tests.support.accounts import create_user
 
 
@@ -34,3 +34,12 @@ async def test_pages_return_tied_rows_once_in_order(session, descending):
 async def test_malformed_cursor_is_refused(session, cursor):
     with pytest.raises(InvalidInputError):
         await fetch_user_page(session, cursor)
+
+
+async def test_restrict_to_ids_returns_those_rows_in_the_given_order(session):
+    user_ids = [(await create_user(session)).id for _ in range(4)]
+    expected_ids = [user_ids[2], user_ids[0], user_ids[3]]
+
+    rows = await session.scalars(restrict_to_ids(select(User.id), User.id), {"ids": expected_ids})
+
+    assert rows.all() == expected_ids

@@ -19,23 +19,24 @@ from earshot.core.local_time import convert_to_local_time
 
 def build_proposal_response(proposal: Proposal) -> ProposalResponse:
     slot = proposal.application.slot
+    time_zone = slot.time_zone
     previous_proposal = proposal.previous_proposal
     cancel_deadline = calculate_cancel_deadline(proposal.date, proposal.cancel_notice_days)
     return ProposalResponse(
-        **vars(_build_terms(proposal, slot.time_zone)),
+        **vars(_build_terms(proposal, time_zone)),
         id=proposal.id,
         application_id=proposal.application_id,
         sequence_number=proposal.sequence_number,
         version=proposal.version,
         author_id=proposal.author_id,
         author_party=get_party(proposal.application, proposal.author_id),
-        time_zone=slot.time_zone,
+        time_zone=time_zone,
         currency=slot.currency,
         cancel_deadline=cancel_deadline,
-        cancel_deadline_local=convert_to_local_time(cancel_deadline, slot.time_zone),
+        cancel_deadline_local=convert_to_local_time(cancel_deadline, time_zone),
         created_at=proposal.created_at,
-        created_at_local=convert_to_local_time(proposal.created_at, slot.time_zone),
-        previous_terms=previous_proposal and _build_terms(previous_proposal, slot.time_zone),
+        created_at_local=convert_to_local_time(proposal.created_at, time_zone),
+        previous_terms=previous_proposal and _build_terms(previous_proposal, time_zone),
     )
 
 
@@ -53,13 +54,14 @@ def build_agreement_response(
 ) -> AgreementResponse:
     application = agreement.application
     slot = application.slot
+    time_zone = slot.time_zone
     cancel_deadline = calculate_cancel_deadline(agreement.starts_at, agreement.cancel_notice_days)
     state = agreement.current_state
     cancelled_by = agreement.cancelled_by
     viewer_party = get_party(application, viewer_id)
 
     def convert_optional_time(instant: datetime | None) -> datetime | None:
-        return convert_to_local_time(instant, slot.time_zone) if instant else None
+        return convert_to_local_time(instant, time_zone) if instant else None
 
     return AgreementResponse(
         id=agreement.id,
@@ -72,13 +74,13 @@ def build_agreement_response(
         venue=builder.build_venue(slot.venue),
         state=state,
         starts_at=agreement.starts_at,
-        time_zone=slot.time_zone,
+        time_zone=time_zone,
         duration_minutes=slot.duration_minutes,
         fee=agreement.fee,
         currency=slot.currency,
         cancel_notice_days=agreement.cancel_notice_days,
         cancel_deadline=cancel_deadline,
-        cancel_deadline_local=convert_to_local_time(cancel_deadline, slot.time_zone),
+        cancel_deadline_local=convert_to_local_time(cancel_deadline, time_zone),
         band_signed_at=agreement.band_signed_at,
         band_signed_at_local=convert_optional_time(agreement.band_signed_at),
         venue_signed_at=agreement.venue_signed_at,
@@ -97,12 +99,11 @@ def build_agreement_response(
 def _list_allowed_actions(
     agreement: Agreement, state: AgreementState, party: Party
 ) -> list[AgreementAction]:
-    slot = agreement.application.slot
+    application = agreement.application
+    slot = application.slot
     is_pending = state == AgreementState.PENDING_SIGNATURES
     is_upcoming = agreement.starts_at > get_current_time()
-    manages_venue = party == Party.VENUE and slot.venue.is_owned_by(
-        agreement.application.venue_user_id
-    )
+    manages_venue = party == Party.VENUE and slot.venue.is_owned_by(application.venue_user_id)
     is_date_free = agreement.is_fully_signed and slot.is_reopenable
     conditions = {
         AgreementAction.MESSAGE: is_pending or agreement.is_fully_signed,

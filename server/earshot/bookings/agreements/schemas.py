@@ -4,7 +4,7 @@ from uuid import UUID
 
 from earshot.bands.schemas import BandSummary
 from earshot.bookings.negotiation_models import AgreementState, Party
-from earshot.core.field_types import LongText, Money
+from earshot.core.field_types import LongText, StoredMoney
 from earshot.core.schemas import ApiModel, StartTimeModel
 from earshot.venues.schemas import VenueSummary
 
@@ -28,7 +28,7 @@ class CancelRequest(ApiModel):
 class ProposalTerms(ApiModel):
     date: datetime
     date_local: datetime
-    fee: Money
+    fee: StoredMoney
     cancel_notice_days: int
 
 
@@ -59,7 +59,7 @@ class AgreementResponse(StartTimeModel):
     venue: VenueSummary
     state: AgreementState
     duration_minutes: int
-    fee: Money
+    fee: StoredMoney
     currency: str
     cancel_notice_days: int
     cancel_deadline: datetime

@@ -7,7 +7,7 @@ from earshot.bookings.models import ApplicationState, ClosureReason
 from earshot.bookings.negotiation_models import Party
 from earshot.bookings.negotiations.schemas import NegotiationSummary
 from earshot.bookings.slots.schemas import SlotResponse
-from earshot.core.field_types import LongText, Money
+from earshot.core.field_types import LongText, Money, StoredMoney
 from earshot.core.schemas import ApiModel
 from earshot.styles.models import StyleId
 
@@ -40,7 +40,7 @@ class ApplicationResponse(NegotiationSummary):
     band_id: UUID
     slot: SlotResponse
     band: BandSummary
-    asking_fee: Money
+    asking_fee: StoredMoney
     currency: str
     rider_match_pct: int
     missing_items: list[str]

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from earshot.bookings.models import DEFAULT_DURATION_MINUTES, SlotState
-from earshot.core.field_types import LocalDateTime, LongText, Money, PriceNote
+from earshot.core.field_types import LocalDateTime, LongText, Money, PriceNote, StoredMoney
 from earshot.core.local_time import convert_to_local_time
 from earshot.core.schemas import ApiModel, StartTimeModel
 from earshot.styles.models import StyleId
@@ -64,7 +64,7 @@ class SlotResponse(StartTimeModel):
     venue: VenueSummary
     duration_minutes: int
     styles: list[StyleId]
-    fee_offered: Money
+    fee_offered: StoredMoney
     currency: str
     cancel_notice_days: int
     apply_by: datetime
