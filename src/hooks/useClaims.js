@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useAdapters } from "../adapters/AdapterContext";
 import * as claimApi from "../services/claimApi";
 import { showToast } from "../stores/toastStore";
@@ -45,7 +45,18 @@ export function useRejectClaimMutation() {
 /** Opens a claim's proof in the phone's viewer. The download is deleted when the caller unmounts. */
 export function useOpenProofMutation() {
   const { documentViewer } = useAdapters();
-  const mutation = useMutation({
+  const hasDownloadRef = useRef(false);
+
+  useEffect(() => {
+    return () => {
+      if (hasDownloadRef.current) documentViewer.deleteDownloads();
+    };
+  }, [documentViewer]);
+
+  return useMutation({
+    onMutate() {
+      hasDownloadRef.current = true;
+    },
     mutationFn: (claim) =>
       documentViewer.openDocument({
         ...claimApi.getProofSource(claim.proofUrl),
@@ -54,10 +65,4 @@ export function useOpenProofMutation() {
       }),
     meta: { invalidates: [] },
   });
-
-  useEffect(() => {
-    if (!mutation.isIdle) return () => documentViewer.deleteDownloads();
-  }, [documentViewer, mutation.isIdle]);
-
-  return mutation;
 }
