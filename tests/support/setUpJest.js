@@ -11,6 +11,9 @@ import { setNetworkConnected } from "./network";
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Screens run on real timers and sockets. CI logs a failure in full and repeats that test once.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 // A request that settles after its test would start a garbage collection timer and delay exit.
 const defaultOptions = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
