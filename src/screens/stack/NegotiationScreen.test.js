@@ -157,15 +157,14 @@ test("a gap in sequence numbers fetches the missing entries", async () => {
   expect(await screen.findByText("Missed")).toBeOnTheScreen();
 });
 
-test("an earlier page of the timeline can be loaded", async () => {
+test("reaching the start of the timeline loads the earlier page", async () => {
   server.setResponse(TIMELINE_ROUTE, ({ query }) =>
     query.cursor
       ? { items: [buildEntry({ message: buildMessage(2, { body: "Earlier" }) })] }
       : { items: [buildEntry({ message: buildMessage(3) })], nextCursor: "earlier" },
   );
-  await openThread();
 
-  await pressButton("Show earlier");
+  await openThread();
 
   expect(await screen.findByText("Earlier")).toBeOnTheScreen();
 });
