@@ -5,9 +5,9 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from earshot.bookings.agreements.deadlines import calculate_cancel_deadline
 from earshot.bookings.agreements.errors import AgreementCompletedError, AgreementNotActiveError
 from earshot.bookings.agreements.locking import lock_agreement
+from earshot.bookings.deadlines import calculate_cancel_deadline
 from earshot.bookings.models import Application
 from earshot.bookings.negotiation_models import Agreement, AgreementState
 from earshot.bookings.negotiations.notifications import notify_cancellation

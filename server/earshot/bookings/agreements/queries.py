@@ -6,27 +6,20 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Double, Select, and_, case, cast, extract, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy.orm import contains_eager
 
-from earshot.bookings.agreements.responses import build_agreement_response, build_proposal_response
+from earshot.bookings.agreements.responses import build_agreement_response
 from earshot.bookings.agreements.schemas import AgreementDetail, AgreementResponse
 from earshot.bookings.models import Application, Slot
 from earshot.bookings.negotiation_models import Agreement, AgreementState, Proposal
-from earshot.bookings.nested_responses import NestedResponseBuilder
+from earshot.bookings.negotiations.responses import build_proposal_response, select_proposals
 from earshot.bookings.parties import build_party_condition
+from earshot.bookings.slots.nested_responses import NestedResponseBuilder
 from earshot.core.clock import get_current_time
 from earshot.core.errors import NotFoundError
 from earshot.core.pagination import Page, PageRequest, fetch_page
 from earshot.gigs.models import Gig
 from earshot.gigs.timing import build_ended_condition
-
-
-def select_proposals() -> Select[Proposal]:
-    """Select proposals with the relationships that `build_proposal_response` reads."""
-    return select(Proposal).options(
-        joinedload(Proposal.application).joinedload(Application.slot),
-        joinedload(Proposal.previous_proposal),
-    )
 
 
 def select_agreements(viewer_id: UUID) -> Select[Agreement, UUID]:

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from earshot.bands.schemas import BandSummary
 from earshot.bookings.negotiation_models import AgreementState, Party
+from earshot.bookings.negotiations.schemas import ProposalResponse
 from earshot.core.field_types import LongText, StoredMoney
 from earshot.core.schemas import ApiModel, StartTimeModel
 from earshot.venues.schemas import VenueSummary
@@ -23,29 +24,6 @@ class SignRequest(ApiModel):
 
 class CancelRequest(ApiModel):
     reason: LongText = ""
-
-
-class ProposalTerms(ApiModel):
-    date: datetime
-    date_local: datetime
-    fee: StoredMoney
-    cancel_notice_days: int
-
-
-class ProposalResponse(ProposalTerms):
-    id: UUID
-    application_id: UUID
-    sequence_number: int
-    version: int
-    author_id: UUID
-    author_party: Party
-    time_zone: str
-    currency: str
-    cancel_deadline: datetime
-    cancel_deadline_local: datetime
-    created_at: datetime
-    created_at_local: datetime
-    previous_terms: ProposalTerms | None
 
 
 class AgreementResponse(StartTimeModel):

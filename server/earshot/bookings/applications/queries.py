@@ -1,17 +1,17 @@
-"""Lists a user's applications."""
+"""Lists and counts a user's applications."""
 
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, case, select
+from sqlalchemy import and_, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bookings.applications.responses import build_application_responses
 from earshot.bookings.applications.schemas import ApplicationResponse
-from earshot.bookings.applications.unanswered import build_unanswered_condition
 from earshot.bookings.models import OPEN_APPLICATION_STATES, Application, Slot
 from earshot.bookings.parties import build_party_condition
 from earshot.bookings.queries import select_applications
+from earshot.bookings.unanswered import build_unanswered_condition
 from earshot.core.clock import CURRENT_TIME
 from earshot.core.pagination import Page, PageRequest, fetch_page, restrict_to_ids
 
@@ -54,3 +54,17 @@ async def list_applications(
     applications = await session.scalars(SELECT_APPLICATIONS, {"ids": [row.id for row in rows]})
     items = await build_application_responses(session, applications.all(), user_id)
     return Page(items=items, next_cursor=next_cursor)
+
+
+async def count_unanswered_applications(session: AsyncSession, user_id: UUID) -> dict[UUID, int]:
+    """Return the counts by the id of the user's band or venue."""
+    profile_id = case(
+        (Application.band_user_id == user_id, Application.band_id), else_=Slot.venue_id
+    ).label("profile_id")
+    rows = await session.execute(
+        select(profile_id, func.count().label("application_count"))
+        .join_from(Application, Slot)
+        .where(build_party_condition(user_id), build_unanswered_condition(user_id))
+        .group_by(profile_id)
+    )
+    return {row.profile_id: row.application_count for row in rows}

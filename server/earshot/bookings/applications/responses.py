@@ -5,13 +5,16 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from earshot.bookings.applications.schemas import ApplicationAction, ApplicationResponse
+from earshot.bookings.applications.negotiation_summaries import load_negotiation_summaries
+from earshot.bookings.applications.schemas import (
+    ApplicationAction,
+    ApplicationResponse,
+    NegotiationSummary,
+)
 from earshot.bookings.models import Application, ApplicationState
 from earshot.bookings.negotiation_models import Party
-from earshot.bookings.negotiations.schemas import NegotiationSummary
-from earshot.bookings.negotiations.summaries import load_negotiation_summaries
-from earshot.bookings.nested_responses import NestedResponseBuilder
 from earshot.bookings.parties import get_party
+from earshot.bookings.slots.nested_responses import NestedResponseBuilder
 
 VENUE_DECISIONS = [ApplicationAction.NEGOTIATE, ApplicationAction.REJECT]
 ALLOWED_ACTIONS = {

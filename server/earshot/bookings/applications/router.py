@@ -16,7 +16,7 @@ from earshot.bookings.applications.schemas import (
     ComparisonColumn,
     UnansweredCounts,
 )
-from earshot.bookings.applications.unanswered import count_unanswered_applications
+from earshot.bookings.negotiations import proposals
 from earshot.core.database import DatabaseSession
 from earshot.core.pagination import Page, PageQuery
 
@@ -46,7 +46,7 @@ async def list_applications(
 
 @router.get("/me/unanswered-counts")
 async def get_unanswered_counts(user: CurrentUser, session: DatabaseSession) -> UnansweredCounts:
-    return UnansweredCounts(counts=await count_unanswered_applications(session, user.id))
+    return UnansweredCounts(counts=await queries.count_unanswered_applications(session, user.id))
 
 
 @router.get("/slots/{slot_id}/applications")
@@ -85,6 +85,14 @@ async def unshortlist_application(
 ) -> ApplicationResponse:
     application = await locking.lock_application(session, application_id, user.id)
     await service.set_shortlisted(session, application, user.id, is_shortlisted=False)
+    return await build_application_response(session, application, user.id)
+
+
+@router.post("/applications/{application_id}/negotiate")
+async def open_negotiation(
+    application_id: UUID, user: CurrentUser, session: DatabaseSession
+) -> ApplicationResponse:
+    application = await proposals.open_negotiation(session, application_id, user.id)
     return await build_application_response(session, application, user.id)
 
 

@@ -3,9 +3,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from earshot.bands.schemas import BandSummary, TrackResponse
+from earshot.bookings.agreements.schemas import AgreementResponse
 from earshot.bookings.models import ApplicationState, ClosureReason
 from earshot.bookings.negotiation_models import Party
-from earshot.bookings.negotiations.schemas import NegotiationSummary
+from earshot.bookings.negotiations.schemas import ProposalResponse
 from earshot.bookings.slots.schemas import SlotResponse
 from earshot.core.field_types import LongText, Money, StoredMoney
 from earshot.core.schemas import ApiModel
@@ -32,6 +33,14 @@ class ApplicationCreate(ApiModel):
     band_id: UUID
     asking_fee: Money
     note: LongText = ""
+
+
+class NegotiationSummary(ApiModel):
+    """The negotiation fields of an application. The first two are null until one is opened."""
+
+    latest_proposal: ProposalResponse | None
+    agreement: AgreementResponse | None
+    unread_count: int
 
 
 class ApplicationResponse(NegotiationSummary):

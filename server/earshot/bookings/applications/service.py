@@ -19,12 +19,12 @@ from earshot.bookings.applications.errors import (
 )
 from earshot.bookings.applications.schemas import ApplicationCreate
 from earshot.bookings.locking import lock_booking_rows
-from earshot.bookings.models import Application, ApplicationState, ClosureReason, Slot
-from earshot.bookings.offers.matching import (
+from earshot.bookings.matching import (
     IS_APPLICATION_REPLACEABLE,
     build_band_parameters,
     select_slots_in_reach,
 )
+from earshot.bookings.models import Application, ApplicationState, ClosureReason, Slot
 from earshot.bookings.queries import get_slot
 from earshot.core.errors import ForbiddenError
 from earshot.core.money import format_fee

@@ -5,12 +5,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from earshot.bookings.agreements.queries import select_proposals
-from earshot.bookings.agreements.responses import build_proposal_response
-from earshot.bookings.agreements.schemas import ProposalResponse
 from earshot.bookings.models import Application
 from earshot.bookings.negotiation_models import Message, Proposal
-from earshot.bookings.negotiations.schemas import MessageResponse
+from earshot.bookings.negotiations.responses import build_proposal_response, select_proposals
+from earshot.bookings.negotiations.schemas import MessageResponse, ProposalResponse
 from earshot.bookings.parties import build_party_condition
 
 

@@ -1,34 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ScalarSelect, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bookings.models import Application
-from earshot.bookings.negotiation_models import Message, ReadPosition
+from earshot.bookings.negotiation_models import ReadPosition
 from earshot.notifications.inbox import mark_thread_notifications_read
-
-
-def build_unread_count(viewer_id: UUID | BindParameter[UUID]) -> ScalarSelect[int]:
-    """Return the count of the other party's unread messages, correlated to Application."""
-    read_sequence_number = (
-        select(ReadPosition.sequence_number)
-        .where(ReadPosition.application_id == Application.id, ReadPosition.user_id == viewer_id)
-        .correlate(Application)
-        .scalar_subquery()
-    )
-    return (
-        select(func.count())
-        .select_from(Message)
-        .where(
-            Message.application_id == Application.id,
-            Message.sequence_number > func.coalesce(read_sequence_number, 0),
-            Message.sender_id != viewer_id,
-            Message.removed_at.is_(None),
-        )
-        .correlate(Application)
-        .scalar_subquery()
-    )
 
 
 async def advance_read_position(

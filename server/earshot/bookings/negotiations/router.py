@@ -4,14 +4,12 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from earshot.accounts.dependencies import CurrentUser
-from earshot.bookings.agreements.responses import build_proposal_response
-from earshot.bookings.agreements.schemas import ProposalResponse
-from earshot.bookings.applications.responses import build_application_response
-from earshot.bookings.applications.schemas import ApplicationResponse
 from earshot.bookings.negotiations import proposals, read_positions, timeline
+from earshot.bookings.negotiations.responses import build_proposal_response
 from earshot.bookings.negotiations.schemas import (
     MessageResponse,
     ProposalCreate,
+    ProposalResponse,
     ReadPositionUpdate,
     SequenceNumber,
     TimelineEntry,
@@ -21,14 +19,6 @@ from earshot.core.database import DatabaseSession
 from earshot.core.pagination import Page, PageQuery
 
 router = APIRouter(tags=["negotiations"])
-
-
-@router.post("/applications/{application_id}/negotiate")
-async def open_negotiation(
-    application_id: UUID, user: CurrentUser, session: DatabaseSession
-) -> ApplicationResponse:
-    application = await proposals.open_negotiation(session, application_id, user.id)
-    return await build_application_response(session, application, user.id)
 
 
 @router.post("/proposals", status_code=201)

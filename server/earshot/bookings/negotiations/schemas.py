@@ -4,10 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from earshot.bookings.agreements.schemas import AgreementResponse, ProposalResponse
 from earshot.bookings.negotiation_models import Party
 from earshot.bookings.slots.schemas import CancelNoticeDays
-from earshot.core.field_types import LocalDateTime, Money, RequiredLongText
+from earshot.core.field_types import LocalDateTime, Money, RequiredLongText, StoredMoney
 from earshot.core.schemas import ApiModel
 
 SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
@@ -41,6 +40,29 @@ class MessageResponse(ApiModel):
     removed_at: datetime | None
 
 
+class ProposalTerms(ApiModel):
+    date: datetime
+    date_local: datetime
+    fee: StoredMoney
+    cancel_notice_days: int
+
+
+class ProposalResponse(ProposalTerms):
+    id: UUID
+    application_id: UUID
+    sequence_number: int
+    version: int
+    author_id: UUID
+    author_party: Party
+    time_zone: str
+    currency: str
+    cancel_deadline: datetime
+    cancel_deadline_local: datetime
+    created_at: datetime
+    created_at_local: datetime
+    previous_terms: ProposalTerms | None
+
+
 class SignatureResponse(ApiModel):
     proposal_id: UUID
     proposal_version: int
@@ -55,11 +77,3 @@ class TimelineEntry(ApiModel):
     message: MessageResponse | None = None
     proposal: ProposalResponse | None = None
     signature: SignatureResponse | None = None
-
-
-class NegotiationSummary(ApiModel):
-    """The negotiation fields of an application. The first two are null until one is opened."""
-
-    latest_proposal: ProposalResponse | None
-    agreement: AgreementResponse | None
-    unread_count: int

@@ -6,9 +6,8 @@ from sqlalchemy import select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from earshot.bookings.agreements.queries import select_proposals
-from earshot.bookings.agreements.responses import build_proposal_response
 from earshot.bookings.negotiation_models import Message, Proposal, Signature
+from earshot.bookings.negotiations.responses import build_proposal_response, select_proposals
 from earshot.bookings.negotiations.schemas import MessageResponse, SignatureResponse, TimelineEntry
 from earshot.core.pagination import Page, PageRequest, fetch_page
 

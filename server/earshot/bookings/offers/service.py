@@ -9,8 +9,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band
+from earshot.bookings.matching import build_band_parameters
 from earshot.bookings.models import DeclinedOffer, Slot
-from earshot.bookings.offers.matching import build_band_parameters
 from earshot.bookings.offers.schemas import Offer, OfferPage, SameDayGig
 from earshot.bookings.offers.statements import (
     SELECT_RIDER_ITEMS,

@@ -5,12 +5,12 @@ from functools import cache
 from sqlalchemy import CTE, bindparam, select
 
 from earshot.bands.models import RiderItem
-from earshot.bookings.models import Application, DeclinedOffer, Slot
-from earshot.bookings.offers.matching import (
+from earshot.bookings.matching import (
     IS_APPLICATION_REPLACEABLE,
     BandParameters,
     select_offers,
 )
+from earshot.bookings.models import Application, DeclinedOffer, Slot
 from earshot.bookings.queries import select_slots
 from earshot.core.geography import ORIGIN_PARAMETERS, build_distance_expression
 from earshot.core.pagination import restrict_to_ids

@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.blocks import build_unblocked_condition
 from earshot.bands.models import Band
+from earshot.bookings.matching import select_bands_in_reach, select_offer_recipients
 from earshot.bookings.models import OPEN_APPLICATION_STATES, Application, ClosureReason, Slot
-from earshot.bookings.offers.matching import select_bands_in_reach, select_offer_recipients
 from earshot.bookings.transitions import format_slot_time
 from earshot.core.money import format_fee
 from earshot.notifications.models import Notification, NotificationType

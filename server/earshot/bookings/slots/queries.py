@@ -8,11 +8,11 @@ from sqlalchemy import Row, Select, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band
-from earshot.bookings.applications.unanswered import build_unanswered_condition
+from earshot.bookings.matching import select_bands_in_reach
 from earshot.bookings.models import UNFILLED_SLOT_STATES, Application, ApplicationState, Slot
-from earshot.bookings.offers.matching import select_bands_in_reach
 from earshot.bookings.queries import get_slot, select_slots
 from earshot.bookings.slots.schemas import SlotAction, SlotDetail, SlotResponse
+from earshot.bookings.unanswered import build_unanswered_condition
 from earshot.core.errors import NotFoundError
 from earshot.core.pagination import Page, PageRequest, fetch_page
 from earshot.gigs.timing import GigPeriod, build_ended_condition

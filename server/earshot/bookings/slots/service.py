@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from earshot.accounts.models import Role, User
 from earshot.accounts.service import enable_role
 from earshot.bookings import transitions
+from earshot.bookings.matching import select_offer_recipients
 from earshot.bookings.models import Slot, SlotState
-from earshot.bookings.offers.matching import select_offer_recipients
 from earshot.bookings.queries import get_slot, select_slots
 from earshot.bookings.slots import notifications, schedule
 from earshot.bookings.slots.errors import SlotNotReopenableError, SlotTermsFrozenError

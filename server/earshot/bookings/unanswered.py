@@ -2,13 +2,20 @@
 
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, and_, case, exists, func, or_, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    ScalarSelect,
+    and_,
+    case,
+    exists,
+    func,
+    or_,
+    select,
+)
 
 from earshot.bookings.models import Application, ApplicationState, Slot
-from earshot.bookings.negotiation_models import Agreement
-from earshot.bookings.negotiations.read_positions import build_unread_count
-from earshot.bookings.parties import build_party_condition
+from earshot.bookings.negotiation_models import Agreement, Message, ReadPosition
 from earshot.core.clock import CURRENT_TIME
 
 
@@ -29,15 +36,23 @@ def build_unanswered_condition(user_id: UUID | BindParameter[UUID]) -> ColumnEle
     return or_(and_(Slot.starts_at > CURRENT_TIME, or_(is_undecided, is_unsigned)), is_unread)
 
 
-async def count_unanswered_applications(session: AsyncSession, user_id: UUID) -> dict[UUID, int]:
-    """Return the counts by the id of the user's band or venue."""
-    profile_id = case(
-        (Application.band_user_id == user_id, Application.band_id), else_=Slot.venue_id
-    ).label("profile_id")
-    rows = await session.execute(
-        select(profile_id, func.count().label("application_count"))
-        .join_from(Application, Slot)
-        .where(build_party_condition(user_id), build_unanswered_condition(user_id))
-        .group_by(profile_id)
+def build_unread_count(viewer_id: UUID | BindParameter[UUID]) -> ScalarSelect[int]:
+    """Return the count of the other party's unread messages, correlated to Application."""
+    read_sequence_number = (
+        select(ReadPosition.sequence_number)
+        .where(ReadPosition.application_id == Application.id, ReadPosition.user_id == viewer_id)
+        .correlate(Application)
+        .scalar_subquery()
     )
-    return {row.profile_id: row.application_count for row in rows}
+    return (
+        select(func.count())
+        .select_from(Message)
+        .where(
+            Message.application_id == Application.id,
+            Message.sequence_number > func.coalesce(read_sequence_number, 0),
+            Message.sender_id != viewer_id,
+            Message.removed_at.is_(None),
+        )
+        .correlate(Application)
+        .scalar_subquery()
+    )

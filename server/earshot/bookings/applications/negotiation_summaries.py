@@ -6,12 +6,13 @@ from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from earshot.bookings.agreements.responses import build_agreement_response, build_proposal_response
+from earshot.bookings.agreements.responses import build_agreement_response
+from earshot.bookings.applications.schemas import NegotiationSummary
 from earshot.bookings.models import Application
 from earshot.bookings.negotiation_models import Agreement, Proposal
-from earshot.bookings.negotiations.read_positions import build_unread_count
-from earshot.bookings.negotiations.schemas import NegotiationSummary
-from earshot.bookings.nested_responses import NestedResponseBuilder
+from earshot.bookings.negotiations.responses import build_proposal_response
+from earshot.bookings.slots.nested_responses import NestedResponseBuilder
+from earshot.bookings.unanswered import build_unread_count
 from earshot.gigs.models import Gig
 
 
