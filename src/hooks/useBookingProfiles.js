@@ -1,4 +1,4 @@
-import combineQueries from "../lib/combineQueries";
+import { combineQueries } from "../lib/queryResults";
 import { useCurrentUserQuery } from "./useAccount";
 import { useUnansweredCounts } from "./useApplications";
 import { useOwnedBandsQuery } from "./useBands";

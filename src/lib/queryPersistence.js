@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { isAccessRefused } from "./ApiError";
+import { hasUsableData } from "./queryResults";
 
 // The cache is one AsyncStorage row, and Android cannot read a row over 2 MB. A UTF-16 code unit
 // takes at most 3 bytes in UTF-8.
@@ -58,9 +58,9 @@ function serializeCache(cache) {
   return JSON.stringify({ ...cache, clientState: { ...cache.clientState, queries } });
 }
 
-/** A failed refetch keeps the data that an offline start needs, unless the server refused it. */
+/** The library's default would drop a query after a failed refetch, such as one made offline. */
 function shouldDehydrateQuery({ meta, state }) {
-  return Boolean(meta?.isPersisted) && state.data !== undefined && !isAccessRefused(state.error);
+  return Boolean(meta?.isPersisted) && hasUsableData(state);
 }
 
 export const persistOptions = {

@@ -12,7 +12,7 @@ import { DEFAULT_ORDER } from "./comparisonColumns";
 const HEADER_ROW = { id: "column-headers" };
 
 /** A slot's applications below `header`, sortable by column, with one row expanded at a time. */
-export default function ComparisonTable({ slot, initialExpandedId, header }) {
+export default function ComparisonTable({ slot, initialExpandedId, header, onRefresh }) {
   const [order, setOrder] = useState(DEFAULT_ORDER);
   const [expandedId, setExpandedId] = useState(initialExpandedId);
   const [applicationToReject, setApplicationToReject] = useState(null);
@@ -47,6 +47,7 @@ export default function ComparisonTable({ slot, initialExpandedId, header }) {
         buildRows={(applications) => [HEADER_ROW, ...applications]}
         renderItem={renderRow}
         ItemSeparatorComponent={null}
+        onRefresh={onRefresh}
       />
       {applicationToReject && (
         <RejectApplicationDialog

@@ -1,5 +1,5 @@
 import useHeroScroll from "../../hooks/useHeroScroll";
-import { isAccessRefused } from "../../lib/ApiError";
+import { hasUsableData } from "../../lib/queryResults";
 import { useIsOffline } from "../../stores/connectivityStore";
 import HeroSkeleton from "../skeletons/HeroSkeleton";
 import QueryView from "../ui/QueryView";
@@ -14,15 +14,14 @@ export default function HeroScreen({ query, title, actions, children }) {
   const { isSolid, scrollProps } = useHeroScroll();
   // The bar takes up space while the offline banner or an error needs the top of the page.
   const isBarInline = useIsOffline() || query.isError;
-  const hasData = query.data !== undefined && !isAccessRefused(query.error);
 
   return (
     <Screen>
       <HeroTopBar title={title} isSolid={isSolid || isBarInline} isInline={isBarInline}>
-        {hasData && actions}
+        {hasUsableData(query) && actions}
       </HeroTopBar>
       <QueryView query={query} skeleton={<HeroSkeleton />}>
-        {() => children(scrollProps)}
+        {() => children({ ...scrollProps, onRefresh: query.refetch })}
       </QueryView>
     </Screen>
   );

@@ -1,12 +1,12 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { sizes } from "../../constants/theme";
 import { useUpcomingGigsQuery } from "../../hooks/useGigs";
 import CardListSkeleton from "../skeletons/CardListSkeleton";
 import Card from "../ui/Card";
 import DetailRow from "../ui/DetailRow";
 import Notice from "../ui/Notice";
 import PagedList from "../ui/PagedList";
-import ScreenScrollView from "../ui/ScreenScrollView";
 import StyleTag from "../ui/StyleTag";
 import TextButton from "../ui/TextButton";
 import GigRow from "./GigRow";
@@ -15,30 +15,23 @@ function renderGig({ item }) {
   return <GigRow gig={item} trailing={<StyleTag styleId={item.style} />} />;
 }
 
-/** Scrolls `header` above the coming gigs of a band or a venue. The header shows in every state. */
+/** Scrolls `header` above the coming gigs of a band or a venue. */
 export default function UpcomingGigList({ bandId, venueId, header, ...scrollProps }) {
   const query = useUpcomingGigsQuery({ bandId, venueId });
-
-  if (!query.data) {
-    return (
-      <ScreenScrollView onRefresh={query.refetch} {...scrollProps}>
-        {header}
-        {query.error ? (
-          <Notice tone="danger" title="The gigs didn't load" message={query.error.message}>
-            <TextButton label="Try again" onPress={() => query.refetch()} />
-          </Notice>
-        ) : (
-          <CardListSkeleton rowCount={2} style={styles.skeleton} />
-        )}
-      </ScreenScrollView>
-    );
-  }
 
   return (
     <PagedList
       query={query}
       header={header}
       renderItem={renderGig}
+      skeleton={<CardListSkeleton rowCount={2} />}
+      errorView={
+        <View style={styles.error}>
+          <Notice tone="danger" title="The gigs didn't load" message={query.error?.message}>
+            <TextButton label="Try again" onPress={() => query.refetch()} />
+          </Notice>
+        </View>
+      }
       emptyView={
         <Card>
           <DetailRow
@@ -55,5 +48,5 @@ export default function UpcomingGigList({ bandId, venueId, header, ...scrollProp
 }
 
 const styles = StyleSheet.create({
-  skeleton: { padding: 0 },
+  error: { padding: sizes.gutter },
 });

@@ -21,17 +21,16 @@ function describeEmptyList(period, isBand) {
   return { title: "No gigs coming up", message };
 }
 
-/** The gigs of the user's band or verified venue, below `header`. */
-export default function ManagedGigList({ bandId, venueId, header }) {
+/** The gigs of the user's band or verified venue. */
+export default function ManagedGigList({ bandId, venueId }) {
   const navigation = useNavigation();
   const [period, setPeriod] = useState("upcoming");
   const [cancellation, setCancellation] = useState(null);
   const query = useManagedGigsQuery({ bandId, venueId, period });
   const isBand = Boolean(bandId);
 
-  const listHeader = (
+  const header = (
     <>
-      {header}
       {isBand && (
         <Button
           label="Publish own gig"
@@ -48,7 +47,7 @@ export default function ManagedGigList({ bandId, venueId, header }) {
       <PagedList
         query={query}
         skeleton={<BookingListSkeleton />}
-        header={listHeader}
+        header={header}
         emptyView={<EmptyResultView icon={CalendarDays} {...describeEmptyList(period, isBand)} />}
         renderItem={({ item: gig }) => (
           <ManagedGigCard

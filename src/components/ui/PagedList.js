@@ -3,8 +3,9 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, sizes } from "../../constants/theme";
 import usePagePadding from "../../hooks/usePagePadding";
 import useRefreshControl from "../../hooks/useRefreshControl";
+import { hasUsableData } from "../../lib/queryResults";
+import ConnectivityScope from "./ConnectivityScope";
 import QueryView from "./QueryView";
-import ScreenScrollView from "./ScreenScrollView";
 import SectionLabel from "./SectionLabel";
 import TextButton from "./TextButton";
 
@@ -14,19 +15,24 @@ const UNANCHORED = { disabled: true };
 /**
  * Lists a `usePagedQuery` with every state, paging and pull to refresh.
  * `buildRows` maps the items to rows, among which `insertSectionLabels` can put labels.
+ * `header` stays mounted in every state, and `onRefresh` refetches its data on a pull.
  */
 export default function PagedList({
   query,
-  skeleton,
   header,
+  skeleton,
+  errorView,
   emptyView,
   buildRows = (items) => items,
   renderItem,
   renderSectionLabel = (label) => <SectionLabel>{label}</SectionLabel>,
+  onRefresh,
   ...listProps
 }) {
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
   const pagePadding = usePagePadding();
+  const isLoaded = hasUsableData(query);
+  const hasItems = isLoaded && query.data.items.length > 0;
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchNextPageError) {
@@ -38,49 +44,31 @@ export default function PagedList({
     return item.sectionLabel ? renderSectionLabel(item.sectionLabel) : renderItem({ item });
   }
 
-  function renderBelowHeader(content) {
-    return (
-      <ScreenScrollView
-        onRefresh={query.refetch}
-        onScroll={listProps.onScroll}
-        scrollEventThrottle={listProps.scrollEventThrottle}
-      >
-        {header}
-        {content}
-      </ScreenScrollView>
-    );
-  }
+  const placeholder = (
+    <View style={styles.placeholder}>
+      <QueryView query={query} skeleton={skeleton} errorView={errorView} />
+    </View>
+  );
 
   return (
-    <QueryView
-      query={query}
-      skeleton={skeleton}
-      wrapPlaceholder={(placeholder) =>
-        renderBelowHeader(<View style={styles.placeholder}>{placeholder}</View>)
-      }
-    >
-      {({ items }) =>
-        items.length === 0 ? (
-          renderBelowHeader(emptyView)
-        ) : (
-          <FlashList
-            data={buildRows(items)}
-            keyExtractor={(row) => row.id}
-            getItemType={(row) => (row.sectionLabel ? "sectionLabel" : "item")}
-            renderItem={renderRow}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={UNANCHORED}
-            contentContainerStyle={pagePadding}
-            refreshControl={refreshControl}
-            ItemSeparatorComponent={RowSeparator}
-            ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-            ListFooterComponent={<NextPageStatus query={query} />}
-            onEndReached={loadNextPage}
-            {...listProps}
-          />
-        )
-      }
-    </QueryView>
+    <ConnectivityScope query={query}>
+      <FlashList
+        data={hasItems ? buildRows(query.data.items) : []}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => (row.sectionLabel ? "sectionLabel" : "item")}
+        renderItem={renderRow}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={UNANCHORED}
+        contentContainerStyle={[styles.content, pagePadding]}
+        refreshControl={refreshControl}
+        ItemSeparatorComponent={RowSeparator}
+        ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+        ListEmptyComponent={isLoaded ? <View style={styles.empty}>{emptyView}</View> : placeholder}
+        ListFooterComponent={hasItems && <NextPageStatus query={query} />}
+        onEndReached={loadNextPage}
+        {...listProps}
+      />
+    </ConnectivityScope>
   );
 }
 
@@ -101,7 +89,9 @@ function NextPageStatus({ query }) {
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   header: { gap: 12, marginBottom: 12 },
+  empty: { flexGrow: 1, gap: 12 },
   // A skeleton or an error view has its own padding.
   placeholder: { flexGrow: 1, margin: -sizes.gutter },
   separator: { height: 12 },

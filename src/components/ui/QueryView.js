@@ -1,33 +1,15 @@
-import { createContext, use } from "react";
-import { isAccessRefused } from "../../lib/ApiError";
+import { hasUsableData } from "../../lib/queryResults";
 import CardListSkeleton from "../skeletons/CardListSkeleton";
-import ConnectivityBanner from "./ConnectivityBanner";
+import ConnectivityScope from "./ConnectivityScope";
 import LoadErrorView from "./LoadErrorView";
 
-// Only the outermost QueryView shows the offline banner.
-const IsNestedContext = createContext(false);
-
-/**
- * Renders a query's loading, error and offline states, and otherwise `children(data)`.
- * Loaded data outlives a failed refetch, unless the server now refuses it.
- */
+/** Renders a query's loading, error and offline states, and otherwise `children(data)`. */
 export default function QueryView({
   query,
   skeleton = <CardListSkeleton />,
-  wrapPlaceholder = (placeholder) => placeholder,
+  errorView = <LoadErrorView query={query} />,
   children,
 }) {
-  const { data, error } = query;
-  const isNested = use(IsNestedContext);
-
-  if (error && (data === undefined || isAccessRefused(error))) {
-    return wrapPlaceholder(<LoadErrorView query={query} />);
-  }
-  if (data === undefined) return wrapPlaceholder(skeleton);
-  return (
-    <IsNestedContext value>
-      {!isNested && <ConnectivityBanner updatedAtMs={query.dataUpdatedAt} />}
-      {children(data)}
-    </IsNestedContext>
-  );
+  if (!hasUsableData(query)) return query.error ? errorView : skeleton;
+  return <ConnectivityScope query={query}>{children(query.data)}</ConnectivityScope>;
 }

@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 import { audioPlayerMock } from "../../../tests/support/audio";
 import { pressButton } from "../../../tests/support/interactions";
 import { setNetworkConnected } from "../../../tests/support/network";
@@ -7,6 +8,7 @@ import { setUpStubServer } from "../../../tests/support/servers";
 
 const BAND_ID = "5b0c8a52-6f0e-4c56-9d55-0a4f6f1d2c11";
 const PROFILE_ROUTE = "GET /bands/{band_id}";
+const GIGS_ROUTE = "GET /bands/{band_id}/gigs";
 const server = setUpStubServer();
 
 function openProfile(fields) {
@@ -29,7 +31,7 @@ test("a deep link shows the band to a guest", async () => {
   await openProfile({ ...fields, styles: ["indie", "soul"] });
 
   for (const text of ["Leeds", "One van.", "1,200 followers", "Indie · Soul & funk"]) {
-    await waitFor(() => expect(screen.getByText(text)).toBeOnTheScreen());
+    expect(await screen.findByText(text)).toBeOnTheScreen();
   }
 });
 
@@ -40,19 +42,40 @@ test.each([
 ])("the reliability mark for %j reads %s", async (counts, expectedText) => {
   await openProfile(counts);
 
-  await waitFor(() => expect(screen.getByText(expectedText)).toBeOnTheScreen());
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test("a track beyond the first four plays after Show all", async () => {
-  server.setSwitches({ isEmpty: true });
   await openProfile({ tracks: buildTracks(6) });
-  await screen.findByText("No gigs coming up");
 
   await pressButton("Show all 6 tracks");
   await pressButton("Play Track 5");
 
   const expectedSource = expect.objectContaining({ uri: `${server.url}/media/tracks/5.mp3` });
   await waitFor(() => expect(audioPlayerMock.replace).toHaveBeenCalledWith(expectedSource));
+});
+
+test("the expanded tracks stay expanded when the gigs load", async () => {
+  server.setRefusal(GIGS_ROUTE, 429, { code: "rate_limited", message: "Try later." });
+  await openProfile({ tracks: buildTracks(6) });
+  await screen.findByText("The gigs didn't load");
+  await pressButton("Show all 6 tracks");
+  server.setResponse(GIGS_ROUTE, { items: [] });
+
+  await pressButton("Try again");
+
+  await screen.findByText("No gigs coming up");
+  expect(screen.getByText("Track 5")).toBeOnTheScreen();
+});
+
+test("a pull refreshes the profile above the gigs", async () => {
+  await openProfile({ town: "Leeds" });
+  await screen.findByText("Leeds");
+  server.setResponse(PROFILE_ROUTE, { id: BAND_ID, town: "York" });
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+
+  expect(await screen.findByText("York")).toBeOnTheScreen();
 });
 
 test("Share sends the band's deep link", async () => {

@@ -44,9 +44,7 @@ export default function GigDetailScreen({ route }) {
 
   return (
     <HeroScreen query={query} title={gig?.bandName ?? "Gig"} actions={actions}>
-      {(scrollProps) => (
-        <GigOverview key={gig.id} gig={gig} onRefresh={query.refetch} {...scrollProps} />
-      )}
+      {(scrollProps) => <GigOverview key={gig.id} gig={gig} {...scrollProps} />}
     </HeroScreen>
   );
 }

@@ -10,7 +10,7 @@ import QueryView from "../../components/ui/QueryView";
 import ScreenHeader from "../../components/ui/ScreenHeader";
 import { useApplicationQuery } from "../../hooks/useApplications";
 import { useTimelineQuery } from "../../hooks/useNegotiations";
-import combineQueries from "../../lib/combineQueries";
+import { combineQueries } from "../../lib/queryResults";
 import { describeViewerRole, getOtherPartyName } from "../../utils/agreementText";
 import { formatLocal } from "../../utils/dateFormats";
 

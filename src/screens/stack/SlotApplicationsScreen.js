@@ -24,6 +24,7 @@ export default function SlotApplicationsScreen({ navigation, route }) {
           key={slot.id}
           slot={slot}
           initialExpandedId={applicationId}
+          onRefresh={slotQuery.refetch}
           header={
             <>
               {isPublisher && <SlotCard slot={slot} />}

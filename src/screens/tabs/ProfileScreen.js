@@ -15,7 +15,7 @@ import ScreenScrollView from "../../components/ui/ScreenScrollView";
 import SectionLabel from "../../components/ui/SectionLabel";
 import { useCurrentUserQuery } from "../../hooks/useAccount";
 import { useProgressQuery } from "../../hooks/useCheckIns";
-import combineQueries from "../../lib/combineQueries";
+import { combineQueries } from "../../lib/queryResults";
 
 export default function ProfileScreen({ navigation }) {
   return (

@@ -1,5 +1,12 @@
+import { isAccessRefused } from "./ApiError";
+
+/** Loaded data outlives a failed refetch, unless the server now refuses it. */
+export function hasUsableData({ data, error }) {
+  return data !== undefined && !isAccessRefused(error);
+}
+
 /** Presents `queries` to a QueryView as one. `combineData` receives their data once all have it. */
-export default function combineQueries(queries, combineData) {
+export function combineQueries(queries, combineData) {
   const results = queries.map((query) => query.data);
   return {
     data: results.includes(undefined) ? undefined : combineData(...results),
