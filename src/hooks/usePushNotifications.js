@@ -1,7 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useAdapters } from "../adapters/AdapterContext";
-import { isNotificationScreen, openNotificationScreen } from "../navigation/notificationRoutes";
+import {
+  isEventOnScreen,
+  isNotificationScreen,
+  openNotificationScreen,
+} from "../navigation/notificationRoutes";
 import { useAuthStore } from "../stores/authStore";
 import { showToast } from "../stores/toastStore";
 import { useMarkNotificationReadMutation } from "./useNotifications";
@@ -23,8 +27,7 @@ export default function usePushNotifications() {
   const handlePress = useEffectEvent(openNotification);
 
   const handleNotification = useEffectEvent(async (notification) => {
-    const route = navigation.getCurrentRoute();
-    if (route?.name === "Negotiation" && isNotificationScreen(route, notification)) {
+    if (isEventOnScreen(navigation.getCurrentRoute(), notification)) {
       markRead(notification.id);
     } else if ((await pushService.getPermission()) === "granted") {
       await pushService.presentNotification(notification);

@@ -49,6 +49,14 @@ export function isNotificationScreen(route, notification) {
   );
 }
 
+/** True if `route` shows the notification's event as it happens, so that an alert would repeat it. */
+export function isEventOnScreen(route, notification) {
+  if (route?.name === "Negotiation") {
+    return route.params.applicationId === notification.applicationId;
+  }
+  return route?.name === "AgreementDetail" && isNotificationScreen(route, notification);
+}
+
 export function openNotificationScreen(navigation, notification) {
   const { name, params } = getNotificationRoute(notification);
   if (name === "Bookings") {

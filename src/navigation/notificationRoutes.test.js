@@ -1,5 +1,5 @@
 import openApiDocument from "../../server/openapi.json";
-import { getNotificationRoute, isNotificationScreen } from "./notificationRoutes";
+import { getNotificationRoute, isEventOnScreen, isNotificationScreen } from "./notificationRoutes";
 
 const IDS = {
   gigId: "gig",
@@ -50,4 +50,13 @@ test.each([
   const route = { name: "Negotiation", params: { applicationId } };
 
   expect(isNotificationScreen(route, { type: "message", ...IDS })).toBe(expected);
+});
+
+test.each([
+  ["Negotiation", { applicationId: "application" }, true],
+  ["Negotiation", { applicationId: "other" }, false],
+  ["AgreementDetail", { agreementId: "agreement" }, true],
+  ["Map", undefined, false],
+])("the second signature is on the %s screen with %j: %s", (name, params, expected) => {
+  expect(isEventOnScreen({ name, params }, { type: "agreement_active", ...IDS })).toBe(expected);
 });
