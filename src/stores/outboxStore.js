@@ -12,17 +12,7 @@ import { useShallow } from "zustand/react/shallow";
 export const useOutboxStore = create(() => ({
   /** @type {UnsentMessage[]} Oldest first. Only `services/messageOutbox` changes it. */
   messages: [],
-  /** The composer's text by application id, so that it survives leaving the thread. */
-  drafts: {},
 }));
-
-export function setDraft(applicationId, text) {
-  useOutboxStore.setState(({ drafts }) => ({ drafts: { ...drafts, [applicationId]: text } }));
-}
-
-export function useDraft(applicationId) {
-  return useOutboxStore(({ drafts }) => drafts[applicationId] ?? "");
-}
 
 export function useUnsentMessages(applicationId) {
   return useOutboxStore(

@@ -74,6 +74,14 @@ test("a lost acknowledgement and a restart neither lose nor duplicate a message"
   expect(screen.getAllByText("ok")).toHaveLength(2);
 });
 
+test("a draft survives a restart", async () => {
+  await fillField("Message", "Load-in at");
+
+  await restartApp(launchOptions);
+
+  expect(await screen.findByLabelText("Message")).toHaveDisplayValue("Load-in at");
+});
+
 test("a reply that arrived while offline appears on reconnection", async () => {
   setNetworkConnected(false);
   await sendMessage(server, venueAccount, application, "Six works.");

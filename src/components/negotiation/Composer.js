@@ -3,7 +3,7 @@ import { StyleSheet, TextInput } from "react-native";
 import { MAX_MESSAGE_LENGTH } from "../../constants/apiLimits";
 import { colors, fonts, sizes } from "../../constants/theme";
 import { queueMessage } from "../../services/messageOutbox";
-import { setDraft, useDraft } from "../../stores/outboxStore";
+import { setDraft, useDraft } from "../../stores/draftStore";
 import { formatCount } from "../../utils/numberFormats";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
