@@ -5,6 +5,7 @@ import queryClient from "../lib/queryClient";
 import * as accountApi from "../services/accountApi";
 import { clearToken, setToken, useAuthStore, useUserId } from "../stores/authStore";
 import { clearRecentPlaces } from "../stores/recentPlacesStore";
+import { UNREVOKED_TOKEN_STORAGE_KEY } from "./useSessionRevocation";
 
 const getCurrentUserKey = (userId) => ["currentUser", userId];
 
@@ -47,8 +48,8 @@ export function useVerifyCodeMutation() {
   });
 }
 
-/** `sendRequest` ends the session on the server. The account's data then leaves the phone. */
-function useEndSessionMutation(sendRequest, onSuccess) {
+/** Runs `endServerSession`, and then deletes the token and the account's data on the phone. */
+function useEndSessionMutation(endServerSession, onSuccess) {
   const { sharing, crashReporter } = useAdapters();
 
   async function clearPrivateData(userId) {
@@ -60,7 +61,7 @@ function useEndSessionMutation(sendRequest, onSuccess) {
   async function endSession() {
     // Read first, because the socket can report the revocation before the response arrives.
     const { userId } = useAuthStore.getState();
-    await sendRequest();
+    await endServerSession();
     clearToken();
     await clearPrivateData(userId).catch(crashReporter.reportError);
   }
@@ -68,17 +69,13 @@ function useEndSessionMutation(sendRequest, onSuccess) {
   return useMutation({ mutationFn: endSession, onSuccess });
 }
 
-async function revokeSessionIfValid() {
-  try {
-    await accountApi.revokeSession();
-  } catch (error) {
-    if (error.code !== "unauthenticated") throw error;
-  }
-}
-
 /** `onSuccess` is an option, because signing out unmounts the caller and drops `mutate` callbacks. */
 export function useSignOutMutation({ onSuccess }) {
-  return useEndSessionMutation(revokeSessionIfValid, onSuccess);
+  const { secureStore } = useAdapters();
+  // useSessionRevocation sends the request, so signing out needs no connection.
+  const queueRevocation = () =>
+    secureStore.setItem(UNREVOKED_TOKEN_STORAGE_KEY, useAuthStore.getState().token);
+  return useEndSessionMutation(queueRevocation, onSuccess);
 }
 
 export function useDeleteAccountMutation({ onSuccess }) {

@@ -13,13 +13,12 @@ const apiClient = create({
   paramsSerializer: { indexes: null },
 });
 
-export function getAuthorizationHeader() {
-  const { token } = useAuthStore.getState();
+export function getAuthorizationHeader(token = useAuthStore.getState().token) {
   return token ? `Bearer ${token}` : undefined;
 }
 
 function authorizeRequest(config) {
-  config.headers.Authorization = getAuthorizationHeader();
+  config.headers.Authorization ??= getAuthorizationHeader();
   return config;
 }
 

@@ -1,4 +1,4 @@
-import apiClient from "../lib/apiClient";
+import apiClient, { getAuthorizationHeader } from "../lib/apiClient";
 
 /** @import { AccountExport, SessionResponse, UserResponse, UserUpdate, VerifyRequest } from "../lib/apiTypes" */
 
@@ -20,8 +20,14 @@ export function refreshSession() {
   return apiClient.post("/auth/refresh");
 }
 
-export function revokeSession() {
-  return apiClient.post("/auth/sign-out");
+/** It also succeeds if `token` has expired or is already revoked. */
+export async function revokeSession(token) {
+  const headers = { Authorization: getAuthorizationHeader(token) };
+  try {
+    await apiClient.post("/auth/sign-out", undefined, { headers });
+  } catch (error) {
+    if (error.code !== "unauthenticated") throw error;
+  }
 }
 
 /** @returns {Promise<UserResponse>} */

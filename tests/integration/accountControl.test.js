@@ -40,6 +40,14 @@ async function openReportList() {
   await renderApp({ token: moderator.token, path: "moderation/reports" });
 }
 
+test("sign-out revokes the token", async () => {
+  await renderApp({ token: fan.token, path: "settings" });
+
+  await pressButton(/Sign out/);
+
+  await waitFor(() => expect(fan.api.get("/me")).rejects.toThrow("unauthenticated"));
+});
+
 test("the export reaches the share sheet as a JSON file", async () => {
   const { sharing } = await renderApp({ token: owner.token, path: "settings" });
 

@@ -5,6 +5,7 @@ import { fontAssets } from "../../constants/fontAssets";
 import useConnectivityMonitor from "../../hooks/useConnectivityMonitor";
 import usePositionTracking from "../../hooks/usePositionTracking";
 import useSessionPersistence from "../../hooks/useSessionPersistence";
+import useSessionRevocation from "../../hooks/useSessionRevocation";
 import useTokenRefresh from "../../hooks/useTokenRefresh";
 
 SplashScreen.preventAutoHideAsync();
@@ -15,6 +16,7 @@ export default function LaunchGate({ children }) {
   const isSessionRestored = useSessionPersistence();
   useConnectivityMonitor();
   useTokenRefresh();
+  useSessionRevocation();
   usePositionTracking();
 
   const isReady = (areFontsLoaded || Boolean(fontError)) && isSessionRestored;
