@@ -1,9 +1,10 @@
 from datetime import date, datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from earshot.core.models import Base, CreationTime, UuidPrimaryKey
 
@@ -38,6 +39,12 @@ class User(Base):
     rank_points: Mapped[int] = mapped_column(default=0)
     check_in_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreationTime]
+
+
+def build_user_state_property(user_id: Mapped[Any]) -> Mapped[UserState | None]:
+    """Map the state of the user that the column `user_id` refers to as a read-only attribute."""
+    state = select(User.state).where(User.id == user_id).correlate_except(User).scalar_subquery()
+    return column_property(state, expire_on_flush=False)
 
 
 class SignInCode(Base):

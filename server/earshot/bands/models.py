@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from earshot.accounts.models import UserState, build_user_state_property
 from earshot.core.file_storage import build_media_url
 from earshot.core.models import Base, CreationTime, UuidPrimaryKey
 from earshot.core.public_profile import PublicProfileMixin
@@ -38,12 +39,17 @@ class Band(PublicProfileMixin, Base):
     currency: Mapped[str]
     follower_count: Mapped[int] = mapped_column(default=0)
 
+    owner_state: Mapped[UserState | None] = build_user_state_property(owner_id)
     rider_items: Mapped[list[RiderItem]] = relationship(
         lazy="raise", cascade="all, delete-orphan", order_by=RiderItem.sort_index
     )
     tracks: Mapped[list["Track"]] = relationship(
         lazy="raise", viewonly=True, order_by="(Track.created_at, Track.id)"
     )
+
+    @property
+    def is_hidden(self) -> bool:
+        return self.removed_at is not None or self.owner_state != UserState.ACTIVE
 
 
 class Track(Base):

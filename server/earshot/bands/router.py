@@ -35,8 +35,7 @@ async def create_band(body: BandCreate, user: CurrentUser, session: DatabaseSess
 
 @router.get("/bands/{band_id}")
 async def get_band_profile(band_id: UUID, session: DatabaseSession) -> BandProfile:
-    band = await service.get_public_band(session, band_id)
-    return await service.build_band_profile(session, band)
+    return await service.get_band_profile(session, band_id)
 
 
 @router.patch("/bands/{band_id}")

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import ColumnElement, Select, and_, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
@@ -21,6 +21,11 @@ from earshot.riders.schemas import RiderItemFields
 BAND_CREATION_LIMIT = RateLimit(
     "band_creation", 20, timedelta(days=1), "You can create 20 bands a day. Try again tomorrow."
 )
+SELECT_OWNED_BANDS = (
+    select(Band)
+    .where(Band.removed_at.is_(None))
+    .options(selectinload(Band.rider_items), selectinload(Band.tracks))
+)
 
 
 def build_public_band_condition() -> ColumnElement[bool]:
@@ -30,9 +35,16 @@ def build_public_band_condition() -> ColumnElement[bool]:
 
 
 async def get_public_band(session: AsyncSession, band_id: UUID) -> Band:
-    band = await session.scalar(
-        select(Band).where(Band.id == band_id, build_public_band_condition())
-    )
+    return await _get_band(session, select(Band).where(build_public_band_condition()), band_id)
+
+
+async def get_band_profile(session: AsyncSession, band_id: UUID) -> BandProfile:
+    statement = select(Band).where(build_public_band_condition()).options(selectinload(Band.tracks))
+    return BandProfile.model_validate(await _get_band(session, statement, band_id))
+
+
+async def _get_band(session: AsyncSession, statement: Select[Band], band_id: UUID) -> Band:
+    band = await session.scalar(statement.where(Band.id == band_id))
     if band is None:
         raise NotFoundError("band")
     return band
@@ -63,13 +75,11 @@ async def create_band(session: AsyncSession, user: User, request: BandCreate) ->
         return created_band
 
     await consume_rate_limit(session, BAND_CREATION_LIMIT, user.id)
-    band = Band(
-        **request.model_dump(by_alias=False, exclude={"rider_items"}),
-        owner_id=user.id,
-        rider_items=_build_rider_items(request.rider_items),
-    )
+    band = Band(**request.model_dump(by_alias=False, exclude={"rider_items"}), owner_id=user.id)
     await _update_town(session, band)
     session.add(band)
+    await session.flush()
+    _add_rider_items(session, band, request.rider_items)
     return band
 
 
@@ -94,36 +104,35 @@ async def update_band(session: AsyncSession, band: Band, update: BandUpdate) -> 
     if (band.home_lat, band.home_lng) != previous_home:
         await _update_town(session, band)
     if update.rider_items is not None:
-        await session.refresh(band, ["rider_items"])
-        band.rider_items = _build_rider_items(update.rider_items)
+        await session.execute(delete(RiderItem).where(RiderItem.band_id == band.id))
+        _add_rider_items(session, band, update.rider_items)
 
 
 async def _update_town(session: AsyncSession, band: Band) -> None:
     band.town = (await find_nearest_place(session, Point(band.home_lat, band.home_lng))).name
 
 
-def _build_rider_items(items: Sequence[RiderItemFields]) -> list[RiderItem]:
-    return [RiderItem(**dict(item), sort_index=index) for index, item in enumerate(items)]
+def _add_rider_items(session: AsyncSession, band: Band, items: Sequence[RiderItemFields]) -> None:
+    session.add_all(
+        RiderItem(**dict(item), band_id=band.id, sort_index=index)
+        for index, item in enumerate(items)
+    )
+
+
+async def list_rider_items(session: AsyncSession, band: Band) -> Sequence[RiderItem]:
+    items = await session.scalars(
+        select(RiderItem).where(RiderItem.band_id == band.id).order_by(RiderItem.sort_index)
+    )
+    return items.all()
 
 
 async def list_owned_bands(session: AsyncSession, user: User, page: PageRequest) -> Page[OwnedBand]:
-    statement = (
-        select(Band)
-        .where(Band.owner_id == user.id, Band.removed_at.is_(None))
-        .options(selectinload(Band.rider_items), selectinload(Band.tracks))
-    )
+    statement = SELECT_OWNED_BANDS.where(Band.owner_id == user.id)
     rows, next_cursor = await fetch_page(
         session, statement, page, sort_columns=[Band.created_at, Band.id]
     )
     return Page(items=[OwnedBand.model_validate(row.Band) for row in rows], next_cursor=next_cursor)
 
 
-async def build_band_profile(session: AsyncSession, band: Band) -> BandProfile:
-    await session.refresh(band, ["tracks"])
-    return BandProfile.model_validate(band)
-
-
 async def build_owned_band(session: AsyncSession, band: Band) -> OwnedBand:
-    await session.flush()
-    await session.refresh(band, ["rider_items", "tracks"])
-    return OwnedBand.model_validate(band)
+    return OwnedBand.model_validate(await _get_band(session, SELECT_OWNED_BANDS, band.id))

@@ -3,6 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
 from sqlalchemy.orm import Mapped, mapped_column
 
 from earshot.core.file_storage import build_media_url
@@ -36,3 +37,6 @@ class PublicProfileSummary(ApiModel):
     photo_url: str | None
     late_cancel_count: int
     agreement_count: int
+    is_hidden: bool = Field(
+        description="The profile has no public page any more.", examples=[False]
+    )

@@ -63,12 +63,12 @@ def select_gig_details() -> Select[*tuple[Any, ...]]:
 
 
 def build_gig_detail(row: Row[*tuple[Any, ...]]) -> GigDetail:
-    profiles = {"band": _hide_removed_profile(row.Band), "venue": _hide_removed_profile(row.Venue)}
+    profiles = {"band": _omit_hidden_profile(row.Band), "venue": _omit_hidden_profile(row.Venue)}
     return GigDetail.model_validate(row._asdict() | profiles)
 
 
-def _hide_removed_profile(profile: Band | Venue | None) -> Band | Venue | None:
-    return None if profile is None or profile.removed_at else profile
+def _omit_hidden_profile(profile: Band | Venue | None) -> Band | Venue | None:
+    return None if profile is None or profile.is_hidden else profile
 
 
 async def get_gig_detail(session: AsyncSession, gig_id: UUID) -> GigDetail:

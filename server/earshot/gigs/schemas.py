@@ -37,7 +37,7 @@ class GigSummary(StartTimeModel):
 
 
 class GigDetail(GigSummary):
-    """`band` and `venue` are null when the profile has been removed."""
+    """`band` and `venue` are null when the profile has no public page."""
 
     band: BandSummary | None
     venue: VenueSummary | None

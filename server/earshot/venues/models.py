@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
+from earshot.accounts.models import UserState, build_user_state_property
 from earshot.core.models import Base, CreationTime, UuidPrimaryKey
 from earshot.core.public_profile import PublicProfileMixin
 from earshot.venues.names import normalize_venue_name
@@ -50,10 +51,17 @@ class Venue(PublicProfileMixin, Base):
     claimed_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     verified: Mapped[bool] = mapped_column(default=False)
 
+    owner_state: Mapped[UserState | None] = build_user_state_property(claimed_by)
+
     @validates("name")
     def _update_search_name(self, _attribute_name: str, name: str) -> str:
         self.search_name = normalize_venue_name(name)
         return name
+
+    @property
+    def is_hidden(self) -> bool:
+        """A venue is a public place, so it stays visible while its owner is suspended."""
+        return self.removed_at is not None
 
     def is_owned_by(self, user_id: UUID) -> bool:
         return self.verified and self.claimed_by == user_id and self.removed_at is None

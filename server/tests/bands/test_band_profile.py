@@ -16,6 +16,7 @@ async def test_public_profile_has_no_private_field(client, band):
         "followerCount": 0,
         "lateCancelCount": 0,
         "agreementCount": 0,
+        "isHidden": False,
         "tracks": [],
     }
 

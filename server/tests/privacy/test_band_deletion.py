@@ -26,3 +26,11 @@ async def test_another_user_cannot_delete_the_band(app, session):
     response = await booking.venue_actor.client.delete(f"/bands/{booking.band.id}")
 
     assert get_refusal(response) == (403, "forbidden")
+
+
+async def test_deletion_closes_the_bands_threads(signed_booking):
+    await signed_booking.band_actor.cancel_agreement()
+
+    await signed_booking.band_actor.client.delete(f"/bands/{signed_booking.band.id}")
+
+    assert "message" not in (await signed_booking.venue_actor.get_agreement())["allowedActions"]

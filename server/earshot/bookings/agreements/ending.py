@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bookings.agreements.errors import AgreementCompletedError, AgreementNotActiveError
 from earshot.bookings.agreements.locking import lock_agreement
-from earshot.bookings.deadlines import calculate_cancel_deadline
+from earshot.bookings.deadlines import calculate_cancel_deadline, is_notice_waived
 from earshot.bookings.models import Application
 from earshot.bookings.negotiation_models import Agreement, AgreementState
 from earshot.bookings.negotiations.notifications import notify_cancellation
@@ -32,18 +32,19 @@ async def cancel_agreement(
     if agreement.state == AgreementState.CANCELLED:
         return
 
+    gig = (await session.scalars(select(Gig).where(Gig.agreement_id == agreement.id))).one()
+    is_waived = is_notice_waived(application, user_id, is_gig_removed=gig.removed_at is not None)
     cancel_deadline = calculate_cancel_deadline(agreement.starts_at, agreement.cancel_notice_days)
     agreement.state = AgreementState.CANCELLED
     agreement.cancelled_by = user_id
     agreement.cancelled_at = get_current_time()
     agreement.cancel_reason = reason
-    agreement.late_cancel = agreement.cancelled_at > cancel_deadline
+    agreement.late_cancel = agreement.cancelled_at > cancel_deadline and not is_waived
     if agreement.late_cancel:
         _count_late_cancellation(application, user_id)
 
     await withdraw_slot(session, application.slot)
-    gigs = await session.scalars(select(Gig).where(Gig.agreement_id == agreement.id))
-    await cancel_gig(session, gigs.one())
+    await cancel_gig(session, gig)
     await notify_cancellation(session, agreement, user_id)
     await publish_event(session, EventType.AGREEMENT_UPDATED, agreement.id, application.party_ids)
 

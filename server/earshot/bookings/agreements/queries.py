@@ -29,7 +29,7 @@ def select_agreements(viewer_id: UUID) -> Select[Agreement, UUID]:
         select(Agreement, Gig.id.label("gig_id"))
         .join(Agreement.application)
         .join(Application.slot)
-        .outerjoin(Gig, Gig.agreement_id == Agreement.id)
+        .outerjoin(Gig, and_(Gig.agreement_id == Agreement.id, Gig.removed_at.is_(None)))
         .options(
             application.joinedload(Application.band),
             application.contains_eager(Application.slot).joinedload(Slot.venue),

@@ -1,4 +1,4 @@
-"""Builds agreement and proposal responses from rows whose relationships are loaded."""
+"""Builds agreement responses from rows whose relationships are loaded."""
 
 from datetime import datetime
 from uuid import UUID
@@ -7,9 +7,9 @@ from earshot.bookings.agreements.schemas import (
     AgreementAction,
     AgreementResponse,
 )
-from earshot.bookings.deadlines import calculate_cancel_deadline
+from earshot.bookings.deadlines import calculate_cancel_deadline, is_notice_waived
 from earshot.bookings.negotiation_models import Agreement, AgreementState, Party
-from earshot.bookings.parties import get_party
+from earshot.bookings.parties import get_party, list_unavailable_parties
 from earshot.bookings.slots.nested_responses import NestedResponseBuilder
 from earshot.core.clock import get_current_time
 from earshot.core.local_time import convert_to_local_time
@@ -57,7 +57,10 @@ def build_agreement_response(
         cancelled_at_local=convert_optional_time(agreement.cancelled_at),
         cancel_reason=agreement.cancel_reason,
         late_cancel=agreement.late_cancel,
+        is_notice_waived=state == AgreementState.ACTIVE
+        and is_notice_waived(application, viewer_id, is_gig_removed=gig_id is None),
         viewer_party=viewer_party,
+        unavailable_parties=list_unavailable_parties(application),
         allowed_actions=_list_allowed_actions(agreement, state, viewer_party),
     )
 
@@ -68,11 +71,12 @@ def _list_allowed_actions(
     application = agreement.application
     slot = application.slot
     is_pending = state == AgreementState.PENDING_SIGNATURES
+    is_thread_open = is_pending or agreement.is_fully_signed
     is_upcoming = agreement.starts_at > get_current_time()
     manages_venue = party == Party.VENUE and slot.venue.is_owned_by(application.venue_user_id)
     is_date_free = agreement.is_fully_signed and slot.is_reopenable
     conditions = {
-        AgreementAction.MESSAGE: is_pending or agreement.is_fully_signed,
+        AgreementAction.MESSAGE: is_thread_open and not list_unavailable_parties(application),
         AgreementAction.COUNTER: is_pending,
         AgreementAction.SIGN: is_pending and is_upcoming and not agreement.is_signed_by(party),
         AgreementAction.CANCEL: state == AgreementState.ACTIVE,

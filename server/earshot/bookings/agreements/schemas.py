@@ -2,6 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
+from pydantic import Field
+
 from earshot.bands.schemas import BandSummary
 from earshot.bookings.negotiation_models import AgreementState, Party
 from earshot.bookings.negotiations.schemas import ProposalResponse
@@ -32,6 +34,7 @@ class AgreementResponse(StartTimeModel):
     slot_id: UUID
     band_id: UUID
     venue_id: UUID
+    # Null until both parties have signed, and after a takedown of the gig.
     gig_id: UUID | None
     band: BandSummary
     venue: VenueSummary
@@ -52,7 +55,11 @@ class AgreementResponse(StartTimeModel):
     cancelled_at_local: datetime | None
     cancel_reason: str
     late_cancel: bool
+    is_notice_waived: bool = Field(
+        description="The viewer can cancel after the deadline with no mark.", examples=[False]
+    )
     viewer_party: Party
+    unavailable_parties: list[Party] = Field(examples=[[]])
     allowed_actions: list[AgreementAction]
 
 

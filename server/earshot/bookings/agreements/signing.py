@@ -24,7 +24,6 @@ from earshot.core.clock import get_current_time
 from earshot.core.events import EventType, publish_event
 from earshot.gigs.lifecycle import publish_gig
 from earshot.gigs.models import Gig, GigSource
-from earshot.venues.errors import VenueNotVerifiedError
 
 
 async def sign_agreement(
@@ -57,8 +56,6 @@ async def _require_signable_terms(
     application = agreement.application
     if agreement.starts_at <= get_current_time():
         raise ProposalDatePassedError
-    if not application.slot.venue.is_owned_by(application.venue_user_id):
-        raise VenueNotVerifiedError
     # A venue can sign first: the band may still cancel its other booking.
     binds_band = party == Party.BAND or agreement.is_signed_by(Party.BAND)
     if binds_band and await _has_overlapping_agreement(session, agreement):

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, Select, Uuid, and_, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -30,7 +30,7 @@ def _build_summary_statement() -> Select[*tuple[Any, ...]]:
         select(Application.id, Agreement, Gig.id, Proposal, unread_count)
         .select_from(Application)
         .outerjoin(Agreement, Agreement.application_id == Application.id)
-        .outerjoin(Gig, Gig.agreement_id == Agreement.id)
+        .outerjoin(Gig, and_(Gig.agreement_id == Agreement.id, Gig.removed_at.is_(None)))
         .outerjoin(Proposal, Proposal.id == latest_proposal_id)
         .options(joinedload(Proposal.previous_proposal))
         .where(Application.id == any_(bindparam("application_ids", type_=ARRAY(Uuid))))

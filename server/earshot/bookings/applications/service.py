@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.models import User
 from earshot.bands.models import Band
-from earshot.bands.service import get_owned_band
+from earshot.bands.service import get_owned_band, list_rider_items
 from earshot.bookings import transitions
 from earshot.bookings.applications.errors import (
     AlreadyAppliedError,
@@ -50,8 +50,8 @@ async def create_application(
     await _delete_replaceable_application(session, band, slot)
     await _require_eligibility(session, band, slot)
 
-    await session.refresh(band, ["rider_items"])
-    [rider_match] = await calculate_rider_matches(band.rider_items, [slot.venue.gear])
+    rider_items = await list_rider_items(session, band)
+    [rider_match] = await calculate_rider_matches(rider_items, [slot.venue.gear])
     application = Application(
         slot=slot,
         band=band,

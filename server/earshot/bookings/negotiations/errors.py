@@ -7,7 +7,7 @@ class NegotiationClosedError(ConflictError):
 
 
 class PartyUnavailableError(ForbiddenError):
-    """Covers blocks and inactive accounts alike, so that the refusal does not reveal a block."""
+    """Covers blocks and unavailable parties alike, so that the refusal does not name a block."""
 
     code = "party_unavailable"
     message = "You can't contact this account."

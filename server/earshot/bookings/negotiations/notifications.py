@@ -69,11 +69,11 @@ async def notify_activation(session: AsyncSession, agreement: Agreement) -> None
 
 async def notify_cancellation(session: AsyncSession, agreement: Agreement, user_id: UUID) -> None:
     application = agreement.application
-    timing = "after" if agreement.late_cancel else "before"
+    timing = " after the deadline" if agreement.late_cancel else ""
     content = NotificationContent(
         type=NotificationType.AGREEMENT_CANCELLED,
         title=f"{_get_party_name(application, user_id)} cancelled",
-        body=f"The gig on {_format_start_time(agreement)} was cancelled {timing} the deadline.",
+        body=f"The gig on {_format_start_time(agreement)} was cancelled{timing}.",
         application_id=application.id,
         agreement_id=agreement.id,
     )

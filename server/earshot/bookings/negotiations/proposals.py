@@ -10,7 +10,6 @@ from earshot.bookings.models import Application, ApplicationState
 from earshot.bookings.negotiation_models import Agreement, Proposal
 from earshot.bookings.negotiations.errors import (
     NegotiationClosedError,
-    PartyUnavailableError,
     ProposalLimitError,
     UnchangedTermsError,
 )
@@ -29,6 +28,7 @@ from earshot.core.clock import get_current_time
 from earshot.core.errors import ForbiddenError, InvalidInputError
 from earshot.core.events import EventType, publish_event
 from earshot.core.local_time import convert_to_instant
+from earshot.venues.errors import VenueNotVerifiedError
 
 # Bounds the agreement detail, which carries every proposal.
 MAX_PROPOSAL_COUNT = 100
@@ -103,8 +103,8 @@ async def require_negotiable_application(session: AsyncSession, application: App
     # The slot comes first, so that a band that lost the slot is refused with `slot_filled`.
     require_unfilled_slot(application.slot)
     require_open_application(application)
-    if application.band.removed_at or application.slot.venue.removed_at:
-        raise PartyUnavailableError
+    if not application.slot.venue.verified:
+        raise VenueNotVerifiedError
     await require_available_parties(session, application)
 
 

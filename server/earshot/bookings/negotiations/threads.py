@@ -6,9 +6,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.blocks import build_unblocked_condition
-from earshot.accounts.models import User, UserState
 from earshot.bookings.models import Application
 from earshot.bookings.negotiations.errors import PartyUnavailableError
+from earshot.bookings.parties import list_unavailable_parties
 from earshot.bookings.queries import get_application
 from earshot.core.database import lock_rows
 
@@ -26,9 +26,7 @@ def allocate_sequence_number(application: Application) -> int:
 
 
 async def require_available_parties(session: AsyncSession, application: Application) -> None:
-    """Refuse unless both accounts are active and neither has blocked the other."""
-    user_ids = application.party_ids
-    inactive_users = select(User).where(User.id.in_(user_ids), User.state != UserState.ACTIVE)
-    is_available = ~inactive_users.exists() & build_unblocked_condition(*user_ids)
-    if not await session.scalar(select(is_available)):
+    """Refuse if a party is unavailable, or has blocked the other."""
+    is_unblocked = select(build_unblocked_condition(*application.party_ids))
+    if list_unavailable_parties(application) or not await session.scalar(is_unblocked):
         raise PartyUnavailableError
