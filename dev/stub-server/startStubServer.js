@@ -12,7 +12,7 @@ async function startStubServer({ port = 0 } = {}) {
   const operations = listOperations();
   const overrides = new Map();
   let switches = DEFAULT_SWITCHES;
-  let requests = [];
+  const requests = [];
 
   function buildDefaultResponse({ status, schemaName }) {
     const body = schemaName && buildFixture(schemaName);
@@ -81,12 +81,6 @@ async function startStubServer({ port = 0 } = {}) {
     },
 
     getRequests: (key) => requests.filter((request) => request.key === findOperation(key).key),
-
-    resetState() {
-      overrides.clear();
-      switches = DEFAULT_SWITCHES;
-      requests = [];
-    },
 
     async stopServer() {
       server.close();

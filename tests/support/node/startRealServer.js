@@ -69,7 +69,7 @@ module.exports = async function startRealServer() {
     runCommand: (...commandArguments) => runServerCommand(databaseName, ...commandArguments),
     executeSql: (statement, values) =>
       runWithClient(databaseName, (client) => client.query(statement, values)),
-    resetState: () => runWithClient(databaseName, deleteUserData),
+    deleteUserData: () => runWithClient(databaseName, deleteUserData),
     async stopServer() {
       serverProcess.kill("SIGKILL");
       await exitPromise;
