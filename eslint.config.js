@@ -7,6 +7,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ["error", "multi-line"],
       "import/order": ["error", { alphabetize: { order: "asc" } }],
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
     },

@@ -71,13 +71,13 @@ export function useOpenNegotiationMutation({ onSuccess }) {
 export function useRejectApplicationMutation() {
   return useMutation({
     mutationFn: applicationApi.rejectApplication,
-    onSuccess: () => showToast("Application rejected."),
+    onSuccess: () => showToast("Application rejected"),
   });
 }
 
 export function useWithdrawApplicationMutation() {
   return useMutation({
     mutationFn: applicationApi.withdrawApplication,
-    onSuccess: () => showToast("Application withdrawn."),
+    onSuccess: () => showToast("Application withdrawn"),
   });
 }

@@ -27,7 +27,7 @@ export function useDeclineOfferMutation(bandId) {
     mutationFn: (slotId) => offerApi.declineOffer(bandId, slotId),
     onSuccess(data, slotId) {
       const action = { label: "Undo", onPress: () => restoreOffer.mutate(slotId) };
-      showToast("Offer declined.", { tone: "info", action });
+      showToast("Offer declined", { tone: "info", action });
     },
     meta: { invalidates: [getOffersKey(bandId)] },
   });

@@ -13,8 +13,9 @@ export default function usePositionTracking() {
   const isAppActive = useIsAppActive();
 
   useEffect(() => {
-    if (isAppActive)
+    if (isAppActive) {
       location.getPermission().then(setLocationPermission, crashReporter.reportError);
+    }
   }, [location, crashReporter, isAppActive]);
 
   useEffect(() => {

@@ -60,7 +60,7 @@ export function useUpdateSlotMutation(slotId) {
 export function useWithdrawSlotMutation() {
   return useMutation({
     mutationFn: slotApi.withdrawSlot,
-    onSuccess: () => showToast("Slot withdrawn."),
+    onSuccess: () => showToast("Slot withdrawn"),
   });
 }
 

@@ -80,7 +80,7 @@ describe("a verified venue", () => {
     expect(screen.getByRole("button", { name: "Date" })).toBeDisabled();
     await pressButton("Save changes");
 
-    await screen.findByText("Slot updated.");
+    await screen.findByText("Slot saved");
     expect(await listSlots()).toMatchObject([{ note: "Load-in at six." }]);
   });
 

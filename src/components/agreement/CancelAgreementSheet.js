@@ -17,7 +17,7 @@ export default function CancelAgreementSheet({ agreement, onClose }) {
     defaultValues: { reason: "" },
     onSubmit: ({ reason }) => cancelAgreement.mutateAsync({ agreementId: agreement.id, reason }),
     onSuccess() {
-      showToast("The gig is cancelled.");
+      showToast("Gig cancelled");
       onClose();
     },
   });

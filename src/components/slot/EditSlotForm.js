@@ -23,7 +23,7 @@ export default function EditSlotForm({ slot }) {
     onSubmit: (values) => updateSlot.mutateAsync(buildSlotRequest(values)),
     onSuccess() {
       navigation.goBack();
-      showToast("Slot updated.");
+      showToast("Slot saved");
     },
   });
 

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import useApiForm from "../../hooks/useApiForm";
 import { useFindNamesakesMutation, useSaveVenueMutation } from "../../hooks/useVenues";
-import ApiError from "../../lib/ApiError";
 import { showToast } from "../../stores/toastStore";
 import { buildNewVenueValues, buildVenueRequest } from "../../validation/venueForm";
 import FormScreen from "../form/FormScreen";
@@ -21,7 +20,11 @@ export default function NewVenueForm({ initialName }) {
     async onSubmit(values) {
       const request = buildVenueRequest(values);
       // A submit from the open warning confirms that the venue is a different one.
-      if (!isWarningOpen) await requireNoNamesakes(request);
+      if (!isWarningOpen) {
+        const { items } = await findNamesakes.mutateAsync(request);
+        setNamesakes(items);
+        if (items.length > 0) return null;
+      }
       return saveVenue.mutateAsync(request);
     },
     onSuccess(venue) {
@@ -29,16 +32,6 @@ export default function NewVenueForm({ initialName }) {
       navigation.replace("VenueClaim", { venueId: venue.id });
     },
   });
-
-  async function requireNoNamesakes(request) {
-    const { items } = await findNamesakes.mutateAsync(request);
-    if (items.length === 0) return;
-    setNamesakes(items);
-    throw new ApiError({
-      code: "venue_has_namesake",
-      message: "A venue with a similar name is already listed nearby.",
-    });
-  }
 
   function confirmNewVenue() {
     form.submitForm();

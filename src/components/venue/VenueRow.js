@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
 import { formatDistance } from "../../utils/numberFormats";
 import { formatVenueAddress } from "../../utils/venueFormats";
-import VenueArtwork from "../artwork/VenueArtwork";
+import ProfileArtwork from "../artwork/ProfileArtwork";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import VenueName from "./VenueName";
@@ -13,7 +13,7 @@ export default function VenueRow({ venue, onPress }) {
   const distance = Number.isFinite(venue.distanceKm) && formatDistance(venue.distanceKm);
   return (
     <Touchable style={styles.row} onPress={onPress}>
-      <VenueArtwork venue={venue} size={52} />
+      <ProfileArtwork profile={venue} size={52} />
       <View style={styles.lines}>
         <VenueName name={venue.name} isVerified={venue.verified} numberOfLines={0} />
         <Text variant="caption">

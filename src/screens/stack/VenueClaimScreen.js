@@ -9,8 +9,9 @@ import { useManagedVenueQuery } from "../../hooks/useVenues";
 export default function VenueClaimScreen({ route }) {
   const query = useManagedVenueQuery(route.params.venueId);
 
-  if (query.data?.allowedActions.includes("claim"))
+  if (query.data?.allowedActions.includes("claim")) {
     return <ClaimForm key={query.data.id} venue={query.data} />;
+  }
   return (
     <Screen>
       <ScreenHeader title="Claim venue" subtitle={query.data?.name} />

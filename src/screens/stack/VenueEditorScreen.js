@@ -18,8 +18,9 @@ function SavedVenueEditor({ venueId }) {
   const navigation = useNavigation();
   const query = useManagedVenueQuery(venueId);
 
-  if (query.data?.allowedActions.includes("edit"))
+  if (query.data?.allowedActions.includes("edit")) {
     return <EditVenueForm key={venueId} venue={query.data} />;
+  }
   return (
     <Screen>
       <ScreenHeader title="Edit venue" subtitle={query.data?.name} />
