@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { clamp } from "date-fns/clamp";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { useEffect, useEffectEvent, useState } from "react";
@@ -11,8 +12,13 @@ const VALUE_FORMATS = { date: "yyyy-MM-dd", time: "HH:mm" };
 // No time zone changes its clocks on this date, so every time of day exists on it.
 const TIME_REFERENCE_DATE = "2020-06-15";
 
-function parseValue(mode, value) {
-  return parseISO(mode === "date" ? `${value}T12:00` : `${TIME_REFERENCE_DATE}T${value}`);
+function parseTime(time) {
+  return parseISO(`${TIME_REFERENCE_DATE}T${time}`);
+}
+
+/** The native picker shows the nearest allowed date, but iOS does not report that as a change. */
+function parseDate(date, { minimumDate, maximumDate }) {
+  return clamp(parseISO(`${date}T12:00`), { start: minimumDate, end: maximumDate });
 }
 
 /**
@@ -29,12 +35,12 @@ export default function DeviceDatePicker({
   onSelect,
   onDismiss,
 }) {
-  const [draft, setDraft] = useState(() => parseValue(mode, value));
-  const selectDate = (date) => onSelect(lightFormat(date, VALUE_FORMATS[mode]));
   const range = mode === "date" && {
     minimumDate: parseISO(`${minimumDate}T00:00`),
     maximumDate: parseISO(`${maximumDate}T23:59`),
   };
+  const [draft, setDraft] = useState(() => (range ? parseDate(value, range) : parseTime(value)));
+  const selectDate = (date) => onSelect(lightFormat(date, VALUE_FORMATS[mode]));
   const pickerProps = { mode, value: draft, ...range };
 
   if (Platform.OS === "android") {
@@ -44,6 +50,7 @@ export default function DeviceDatePicker({
         startOnYearSelection={startsWithYear}
         onValueChange={(event, date) => selectDate(date)}
         onDismiss={onDismiss}
+        onError={onDismiss}
       />
     );
   }

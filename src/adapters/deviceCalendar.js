@@ -31,8 +31,9 @@ async function listWritableCalendars() {
 }
 
 async function findDefaultCalendar() {
-  if (Platform.OS === "ios") return Calendar.getDefaultCalendarSync();
   const calendars = await listWritableCalendars();
+  if (calendars.length === 0) return null;
+  if (Platform.OS === "ios") return Calendar.getDefaultCalendarSync();
   return calendars.find((calendar) => calendar.isPrimary) ?? calendars[0];
 }
 
@@ -62,9 +63,11 @@ export default {
    */
   async listEvents(startDate, endDate) {
     const calendars = await listWritableCalendars();
-    if (calendars.length === 0) return [];
-    const events = await Calendar.listEvents(calendars, startDate, endDate);
-    return events.map((event) => ({
+    // The events of `Calendar.listEvents` lack the wrapper that converts the arguments of `update`.
+    const eventLists = await Promise.all(
+      calendars.map((calendar) => calendar.listEvents(startDate, endDate)),
+    );
+    return eventLists.flat().map((event) => ({
       id: event.id,
       notes: event.notes ?? "",
       update: (details) => event.update(convertToNativeEvent(details)),

@@ -1,16 +1,13 @@
-import * as Calendar from "expo-calendar";
 import { Platform } from "react-native";
+import {
+  buildNativeCalendar,
+  buildNativeEvent,
+  calendarEventMock,
+  calendarMock,
+  calendarModule,
+} from "../../tests/support/native/calendar";
+import { createNativeError, PERMISSION_RESPONSES } from "../../tests/support/native/expoModules";
 import deviceCalendar from "./deviceCalendar";
-
-jest.mock("expo-calendar", () => ({
-  AlarmMethod: { ALERT: "alert" },
-  EntityTypes: { EVENT: "event" },
-  getCalendarPermissions: jest.fn(),
-  requestCalendarPermissions: jest.fn(),
-  getCalendars: jest.fn(),
-  getDefaultCalendarSync: jest.fn(),
-  listEvents: jest.fn(),
-}));
 
 const EVENT_FIELDS = {
   title: "Marlowe Quartet at The Copper Heron",
@@ -24,97 +21,101 @@ const DETAILS = {
   endsAt: "2030-05-18T05:00:00Z",
   alertMinutesBefore: 120,
 };
-const NATIVE_EVENT = {
+const EVENT_RECORD = {
   ...EVENT_FIELDS,
-  startDate: new Date(DETAILS.startsAt),
-  endDate: new Date(DETAILS.endsAt),
+  startDate: "2030-05-18T02:00:00.000Z",
+  endDate: "2030-05-18T05:00:00.000Z",
   alarms: [{ relativeOffset: -120, method: "alert" }],
 };
+const READ_ONLY_CALENDAR = { id: "holidays", allowsModifications: false };
+const WRITABLE_CALENDARS = Platform.select({
+  ios: [{ id: "work" }, { id: "default" }],
+  android: [
+    { id: "hidden", isPrimary: true, isVisible: false },
+    { id: "work", isPrimary: false, isVisible: true },
+    { id: "default", isPrimary: true, isVisible: true },
+  ],
+});
 
-function buildCalendar(overrides) {
-  return {
-    allowsModifications: true,
-    createEvent: jest.fn(async () => ({ id: "7" })),
-    ...overrides,
-  };
+function setCalendars(calendars) {
+  calendarModule.getCalendars.mockImplementation(async () => calendars.map(buildNativeCalendar));
+  calendarModule.getDefaultCalendarSync.mockImplementation(() => {
+    const defaultCalendar = calendars.find(({ id }) => id === "default");
+    if (defaultCalendar) return buildNativeCalendar(defaultCalendar);
+    throw createNativeError(
+      "ERR_DEFAULT_CALENDAR_NOT_FOUND",
+      "Could not find the default calendar",
+    );
+  });
 }
 
-function installDefaultCalendar() {
-  const defaultCalendar = buildCalendar({ isPrimary: true });
-  Calendar.getDefaultCalendarSync.mockReturnValue(defaultCalendar);
-  Calendar.getCalendars.mockResolvedValue([
-    buildCalendar({ isPrimary: true, allowsModifications: false }),
-    buildCalendar({ isPrimary: true, isVisible: false }),
-    buildCalendar(),
-    defaultCalendar,
-  ]);
-  return defaultCalendar;
-}
-
-async function listEvent(nativeEvent) {
-  installDefaultCalendar();
-  Calendar.listEvents.mockResolvedValue([nativeEvent]);
-  const [event] = await deviceCalendar.listEvents(NATIVE_EVENT.startDate, NATIVE_EVENT.endDate);
+async function listEvent(fields) {
+  calendarMock.listEvents.mockResolvedValueOnce([buildNativeEvent({ id: "7", ...fields })]);
+  const [event] = await deviceCalendar.listEvents(
+    new Date(DETAILS.startsAt),
+    new Date(DETAILS.endsAt),
+  );
   return event;
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  setCalendars([READ_ONLY_CALENDAR, ...WRITABLE_CALENDARS]);
+  calendarMock.listEvents.mockResolvedValue([]);
+  calendarMock.createEvent.mockResolvedValue(buildNativeEvent({ id: "7" }));
+});
 
 test.each([
-  ["granted", { granted: true, canAskAgain: true }],
-  ["denied", { granted: false, canAskAgain: true }],
-  ["permanently denied", { granted: false, canAskAgain: false }],
-])("requestPermission reports a %s permission", async (name, response) => {
-  Calendar.requestCalendarPermissions.mockResolvedValue(response);
+  ["granted", true],
+  ["denied", false],
+  ["permanentlyDenied", false],
+])("requestPermission reports %s as %s", async (responseName, expectedResult) => {
+  calendarModule.requestCalendarPermissions.mockResolvedValue(PERMISSION_RESPONSES[responseName]);
 
-  expect(await deviceCalendar.requestPermission()).toBe(response.granted);
+  expect(await deviceCalendar.requestPermission()).toBe(expectedResult);
 });
 
 test("hasPermission does not prompt", async () => {
-  Calendar.getCalendarPermissions.mockResolvedValue({ granted: false });
-
   expect(await deviceCalendar.hasPermission()).toBe(false);
-  expect(Calendar.requestCalendarPermissions).not.toHaveBeenCalled();
+  expect(calendarModule.requestCalendarPermissions).not.toHaveBeenCalled();
 });
 
-test("createEvent writes the instants and the alert to the default calendar", async () => {
-  const defaultCalendar = installDefaultCalendar();
-
+test("createEvent writes the instants and the alert", async () => {
   expect(await deviceCalendar.createEvent(DETAILS)).toBe("7");
-  expect(defaultCalendar.createEvent).toHaveBeenCalledWith(NATIVE_EVENT);
+  expect(calendarMock.createEvent).toHaveBeenCalledWith(EVENT_RECORD);
+});
+
+test("createEvent writes to the default calendar", async () => {
+  await deviceCalendar.createEvent(DETAILS);
+
+  expect(calendarMock.createEvent.mock.contexts).toMatchObject([{ id: "default" }]);
 });
 
 test("createEvent rejects when the calendar cannot save", async () => {
-  installDefaultCalendar().createEvent.mockRejectedValue(new Error("Event could not be saved"));
+  const error = createNativeError("ERR_EVENTS_COULD_NOT_BE_CREATED", "Event could not be created");
+  calendarMock.createEvent.mockRejectedValue(error);
 
-  await expect(deviceCalendar.createEvent(DETAILS)).rejects.toThrow("Event could not be saved");
+  await expect(deviceCalendar.createEvent(DETAILS)).rejects.toBe(error);
 });
 
-test("createEvent returns null on an Android phone without a writable calendar", async () => {
-  const platformOverride = jest.replaceProperty(Platform, "OS", "android");
-  Calendar.getCalendars.mockResolvedValue([buildCalendar({ allowsModifications: false })]);
+test("createEvent returns null without a writable calendar", async () => {
+  setCalendars([READ_ONLY_CALENDAR]);
 
-  const eventId = await deviceCalendar.createEvent(DETAILS).finally(platformOverride.restore);
-
-  expect(eventId).toBeNull();
+  expect(await deviceCalendar.createEvent(DETAILS)).toBeNull();
 });
 
 test("a listed event without notes has empty notes", async () => {
-  expect((await listEvent({ id: "7", notes: null })).notes).toBe("");
+  expect((await listEvent({ notes: null })).notes).toBe("");
 });
 
-test("updating a listed event updates the native event", async () => {
-  const nativeEvent = { id: "7", update: jest.fn() };
+test("updating a listed event sends the record and the list of null fields", async () => {
+  await (await listEvent()).update(DETAILS);
 
-  await (await listEvent(nativeEvent)).update(DETAILS);
-
-  expect(nativeEvent.update).toHaveBeenCalledWith(NATIVE_EVENT);
+  expect(calendarEventMock.update).toHaveBeenCalledWith(EVENT_RECORD, []);
 });
 
 test("removing a listed event deletes the native event", async () => {
-  const nativeEvent = { id: "7", delete: jest.fn() };
+  await (await listEvent()).remove();
 
-  await (await listEvent(nativeEvent)).remove();
-
-  expect(nativeEvent.delete).toHaveBeenCalledTimes(1);
+  expect(calendarEventMock.delete.mock.contexts).toMatchObject([{ id: "7" }]);
 });

@@ -1,23 +1,15 @@
-import { renderHook, waitFor } from "@testing-library/react-native";
-import * as Location from "expo-location";
+import { act, renderHook, waitFor } from "@testing-library/react-native";
 import createProviders from "../../tests/support/createProviders";
+import { createNativeError, PERMISSION_RESPONSES } from "../../tests/support/native/expoModules";
+import { buildNativeLocation, locationModule } from "../../tests/support/native/location";
 import useLocateUser from "../hooks/useLocateUser";
 import usePositionTracking from "../hooks/usePositionTracking";
 import { useUserPosition } from "../hooks/useUserPosition";
 import deviceLocation from "./deviceLocation";
 
-jest.mock("expo-location", () => ({
-  Accuracy: { Balanced: 3, High: 4 },
-  getCurrentPositionAsync: jest.fn(),
-  getForegroundPermissionsAsync: jest.fn(),
-  getLastKnownPositionAsync: jest.fn(),
-  requestForegroundPermissionsAsync: jest.fn(),
-  watchPositionAsync: jest.fn(),
-}));
-
 const ADAPTERS = { location: deviceLocation, crashReporter: { reportError: jest.fn() } };
-const FRESH_FIX = { coords: { latitude: 30, longitude: -97, accuracy: 5 } };
-const CACHED_FIX = { coords: { latitude: 31, longitude: -98, accuracy: 80 } };
+const FRESH_POSITION = { lat: 30, lng: -97, accuracyMeters: 5 };
+const CACHED_POSITION = { lat: 31, lng: -98, accuracyMeters: 80 };
 
 function renderWithAdapters(useHook) {
   return renderHook(useHook, { wrapper: createProviders(ADAPTERS) });
@@ -32,42 +24,51 @@ function useTrackedPosition() {
   return useUserPosition();
 }
 
+async function startTracking() {
+  const hook = renderWithAdapters(useTrackedPosition);
+  await waitFor(() => expect(locationModule.watchPositionImplAsync).toHaveBeenCalled());
+  const [watchId] = locationModule.watchPositionImplAsync.mock.lastCall;
+  return { ...hook, watchId };
+}
+
 beforeEach(() => {
   jest.useRealTimers();
   jest.clearAllMocks();
-  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
-  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
-  Location.getLastKnownPositionAsync.mockResolvedValue(CACHED_FIX);
-  Location.getCurrentPositionAsync.mockResolvedValue(FRESH_FIX);
+  locationModule.getLastKnownPositionAsync.mockResolvedValue(buildNativeLocation(CACHED_POSITION));
+  locationModule.getCurrentPositionAsync.mockResolvedValue(buildNativeLocation(FRESH_POSITION));
 });
 
 test("a recent cached fix answers at once", async () => {
-  expect(await locateUser()).toEqual({ lat: 31, lng: -98, accuracyMeters: 80 });
+  expect(await locateUser()).toEqual(CACHED_POSITION);
 });
 
 test("a precise request takes a fresh fix", async () => {
-  expect(await locateUser({ isPrecise: true })).toEqual({ lat: 30, lng: -97, accuracyMeters: 5 });
+  expect(await locateUser({ isPrecise: true })).toEqual(FRESH_POSITION);
 });
 
 test.each([
-  [true, "permission_denied"],
-  [false, "permission_blocked"],
-])("a refusal with canAskAgain=%s rejects with %s", async (canAskAgain, code) => {
-  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain });
+  ["denied", "permission_denied"],
+  ["permanentlyDenied", "permission_blocked"],
+])("a %s permission rejects with %s", async (responseName, code) => {
+  const response = PERMISSION_RESPONSES[responseName];
+  locationModule.requestForegroundPermissionsAsync.mockResolvedValue(response);
 
   await expect(locateUser()).rejects.toMatchObject({ code });
 });
 
-test("a native failure rejects with position_unavailable", async () => {
-  Location.getLastKnownPositionAsync.mockResolvedValue(null);
-  Location.getCurrentPositionAsync.mockRejectedValue(new Error("Location settings unsatisfied"));
+test.each([
+  ["a cancelled prompt to turn location on", "ERR_LOCATION_SETTINGS_UNSATISFIED"],
+  ["a failed fix", "ERR_LOCATION_UNAVAILABLE"],
+])("%s rejects with position_unavailable", async (cause, nativeCode) => {
+  locationModule.getLastKnownPositionAsync.mockResolvedValue(null);
+  locationModule.getCurrentPositionAsync.mockRejectedValue(createNativeError(nativeCode, cause));
 
   await expect(locateUser()).rejects.toMatchObject({ code: "position_unavailable" });
 });
 
 test("a fix that never arrives times out within 10 seconds", async () => {
   jest.useFakeTimers();
-  Location.getLastKnownPositionAsync.mockReturnValue(new Promise(() => {}));
+  locationModule.getLastKnownPositionAsync.mockReturnValue(new Promise(() => {}));
   const handleError = jest.fn();
 
   locateUser().catch(handleError);
@@ -79,13 +80,19 @@ test("a fix that never arrives times out within 10 seconds", async () => {
 });
 
 test("tracking follows the position without prompting", async () => {
-  Location.watchPositionAsync.mockImplementation(async (options, onLocation) => {
-    onLocation(FRESH_FIX);
-    return { remove: jest.fn() };
-  });
+  const { result, watchId } = await startTracking();
+  const location = buildNativeLocation(FRESH_POSITION);
 
-  const { result } = renderWithAdapters(useTrackedPosition);
+  act(() => locationModule.emit("Expo.locationChanged", { watchId, location }));
 
-  await waitFor(() => expect(result.current).toMatchObject({ lat: 30, lng: -97 }));
-  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  expect(result.current).toEqual(FRESH_POSITION);
+  expect(locationModule.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test("the end of tracking stops the native watch", async () => {
+  const { unmount, watchId } = await startTracking();
+
+  unmount();
+
+  await waitFor(() => expect(locationModule.removeWatchAsync).toHaveBeenCalledWith(watchId));
 });

@@ -1,38 +1,26 @@
-import NotificationChannelManager from "expo-notifications/build/NotificationChannelManager";
-import NotificationPermissionsModule from "expo-notifications/build/NotificationPermissionsModule";
-import NotificationScheduler from "expo-notifications/build/NotificationScheduler";
-import NotificationsEmitterModule from "expo-notifications/build/NotificationsEmitterModule";
-import { DeviceEventEmitter, Platform } from "react-native";
+import { waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { fakeSocketServer } from "../../tests/support/fakeSocket";
+import { createNativeError, PERMISSION_RESPONSES } from "../../tests/support/native/expoModules";
+import {
+  channelModule,
+  handlerModule,
+  permissionModule,
+  presenterModule,
+  responseModule,
+  schedulerModule,
+} from "../../tests/support/native/notifications";
 import { disconnectRealtime } from "../services/realtimeClient";
 import devicePushService from "./devicePushService";
 
-jest.mock("expo", () => ({ isRunningInExpoGo: () => false }));
-jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
-jest.mock("expo-notifications/build/NotificationChannelManager", () => ({
-  setNotificationChannelAsync: jest.fn(),
-}));
-jest.mock("expo-notifications/build/NotificationPermissionsModule", () => ({
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-}));
-jest.mock("expo-notifications/build/NotificationScheduler", () => ({
-  scheduleNotificationAsync: jest.fn(),
-}));
-jest.mock("expo-notifications/build/NotificationsEmitterModule", () => ({
-  addListener: jest.fn(),
-  removeListeners: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-}));
-
 const NOTIFICATION = { id: "n1", title: "Cancelled", body: "A gig is off.", bandId: null };
 
-/** Returns the response that the system reports for a press on a presented NOTIFICATION. */
-async function buildPressResponse() {
+/** Presents NOTIFICATION, and returns it as the system reports it. */
+async function presentNativeNotification() {
   await devicePushService.presentNotification(NOTIFICATION);
-  const [, content] = NotificationScheduler.scheduleNotificationAsync.mock.lastCall;
-  return { notification: { request: { content } } };
+  const [identifier, { data, ...text }] = schedulerModule.scheduleNotificationAsync.mock.lastCall;
+  const payload = Platform.select({ ios: { data }, android: { dataString: JSON.stringify(data) } });
+  return { request: { identifier, content: { ...text, ...payload } } };
 }
 
 afterEach(() => {
@@ -53,56 +41,75 @@ test("a registered device receives notifications from the socket", async () => {
 
 test("a notification is presented at once, on Android in the registered channel", async () => {
   await devicePushService.register("token");
-  const channelId = NotificationChannelManager.setNotificationChannelAsync.mock.lastCall?.[0];
+  const channelId = channelModule.setNotificationChannelAsync.mock.lastCall?.[0];
 
   await devicePushService.presentNotification(NOTIFICATION);
 
-  expect(NotificationScheduler.scheduleNotificationAsync).toHaveBeenCalledWith(
+  expect(schedulerModule.scheduleNotificationAsync).toHaveBeenCalledWith(
     NOTIFICATION.id,
     expect.objectContaining({ title: NOTIFICATION.title, body: NOTIFICATION.body }),
     Platform.select({ ios: null, android: { type: "channel", channelId } }),
   );
 });
 
+test("a notification shows a banner while the app is in the foreground", async () => {
+  const notification = await presentNativeNotification();
+
+  handlerModule.emit("onHandleNotification", { id: NOTIFICATION.id, notification });
+
+  await waitFor(() =>
+    expect(handlerModule.handleNotificationAsync).toHaveBeenCalledWith(
+      NOTIFICATION.id,
+      expect.objectContaining({ shouldShowBanner: true }),
+    ),
+  );
+});
+
 test("a press reports its notification", async () => {
+  const notification = await presentNativeNotification();
   const listener = jest.fn();
   const unsubscribe = devicePushService.onNotificationPress(listener);
 
-  DeviceEventEmitter.emit("onDidReceiveNotificationResponse", await buildPressResponse());
+  responseModule.emit("onDidReceiveNotificationResponse", { notification });
 
   unsubscribe();
   expect(listener.mock.calls).toEqual([[NOTIFICATION]]);
 });
 
 test("the press that launched the app is reported and cleared", async () => {
-  const response = await buildPressResponse();
-  NotificationsEmitterModule.getLastNotificationResponse.mockReturnValueOnce(response);
+  const notification = await presentNativeNotification();
+  responseModule.getLastNotificationResponse.mockReturnValueOnce({ notification });
   const listener = jest.fn();
 
   const unsubscribe = devicePushService.onNotificationPress(listener);
 
   unsubscribe();
   expect(listener.mock.calls).toEqual([[NOTIFICATION]]);
-  expect(NotificationsEmitterModule.clearLastNotificationResponse).toHaveBeenCalled();
+  expect(responseModule.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test("dismissNotifications clears the notification centre", async () => {
+  await devicePushService.dismissNotifications();
+
+  expect(presenterModule.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
 test.each([
-  [{ status: "granted", granted: true, canAskAgain: true }, "granted"],
-  [{ status: "undetermined", granted: false, canAskAgain: true }, "requestable"],
-  [{ status: "denied", granted: false, canAskAgain: true }, "requestable"],
-  [{ status: "denied", granted: false, canAskAgain: false }, "blocked"],
-])("the permission response %j is %s", async (response, expectedPermission) => {
-  NotificationPermissionsModule.getPermissionsAsync.mockResolvedValue(response);
-  NotificationPermissionsModule.requestPermissionsAsync.mockResolvedValue(response);
+  ["granted", "granted"],
+  ["undetermined", "requestable"],
+  ["denied", "requestable"],
+  ["permanentlyDenied", "blocked"],
+])("a %s permission is %s", async (responseName, expectedPermission) => {
+  permissionModule.getPermissionsAsync.mockResolvedValue(PERMISSION_RESPONSES[responseName]);
+  permissionModule.requestPermissionsAsync.mockResolvedValue(PERMISSION_RESPONSES[responseName]);
 
   expect(await devicePushService.getPermission()).toBe(expectedPermission);
   expect(await devicePushService.requestPermission()).toBe(expectedPermission);
 });
 
 test("a failed presentation reaches the caller", async () => {
-  NotificationScheduler.scheduleNotificationAsync.mockRejectedValueOnce(new Error("not scheduled"));
+  const error = createNativeError("ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE", "Failed to schedule");
+  schedulerModule.scheduleNotificationAsync.mockRejectedValueOnce(error);
 
-  await expect(devicePushService.presentNotification(NOTIFICATION)).rejects.toThrow(
-    "not scheduled",
-  );
+  await expect(devicePushService.presentNotification(NOTIFICATION)).rejects.toBe(error);
 });

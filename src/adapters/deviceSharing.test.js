@@ -1,42 +1,36 @@
-import { printToFileAsync } from "expo-print";
-import { shareAsync } from "expo-sharing";
-import { Share } from "react-native";
+import { File } from "expo-file-system";
+import { createNativeError } from "../../tests/support/native/expoModules";
+import { fileSharingModule, printModule, shareTextMock } from "../../tests/support/native/sharing";
 import deviceSharing from "./deviceSharing";
-
-const mockMoveFile = jest.fn();
-const mockWriteFile = jest.fn();
-const mockDirectory = { uri: "file:///cache/shared-files", create: jest.fn(), delete: jest.fn() };
-
-jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-jest.mock("expo-file-system", () => ({
-  Paths: { cache: "file:///cache" },
-  Directory: jest.fn(() => mockDirectory),
-  File: jest.fn((...segments) => ({
-    uri: segments.map((segment) => segment.uri ?? segment).join("/"),
-    move: mockMoveFile,
-    write: mockWriteFile,
-  })),
-}));
 
 const DOCUMENT = { html: "<p>Rider</p>", fileName: "Paper Lanterns rider.pdf" };
 
-beforeEach(() => {
-  jest.clearAllMocks();
-  printToFileAsync.mockResolvedValue({ uri: "file:///cache/Print/1.pdf" });
-});
+function getSharedFile() {
+  return new File(fileSharingModule.shareAsync.mock.lastCall[0]);
+}
 
 test("sharePdf prints on the paper size of the phone's region", async () => {
   await deviceSharing.sharePdf(DOCUMENT);
 
   const expectedOptions = { html: DOCUMENT.html, width: 612, height: 792 };
-  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining(expectedOptions));
+  expect(printModule.printToFileAsync.mock.lastCall).toMatchObject([expectedOptions]);
+});
+
+test("sharePdf names the file's type for both platforms", async () => {
+  await deviceSharing.sharePdf(DOCUMENT);
+
+  expect(fileSharingModule.shareAsync).toHaveBeenLastCalledWith(expect.any(String), {
+    mimeType: "application/pdf",
+    UTI: "com.adobe.pdf",
+  });
 });
 
 test("sharePdf replaces an earlier PDF with the same name", async () => {
   await deviceSharing.sharePdf(DOCUMENT);
 
-  expect(mockMoveFile).toHaveBeenCalledWith(expect.anything(), { overwrite: true });
+  await deviceSharing.sharePdf({ ...DOCUMENT, html: "<p>New rider</p>" });
+
+  expect(await getSharedFile().text()).toBe("<p>New rider</p>");
 });
 
 test.each([
@@ -47,43 +41,38 @@ test.each([
 ])("sharePdf shares %s under a safe file name", async (fileName, expectedName) => {
   await deviceSharing.sharePdf({ ...DOCUMENT, fileName });
 
-  expect(shareAsync).toHaveBeenCalledWith(`${mockDirectory.uri}/${expectedName}`, {
-    mimeType: "application/pdf",
-    UTI: "com.adobe.pdf",
-  });
+  expect(getSharedFile().name).toBe(expectedName);
 });
 
-test("sharePdf rejects when printing fails", async () => {
-  printToFileAsync.mockRejectedValue(new Error("Printing failed"));
+test.each([
+  ["printing", printModule.printToFileAsync, "ERR_PDF_NOT_RENDERED"],
+  ["the share sheet", fileSharingModule.shareAsync, "ERR_SHARING_FAILED"],
+])("sharePdf rejects when %s fails", async (step, nativeMethod, code) => {
+  nativeMethod.mockRejectedValueOnce(createNativeError(code, `${step} failed`));
 
-  await expect(deviceSharing.sharePdf(DOCUMENT)).rejects.toThrow("Printing failed");
+  await expect(deviceSharing.sharePdf(DOCUMENT)).rejects.toMatchObject({ code });
 });
 
 test("shareJson shares a file that holds the JSON", async () => {
   await deviceSharing.shareJson({ json: "{}", fileName: "data.json" });
 
-  expect(mockWriteFile).toHaveBeenCalledWith("{}");
-  expect(shareAsync).toHaveBeenCalledWith(`${mockDirectory.uri}/data.json`, {
-    mimeType: "application/json",
-    UTI: "public.json",
-  });
+  expect(await getSharedFile().text()).toBe("{}");
 });
 
-test.each([
-  [true, 1],
-  [false, 0],
-])("deleteSharedFiles with exists=%s deletes the directory %d times", (exists, expectedCount) => {
-  mockDirectory.exists = exists;
+test("deleteSharedFiles deletes a shared file", async () => {
+  await deviceSharing.sharePdf(DOCUMENT);
 
   deviceSharing.deleteSharedFiles();
 
-  expect(mockDirectory.delete).toHaveBeenCalledTimes(expectedCount);
+  expect(getSharedFile().exists).toBe(false);
+});
+
+test("deleteSharedFiles succeeds before the first file is shared", () => {
+  expect(deviceSharing.deleteSharedFiles).not.toThrow();
 });
 
 test("shareLink includes the URL in the message", async () => {
-  jest.spyOn(Share, "share").mockResolvedValue({ action: Share.dismissedAction });
-
   await deviceSharing.shareLink({ message: "Hear them", url: "earshot://bands/1" });
 
-  expect(Share.share).toHaveBeenCalledWith({ message: "Hear them\nearshot://bands/1" });
+  expect(shareTextMock).toHaveBeenCalledWith("Hear them\nearshot://bands/1");
 });

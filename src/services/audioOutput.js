@@ -9,6 +9,8 @@ const AUDIO_MODE = {
 };
 // iOS suspends a background app whose audio session ends between two tracks.
 const PLAYER_OPTIONS = { updateInterval: 250, keepAudioSessionActive: true };
+// iOS would treat a track whose duration has not loaded as a live stream, which has no seek bar.
+const LOCK_SCREEN_OPTIONS = { isLiveStream: false };
 const SEEK_TOLERANCE_MS = 0;
 
 /**
@@ -20,16 +22,23 @@ export function createAudioOutput(onStatus) {
   let subscription = null;
   let requestedTrack = null;
 
+  function createPlayer(metadata) {
+    player = createAudioPlayer(null, PLAYER_OPTIONS);
+    subscription = player.addListener("playbackStatusUpdate", onStatus);
+    // Without lock screen controls, Android ends background playback after about three minutes.
+    // On iOS each activation adds another handler for the headset button, so it happens only here.
+    player.setActiveForLockScreen(true, metadata, LOCK_SCREEN_OPTIONS);
+  }
+
   async function playTrack(track) {
     requestedTrack = track;
     try {
       if (!player) await setAudioModeAsync(AUDIO_MODE);
       if (requestedTrack !== track) return;
-      player ??= createAudioPlayer(null, PLAYER_OPTIONS);
-      subscription ??= player.addListener("playbackStatusUpdate", onStatus);
+      const metadata = buildLockScreenMetadata(track);
+      if (player) player.updateLockScreenMetadata(metadata);
+      else createPlayer(metadata);
       player.replace({ uri: resolveApiUrl(track.audioUrl) });
-      // Without lock screen controls, Android ends background playback after about three minutes.
-      player.setActiveForLockScreen(true, buildLockScreenMetadata(track));
       player.play();
     } catch (error) {
       onStatus({ error });

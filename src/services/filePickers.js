@@ -30,7 +30,10 @@ export async function takePhoto() {
   if (!granted) {
     throw new Error("Allow camera access in your phone's settings, or choose a photo instead.");
   }
-  const file = await openPicker(() => launchCameraAsync({ mediaTypes: ["images"] }));
+  const file = await openPicker(
+    () => launchCameraAsync({ mediaTypes: ["images"] }),
+    "We couldn't open the camera. Choose a photo instead.",
+  );
   return file && preparePhoto(file);
 }
 
@@ -49,9 +52,12 @@ export function removeFileExtension(fileName) {
   return fileName.replace(/\.\w{2,4}$/, "");
 }
 
-async function openPicker(launchPicker) {
+async function openPicker(
+  launchPicker,
+  failureMessage = "We couldn't open that file. Try another one.",
+) {
   const { canceled, assets } = await launchPicker().catch((cause) => {
-    throw new Error("We couldn't open that file. Try another one.", { cause });
+    throw new Error(failureMessage, { cause });
   });
   if (canceled) return null;
 

@@ -1,7 +1,10 @@
-import { getDocumentAsync } from "expo-document-picker";
-import { ImageManipulator } from "expo-image-manipulator";
-import { requestCameraPermissionsAsync } from "expo-image-picker";
-import { createImageContext, setPickedFile } from "../../tests/support/mocks/fileMocks";
+import { createNativeError, PERMISSION_RESPONSES } from "../../tests/support/native/expoModules";
+import {
+  documentPickerModule,
+  imagePickerModule,
+  setDecodedImage,
+  setPickedFile,
+} from "../../tests/support/native/filePickers";
 import { SAMPLE_AUDIO, SAMPLE_HEIC_PHOTO, SAMPLE_PDF } from "../../tests/support/sampleFiles";
 import { pickAudio, pickDocument, pickPhoto, takePhoto } from "./filePickers";
 
@@ -28,8 +31,7 @@ test.each([
   [{ width: 3024, height: 4032 }, [[{ height: 2400 }]]],
   [{ width: 800, height: 600 }, []],
 ])("a photo of %j is limited by its long side", async (size, expectedCalls) => {
-  const context = createImageContext(size);
-  ImageManipulator.manipulate.mockReturnValue(context);
+  const context = setDecodedImage(size);
   setPickedFile(SAMPLE_HEIC_PHOTO);
 
   await pickPhoto();
@@ -38,8 +40,8 @@ test.each([
 });
 
 test("a photo that the phone cannot decode is returned unchanged", async () => {
-  const renderAsync = jest.fn().mockRejectedValue(new Error("Decoding failed"));
-  ImageManipulator.manipulate.mockReturnValue({ renderAsync });
+  const error = createNativeError("ERR_IMAGE_LOADING_FAILED", "Could not load the image");
+  setDecodedImage({}).renderAsync.mockRejectedValue(error);
   setPickedFile(SAMPLE_HEIC_PHOTO);
 
   expect((await pickPhoto()).uri).toMatch(/licence\.jpg$/);
@@ -60,17 +62,34 @@ test.each([
   await expect(pickFile()).rejects.toThrow(`The limit is ${maxMegabytes} MB.`);
 });
 
-test.each([true, false])(
-  "takePhoto explains a denied permission with canAskAgain=%p",
-  async (canAskAgain) => {
-    requestCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain });
+test("a document of unknown type and size is returned for the server to judge", async () => {
+  setPickedFile({ ...SAMPLE_PDF, mimeType: null, size: null });
 
-    await expect(takePhoto()).rejects.toThrow("Allow camera access");
+  expect(await pickDocument()).toMatchObject({ mimeType: "application/octet-stream" });
+});
+
+test.each(["denied", "permanentlyDenied"])("takePhoto explains a %s permission", async (name) => {
+  imagePickerModule.requestCameraPermissionsAsync.mockResolvedValue(PERMISSION_RESPONSES[name]);
+
+  await expect(takePhoto()).rejects.toThrow("Allow camera access");
+});
+
+test("takePhoto offers an alternative on a phone without a camera app", async () => {
+  imagePickerModule.launchCameraAsync.mockRejectedValue(
+    createNativeError("ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT", "Failed to resolve activity"),
+  );
+
+  await expect(takePhoto()).rejects.toThrow("We couldn't open the camera. Choose a photo instead.");
+});
+
+test.each([
+  [pickAudio, documentPickerModule.getDocumentAsync, "ERR_FAILED_TO_READ_DOCUMENT"],
+  [pickPhoto, imagePickerModule.launchImageLibraryAsync, "ERR_FAILED_TO_READ_FILE"],
+])(
+  "%p turns a native failure into a message for the user",
+  async (pickFile, nativeMethod, code) => {
+    nativeMethod.mockRejectedValue(createNativeError(code, "Failed to read"));
+
+    await expect(pickFile()).rejects.toThrow("We couldn't open that file.");
   },
 );
-
-test("a native failure becomes a message for the user", async () => {
-  getDocumentAsync.mockRejectedValue(new Error("ERR_FAILED_TO_READ_DOCUMENT"));
-
-  await expect(pickAudio()).rejects.toThrow("We couldn't open that file.");
-});

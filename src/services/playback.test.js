@@ -1,5 +1,5 @@
 import { waitFor } from "@testing-library/react-native";
-import { audioPlayerMock, emitAudioStatus, expoAudioMock } from "../../tests/support/audio";
+import { audioModule, audioPlayerMock, emitAudioStatus } from "../../tests/support/native/audio";
 import { setUpStubServer } from "../../tests/support/servers";
 import { usePlayerStore } from "../stores/playerStore";
 import { useToastStore } from "../stores/toastStore";
@@ -35,13 +35,13 @@ beforeEach(() => {
 
 test("silent switch: the audio mode is set before the first play", async () => {
   let finishSettingMode;
-  expoAudioMock.setAudioModeAsync.mockReturnValueOnce(
+  audioModule.setAudioModeAsync.mockReturnValueOnce(
     new Promise((resolve) => (finishSettingMode = resolve)),
   );
 
   playback.toggleTrack(buildTrack("a"));
 
-  expect(expoAudioMock.setAudioModeAsync).toHaveBeenCalledWith(
+  expect(audioModule.setAudioModeAsync).toHaveBeenCalledWith(
     expect.objectContaining({ playsInSilentMode: true, shouldPlayInBackground: true }),
   );
   expect(audioPlayerMock.play).not.toHaveBeenCalled();
@@ -49,14 +49,23 @@ test("silent switch: the audio mode is set before the first play", async () => {
   await waitFor(() => expect(audioPlayerMock.play).toHaveBeenCalledTimes(1));
 });
 
-test("the lock screen shows the track and its band", async () => {
+test("the lock screen shows the track and its band, with a seek bar", async () => {
   await startTrack(buildTrack("a", { bandPhotoUrl: "/media/photo.jpg" }));
 
-  expect(audioPlayerMock.setActiveForLockScreen).toHaveBeenCalledWith(true, {
-    title: "a",
-    artist: "Night Ferry",
-    artworkUrl: `${server.url}/media/photo.jpg`,
-  });
+  expect(audioPlayerMock.setActiveForLockScreen).toHaveBeenCalledWith(
+    true,
+    { title: "a", artist: "Night Ferry", artworkUrl: `${server.url}/media/photo.jpg` },
+    { isLiveStream: false },
+  );
+});
+
+test("the next track updates the lock screen without activating it again", async () => {
+  await startRadio(["a", "b"]);
+
+  await playback.skipTrack();
+
+  expect(audioPlayerMock.updateLockScreenMetadata.mock.lastCall).toMatchObject([{ title: "b" }]);
+  expect(audioPlayerMock.setActiveForLockScreen).toHaveBeenCalledTimes(1);
 });
 
 test("a finished radio track starts the next one", async () => {
@@ -136,12 +145,25 @@ test("a track that plays resets the failure count", async () => {
 });
 
 test("a native exception stops a picked track with a message", async () => {
-  expoAudioMock.setAudioModeAsync.mockRejectedValueOnce(new Error("Session activation failed"));
+  audioModule.setAudioModeAsync.mockRejectedValueOnce(new Error("Session activation failed"));
 
   playback.toggleTrack(buildTrack("picked", { reason: undefined }));
 
   await waitFor(() => expect(getPlayerState().status).toBe("idle"));
   expect(getToastMessage()).toMatch("can't play");
+});
+
+test("a resume that iOS refuses during a call stops a picked track", async () => {
+  const track = buildTrack("picked", { reason: undefined });
+  await startTrack(track);
+  playback.toggleTrack(track);
+  audioPlayerMock.play.mockImplementationOnce(() => {
+    throw new Error("Session activation failed");
+  });
+
+  playback.toggleTrack(track);
+
+  expect(getPlayerState().status).toBe("idle");
 });
 
 test.each([

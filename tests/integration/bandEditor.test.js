@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fillField, pressButton, pressControl } from "../support/interactions";
-import { setPickedFile } from "../support/mocks/fileMocks";
+import { setPickedFile } from "../support/native/filePickers";
 import { createAccount } from "../support/realAccounts";
 import { createBand, uploadTrack } from "../support/realBands";
 import { renderApp } from "../support/renderApp";

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { fillField, pressButton, pressControl } from "../support/interactions";
-import { setPickedFile } from "../support/mocks/fileMocks";
+import { setPickedFile } from "../support/native/filePickers";
 import { createAccount, createApi } from "../support/realAccounts";
 import { createModerator, createVenue, submitClaim } from "../support/realVenues";
 import { renderApp } from "../support/renderApp";

@@ -1,41 +1,24 @@
+import "../support/native/calendar";
+import "../support/native/turboModules";
 import * as NetInfo from "@react-native-community/netinfo";
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import ExpoLocation from "expo-location/build/ExpoLocation";
-import NotificationsEmitter from "expo-notifications/build/NotificationsEmitterModule";
-import ExpoSecureStore from "expo-secure-store/build/ExpoSecureStore";
-import { AppRegistry, NativeModules } from "react-native";
+import { AppRegistry } from "react-native";
+import { TOKEN_STORAGE_KEY } from "../../src/hooks/useSessionPersistence";
 import { pressControl } from "../support/interactions";
+import { buildNativeLocation, locationModule } from "../support/native/location";
+import { responseModule } from "../support/native/notifications";
+import { secureStoreModule } from "../support/native/secureStore";
+import { buildGigFixture } from "../support/planFixtures";
 import { setUpStubServer } from "../support/servers";
 
-// jest-expo mocks the other native modules that the device adapters import.
 jest.unmock("react-native-svg");
-jest.mock("expo/src/environment/ExpoGo", () => ({ isRunningInExpoGo: () => false }));
-jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
-jest.mock("expo-notifications/build/NotificationChannelManager", () => ({
-  setNotificationChannelAsync: jest.fn(),
-}));
-jest.mock("../../node_modules/expo-calendar/src/ExpoCalendar", () => ({
-  ExpoCalendar: class {},
-  ExpoCalendarAttendee: class {},
-  ExpoCalendarEvent: class {},
-  ExpoCalendarReminder: class {},
-  getCalendarPermissions: async () => ({ granted: false }),
-}));
 
-const EMPTY_NATIVE_MODULE_NAMES = [
-  "RNCDatePicker",
-  "RNCMaterialDatePicker",
-  "RNCMaterialTimePicker",
-  "RNCTimePicker",
-  "RNMapsAirModule",
-];
-const FIX = { coords: { latitude: 30.267, longitude: -97.743, accuracy: 10 } };
+const POSITION = { lat: 30.267, lng: -97.743, accuracyMeters: 10 };
 
 const server = setUpStubServer();
 let RootComponent;
 
 beforeAll(() => {
-  for (const name of EMPTY_NATIVE_MODULE_NAMES) NativeModules[name] = {};
   const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
   require("../../index");
   const [, getRootComponent] = registerComponent.mock.lastCall;
@@ -43,11 +26,7 @@ beforeAll(() => {
 });
 
 beforeEach(() => {
-  ExpoLocation.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
-  ExpoLocation.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
-  ExpoLocation.getLastKnownPositionAsync.mockResolvedValue(FIX);
-  ExpoSecureStore.getValueWithKeyAsync.mockResolvedValue(null);
-  NotificationsEmitter.getLastNotificationResponse.mockReturnValue(null);
+  locationModule.getLastKnownPositionAsync.mockResolvedValue(buildNativeLocation(POSITION));
 });
 
 test("the native map shows the phone's position", async () => {
@@ -69,7 +48,7 @@ test("the first search is around the phone's position", async () => {
 });
 
 test("the token in the keychain restores the session", async () => {
-  ExpoSecureStore.getValueWithKeyAsync.mockResolvedValue(server.token);
+  secureStoreModule.setValueWithKeySync(server.token, TOKEN_STORAGE_KEY);
   server.setResponse("GET /me", { displayName: "Noor Vale" });
   render(<RootComponent />);
 
@@ -78,6 +57,19 @@ test("the token in the keychain restores the session", async () => {
   expect(await screen.findByRole("button", { name: /Display name/ })).toHaveTextContent(
     /Noor Vale/,
   );
+});
+
+test("the notification that launched the app opens its screen", async () => {
+  const gig = buildGigFixture(server);
+  server.setResponse("GET /gigs/{gig_id}", gig);
+  const notificationJson = JSON.stringify({ id: "n1", type: "gig_changed", gigId: gig.id });
+  const notification = { request: { content: { data: { notificationJson } } } };
+  responseModule.getLastNotificationResponse.mockReturnValueOnce({ notification });
+  secureStoreModule.setValueWithKeySync(server.token, TOKEN_STORAGE_KEY);
+
+  render(<RootComponent />);
+
+  expect(await screen.findByRole("heading", { name: gig.bandName })).toBeOnTheScreen();
 });
 
 test("NetInfo sends no reachability request", () => {

@@ -9,8 +9,8 @@ import { toggleTrack } from "../../src/services/playback";
 import { setPosition } from "../../src/stores/positionStore";
 import FakeMapView from "../support/adapters/FakeMapView";
 import { buildAgreement, buildProposal } from "../support/agreementFixtures";
-import { audioPlayerMock, emitAudioStatus } from "../support/audio";
 import { pressButton } from "../support/interactions";
+import { audioPlayerMock, emitAudioStatus } from "../support/native/audio";
 import { renderApp } from "../support/renderApp";
 import { setUpStubServer } from "../support/servers";
 

@@ -1,8 +1,9 @@
 import "react-native-gesture-handler/jestSetup";
 import "./mocks/libraryMocks";
-import "./mocks/audioMocks";
-import "./mocks/fileMocks";
 import "./mocks/socketMocks";
+import "./native/audio";
+import "./native/filePickers";
+import "./native/haptics";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanup, configure } from "@testing-library/react-native";
 import queryClient from "../../src/lib/queryClient";

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
-import { audioPlayerMock } from "../../../tests/support/audio";
 import { pressButton } from "../../../tests/support/interactions";
+import { audioPlayerMock } from "../../../tests/support/native/audio";
 import { setNetworkConnected } from "../../../tests/support/network";
 import { renderApp } from "../../../tests/support/renderApp";
 import { setUpStubServer } from "../../../tests/support/servers";

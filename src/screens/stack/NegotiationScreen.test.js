@@ -1,13 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { screen, waitFor } from "@testing-library/react-native";
-import * as Haptics from "expo-haptics";
 import { buildAgreement, buildProposal } from "../../../tests/support/agreementFixtures";
 import { fakeSocketServer } from "../../../tests/support/fakeSocket";
 import { fillField, pickDate, pressButton } from "../../../tests/support/interactions";
+import { hapticsModule } from "../../../tests/support/native/haptics";
 import { renderApp, restartApp } from "../../../tests/support/renderApp";
 import { setUpStubServer } from "../../../tests/support/servers";
-
-jest.mock("expo-haptics");
 
 const APPLICATION_ID = randomUUID();
 const TIMELINE_ROUTE = "GET /applications/{application_id}/timeline";
@@ -81,7 +79,7 @@ test("a signature gives haptic feedback", async () => {
 
   await pressButton("Sign");
 
-  await waitFor(() => expect(Haptics.notificationAsync).toHaveBeenCalledWith("success"));
+  await waitFor(() => expect(hapticsModule.notificationAsync).toHaveBeenCalledWith("success"));
 });
 
 test("signing without a connection keeps the confirmation open with a retry message", async () => {

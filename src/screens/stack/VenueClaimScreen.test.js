@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { requestCameraPermissionsAsync } from "expo-image-picker";
 import { pressButton } from "../../../tests/support/interactions";
-import { setPickedFile } from "../../../tests/support/mocks/fileMocks";
+import { PERMISSION_RESPONSES } from "../../../tests/support/native/expoModules";
+import { imagePickerModule, setPickedFile } from "../../../tests/support/native/filePickers";
 import { renderApp } from "../../../tests/support/renderApp";
 import { SAMPLE_PDF } from "../../../tests/support/sampleFiles";
 import { setUpStubServer } from "../../../tests/support/servers";
@@ -41,7 +41,7 @@ test("a claim without proof is not sent", async () => {
 });
 
 test("denied camera access says how to allow it", async () => {
-  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  imagePickerModule.requestCameraPermissionsAsync.mockResolvedValue(PERMISSION_RESPONSES.denied);
   await openClaim("unclaimed", ["claim"]);
 
   await pressButton("Take photo");

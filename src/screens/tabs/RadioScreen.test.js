@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { audioPlayerMock, emitAudioStatus } from "../../../tests/support/audio";
 import { pressButton, pressControl } from "../../../tests/support/interactions";
+import { audioPlayerMock, emitAudioStatus } from "../../../tests/support/native/audio";
 import { renderApp } from "../../../tests/support/renderApp";
 import { setUpStubServer } from "../../../tests/support/servers";
 import * as textModule from "../../components/ui/Text";

@@ -39,10 +39,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 // The test renderer has no native view handles.
 jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
 
-jest.mock("@react-native-documents/viewer", () => ({
-  viewDocument: jest.fn(),
-  errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: "UNABLE_TO_OPEN_FILE_TYPE" },
-}));
+// jest-expo imitates Expo Go, in which some packages do not load their native module.
+jest.mock("expo/src/environment/ExpoGo", () => ({ isRunningInExpoGo: () => false }));
 
 // A throttled write from one test would otherwise reach AsyncStorage during the next test.
 jest.mock("@tanstack/query-async-storage-persister", () => {

@@ -1,25 +1,18 @@
-import { getDocumentAsync } from "expo-document-picker";
-import { ImageManipulator } from "expo-image-manipulator";
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from "expo-image-picker";
 import installUriFormParts from "../../../dev/fakes/installUriFormParts";
 import { SAMPLE_PHOTO } from "../sampleFiles";
+import { installExpoModule, PERMISSION_RESPONSES } from "./expoModules";
 
-jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+export const documentPickerModule = installExpoModule("ExpoDocumentPicker", {
+  getDocumentAsync: jest.fn(),
+});
 
-jest.mock("expo-image-picker", () => ({
+export const imagePickerModule = installExpoModule("ExponentImagePicker", {
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
-}));
+});
 
-jest.mock("expo-image-manipulator", () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: "jpeg" },
-}));
+const imageManipulatorModule = installExpoModule("ExpoImageManipulator", { manipulate: jest.fn() });
 
 const contentsByUri = new Map();
 installUriFormParts((uri) => new Blob([contentsByUri.get(uri)]));
@@ -31,9 +24,9 @@ function storeFile(name, content) {
 }
 
 function setPickerResult(documentResult, imageResult = documentResult) {
-  getDocumentAsync.mockResolvedValue(documentResult);
-  launchImageLibraryAsync.mockResolvedValue(imageResult);
-  launchCameraAsync.mockResolvedValue(imageResult);
+  documentPickerModule.getDocumentAsync.mockResolvedValue(documentResult);
+  imagePickerModule.launchImageLibraryAsync.mockResolvedValue(imageResult);
+  imagePickerModule.launchCameraAsync.mockResolvedValue(imageResult);
 }
 
 /** Sets the file that every picker returns. Until then, the user cancels each picker. */
@@ -45,19 +38,25 @@ export function setPickedFile({ name, mimeType, content, size = content.length }
   );
 }
 
-/** Returns an ImageManipulator context whose saved file is always a valid photo. */
-export function createImageContext({ width, height }) {
+/** Sets the size of every decoded image, and returns its context. It saves as a valid photo. */
+export function setDecodedImage({ width, height }) {
   const image = {
     width,
     height,
     release: jest.fn(),
     saveAsync: async ({ format }) => ({ uri: storeFile(`saved.${format}`, SAMPLE_PHOTO.content) }),
   };
-  return { resize: jest.fn().mockReturnThis(), release: jest.fn(), renderAsync: async () => image };
+  const context = {
+    resize: jest.fn().mockReturnThis(),
+    release: jest.fn(),
+    renderAsync: jest.fn(async () => image),
+  };
+  imageManipulatorModule.manipulate.mockReturnValue(context);
+  return context;
 }
 
 beforeEach(() => {
   setPickerResult({ canceled: true, assets: null });
-  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-  ImageManipulator.manipulate.mockReturnValue(createImageContext({ width: 800, height: 600 }));
+  imagePickerModule.requestCameraPermissionsAsync.mockResolvedValue(PERMISSION_RESPONSES.granted);
+  setDecodedImage({ width: 800, height: 600 });
 });

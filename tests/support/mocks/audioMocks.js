@@ -1,1 +1,0 @@
-jest.mock("expo-audio", () => require("../audio").expoAudioMock);
