@@ -60,7 +60,13 @@ export function isPastCancelDeadline({ cancelDeadline }, nowMs) {
 
 /** @param {AgreementResponse} agreement An agreement with a `cancelledByParty`. */
 export function describeCancellation(agreement) {
-  const { cancelledByParty, cancelledAtLocal, lateCancel } = agreement;
-  const timing = lateCancel ? "after the deadline" : "with the agreed notice";
+  const { cancelledByParty, cancelledAtLocal } = agreement;
+  const timing = describeCancellationTiming(agreement);
   return `${agreement[cancelledByParty].name} cancelled on ${formatRecordTime(cancelledAtLocal)}, ${timing}.`;
+}
+
+function describeCancellationTiming(agreement) {
+  if (agreement.lateCancel) return "after the deadline";
+  const wasNoticeWaived = isPastCancelDeadline(agreement, Date.parse(agreement.cancelledAt));
+  return wasNoticeWaived ? "with no notice required" : "with the agreed notice";
 }

@@ -51,6 +51,19 @@ function DeadlineNotice({ agreement }) {
   const nowMs = useCurrentTime(1000);
   const deadline = formatRecordTime(agreement.cancelDeadlineLocal);
 
+  if (agreement.isNoticeWaived) {
+    const cause = agreement.gigId
+      ? `${getOtherPartyName(agreement)} is no longer available`
+      : "A moderator took this gig down";
+    return (
+      <Notice
+        tone="success"
+        icon={ShieldCheck}
+        title="You don’t need to give notice"
+        message={`${cause}, so cancelling leaves no mark.`}
+      />
+    );
+  }
   if (isPastCancelDeadline(agreement, nowMs)) {
     return (
       <Notice

@@ -73,6 +73,8 @@ function ProposalActions({ agreement, proposal, onRequest }) {
   const isOwnCounter = proposal.version > 1 && proposal.authorParty === viewerParty;
 
   if (agreement.state === "active") {
+    if (!agreement.gigId)
+      return <Notice tone="warning" message="A moderator took this gig off the map." />;
     return (
       <Button
         label="See it on the map"

@@ -20,9 +20,9 @@ function formatTerms({ dateLocal, fee, cancelNoticeDays }, currency, nowMs) {
   };
 }
 
-function describeDeadline({ cancelDeadlineLocal }, { isCurrent, isLate }) {
+function describeDeadline({ cancelDeadlineLocal }, { isBinding, isLate }) {
   const deadline = `${formatLocal(cancelDeadlineLocal, "monthDay")}, ${formatLocal(cancelDeadlineLocal, "time")}`;
-  if (!isCurrent) return `Deadline: ${deadline}`;
+  if (!isBinding) return `Deadline: ${deadline}`;
   return isLate
     ? `The deadline was ${deadline}, so cancelling is late`
     : `No mark if cancelled by ${deadline}`;
@@ -33,8 +33,8 @@ export default function ProposalTerms({ agreement, proposal, showsChanges = fals
   const nowMs = useCurrentTime();
   const terms = formatTerms(proposal, proposal.currency, nowMs);
   const previousTerms = formatTerms(proposal.previousTerms ?? proposal, proposal.currency, nowMs);
-  const isCurrent = isCurrentAgreement(agreement);
-  const isLate = isCurrent && isPastCancelDeadline(proposal, nowMs);
+  const isBinding = isCurrentAgreement(agreement) && !agreement.isNoticeWaived;
+  const isLate = isBinding && isPastCancelDeadline(proposal, nowMs);
 
   function renderPreviousValue(name, variant) {
     if (!showsChanges || previousTerms[name] === terms[name]) return null;
@@ -67,7 +67,7 @@ export default function ProposalTerms({ agreement, proposal, showsChanges = fals
       <DetailRow
         icon={isLate ? ShieldAlert : ShieldCheck}
         tone={isLate ? "warning" : "success"}
-        subtitle={describeDeadline(proposal, { isCurrent, isLate })}
+        subtitle={describeDeadline(proposal, { isBinding, isLate })}
         title={
           <Row wraps gap={6} style={styles.values}>
             <Text variant="subheading">{formatNotice(proposal.cancelNoticeDays)}</Text>

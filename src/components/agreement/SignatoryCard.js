@@ -34,7 +34,7 @@ export default function SignatoryCard({ agreement }) {
 
 function SignatoryRow({ profile, signedAtLocal, onPress }) {
   return (
-    <Touchable onPress={onPress}>
+    <Touchable disabled={profile.isHidden} onPress={onPress}>
       <Row gap={12}>
         <ProfileArtwork profile={profile} size={48} />
         <View style={styles.text}>
@@ -49,7 +49,7 @@ function SignatoryRow({ profile, signedAtLocal, onPress }) {
             <IconLabel icon={CircleDashed} label="No signature" />
           )}
         </View>
-        <ChevronRight size={18} color={colors.textMuted} />
+        {!profile.isHidden && <ChevronRight size={18} color={colors.textMuted} />}
       </Row>
     </Touchable>
   );

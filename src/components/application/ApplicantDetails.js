@@ -30,7 +30,8 @@ export default function ApplicantDetails({ application }) {
         agreementCount={band.agreementCount}
       />
       <TextButton
-        label="View band profile"
+        label={band.isHidden ? "No longer on Earshot" : "View band profile"}
+        disabled={band.isHidden}
         style={styles.link}
         onPress={() => navigation.navigate("BandProfile", { bandId: band.id })}
       />

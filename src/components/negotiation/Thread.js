@@ -42,10 +42,17 @@ export default function Thread({ application, timelineQuery }) {
   );
 }
 
+function describeClosure(closureReason, { unavailableParties }) {
+  if (closureReason) return CLOSURE_MESSAGES[closureReason];
+  return `This conversation is closed, because the ${unavailableParties[0]} is no longer available.`;
+}
+
 function ComposerOrNotice({ application: { id, agreement, closureReason } }) {
   const block = useBlockStatusQuery({ targetType: "application", targetId: id }).data?.block;
   if (!agreement.allowedActions.includes("message")) {
-    return <Notice tone="neutral" icon={Lock} message={CLOSURE_MESSAGES[closureReason]} />;
+    return (
+      <Notice tone="neutral" icon={Lock} message={describeClosure(closureReason, agreement)} />
+    );
   }
   if (block) {
     return (

@@ -47,14 +47,15 @@ export default function ThreadMenu({ application }) {
             subtitle="Terms, signatures and PDF"
             onPress={() => openScreen("AgreementDetail", { agreementId })}
           />
-          {viewerParty === "band" ? (
+          {viewerParty === "band" && !venue.isHidden && (
             <DetailRow
               icon={Store}
               title="Venue profile"
               subtitle={venue.name}
               onPress={() => openScreen("VenueProfile", { venueId: venue.id })}
             />
-          ) : (
+          )}
+          {viewerParty === "venue" && !band.isHidden && (
             <DetailRow
               icon={Guitar}
               title="Band profile"

@@ -43,9 +43,10 @@ export default function SlotDetailSheet({
       <ProfileRow
         profile={venue}
         subtitle={`${venue.address}${distanceSuffix}`}
+        disabled={venue.isHidden}
         onPress={openVenue}
       >
-        <ChevronRight size={18} color={colors.textMuted} />
+        {!venue.isHidden && <ChevronRight size={18} color={colors.textMuted} />}
       </ProfileRow>
       <NoteQuote note={slot.note} />
       <DetailRow
@@ -66,7 +67,7 @@ export default function SlotDetailSheet({
         agreementCount={venue.agreementCount}
       />
       {riderMatch && <RiderMatchSummary riderMatch={riderMatch} />}
-      <GenerateRiderButton bandId={bandId} venueId={venue.id} />
+      {!venue.isHidden && <GenerateRiderButton bandId={bandId} venueId={venue.id} />}
       {children}
     </Sheet>
   );

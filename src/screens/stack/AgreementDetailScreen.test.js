@@ -65,6 +65,18 @@ test("cancelling before the deadline says that it leaves no mark", async () => {
   expect(await screen.findByText(/leaves no mark/)).toBeOnTheScreen();
 });
 
+test("cancelling after the deadline is not late when the notice is waived", async () => {
+  await openAgreement({
+    ...ACTIVE_FIELDS,
+    cancelDeadline: "2020-05-11T02:00:00Z",
+    isNoticeWaived: true,
+  });
+
+  await pressButton("Cancel agreement");
+
+  expect(await screen.findByText("You don’t need to give notice")).toBeOnTheScreen();
+});
+
 test("a refused cancellation shows its cause and keeps the typed reason", async () => {
   const refusal = { code: "agreement_completed", message: "This gig has ended." };
   server.setRefusal("POST /agreements/{agreement_id}/cancel", 409, refusal);

@@ -186,6 +186,27 @@ test("a closed negotiation gives its reason instead of the composer", async () =
   expect(screen.queryByLabelText("Message")).not.toBeOnTheScreen();
 });
 
+test("a thread with an unavailable party says so instead of the composer", async () => {
+  const fields = { state: "active", allowedActions: ["cancel"], unavailableParties: ["venue"] };
+  setApplication({ agreement: buildAgreement(server, fields), closureReason: null });
+
+  await openThread();
+
+  expect(await screen.findByText(/the venue is no longer available/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Message")).not.toBeOnTheScreen();
+});
+
+test("the menu does not link to a hidden profile", async () => {
+  const venue = server.buildFixture("VenueSummary", { isHidden: true });
+  setApplication({ agreement: buildAgreement(server, { venue }) });
+  await openThread();
+
+  await pressButton("More options");
+
+  expect(await screen.findByText("Terms, signatures and PDF")).toBeOnTheScreen();
+  expect(screen.queryByText("Venue profile")).not.toBeOnTheScreen();
+});
+
 test("a failed timeline load can be retried", async () => {
   server.setRefusal(TIMELINE_ROUTE, 429, { code: "rate_limited", message: "Not now." });
   await openThread();
