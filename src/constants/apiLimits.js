@@ -1,5 +1,5 @@
 // The server enforces these limits. The app repeats them to shape its inputs, and
-// apiLimits.test.js checks those that openapi.json declares.
+// apiLimits.test.js checks them against openapi.json.
 
 export const MAX_BAND_STYLE_COUNT = 3;
 export const MAX_TRACK_COUNT = 20;

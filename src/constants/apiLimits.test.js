@@ -9,6 +9,8 @@ const { schemas } = openApiDocument.components;
 test.each([
   ["BandCreate", "styles", { maxItems: limits.MAX_BAND_STYLE_COUNT }],
   ["BandCreate", "riderItems", { maxItems: limits.MAX_RIDER_ITEM_COUNT }],
+  ["OwnedBand", "tracks", { maxItems: limits.MAX_TRACK_COUNT }],
+  ["MessageResponse", "body", { maxLength: limits.MAX_MESSAGE_LENGTH }],
   ["RiderItemFields", "name", { maxLength: limits.MAX_RIDER_ITEM_NAME_LENGTH }],
   ["RiderItemFields", "quantity", { maximum: limits.MAX_RIDER_ITEM_QUANTITY }],
   ["SlotCreate", "cancelNoticeDays", limits.CANCEL_NOTICE_DAYS_RANGE],
@@ -28,6 +30,16 @@ test.each([
   const { schema } = parameters.find(({ name }) => name === parameterName);
 
   expect(schema.anyOf?.[0] ?? schema).toMatchObject(expectedLimit);
+});
+
+test.each([
+  ["/bands/{band_id}/tracks", "title", limits.MAX_TRACK_TITLE_LENGTH],
+  ["/bands/{band_id}/tracks", "audio", limits.MAX_AUDIO_MEGABYTES * 2 ** 20],
+  ["/venues/{venue_id}/claims", "proof", limits.MAX_DOCUMENT_MEGABYTES * 2 ** 20],
+])("POST %s limits the length of %s to %i", (path, fieldName, expectedLength) => {
+  const { schema } = openApiDocument.paths[path].post.requestBody.content["multipart/form-data"];
+
+  expect(schema.properties[fieldName].maxLength).toBe(expectedLength);
 });
 
 test.each([

@@ -71,7 +71,9 @@ async def get_rider_document(
     return await build_rider_document(session, band, venue_id)
 
 
-@photo_upload_router.post("/bands/{band_id}/photo", openapi_extra=describe_upload_form(PhotoForm))
+@photo_upload_router.post(
+    "/bands/{band_id}/photo", openapi_extra=describe_upload_form(PhotoForm, PHOTO_RULE)
+)
 async def upload_band_photo(
     band_id: UUID,
     request: Request,
@@ -97,7 +99,9 @@ async def delete_band_photo(
 
 
 @track_upload_router.post(
-    "/bands/{band_id}/tracks", status_code=201, openapi_extra=describe_upload_form(TrackForm)
+    "/bands/{band_id}/tracks",
+    status_code=201,
+    openapi_extra=describe_upload_form(TrackForm, AUDIO_RULE),
 )
 async def upload_track(
     band_id: UUID,

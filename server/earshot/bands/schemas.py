@@ -21,6 +21,7 @@ from earshot.styles.models import StyleId
 from earshot.styles.schemas import UniqueStyleIds
 
 MAX_BAND_STYLES = 3
+MAX_TRACKS_PER_BAND = 20
 
 BandStyles = Annotated[UniqueStyleIds, Field(min_length=1, max_length=MAX_BAND_STYLES)]
 BandRadiusKm = Annotated[int, Field(ge=1, le=MAX_RADIUS_KM)]
@@ -81,7 +82,7 @@ class BandProfile(BandSummary):
     """The public profile."""
 
     biography: str
-    tracks: list[TrackResponse]
+    tracks: list[TrackResponse] = Field(json_schema_extra={"maxItems": MAX_TRACKS_PER_BAND})
 
 
 class OwnedBand(BandProfile):

@@ -6,13 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from earshot.accounts.models import User
 from earshot.bands.errors import TrackLimitError
 from earshot.bands.models import Band, Track
-from earshot.bands.schemas import TrackForm
+from earshot.bands.schemas import MAX_TRACKS_PER_BAND, TrackForm
 from earshot.bands.service import lock_owned_band
 from earshot.core.errors import NotFoundError
 from earshot.core.file_storage import FileStorage
 from earshot.media.audio import save_audio
-
-MAX_TRACKS_PER_BAND = 20
 
 
 async def check_track_limit(session: AsyncSession, band: Band) -> None:

@@ -55,10 +55,11 @@ def create_upload_router(rule: UploadRule, tag: str) -> APIRouter:
     return APIRouter(route_class=UploadRoute, tags=[tag])
 
 
-def describe_upload_form(form_class: type[ApiModel]) -> dict[str, Any]:
+def describe_upload_form(form_class: type[ApiModel], rule: UploadRule) -> dict[str, Any]:
     """Return the `openapi_extra` of a route that reads `form_class` with `read_upload_form`."""
     schema = form_class.model_json_schema(ref_template="#/components/schemas/{model}")
     schema.pop("$defs", None)
+    schema["properties"][rule.field_name]["maxLength"] = rule.max_bytes
     content = {"multipart/form-data": {"schema": schema}}
     return {"requestBody": {"required": True, "content": content}}
 

@@ -20,7 +20,9 @@ upload_router = create_upload_router(claims.PROOF_RULE, "claims")
 
 
 @upload_router.post(
-    "/venues/{venue_id}/claims", status_code=201, openapi_extra=describe_upload_form(ClaimForm)
+    "/venues/{venue_id}/claims",
+    status_code=201,
+    openapi_extra=describe_upload_form(ClaimForm, claims.PROOF_RULE),
 )
 async def submit_claim(
     venue_id: UUID,

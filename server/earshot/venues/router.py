@@ -69,7 +69,9 @@ async def get_managed_venue(
     return await managed_venues.get_managed_venue(session, venue_id, user.id)
 
 
-@photo_upload_router.post("/venues/{venue_id}/photo", openapi_extra=describe_upload_form(PhotoForm))
+@photo_upload_router.post(
+    "/venues/{venue_id}/photo", openapi_extra=describe_upload_form(PhotoForm, PHOTO_RULE)
+)
 async def upload_venue_photo(
     venue_id: UUID,
     request: Request,

@@ -6,7 +6,13 @@ from pydantic import Field
 
 from earshot.bookings.negotiation_models import Party
 from earshot.bookings.slots.schemas import CancelNoticeDays
-from earshot.core.field_types import LocalDateTime, Money, RequiredLongText, StoredMoney
+from earshot.core.field_types import (
+    MAX_TEXT_LENGTH,
+    LocalDateTime,
+    Money,
+    RequiredLongText,
+    StoredMoney,
+)
 from earshot.core.schemas import ApiModel
 
 SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
@@ -35,7 +41,7 @@ class MessageResponse(ApiModel):
     sequence_number: int
     sender_id: UUID
     client_message_id: UUID
-    body: str
+    body: str = Field(json_schema_extra={"maxLength": MAX_TEXT_LENGTH})
     sent_at: datetime
     removed_at: datetime | None
 
