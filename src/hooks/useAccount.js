@@ -82,11 +82,19 @@ export function useDeleteAccountMutation({ onSuccess }) {
   return useEndSessionMutation(accountApi.deleteAccount, onSuccess);
 }
 
-export function useExportAccountMutation() {
+export function useDeleteSuspendedAccountMutation(credentials, { onSuccess }) {
+  return useEndSessionMutation(() => accountApi.deleteSuspendedAccount(credentials), onSuccess);
+}
+
+/** A suspended account has no token, and passes its email and code as `credentials`. */
+export function useExportAccountMutation(credentials) {
   const { sharing, crashReporter } = useAdapters();
 
   async function shareExport() {
-    const json = JSON.stringify(await accountApi.exportAccount(), null, 2);
+    const request = credentials
+      ? accountApi.exportSuspendedAccount(credentials)
+      : accountApi.exportAccount();
+    const json = JSON.stringify(await request, null, 2);
     try {
       await sharing.shareJson({ json, fileName: "earshot-data.json" });
     } catch (cause) {

@@ -1,6 +1,6 @@
 import apiClient, { getAuthorizationHeader } from "../lib/apiClient";
 
-/** @import { AccountExport, SessionResponse, UserResponse, UserUpdate, VerifyRequest } from "../lib/apiTypes" */
+/** @import { AccountExport, CodeCredentials, SessionResponse, UserResponse, UserUpdate, VerifyRequest } from "../lib/apiTypes" */
 
 /** @param {string} email */
 export function requestSignInCode(email) {
@@ -50,4 +50,17 @@ export function exportAccount() {
 
 export function deleteAccount() {
   return apiClient.delete("/me");
+}
+
+/**
+ * @param {CodeCredentials} credentials
+ * @returns {Promise<AccountExport>}
+ */
+export function exportSuspendedAccount(credentials) {
+  return apiClient.post("/suspended-account/export", credentials);
+}
+
+/** @param {CodeCredentials} credentials */
+export function deleteSuspendedAccount(credentials) {
+  return apiClient.post("/suspended-account/delete", credentials);
 }

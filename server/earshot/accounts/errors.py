@@ -34,3 +34,8 @@ class UnderageError(ForbiddenError):
 class AccountSuspendedError(ForbiddenError):
     code = "account_suspended"
     message = "This account has been suspended by a moderator."
+
+
+class EmailSuspendedError(ForbiddenError):
+    code = "email_suspended"
+    message = "This email's account was deleted while suspended, so it can't sign up again."

@@ -47,9 +47,11 @@ class CodeRequest(ApiModel):
     email: EmailAddress
 
 
-class VerifyRequest(ApiModel):
-    email: EmailAddress
+class CodeCredentials(CodeRequest):
     code: Annotated[str, Field(max_length=80), AfterValidator(_normalize_code)]
+
+
+class VerifyRequest(CodeCredentials):
     birth_date: Annotated[date, AfterValidator(_validate_birth_date)] | None = None
     display_name: Name | None = None
 

@@ -2,7 +2,12 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.age import is_old_enough
-from earshot.accounts.errors import AccountSuspendedError, ProfileRequiredError, UnderageError
+from earshot.accounts.errors import (
+    AccountSuspendedError,
+    EmailSuspendedError,
+    ProfileRequiredError,
+    UnderageError,
+)
 from earshot.accounts.models import Role, User, UserState
 from earshot.accounts.schemas import UserFields, UserResponse, UserUpdate, VerifyRequest
 from earshot.accounts.sign_in_codes import check_sign_in_code
@@ -27,8 +32,11 @@ async def sign_in(session: AsyncSession, request: VerifyRequest) -> User:
     """Consume the code and return its user, creating the account on first use."""
     sign_in_code = await check_sign_in_code(session, request.email, request.code)
     user = await find_user_by_email(session, request.email) or await _create_user(session, request)
-    if user.state != UserState.ACTIVE:
+    if user.state == UserState.SUSPENDED:
         raise AccountSuspendedError
+    # A deleted account keeps its email only while it is under a suspension.
+    if user.state == UserState.DELETED:
+        raise EmailSuspendedError
     await session.delete(sign_in_code)
     return user
 

@@ -5,7 +5,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.deactivation import deactivate_user
 from earshot.accounts.models import Block, SignInCode, User, UserState
-from earshot.accounts.service import lock_active_user
 from earshot.badges.models import UserBadge
 from earshot.bands.models import Band, Follow
 from earshot.bookings.account_locking import lock_accounts
@@ -15,6 +14,8 @@ from earshot.bookings.parties import build_party_condition
 from earshot.bookings.withdrawals import cancel_future_agreements, withdraw_open_slots
 from earshot.checkins.models import CheckIn
 from earshot.core.clock import get_current_time
+from earshot.core.database import lock_rows
+from earshot.core.errors import UnauthenticatedError
 from earshot.core.file_storage import FileStorage
 from earshot.core.rate_limits import RateLimitCounter
 from earshot.gigs.models import Plan
@@ -30,7 +31,10 @@ CANCEL_REASON = "This account was deleted."
 
 async def delete_account(session: AsyncSession, storage: FileStorage, user: User) -> None:
     await lock_accounts(session, [user.id])
-    await lock_active_user(session, user)
+    await lock_rows(session, User, [user.id])
+    if user.state == UserState.DELETED:
+        raise UnauthenticatedError
+    is_suspended = user.state == UserState.SUSPENDED
     await deactivate_user(session, user, UserState.DELETED)
 
     await _erase_booking_text(session, user)
@@ -47,6 +51,9 @@ async def delete_account(session: AsyncSession, storage: FileStorage, user: User
     await _erase_reports(session, user)
     await _delete_private_rows(session, user)
     _erase_user_fields(user)
+    # The email of a suspended account stays until the suspension is lifted, to refuse a sign-up.
+    if not is_suspended:
+        user.email = None
 
 
 async def _erase_booking_text(session: AsyncSession, user: User) -> None:
@@ -123,7 +130,6 @@ async def _delete_private_rows(session: AsyncSession, user: User) -> None:
 
 
 def _erase_user_fields(user: User) -> None:
-    user.email = None
     user.display_name = ""
     user.birth_date = None
     user.roles = []

@@ -17,7 +17,7 @@ from earshot.checkins.models import CheckIn
 from earshot.core.clock import get_current_time
 from earshot.core.file_storage import build_media_url
 from earshot.gigs.models import Gig, Plan
-from earshot.moderation.models import Report
+from earshot.moderation.models import Report, Suspension
 from earshot.notifications.models import Notification
 from earshot.privacy.schemas import AccountExport
 from earshot.venues.models import Venue, VenueClaim
@@ -63,6 +63,9 @@ def _select_account_records(user_id: UUID) -> Statements:
         "reports": select(Report.target_type, Report.target_id, Report.reason, Report.note)
         .add_columns(Report.created_at)
         .where(Report.reporter_id == user_id),
+        "suspensions": select(Suspension.reason, Suspension.created_at).where(
+            Suspension.user_id == user_id
+        ),
     }
 
 

@@ -39,7 +39,7 @@ def user_reference_columns():
         str(foreign_key.parent): foreign_key.parent
         for table in Base.metadata.sorted_tables
         for foreign_key in table.foreign_keys
-        # A suspended account cannot sign in, so it can neither export nor delete.
+        # `account` is active. test_suspended_accounts.py covers the suspensions table.
         if foreign_key.references(User.__table__) and table.name != "suspensions"
     }
 

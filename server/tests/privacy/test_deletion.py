@@ -1,19 +1,11 @@
-import re
 from datetime import timedelta
 
-from tests.support.accounts import create_token, create_user
+from tests.support.accounts import create_token, create_user, sign_up
 from tests.support.bands import create_band
 from tests.support.gigs import create_gig
 from tests.support.responses import get_refusal
 from tests.support.sockets import receive_closure
 from tests.support.venues import create_venue
-
-
-async def sign_up(client, mailer, email):
-    await client.post("/auth/code", json={"email": email})
-    code = re.search(r"\d{6}", mailer.sent_emails[-1].text).group()
-    body = {"email": email, "code": code, "displayName": "Noor Vale", "birthDate": "1995-04-12"}
-    return (await client.post("/auth/verify", json=body)).json()
 
 
 async def test_deletion_revokes_the_tokens_of_other_devices(create_client, session):
@@ -38,10 +30,10 @@ async def test_deletion_closes_sockets(server, session):
 
 
 async def test_email_can_sign_up_again_at_once(client, mailer):
-    first = await sign_up(client, mailer, "noor@example.com")
+    first = (await sign_up(client, mailer, "noor@example.com")).json()
     await client.delete("/me", headers={"Authorization": f"Bearer {first['token']}"})
 
-    second = await sign_up(client, mailer, "noor@example.com")
+    second = (await sign_up(client, mailer, "noor@example.com")).json()
 
     assert second["user"]["id"] != first["user"]["id"]
 

@@ -15,6 +15,7 @@ SIGN_UP_FIELDS = {
     "birthDate": "1990-01-02",
     "displayName": "Ada Reyes",
 }
+SUSPENDED_CREDENTIALS = {"email": "{suspended_email}", "code": "{suspended_code}"}
 BAND_FIELDS = {
     "name": "Glass Orchard",
     "styles": ["indie"],
@@ -65,6 +66,8 @@ ACCOUNT_CASES = [
     RouteCase("PATCH /me", ACCOUNT, BAND, body={"displayName": "Ada Reyes"}),
     RouteCase("DELETE /me", ACCOUNT, BAND),
     RouteCase("GET /me/export", ACCOUNT, BAND),
+    RouteCase("POST /suspended-account/export", PUBLIC, body=SUSPENDED_CREDENTIALS),
+    RouteCase("POST /suspended-account/delete", PUBLIC, body=SUSPENDED_CREDENTIALS),
     RouteCase("GET /notifications", ACCOUNT, BAND),
     RouteCase("GET /notifications/unread-count", ACCOUNT, BAND),
     RouteCase("POST /notifications/read-all", ACCOUNT, BAND),

@@ -5,27 +5,31 @@ from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from earshot.accounts.models import UserState
 from earshot.bands.models import RiderItem
 from earshot.bookings.models import SlotState
 from earshot.core.clock import get_current_time
-from earshot.moderation.models import ReportReason, Suspension
-from tests.support.accounts import create_auth_headers, create_moderator, create_user
+from tests.support.accounts import (
+    create_auth_headers,
+    create_moderator,
+    create_user,
+    request_credentials,
+)
 from tests.support.bands import create_band, create_track
 from tests.support.booking_requests import build_local_time
 from tests.support.bookings import create_application, create_slot
 from tests.support.checkins import post_check_in
 from tests.support.clients import create_user_client
-from tests.support.database import save_row
 from tests.support.gigs import create_gig, create_started_gig
 from tests.support.media_files import build_photo, build_wav
-from tests.support.moderation import create_block, post_report
+from tests.support.moderation import create_block, create_suspended_user, post_report
 from tests.support.negotiations import create_negotiation
 from tests.support.venues import PDF_CONTENT, create_claim, create_venue, create_verified_venue
 
 CLAIM_ID = UUID("5d0c7a52-3f0e-4b8a-9c41-7e2b6f1d8a90")
 # No public row holds any of these, so a response that contains one has disclosed it.
 PRIVATE_VALUES = {
+    "band_user_id": "b1f0c3de-6a54-4c0b-8d27-3e9a5f7c1d42",
+    "venue_user_id": "7e4d92ab-0c31-4f68-b5a9-d2c68e1f3a07",
     "band_email": "private.band@example.com",
     "venue_email": "private.venue@example.com",
     "birth_date": "1971-03-29",
@@ -56,8 +60,13 @@ class Scene:
 async def create_scene(app, session):
     birth_date = date.fromisoformat(PRIVATE_VALUES["birth_date"])
     band_owner, venue_owner = [
-        await create_user(session, email=PRIVATE_VALUES[name], birth_date=birth_date)
-        for name in ("band_email", "venue_email")
+        await create_user(
+            session,
+            id=UUID(PRIVATE_VALUES[f"{party}_user_id"]),
+            email=PRIVATE_VALUES[f"{party}_email"],
+            birth_date=birth_date,
+        )
+        for party in ("band", "venue")
     ]
     users = {
         "band_owner": band_owner,
@@ -78,7 +87,7 @@ async def create_scene(app, session):
         "track_id": (await create_track(session, band)).id,
         "start_time": build_local_time(days_ahead=40),
         "deadline": build_local_time(days_ahead=30),
-        **await _create_sign_up_code(app, fan_client),
+        **await _create_sign_in_codes(app, session, fan_client),
         **await _create_claims(session, venue_owner),
         **await _create_slots(session, venue, band, second_band),
         **await _create_negotiation(app, session, venue, band),
@@ -110,10 +119,16 @@ async def _create_complete_band(session, owner):
     )
 
 
-async def _create_sign_up_code(app, client):
-    await client.post("/auth/code", json={"email": "new.user@example.com"})
-    [email] = app.state.mailer.sent_emails
-    return {"sign_up_email": email.recipient, "sign_up_code": email.subject.split()[0]}
+async def _create_sign_in_codes(app, session, client):
+    suspended_user = await create_suspended_user(session)
+    values = {}
+    for name, email in {
+        "sign_up": "new.user@example.com",
+        "suspended": suspended_user.email,
+    }.items():
+        credentials = await request_credentials(client, app.state.mailer, email)
+        values |= {f"{name}_email": email, f"{name}_code": credentials["code"]}
+    return values
 
 
 async def _create_claims(session, claimant):
@@ -176,6 +191,5 @@ async def _create_moderation_rows(session, fan_client, fan):
         reported_band = await create_band(session, await create_user(session))
         report = (await post_report(fan_client, "band", reported_band.id)).json()
         block = await create_block(session, fan.id, reported_band)
-        suspended_user = await create_user(session, state=UserState.SUSPENDED)
-        await save_row(session, Suspension(user_id=suspended_user.id, reason=ReportReason.SPAM))
+        suspended_user = await create_suspended_user(session)
     return {"report_id": report["id"], "block_id": block.id, "user_id": suspended_user.id}

@@ -1,3 +1,4 @@
+import re
 from datetime import date
 from uuid import uuid4
 
@@ -29,3 +30,15 @@ async def create_token(session, user):
 
 async def create_auth_headers(session, user):
     return {"Authorization": f"Bearer {await create_token(session, user)}"}
+
+
+async def request_credentials(client, mailer, email):
+    """Request a sign-in code, and return it with `email` as a request body."""
+    (await client.post("/auth/code", json={"email": email})).raise_for_status()
+    return {"email": email, "code": re.search(r"\d{6}", mailer.sent_emails[-1].text).group()}
+
+
+async def sign_up(client, mailer, email):
+    profile = {"displayName": "Noor Vale", "birthDate": "1995-04-12"}
+    credentials = await request_credentials(client, mailer, email)
+    return await client.post("/auth/verify", json=credentials | profile)

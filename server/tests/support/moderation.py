@@ -1,5 +1,7 @@
-from earshot.accounts.models import Block, ProfileType
+from earshot.accounts.models import Block, ProfileType, UserState
 from earshot.bands.models import Band
+from earshot.moderation.models import ReportReason, Suspension
+from tests.support.accounts import create_user
 from tests.support.database import save_row
 
 
@@ -14,6 +16,12 @@ async def create_block(session, blocker_id, profile):
         label=profile.name,
     )
     return await save_row(session, block)
+
+
+async def create_suspended_user(session):
+    user = await create_user(session, state=UserState.SUSPENDED)
+    await save_row(session, Suspension(user_id=user.id, reason=ReportReason.SPAM))
+    return user
 
 
 async def post_block(client, target_type, target):

@@ -30,7 +30,7 @@ export default [
   {
     icon: ShieldCheck,
     title: "Moderation",
-    text: "Moderators see venue claims and reported content, including a reported message, with its author's name and email. A claim's proof is deleted 30 days after the decision.",
+    text: "Moderators see venue claims and reported content, including a reported message, with its author's name and email. A claim's proof is deleted 30 days after the decision. If you delete a suspended account, we keep its email until the suspension is lifted.",
   },
   {
     icon: Server,

@@ -4,8 +4,8 @@ import { colors } from "../../constants/theme";
 import { useExportAccountMutation } from "../../hooks/useAccount";
 import DetailRow from "../ui/DetailRow";
 
-export default function ExportDataRow() {
-  const { mutate: exportAccount, isPending } = useExportAccountMutation();
+export default function ExportDataRow({ credentials }) {
+  const { mutate: exportAccount, isPending } = useExportAccountMutation(credentials);
   return (
     <DetailRow
       icon={Download}

@@ -11,20 +11,24 @@ import ResendCodeButton from "./ResendCodeButton";
 import StepIntro from "./StepIntro";
 import VerificationCodeInput, { CODE_LENGTH } from "./VerificationCodeInput";
 
-export default function CodeStep({ email, onSignedIn, onProfileRequired, onChangeEmail }) {
+// After these refusals the code is still valid, and the named step uses it.
+const NEXT_STEP_BY_ERROR_CODE = { profile_required: "profile", account_suspended: "suspended" };
+
+export default function CodeStep({ email, onSignedIn, onNextStep, onChangeEmail }) {
   const verifyCode = useVerifyCodeMutation();
   const form = useApiForm({
     defaultValues: { code: "" },
     async onSubmit({ code }) {
       try {
         await verifyCode.mutateAsync({ email, code });
-        return { isNewUser: false };
+        return { nextStep: null };
       } catch (error) {
-        if (error.code !== "profile_required") throw error;
-        return { isNewUser: true, code };
+        const nextStep = NEXT_STEP_BY_ERROR_CODE[error.code];
+        if (!nextStep) throw error;
+        return { nextStep, code };
       }
     },
-    onSuccess: ({ isNewUser, code }) => (isNewUser ? onProfileRequired(code) : onSignedIn()),
+    onSuccess: ({ nextStep, code }) => (nextStep ? onNextStep(nextStep, code) : onSignedIn()),
   });
   const { field, fieldState } = useController({
     control: form.control,

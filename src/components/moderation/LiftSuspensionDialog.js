@@ -8,7 +8,11 @@ export default function LiftSuspensionDialog({ user, onClose }) {
     <MutationDialog
       icon={UserCheck}
       title="Lift this suspension?"
-      message={`${user.displayName} can sign in again, but what was withdrawn stays withdrawn.`}
+      message={
+        user.state === "deleted"
+          ? `${user.email} can sign up for a new account.`
+          : `${user.displayName} can sign in again, but what was withdrawn stays withdrawn.`
+      }
       confirmLabel="Lift suspension"
       mutation={liftSuspension}
       variables={user.id}

@@ -3,6 +3,7 @@ import CodeStep from "../../components/auth/CodeStep";
 import EmailStep from "../../components/auth/EmailStep";
 import ProfileStep from "../../components/auth/ProfileStep";
 import RoleStep from "../../components/auth/RoleStep";
+import SuspendedStep from "../../components/auth/SuspendedStep";
 import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
 import { useAuthStore } from "../../stores/authStore";
@@ -47,8 +48,8 @@ export default function SignInScreen({ navigation, route }) {
         <CodeStep
           email={email}
           onSignedIn={() => navigation.goBack()}
-          onProfileRequired={(validCode) =>
-            setProgress({ step: "profile", email, code: validCode })
+          onNextStep={(nextStep, validCode) =>
+            setProgress({ step: nextStep, email, code: validCode })
           }
           onChangeEmail={showEmailStep}
         />
@@ -58,6 +59,13 @@ export default function SignInScreen({ navigation, route }) {
           email={email}
           code={code}
           onSignedUp={continueAfterProfile}
+          onRestart={showEmailStep}
+        />
+      )}
+      {step === "suspended" && (
+        <SuspendedStep
+          credentials={{ email, code }}
+          onDeleted={() => navigation.goBack()}
           onRestart={showEmailStep}
         />
       )}

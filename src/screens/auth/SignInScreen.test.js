@@ -6,10 +6,18 @@ import { setUpStubServer } from "../../../tests/support/servers";
 const server = setUpStubServer();
 
 async function submitEmail() {
-  await renderApp({ path: "profile" });
+  const adapters = await renderApp({ path: "profile" });
   await pressButton("Sign in");
   await fillField("Email", "noor@example.com");
   await pressButton("Email me a code");
+  return adapters;
+}
+
+async function signInWhileSuspended() {
+  server.setRefusal("POST /auth/verify", 403, { code: "account_suspended", message: "Suspended." });
+  const adapters = await submitEmail();
+  await fillField("6-digit code", "042917");
+  return adapters;
 }
 
 test.each([
@@ -55,4 +63,23 @@ test("a request to an unreachable server can be retried", async () => {
   await pressButton("Email me a code");
 
   expect(await screen.findByText("Check your email")).toBeOnTheScreen();
+});
+
+test("a suspended account can export its data", async () => {
+  const { sharing } = await signInWhileSuspended();
+
+  await pressButton(/^Export my data/);
+
+  await waitFor(() => expect(sharing.shareJson).toHaveBeenCalled());
+  expect(server.getRequests("POST /suspended-account/export")[0].body.code).toBe("042917");
+});
+
+test("a suspended account can be deleted with its code", async () => {
+  await signInWhileSuspended();
+  await pressButton(/^Delete my account/);
+
+  await pressButton("Delete for good");
+
+  expect(await screen.findByText("Your account has been deleted")).toBeOnTheScreen();
+  expect(server.getRequests("POST /suspended-account/delete")[0].body.code).toBe("042917");
 });

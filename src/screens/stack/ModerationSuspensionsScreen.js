@@ -44,14 +44,11 @@ export default function ModerationSuspensionsScreen() {
 }
 
 function SuspensionCard({ suspension: { user, reason, createdAt }, onLift }) {
+  const name = user.state === "deleted" ? "Deleted account" : user.displayName;
   return (
     <Card>
-      <DetailRow icon={UserX} tone="danger" title={user.displayName} subtitle={user.email}>
-        <TextButton
-          label="Lift"
-          aria-label={`Lift the suspension of ${user.displayName}`}
-          onPress={onLift}
-        />
+      <DetailRow icon={UserX} tone="danger" title={name} subtitle={user.email}>
+        <TextButton label="Lift" aria-label={`Lift the suspension of ${name}`} onPress={onLift} />
       </DetailRow>
       <Row wraps>
         <StatusPill label={getReportReasonName(reason)} tone="warning" />

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 import structlog
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.deactivation import deactivate_user
@@ -28,11 +28,17 @@ async def suspend_user(session: AsyncSession, user_id: UUID, reason: ReportReaso
 
 
 async def lift_suspension(session: AsyncSession, user_id: UUID, moderator_id: UUID) -> None:
+    """Restore the account, or erase the email of one that its owner has since deleted."""
     users = await lock_rows(session, User, [user_id])
-    if not users or users[0].state != UserState.SUSPENDED:
+    suspension = await session.get(Suspension, user_id)
+    if suspension is None:
         raise NotFoundError("suspension")
-    users[0].state = UserState.ACTIVE
-    await session.execute(delete(Suspension).where(Suspension.user_id == user_id))
+    [user] = users
+    if user.state == UserState.DELETED:
+        user.email = None
+    else:
+        user.state = UserState.ACTIVE
+    await session.delete(suspension)
     logger.info("suspension_lifted", user_id=str(user_id), moderator_id=str(moderator_id))
 
 
