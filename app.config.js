@@ -1,10 +1,11 @@
 const { version } = require("./package.json");
 
 const BRAND_COLOR = "#047857";
+const HTTPS_URL_PATTERN = /^https:\/\/[^\s/]\S*$/;
 
 function validateBuildEnvironment(environment) {
   const { EAS_BUILD_PROFILE: profile, EAS_BUILD_PLATFORM: platform } = environment;
-  if (profile !== "development" && !environment.EXPO_PUBLIC_API_URL?.startsWith("https://")) {
+  if (profile !== "development" && !HTTPS_URL_PATTERN.test(environment.EXPO_PUBLIC_API_URL)) {
     throw new Error(`A ${profile} build requires EXPO_PUBLIC_API_URL to be an https:// address.`);
   }
   // Without a key, the Google Maps SDK crashes the app on its first screen.
@@ -35,9 +36,13 @@ module.exports = function createAppConfig() {
         monochromeImage: "./assets/adaptive-icon.png",
         backgroundColor: BRAND_COLOR,
       },
-      // Libraries and the project template declare these. The app needs neither.
+      // A backup would copy cached messages and fees to Google's servers.
+      allowBackup: false,
+      // Libraries and the project template declare these. The app needs none of them.
       blockedPermissions: [
+        "android.permission.ACCESS_WIFI_STATE",
         "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.RECEIVE_BOOT_COMPLETED",
         "android.permission.SYSTEM_ALERT_WINDOW",
       ],
     },

@@ -2,6 +2,18 @@ const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
 
+// Node and Chromium have these, so no test would catch their use.
+const BUILT_INS_MISSING_FROM_HERMES = [
+  "toSorted",
+  "groupBy",
+  "fromAsync",
+  "PluralRules",
+  "RelativeTimeFormat",
+  "ListFormat",
+  "DisplayNames",
+  "Segmenter",
+];
+
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", "server/", "src/lib/apiTypes.d.ts"] },
   expoConfig,
@@ -17,6 +29,13 @@ module.exports = defineConfig([
     ignores: ["**/*.test.js"],
     rules: {
       "import/no-cycle": ["error", { ignoreExternal: true }],
+      "no-restricted-properties": [
+        "error",
+        ...BUILT_INS_MISSING_FROM_HERMES.map((property) => ({
+          property,
+          message: "Hermes lacks it.",
+        })),
+      ],
       "no-restricted-imports": [
         "error",
         {

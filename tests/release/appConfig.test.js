@@ -1,5 +1,19 @@
 import { execFileSync } from "node:child_process";
+import { existsSync, readFileSync } from "node:fs";
 import createAppConfig from "../../app.config";
+import easConfig from "../../eas.json";
+import { dependencies } from "../../package.json";
+
+/** Gradle merges each library's manifest into the app's, which introspection does not. */
+function listLibraryPermissions() {
+  return Object.keys(dependencies)
+    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter((manifestPath) => existsSync(manifestPath))
+    .map((manifestPath) => readFileSync(manifestPath, "utf8"))
+    .flatMap((xml) => xml.match(/(?<=<uses-permission\s+android:name=")[^"]+/g) ?? []);
+}
+
+const getAndroidName = (element) => element.$["android:name"];
 
 describe("the introspected native configuration", () => {
   let infoPlist;
@@ -26,18 +40,29 @@ describe("the introspected native configuration", () => {
     ]);
   });
 
+  test("no iOS purpose string is a library's default", () => {
+    expect(JSON.stringify(infoPlist)).not.toContain("Allow $(PRODUCT_NAME)");
+  });
+
   test("Android declares only the permissions in use", () => {
-    const permissions = androidManifest["uses-permission"]
-      .filter(({ $ }) => $["tools:node"] !== "remove")
-      .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
+    const elements = androidManifest["uses-permission"];
+    const blockedNames = elements
+      .filter(({ $ }) => $["tools:node"] === "remove")
+      .map(getAndroidName);
+    const permissions = [...new Set([...elements.map(getAndroidName), ...listLibraryPermissions()])]
+      .filter((name) => !blockedNames.includes(name))
+      .map((name) => name.replace("android.permission.", ""));
 
     expect(permissions.sort()).toEqual([
       "ACCESS_COARSE_LOCATION",
       "ACCESS_FINE_LOCATION",
+      "ACCESS_NETWORK_STATE",
+      "CAMERA",
       "FOREGROUND_SERVICE",
       "FOREGROUND_SERVICE_MEDIA_PLAYBACK",
       "INTERNET",
       "MODIFY_AUDIO_SETTINGS",
+      "POST_NOTIFICATIONS",
       "READ_CALENDAR",
       "VIBRATE",
       "WRITE_CALENDAR",
@@ -50,9 +75,38 @@ describe("the introspected native configuration", () => {
     expect(infoPlist.UIBackgroundModes).toEqual(["audio"]);
   });
 
+  test("Android plays audio in the background", () => {
+    expect(androidManifest.application[0].service).toMatchObject([
+      { $: { "android:foregroundServiceType": "mediaPlayback" } },
+    ]);
+  });
+
+  test("Android opens earshot:// links", () => {
+    const [activity] = androidManifest.application[0].activity;
+    const linkPatterns = activity["intent-filter"].flatMap(({ data = [] }) => data);
+
+    expect(linkPatterns).toContainEqual({ $: { "android:scheme": "earshot" } });
+  });
+
+  test("Android keeps the app's storage out of backups", () => {
+    expect(androidManifest.application[0].$["android:allowBackup"]).toBe("false");
+  });
+
   test("iOS opens earshot:// links", () => {
     expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain("earshot");
   });
+});
+
+test("the icon, the adaptive icon and the splash image exist", () => {
+  const { icon, android, plugins } = createAppConfig();
+  const splashImage = Object.fromEntries(plugins)["expo-splash-screen"].image;
+  const imagePaths = [icon, android.adaptiveIcon.foregroundImage, splashImage];
+
+  expect(imagePaths.filter((imagePath) => !existsSync(imagePath))).toStrictEqual([]);
+});
+
+test("EAS has development, preview and production profiles", () => {
+  expect(Object.keys(easConfig.build)).toEqual(["development", "preview", "production"]);
 });
 
 describe("an EAS build", () => {
@@ -72,6 +126,8 @@ describe("an EAS build", () => {
   test.each([
     ["production", undefined],
     ["production", "http://api.example.com"],
+    ["production", "https://"],
+    ["production", "https://api.example.com "],
     ["preview", "http://api.example.com"],
   ])("for %s refuses the API address %s", (profile, apiUrl) => {
     setEnvironment({ EAS_BUILD_PROFILE: profile, EXPO_PUBLIC_API_URL: apiUrl });
