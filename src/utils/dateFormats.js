@@ -1,9 +1,9 @@
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { convertToPhoneTime, joinLocalDateTime, splitLocalDateTime } from "./localDates";
-import { deviceLocale } from "./locale";
+import { deviceLocale, getHourCycle } from "./locale";
 
 const FORMAT_OPTIONS = {
-  time: { hour: "numeric", minute: "2-digit" },
+  time: { hour: "numeric", minute: "2-digit", hourCycle: getHourCycle() },
   day: { day: "numeric" },
   month: { month: "short" },
   weekday: { weekday: "short" },

@@ -23,7 +23,7 @@ export function formatFee(amount, currency) {
 /** `90 m`, `2.1 km` or `41 km` */
 export function formatDistance(distanceKm) {
   const roundedMeters = Math.round(distanceKm * 100) * 10;
-  if (roundedMeters < 1000) return `${roundedMeters} m`;
+  if (roundedMeters < 1000) return `${formatNumber(roundedMeters)} m`;
   return `${formatNumber(distanceKm, { maximumFractionDigits: distanceKm < 10 ? 1 : 0 })} km`;
 }
 
@@ -34,7 +34,7 @@ export function formatCount(count, singular, plural = `${singular}s`) {
 
 /** `312`, `1.2k` or `48k` */
 export function formatCompactCount(count) {
-  if (count < 1000) return String(count);
+  if (count < 1000) return formatNumber(count);
   const thousands = count < 10_000 ? Math.floor(count / 100) / 10 : Math.floor(count / 1000);
   return `${formatNumber(thousands)}k`;
 }

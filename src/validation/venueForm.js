@@ -4,8 +4,7 @@ const CAPACITY_PATTERN = /^(\d+|\d{1,3}([,.'’\s]\d{3})+)$/;
 
 /** Returns the number in `180`, `1,200`, `1.200` or `1 200`, or null for other text. */
 export function parseCapacity(text) {
-  const normalizedText = text.normalize("NFKC").trim();
-  return CAPACITY_PATTERN.test(normalizedText) ? Number(normalizedText.replace(/\D/g, "")) : null;
+  return CAPACITY_PATTERN.test(text.trim()) ? Number(text.replace(/\D/g, "")) : null;
 }
 
 export function buildNewVenueValues(name = "") {

@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, View } from "react-native";
 import { radii } from "../../constants/theme";
+import normalizeDigits from "../../utils/normalizeDigits";
 import InputBox from "../form/InputBox";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
@@ -10,7 +11,7 @@ export const CODE_LENGTH = 6;
 export default function VerificationCodeInput({ value, hasError, onChange }) {
   function handleChangeText(text) {
     // maxLength would truncate a pasted `042 917` before its space is removed.
-    const code = text.replace(/\D/g, "").slice(0, CODE_LENGTH);
+    const code = normalizeDigits(text).replace(/\D/g, "").slice(0, CODE_LENGTH);
     if (code !== value) onChange(code);
   }
 

@@ -17,6 +17,7 @@ jest.mock(
 
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-US", regionCode: "US", currencyCode: "USD" }],
+  getCalendars: () => [{ uses24hourClock: false }],
 }));
 
 jest.mock("expo-linking", () => ({
