@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { DeviceEventEmitter, Modal, Platform } from "react-native";
 
 /** Waits for an enabled control with the role and accessible name, and presses it. */
 export async function pressControl(role, name) {
@@ -18,4 +19,12 @@ export async function fillField(label, text) {
 export async function pickDate(label, value) {
   await pressButton(label);
   await fillField("Picker value", value);
+}
+
+/** Presses Android's back button, or on iOS the header's. An open modal receives it instead. */
+export async function pressBack() {
+  const modal = screen.UNSAFE_queryByType(Modal);
+  if (modal) fireEvent(modal, "requestClose");
+  else if (Platform.OS === "android") act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+  else await pressButton("Back");
 }

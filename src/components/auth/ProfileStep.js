@@ -3,6 +3,7 @@ import { useVerifyCodeMutation } from "../../hooks/useAccount";
 import useApiForm from "../../hooks/useApiForm";
 import { getPhoneDate } from "../../utils/localDates";
 import DateField from "../form/DateField";
+import DiscardGuard from "../form/DiscardGuard";
 import FormBody from "../form/FormBody";
 import TextField from "../form/TextField";
 import TextButton from "../ui/TextButton";
@@ -40,6 +41,7 @@ export default function ProfileStep({ email, code, onSignedUp, onRestart }) {
       {verifyCode.error?.code === "invalid_code" && (
         <TextButton label="Ask for a new code" onPress={onRestart} />
       )}
+      <DiscardGuard form={form} />
     </FormBody>
   );
 }

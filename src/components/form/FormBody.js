@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes } from "../../constants/theme";
 import ScreenFooter from "../ui/ScreenFooter";
@@ -11,6 +12,7 @@ import SubmitButton from "./SubmitButton";
 /** Scrolling fields, with the submit button in a footer that stays above the keyboard. */
 export default function FormBody({ form, submitLabel, children }) {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef(null);
   const fieldsRef = useRef(null);
@@ -18,7 +20,7 @@ export default function FormBody({ form, submitLabel, children }) {
   function scrollToField(fieldView) {
     Keyboard.dismiss();
     fieldView.measureLayout(fieldsRef.current, (x, y) =>
-      scrollViewRef.current.scrollTo({ y: y - sizes.gutter }),
+      scrollViewRef.current.scrollTo({ y: y - sizes.gutter, animated: !isMotionReduced }),
     );
   }
   return (

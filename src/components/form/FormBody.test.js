@@ -26,5 +26,8 @@ test("submitting scrolls to an invalid field that has no text input", async () =
   await pressButton("Save");
 
   await screen.findByText("Choose a style.");
-  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: fieldY - sizes.gutter });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({
+    y: fieldY - sizes.gutter,
+    animated: true,
+  });
 });

@@ -1,8 +1,6 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useState } from "react";
 import Screen from "../ui/Screen";
 import ScreenHeader from "../ui/ScreenHeader";
-import DiscardDialog from "./DiscardDialog";
+import DiscardGuard from "./DiscardGuard";
 import FormBody from "./FormBody";
 
 /** A stack screen for a `useApiForm` form. It confirms before discarding unsaved input. */
@@ -14,15 +12,6 @@ export default function FormScreen({
   submitLabel,
   children,
 }) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(form.hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
-
-  function discardChanges() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  }
-
   return (
     <Screen>
       <ScreenHeader title={title} subtitle={subtitle}>
@@ -31,9 +20,7 @@ export default function FormScreen({
       <FormBody form={form} submitLabel={submitLabel}>
         {children}
       </FormBody>
-      {blockedAction && (
-        <DiscardDialog onConfirm={discardChanges} onCancel={() => setBlockedAction(null)} />
-      )}
+      <DiscardGuard form={form} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { sizes } from "../../constants/theme";
 import { useUserId } from "../../stores/authStore";
 import { useUnsentMessages } from "../../stores/outboxStore";
@@ -17,6 +18,7 @@ export default function Timeline({ application, query, onDialogRequest }) {
   const { id, agreement, latestProposal } = application;
   const userId = useUserId();
   const unsentMessages = useUnsentMessages(id);
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
   const isNearEnd = useRef(true);
   const [isProposalVisible, setIsProposalVisible] = useState(true);
@@ -71,7 +73,10 @@ export default function Timeline({ application, query, onDialogRequest }) {
             />
           ) : null
         }
-        maintainVisibleContentPosition={ANCHORED_TO_BOTTOM}
+        maintainVisibleContentPosition={{
+          ...ANCHORED_TO_BOTTOM,
+          animateAutoScrollToBottom: !isMotionReduced,
+        }}
         keyboardDismissMode={Platform.select({ ios: "interactive", android: "on-drag" })}
         keyboardShouldPersistTaps="handled"
         viewabilityConfig={VIEWABILITY_CONFIG}

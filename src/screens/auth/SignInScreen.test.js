@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { fillField, pressButton } from "../../../tests/support/interactions";
+import { fillField, pressBack, pressButton } from "../../../tests/support/interactions";
 import { renderApp } from "../../../tests/support/renderApp";
 import { setUpStubServer } from "../../../tests/support/servers";
 
@@ -23,6 +23,7 @@ async function signInWhileSuspended() {
 test.each([
   ["autofilled", "042917"],
   ["pasted", "042 917\n"],
+  ["typed on an Arabic keypad", "٠٤٢٩١٧"],
 ])("a code that is %s is sent in one request", async (source, text) => {
   await submitEmail();
 
@@ -39,6 +40,26 @@ test("a refused code shows the server's reason", async () => {
   await fillField("6-digit code", "111111");
 
   expect(await screen.findByText("Locked out.")).toBeOnTheScreen();
+});
+
+test("back from the code returns to the typed email", async () => {
+  await submitEmail();
+  await screen.findByText("Check your email");
+
+  await pressBack();
+
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("noor@example.com");
+});
+
+test("back from a typed profile asks first", async () => {
+  server.setRefusal("POST /auth/verify", 422, { code: "profile_required", message: "New user." });
+  await submitEmail();
+  await fillField("6-digit code", "042917");
+  await fillField("Your name", "Noor");
+
+  await pressBack();
+
+  expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
 });
 
 test("an invalid email shows the field's message and keeps the text", async () => {

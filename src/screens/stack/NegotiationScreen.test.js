@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildAgreement, buildProposal } from "../../../tests/support/agreementFixtures";
 import { fakeSocketServer } from "../../../tests/support/fakeSocket";
-import { fillField, pickDate, pressButton } from "../../../tests/support/interactions";
+import { fillField, pickDate, pressBack, pressButton } from "../../../tests/support/interactions";
 import { hapticsModule } from "../../../tests/support/native/haptics";
 import { renderApp, restartApp } from "../../../tests/support/renderApp";
 import { setUpStubServer } from "../../../tests/support/servers";
@@ -71,6 +71,31 @@ test("a counter-proposal sends the typed fee and the venue's wall-clock time", a
   expect(server.getRequests("POST /proposals")).toMatchObject([
     { body: { fee: "275.50", dateLocal: "2030-06-01T21:00:00", cancelNoticeDays: 7 } },
   ]);
+});
+
+test("digits from an Arabic keypad are sent as numbers", async () => {
+  await openThread();
+  await pressButton("Counter");
+  await fillField("Fee", "٢٧٥٫٥٠");
+  await fillField("Cancellation notice", "١٤");
+
+  await pressButton("Send proposal");
+
+  await screen.findByText(/^Proposal sent/);
+  const [{ body }] = server.getRequests("POST /proposals");
+  expect(body).toMatchObject({ fee: "275.50", cancelNoticeDays: 14 });
+});
+
+test("back asks before closing an edited sheet, and back again closes only the question", async () => {
+  await openThread();
+  await pressButton("Counter");
+  await fillField("Fee", "275");
+  await pressBack();
+  await screen.findByText("Discard your changes?");
+
+  await pressBack();
+
+  expect(await screen.findByLabelText("Fee")).toHaveDisplayValue("275");
 });
 
 test("a signature gives haptic feedback", async () => {

@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { pressButton } from "../../../tests/support/interactions";
+import { pressBack, pressButton } from "../../../tests/support/interactions";
 import { PERMISSION_RESPONSES } from "../../../tests/support/native/expoModules";
 import { imagePickerModule, setPickedFile } from "../../../tests/support/native/filePickers";
 import { renderApp } from "../../../tests/support/renderApp";
@@ -24,10 +24,14 @@ function openClaim(claimStatus, allowedActions) {
   return renderApp({ token: server.token, path: `venues/${VENUE_ID}/claim` });
 }
 
-async function submitProof() {
+async function chooseProof() {
   setPickedFile(SAMPLE_PDF);
   await pressButton("Choose a document");
   await screen.findByText(SAMPLE_PDF.name);
+}
+
+async function submitProof() {
+  await chooseProof();
   await pressButton("Send claim");
 }
 
@@ -47,6 +51,26 @@ test("denied camera access says how to allow it", async () => {
   await pressButton("Take photo");
 
   expect(await screen.findByText(/Allow camera access/)).toBeOnTheScreen();
+});
+
+describe("back from an edited form", () => {
+  beforeEach(async () => {
+    await openClaim("unclaimed", ["claim"]);
+    await chooseProof();
+    await pressBack();
+  });
+
+  test("keeps the input after Keep editing", async () => {
+    await pressButton("Keep editing");
+
+    expect(screen.getByText(SAMPLE_PDF.name)).toBeOnTheScreen();
+  });
+
+  test("leaves after Discard", async () => {
+    await pressButton("Discard");
+
+    expect(await screen.findByRole("tab", { name: "Map" })).toBeOnTheScreen();
+  });
 });
 
 test("a refused upload keeps the chosen file", async () => {

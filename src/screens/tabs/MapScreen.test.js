@@ -3,7 +3,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import createFakeLocation, { DOWNTOWN_AUSTIN } from "../../../dev/fakes/createFakeLocation";
-import { fillField, pressButton, pressControl } from "../../../tests/support/interactions";
+import {
+  fillField,
+  pressBack,
+  pressButton,
+  pressControl,
+} from "../../../tests/support/interactions";
+import { describeOnPlatform } from "../../../tests/support/platforms";
 import { renderApp, restartApp } from "../../../tests/support/renderApp";
 import { setUpStubServer } from "../../../tests/support/servers";
 import queryClient from "../../lib/queryClient";
@@ -189,6 +195,29 @@ test("a chosen area is offered again as a recent area", async () => {
   await pressButton(/^Area: Leeds, England/);
 
   expect(await screen.findByRole("heading", { name: "Recent" })).toBeOnTheScreen();
+});
+
+describeOnPlatform("android", () => {
+  test("the back button closes the gig card", async () => {
+    await renderApp();
+    await pressButton(ROCK_PIN);
+    await screen.findByText("Amber Keys");
+
+    await pressBack();
+
+    expect(screen.queryByText("Amber Keys")).not.toBeOnTheScreen();
+  });
+});
+
+test("a launch shows the cached gigs before the server answers or a fix arrives", async () => {
+  const getCurrentPosition = () => new Promise(() => {});
+  await storeSearchResults();
+  deferSearchResponse();
+
+  await restartApp({ adapters: { location: { ...createFakeLocation(), getCurrentPosition } } });
+
+  expect(await screen.findByLabelText(ROCK_PIN)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Near me" })).toBeBusy();
 });
 
 describe("a cold start with the server down", () => {
