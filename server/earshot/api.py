@@ -23,7 +23,9 @@ from earshot.riders.router import router as riders_router
 from earshot.styles.router import router as styles_router
 from earshot.venues.router import router as venues_router
 
+# FastAPI tries the routes in order, so gig search, the most frequent request, is first.
 ROUTERS = (
+    gigs_router,
     health_router,
     accounts_router,
     styles_router,
@@ -32,7 +34,6 @@ ROUTERS = (
     riders_router,
     media_router,
     venues_router,
-    gigs_router,
     plans_router,
     checkins_router,
     follows_router,

@@ -23,6 +23,8 @@ from earshot.realtime.dispatcher import EventDispatcher
 from earshot.settings import Settings, load_settings
 
 LIFESPAN_TIMEOUT_SECONDS = 5
+# More objects than most requests hold. The default of 700 starts several collections in each.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 def create_app(
@@ -60,9 +62,7 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     ]
     with suppress(TimeoutError):
         await asyncio.wait_for(dispatcher.first_listen_event.wait(), LIFESPAN_TIMEOUT_SECONDS)
-    gc.collect()
-    # Otherwise each full collection scans every imported object, and pauses for about 100 ms.
-    gc.freeze()
+    _configure_garbage_collector()
     try:
         yield
     finally:
@@ -70,3 +70,10 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
             task.cancel()
         await asyncio.wait(tasks, timeout=LIFESPAN_TIMEOUT_SECONDS)
         await database.engine.dispose()
+
+
+def _configure_garbage_collector() -> None:
+    gc.collect()
+    # Otherwise each full collection scans every imported object, and pauses for about 100 ms.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)

@@ -41,6 +41,7 @@ class Database:
         )
         event.listen(self.engine.sync_engine, "checkout", _ping_connection)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     async def open_connection(self) -> asyncpg.Connection:
         """Open an unpooled connection. asyncpg parses the URL, so `sslmode` works as in libpq."""
@@ -117,10 +118,10 @@ async def _provide_session(connection: HTTPConnection) -> AsyncIterator[AsyncSes
 DatabaseSession = Annotated[AsyncSession, Depends(_provide_session, scope="function")]
 
 
-async def _provide_autocommit_session(session: DatabaseSession) -> AsyncSession:
-    await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
-    return session
+async def _provide_autocommit_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    async with AsyncSession(connection.app.state.database.autocommit_engine) as session:
+        yield session
 
 
 # Saves the round trips of BEGIN and COMMIT. Only for routes that need no user and write nothing.
-AutocommitSession = Annotated[AsyncSession, Depends(_provide_autocommit_session)]
+AutocommitSession = Annotated[AsyncSession, Depends(_provide_autocommit_session, scope="function")]

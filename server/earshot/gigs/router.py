@@ -18,7 +18,6 @@ from earshot.gigs.schemas import (
 )
 
 router = APIRouter(tags=["gigs"])
-router.include_router(listings_router)
 
 
 @router.get("/gigs")
@@ -30,7 +29,7 @@ async def search_gigs(
 
 @router.get("/gigs/nearest-town")
 async def get_nearest_gig_town(
-    filters: Annotated[GigFilters, Query()], session: DatabaseSession
+    filters: Annotated[GigFilters, Query()], session: AutocommitSession
 ) -> NearestGigTown:
     return NearestGigTown(town=await search.find_nearest_gig_town(session, filters))
 
@@ -52,3 +51,7 @@ async def list_venue_gigs(
     venue_id: UUID, page: PageQuery, session: DatabaseSession
 ) -> Page[GigSummary]:
     return await queries.list_upcoming_gigs(session, Gig.venue_id == venue_id, page)
+
+
+# Last, because FastAPI tries the routes in order.
+router.include_router(listings_router)
