@@ -27,12 +27,15 @@ class GigState(StrEnum):
 class Gig(Base):
     __tablename__ = "gigs"
     __table_args__ = (
+        # search_area.py explains this index.
         Index(
             "ix_gigs_search",
-            "lat",
-            "lng",
+            text("floor(lat)"),
             "starts_at",
-            postgresql_include=["style", "id"],
+            "id",
+            "lng",
+            "lat",
+            postgresql_include=["style"],
             postgresql_where=text("state = 'scheduled'"),
         ),
         Index(None, "starts_at", postgresql_where=text("state = 'scheduled'")),

@@ -1,6 +1,7 @@
 """Searches scheduled gigs by area, time and style."""
 
 import json
+from dataclasses import asdict
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -11,7 +12,7 @@ from earshot.core.geography import WORLD_RADIUS_KM, Point
 from earshot.core.pagination import encode_cursor
 from earshot.gigs.schemas import GigFilters, GigSearch, GigSearchPage
 from earshot.gigs.search_statements import (
-    SELECT_NEAREST_GIG_POINT,
+    SELECT_NEAREST_GIG_IN_BOX,
     SELECT_PAGE_WITH_COUNTS,
     build_filter_parameters,
     build_page_parameters,
@@ -39,11 +40,13 @@ async def find_nearest_gig_town(session: AsyncSession, filters: GigFilters) -> P
     window = await resolve_time_window(session, filters)
     for radius_km in NEAREST_GIG_RADII_KM:
         parameters = build_filter_parameters(filters, window, radius_km)
-        gig_point = (await session.execute(SELECT_NEAREST_GIG_POINT, parameters)).one_or_none()
-        if gig_point:
-            town = await find_nearest_place(session, Point(*gig_point))
+        gig = (await session.execute(SELECT_NEAREST_GIG_IN_BOX, parameters)).one_or_none()
+        # A gig in a corner of the box can be further away than one outside the box.
+        if gig and gig.distance_km <= radius_km:
+            gig_point = Point(gig.lat, gig.lng)
+            town = await find_nearest_place(session, gig_point)
             # A remote gig can be further from its nearest town than a search widens.
-            return PlaceResponse.model_validate(town).model_copy(update=gig_point._asdict())
+            return PlaceResponse.model_validate(town).model_copy(update=asdict(gig_point))
     return None
 
 

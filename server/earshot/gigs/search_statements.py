@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    Label,
     Select,
     Subquery,
     Text,
@@ -18,35 +19,24 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from earshot.core.geography import (
-    ORIGIN_PARAMETERS,
-    Point,
-    build_circle_parameters,
-    build_distance_condition,
-    build_distance_expression,
-)
+from earshot.core.geography import ORIGIN_PARAMETERS, Point, build_distance_expression
 from earshot.core.pagination import decode_cursor
-from earshot.gigs.models import IS_GIG_SCHEDULED, Gig
+from earshot.gigs.models import Gig
 from earshot.gigs.queries import select_gig_summaries
 from earshot.gigs.schemas import GigFilters, GigSearch
+from earshot.gigs.search_area import (
+    GIG_STRIP,
+    IS_IN_BOX_AND_WINDOW,
+    IS_IN_CIRCLE,
+    IS_IN_STRIPS,
+    SEARCHED_STRIPS,
+    build_area_parameters,
+)
 from earshot.gigs.time_windows import TimeWindow
 from earshot.styles.models import StyleId
 
 # An exclusion, because the usual search has every style and an empty array costs nothing.
-EXCLUDED_STYLES = all_(bindparam("excluded_styles", type_=ARRAY(Text)))
-AREA_AND_TIME_CONDITIONS = (
-    IS_GIG_SCHEDULED,
-    Gig.lat.between(bindparam("south"), bindparam("north")),
-    Gig.lng.between(bindparam("west"), bindparam("east")),
-    Gig.starts_at >= bindparam("starts_from"),
-    Gig.starts_at < bindparam("starts_before"),
-    build_distance_condition(Gig.lat, Gig.lng, ORIGIN_PARAMETERS, bindparam("radius_km")),
-)
-
-
-def build_area_parameters(origin: Point, window: TimeWindow, radius_km: float) -> dict[str, Any]:
-    """Return the bind parameters of AREA_AND_TIME_CONDITIONS."""
-    return {**build_circle_parameters(origin, radius_km), **window._asdict()}
+HAS_SELECTED_STYLE = Gig.style != all_(bindparam("excluded_styles", type_=ARRAY(Text)))
 
 
 def build_filter_parameters(
@@ -74,26 +64,49 @@ def build_page_parameters(
     }
 
 
-def build_page_subqueries() -> tuple[Subquery, Subquery]:
-    """Return the ids of the page, and `style_counts` as JSON text, from one index-only scan."""
-    matches = select(Gig.id, Gig.starts_at, Gig.style).where(*AREA_AND_TIME_CONDITIONS).cte()
-    sort_columns = (matches.c.starts_at, matches.c.id)
+def _build_page_ids() -> Subquery:
+    """Read one page from each strip in index order, and merge those pages."""
+    strips = func.unnest(SEARCHED_STRIPS).table_valued("strip").render_derived()
     cursor = tuple_(bindparam("cursor_starts_at"), bindparam("cursor_id"))
-    page_ids = (
-        select(matches.c.id)
-        .where(matches.c.style != EXCLUDED_STYLES, tuple_(*sort_columns) > cursor)
-        .order_by(*sort_columns)
+    strip_page = (
+        select(Gig.starts_at, Gig.id)
+        .where(strips.c.strip == GIG_STRIP, IS_IN_BOX_AND_WINDOW, IS_IN_CIRCLE)
+        .where(HAS_SELECTED_STYLE, tuple_(Gig.starts_at, Gig.id) > cursor)
+        .order_by(Gig.starts_at, Gig.id)
         .limit(bindparam("row_limit"))
+        .lateral()
     )
-    by_style = select(matches.c.style, func.count().label("gig_count")).group_by("style").subquery()
-    counts_json = func.json_object_agg(by_style.c.style, by_style.c.gig_count)
-    return page_ids.subquery(), select(cast(counts_json, Text).label("style_counts")).subquery()
+    return (
+        select(strip_page.c.id)
+        .join_from(strips, strip_page, true())
+        .order_by(strip_page.c.starts_at, strip_page.c.id)
+        .limit(bindparam("row_limit"))
+        .subquery()
+    )
+
+
+def _build_style_counts() -> Label[str]:
+    """Count every match by style, as JSON text."""
+    # PostgreSQL groups these rows by sorting them, which is fastest in the "C" collation.
+    style = Gig.style.collate("C").label("style")
+    counts = (
+        select(style, func.count().label("gig_count"))
+        .where(IS_IN_STRIPS, IS_IN_BOX_AND_WINDOW, IS_IN_CIRCLE)
+        .group_by(style)
+        .subquery()
+    )
+    counts_json = func.json_object_agg(counts.c.style, counts.c.gig_count)
+    return select(cast(counts_json, Text)).label("style_counts")
+
+
+PAGE_IDS = _build_page_ids()
+STYLE_COUNTS = _build_style_counts()
 
 
 def _build_page_statement() -> Select[*tuple[Any, ...]]:
     """Join only the rows of the page. An empty page is one row whose gig columns are null."""
-    page_ids, counts = build_page_subqueries()
-    page = select_gig_summaries().join(page_ids, page_ids.c.id == Gig.id).subquery()
+    counts = select(STYLE_COUNTS).subquery()
+    page = select_gig_summaries().join(PAGE_IDS, PAGE_IDS.c.id == Gig.id).subquery()
     return (
         select(page, counts)
         .select_from(counts.outerjoin(page, true()))
@@ -103,9 +116,10 @@ def _build_page_statement() -> Select[*tuple[Any, ...]]:
 
 SELECT_PAGE_WITH_COUNTS = _build_page_statement()
 
-SELECT_NEAREST_GIG_POINT = (
-    select(Gig.lat, Gig.lng)
-    .where(*AREA_AND_TIME_CONDITIONS, Gig.style != EXCLUDED_STYLES)
-    .order_by(build_distance_expression(Gig.lat, Gig.lng, ORIGIN_PARAMETERS))
+GIG_DISTANCE = build_distance_expression(Gig.lat, Gig.lng, ORIGIN_PARAMETERS).label("distance_km")
+SELECT_NEAREST_GIG_IN_BOX = (
+    select(Gig.lat, Gig.lng, GIG_DISTANCE)
+    .where(IS_IN_STRIPS, IS_IN_BOX_AND_WINDOW, HAS_SELECTED_STYLE)
+    .order_by(GIG_DISTANCE)
     .limit(1)
 )

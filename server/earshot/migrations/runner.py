@@ -15,14 +15,18 @@ MIGRATION_LOCK_ID = 7_201_001
 async def migrate_database(session: AsyncSession) -> None:
     # Serialize hosts that run `migrate` at the same time.
     await session.execute(select(func.pg_advisory_xact_lock(MIGRATION_LOCK_ID)))
-    connection = await session.connection()
-    await connection.run_sync(_upgrade_schema)
+    await upgrade_schema(session, "head")
     await load_styles(session)
     await load_badges(session)
     await load_bundled_places(session)
 
 
-def _upgrade_schema(connection: Connection) -> None:
+async def upgrade_schema(session: AsyncSession, revision: str) -> None:
+    connection = await session.connection()
+    await connection.run_sync(_run_alembic_upgrade, revision)
+
+
+def _run_alembic_upgrade(connection: Connection, revision: str) -> None:
     config = Config(attributes={"connection": connection})
     config.set_main_option("script_location", "earshot:migrations")
-    command.upgrade(config, "head")
+    command.upgrade(config, revision)

@@ -27,7 +27,12 @@ from earshot.core.clock import get_current_time
 from earshot.core.geography import Point
 from earshot.core.pagination import build_literal_limit
 from earshot.gigs.models import Gig
-from earshot.gigs.search_statements import AREA_AND_TIME_CONDITIONS, build_area_parameters
+from earshot.gigs.search_area import (
+    IS_IN_BOX_AND_WINDOW,
+    IS_IN_CIRCLE,
+    IS_IN_STRIPS,
+    build_area_parameters,
+)
 from earshot.gigs.time_windows import TimeWindow
 from earshot.radio.ranking import Candidate, ListenerProfile
 from earshot.styles.models import Style
@@ -65,7 +70,9 @@ def _select_candidates(*, has_origin: bool) -> Select[*tuple[Any, ...]]:
     if has_origin:
         samples.append(_select_nearby_sample())
         # A count, because PostgreSQL would answer EXISTS by reading every gig in the area.
-        gig_count = select(func.count()).where(Gig.band_id == Band.id, *AREA_AND_TIME_CONDITIONS)
+        gig_count = select(func.count()).where(
+            Gig.band_id == Band.id, IS_IN_BOX_AND_WINDOW, IS_IN_CIRCLE
+        )
         has_nearby_gig = gig_count.scalar_subquery() > 0
     sample = union(*samples).subquery()
     return (
@@ -105,7 +112,7 @@ def _select_nearby_sample() -> Select[UUID]:
     # The search index holds the gig id but not the band id, so bands are read after the LIMIT.
     gig_ids = (
         select(Gig.id)
-        .where(*AREA_AND_TIME_CONDITIONS)
+        .where(IS_IN_STRIPS, IS_IN_BOX_AND_WINDOW, IS_IN_CIRCLE)
         .order_by(func.random())
         .limit(build_literal_limit(NEARBY_GIG_SAMPLE_SIZE))
         .subquery()

@@ -99,6 +99,17 @@ async def test_pages_hold_every_gig_once_in_start_order(search_gigs, session, ba
     assert (pages[1]["totalCount"], pages[1]["nextCursor"]) == (6, None)
 
 
+async def test_page_is_ordered_across_degrees_of_latitude(search_gigs, session, band):
+    gigs = [
+        await create_gig(session, band, lat=lat, starts_at=get_current_time() + timedelta(days=day))
+        for day, lat in enumerate([30.1, 29.9, 31.1, 29.9, 29.9, 29.9, 30.1], start=1)
+    ]
+
+    page = await search_gigs(radius=100, limit=3)
+
+    assert [gig["id"] for gig in page["items"]] == [str(gig.id) for gig in gigs[:3]]
+
+
 @pytest.mark.parametrize(
     ("name", "value"),
     [
@@ -122,6 +133,13 @@ async def test_nearest_town_is_that_of_the_nearest_gig(client, session, band):
     await create_gig(session, band, **DALLAS)
 
     assert (await get_nearest_town(client))["name"] == "Dallas"
+
+
+async def test_nearest_town_ignores_the_corners_of_the_bounding_box(client, session, band):
+    await create_gig(session, band, lat=AUSTIN.lat + 1.7, lng=AUSTIN.lng + 2)
+    [nearest_gig] = await create_gigs(session, band, 1, distance_km=210)
+
+    assert (await get_nearest_town(client))["lat"] == nearest_gig.lat
 
 
 async def test_nearest_town_respects_the_filters(client, session, band):
