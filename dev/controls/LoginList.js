@@ -12,6 +12,7 @@ import { requestSignInCode } from "../../src/services/accountApi";
 import logins from "../demo/logins.json";
 import { getLatestCode, resetRateLimits } from "./developmentApi";
 
+const BIRTH_DATE = "1990-01-01";
 const ROLE_ICONS = { audience: Ticket, band: Guitar, venue: Store, moderator: ShieldCheck };
 
 /** Signs in through the real flow: it requests a code, reads the email and verifies the code. */
@@ -19,10 +20,12 @@ export default function LoginList({ onSignIn }) {
   const { data: currentUser } = useCurrentUserQuery();
   const verification = useVerifyCodeMutation();
   const signIn = useMutation({
-    async mutationFn(email) {
+    async mutationFn({ email, displayName }) {
       await resetRateLimits(email);
       await requestSignInCode(email);
-      await verification.mutateAsync(await getLatestCode(email));
+      const { code } = await getLatestCode(email);
+      // The server reads the name and date of birth only if the account does not exist.
+      await verification.mutateAsync({ email, code, displayName, birthDate: BIRTH_DATE });
     },
     onSuccess: onSignIn,
     meta: { invalidates: [] },
@@ -36,9 +39,9 @@ export default function LoginList({ onSignIn }) {
       title={displayName}
       subtitle={summary}
       disabled={signIn.isPending}
-      onPress={() => signIn.mutate(email)}
+      onPress={() => signIn.mutate({ email, displayName })}
     >
-      {signIn.isPending && signIn.variables === email && (
+      {signIn.isPending && signIn.variables.email === email && (
         <ActivityIndicator color={colors.primary} />
       )}
       {currentUser?.email === email && <StatusPill tone="success" label="Signed in" />}

@@ -1,4 +1,4 @@
-// `npm run dev` and `npm run dev:phone`. `--reset` first drops the demo database.
+// `npm run dev` and `npm run dev:phone`. `--reset` and `--empty` go to `dev.prepare`.
 const { parseArgs } = require("node:util");
 const logins = require("../demo/logins.json");
 const { runPhoneBundler, runPreviewBundler, waitForBundler } = require("./bundler");
@@ -11,7 +11,11 @@ const {
 const { runProcess, runScript, waitForResponse } = require("./processes");
 const { PYTHON_PATH, SERVER_DIRECTORY } = require("./serverPaths");
 
-const OPTIONS = { phone: { type: "boolean" }, reset: { type: "boolean" } };
+const OPTIONS = {
+  phone: { type: "boolean" },
+  reset: { type: "boolean" },
+  empty: { type: "boolean" },
+};
 
 function runServerModule(moduleName, moduleArguments) {
   return runProcess(PYTHON_PATH, ["-m", moduleName, ...moduleArguments], {
@@ -42,11 +46,14 @@ The DEV tab on the app's right edge signs in, shows emailed codes and moves the 
 }
 
 async function startDevelopment() {
-  const { phone: isPhone, reset: shouldReset } = parseArgs({ options: OPTIONS }).values;
+  const { phone: isPhone, ...prepareOptions } = parseArgs({ options: OPTIONS }).values;
   requireAppPackages();
   requireServerPackages();
   const addresses = await selectAddresses(isPhone);
-  await runServerModule("dev.prepare", shouldReset ? ["--reset"] : []);
+  await runServerModule(
+    "dev.prepare",
+    Object.keys(prepareOptions).map((name) => `--${name}`),
+  );
 
   const firstExit = Promise.race([
     runServerModule("dev.main", [isPhone ? addresses.host : "127.0.0.1", addresses.apiPort]),

@@ -24,7 +24,7 @@ URL_EXAMPLE = "postgresql://USER:PASSWORD@HOST:5432/earshot_dev"
 cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 
 
-async def prepare_database(*, should_reset: bool = False) -> None:
+async def prepare_database(*, should_reset: bool = False, should_seed: bool = True) -> None:
     """Exit with one line that says what to do when the database cannot be used."""
     url = _parse_database_url()
     await _ensure_database(url)
@@ -33,7 +33,7 @@ async def prepare_database(*, should_reset: bool = False) -> None:
         if should_reset:
             await _recreate_database(database, url)
         async with database.begin_transaction() as session:
-            await prepare_demo(session)
+            await prepare_demo(session, should_seed=should_seed)
     except UnmarkedDatabaseError:
         raise SystemExit(
             f"The database {url.database} has users that the demo did not create, so it was left "
@@ -97,9 +97,9 @@ def _quote_database_name(url: URL) -> str:
 
 
 @cli.command()
-def prepare_development(reset: bool = False) -> None:
-    """With --reset, discard the demo database and everything that was entered in it."""
-    asyncio.run(prepare_database(should_reset=reset))
+def prepare_development(reset: bool = False, empty: bool = False) -> None:
+    """Both options discard the database and all that was entered. --empty also omits the demo."""
+    asyncio.run(prepare_database(should_reset=reset or empty, should_seed=not empty))
     file_storage = FileStorage(build_development_settings().upload_directory)
     write_missing_audio_files(file_storage)
     write_missing_proof_files(file_storage)

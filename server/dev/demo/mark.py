@@ -47,6 +47,10 @@ async def has_table(session: AsyncSession, table: Table) -> bool:
     return await session.scalar(select(func.to_regclass(table.fullname).is_not(None)))
 
 
+async def has_seeded_rows(session: AsyncSession) -> bool:
+    return await session.scalar(select(exists().select_from(seeded_rows_table)))
+
+
 async def mark_database(session: AsyncSession) -> None:
     """Create the mark, and record the existing rows of the dated tables as seeded."""
     await session.flush()

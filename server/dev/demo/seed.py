@@ -8,7 +8,13 @@ from dev.demo.bookings import seed_bookings
 from dev.demo.claims import seed_claims
 from dev.demo.gigs import seed_gigs
 from dev.demo.live_gig import ensure_live_gig
-from dev.demo.mark import has_table, mark_database, mark_table, refuse_unmarked_database
+from dev.demo.mark import (
+    has_seeded_rows,
+    has_table,
+    mark_database,
+    mark_table,
+    refuse_unmarked_database,
+)
 from dev.demo.profiles import seed_profiles
 from dev.demo.redating import redate_demo
 from dev.demo.reports import seed_reports
@@ -19,20 +25,24 @@ from earshot.migrations.runner import migrate_database
 from earshot.notifications.models import EmailDelivery, Notification
 
 
-async def prepare_demo(session: AsyncSession) -> None:
-    """Migrate and seed in the caller's transaction, so that an interrupted run leaves nothing."""
+async def prepare_demo(session: AsyncSession, *, should_seed: bool = True) -> None:
+    """Migrate and seed in the caller's transaction, so that an interrupted run leaves nothing.
+
+    A new database with `should_seed=False` gets only the mark, so later runs do not seed it either.
+    """
     await refuse_unmarked_database(session)
     await migrate_database(session)
-    if await has_table(session, mark_table):
-        await redate_demo(session)
-    else:
-        print("Creating the demo scene...")
-        await _seed_demo(session)
+    if not await has_table(session, mark_table):
+        if should_seed:
+            await _seed_demo(session)
         await mark_database(session)
-    await ensure_live_gig(session)
+    if await has_seeded_rows(session):
+        await redate_demo(session)
+        await ensure_live_gig(session)
 
 
 async def _seed_demo(session: AsyncSession) -> None:
+    print("Creating the demo scene...")
     scene = await seed_profiles(session)
     seed_claims(session, scene)
     seed_tracks(session)

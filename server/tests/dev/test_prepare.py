@@ -3,6 +3,7 @@ import socket
 import pytest
 from sqlalchemy import select
 
+from dev.demo.seed import prepare_demo
 from dev.prepare import prepare_database
 from earshot.accounts.models import User
 from tests.support.accounts import create_user
@@ -19,6 +20,14 @@ async def test_prepare_refuses_database_with_users_and_no_mark(
         await prepare_database(should_reset=should_reset)
 
     assert (await session.scalars(select(User.id))).all() == [user.id]
+
+
+async def test_later_run_adds_no_demo_to_a_database_that_started_empty(session):
+    await prepare_demo(session, should_seed=False)
+
+    await prepare_demo(session)
+
+    assert (await session.scalars(select(User.id))).all() == []
 
 
 @pytest.mark.parametrize(
