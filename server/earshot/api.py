@@ -18,7 +18,6 @@ from earshot.places.router import router as places_router
 from earshot.plans.router import router as plans_router
 from earshot.privacy.router import router as privacy_router
 from earshot.radio.router import router as radio_router
-from earshot.realtime.router import serve_socket
 from earshot.riders.router import router as riders_router
 from earshot.styles.router import router as styles_router
 from earshot.venues.router import router as venues_router
@@ -59,6 +58,4 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
-    # A plain route, because a nested router and dependencies add memory to every idle socket.
-    app.router.add_websocket_route("/ws", serve_socket)
     return app

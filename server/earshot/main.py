@@ -20,6 +20,7 @@ from earshot.jobs.runner import JobRunner
 from earshot.notifications.push import PushService, SocketPushService, install_push_service
 from earshot.realtime.clients import ClientRegistry
 from earshot.realtime.dispatcher import EventDispatcher
+from earshot.realtime.middleware import SocketMiddleware
 from earshot.settings import Settings, load_settings
 
 LIFESPAN_TIMEOUT_SECONDS = 5
@@ -47,6 +48,7 @@ def create_app(
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(SocketMiddleware)
     return app
 
 
