@@ -1,24 +1,28 @@
 const { execFileSync } = require("node:child_process");
 const { readFileSync } = require("node:fs");
 const path = require("node:path");
+const { devDependencies } = require("../../package.json");
 const logins = require("../demo/logins.json");
 
 const PLATFORMS = ["ios", "android"];
 const OUTPUT_DIRECTORY = "dist";
 const MAX_BYTECODE_BYTES = 7_000_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|tests)\/|^\/?src\/.*\.test\.js$/;
-const BROWSER_PACKAGE_PATTERN = /node_modules\/(react-dom|react-native-web)\//;
 
 function readJson(filePath) {
   return JSON.parse(readFileSync(filePath, "utf8"));
 }
 
+/** The browser preview's packages are among the development dependencies. */
+function isDevelopmentSource(source) {
+  return (
+    DEVELOPMENT_SOURCE_PATTERN.test(source) ||
+    Object.keys(devDependencies).some((name) => source.includes(`node_modules/${name}/`))
+  );
+}
+
 function listProblems(bytecode, sources) {
-  const problems = sources
-    .filter(
-      (source) => DEVELOPMENT_SOURCE_PATTERN.test(source) || BROWSER_PACKAGE_PATTERN.test(source),
-    )
-    .map((source) => `contains source=${source}`);
+  const problems = sources.filter(isDevelopmentSource).map((source) => `contains source=${source}`);
   for (const { email } of logins) {
     if (bytecode.includes(email)) problems.push(`contains the test login email=${email}`);
   }
