@@ -43,8 +43,9 @@ export default function DeviceMapView({
 }) {
   const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
   const isMotionReduced = useReducedMotion();
-  const [isReady, setIsReady] = useState(false);
+  const [readyCount, setReadyCount] = useState(0);
   const mapRef = useRef(null);
+  const isMovePending = useRef(true);
   const moveEndTimeoutId = useRef(null);
   const markerPressTimeMs = useRef(0);
   const moveCount = useRef(0);
@@ -55,7 +56,6 @@ export default function DeviceMapView({
   }
 
   async function finishMove() {
-    if (!isReady) return;
     clearTimeout(moveEndTimeoutId.current);
     const moveNumber = moveCount.current;
     // The measurement is rejected if the native view has been removed.
@@ -69,12 +69,24 @@ export default function DeviceMapView({
     mapRef.current.animateToRegion(convertToRegion(camera, size), durationMs);
   });
   useEffect(() => {
-    if (!isReady) return;
+    if (readyCount === 0) return;
+    isMovePending.current = true;
     moveToCamera();
     // Apple Maps sends no completion event for a move that it does not animate.
     moveEndTimeoutId.current = setTimeout(() => handleMoveTimeout(), MOVE_END_TIMEOUT_MS);
     return () => clearTimeout(moveEndTimeoutId.current);
-  }, [camera, isReady]);
+  }, [camera, readyCount]);
+
+  // Android recreates the map each time its screen returns, and loses a move that is under way.
+  function handleMapReady() {
+    if (isMovePending.current) setReadyCount((count) => count + 1);
+  }
+
+  function handleRegionChangeComplete() {
+    if (readyCount === 0) return;
+    isMovePending.current = false;
+    finishMove();
+  }
 
   function handleMarkerPress(marker) {
     markerPressTimeMs.current = Date.now();
@@ -101,9 +113,9 @@ export default function DeviceMapView({
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setIsReady(true)}
+        onMapReady={handleMapReady}
         onRegionChangeStart={startMove}
-        onRegionChangeComplete={finishMove}
+        onRegionChangeComplete={handleRegionChangeComplete}
         onPress={handleMapPress}
       >
         {Boolean(mapboxToken) && (

@@ -79,6 +79,28 @@ test("the camera moves only once the map is ready", () => {
   });
 });
 
+describe("when Android recreates the map", () => {
+  beforeEach(() => {
+    renderReadyMap();
+    dispatchCommand.mockClear();
+  });
+
+  test("an unfinished move is repeated", () => {
+    sendMapEvent("mapReady");
+
+    expect(dispatchCommand).toHaveBeenCalledTimes(1);
+  });
+
+  test("a finished move is not, because that would undo the user's pan", async () => {
+    sendMapEvent("regionChangeComplete");
+    await flushPromises();
+
+    sendMapEvent("mapReady");
+
+    expect(dispatchCommand).not.toHaveBeenCalled();
+  });
+});
+
 describe("the end of a move", () => {
   const expectedCamera = {
     lat: expect.closeTo(SETTLED_CAMERA.lat),
