@@ -139,7 +139,7 @@ function handleAudioStatus({ error, didJustFinish, playing, isLoaded, isBufferin
   } else if (playing && currentTime > 0) {
     setState({ status: "playing", positionSec: currentTime, consecutiveFailureCount: 0 });
   } else if (!playing && status === "playing" && isLoaded && !isBuffering) {
-    // The lock screen, a call or unplugged headphones paused the native player.
+    // The system paused the native player, as it does for the lock screen or a call.
     setState({ status: "paused" });
   }
 }

@@ -1,3 +1,5 @@
+import { isAfter } from "date-fns/isAfter";
+import { isBefore } from "date-fns/isBefore";
 import { formatLocal } from "./dateFormats";
 import { calculateDistanceKm } from "./geography";
 import { formatDistance } from "./numberFormats";
@@ -114,8 +116,8 @@ export function getCheckInStatus({
   if (gig.state === "cancelled") return CANCELLED_STATUS;
   if (isCheckedIn) return CHECKED_IN_STATUS;
   if (!gig.checkIn) return isOffline ? OFFLINE_STATUS : NOT_LOADED_STATUS;
-  if (nowMs < Date.parse(gig.checkIn.opensAt)) return describeTooEarly(gig.checkIn);
-  if (nowMs > Date.parse(gig.checkIn.closesAt)) return CLOSED_STATUS;
+  if (isBefore(nowMs, gig.checkIn.opensAt)) return describeTooEarly(gig.checkIn);
+  if (isAfter(nowMs, gig.checkIn.closesAt)) return CLOSED_STATUS;
   if (isOffline) return OFFLINE_STATUS;
   if (!isPermissionGranted) return NO_PERMISSION_STATUS;
   return position ? getPositionStatus(gig, position) : NO_POSITION_STATUS;
