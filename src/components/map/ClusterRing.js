@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Circle, Svg } from "react-native-svg";
 import { colors, stylePalettes } from "../../constants/theme";
@@ -19,7 +20,7 @@ function buildArcs({ gigs, styleShares }) {
 }
 
 /** The number of gigs in a cluster, inside a ring that is divided by style. */
-export default function ClusterRing({ pin }) {
+export default memo(function ClusterRing({ pin }) {
   const gigCount = pin.gigs.length;
   return (
     <View collapsable={false} style={styles.frame}>
@@ -44,7 +45,7 @@ export default function ClusterRing({ pin }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { ...CLUSTER_SIZE, alignItems: "center", justifyContent: "center" },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { getMusicStyle } from "../../constants/musicStyles";
 import { colors } from "../../constants/theme";
@@ -45,7 +46,7 @@ export function buildPinMarker(pin, { isSelected = false, onPress }) {
   };
 }
 
-function GigPin({ pin, size }) {
+const GigPin = memo(function GigPin({ pin, size }) {
   const { icon, palette } = getMusicStyle(pin.styleShares[0].styleId);
   return (
     <View collapsable={false} style={[styles.frame, getFrameSize(size)]}>
@@ -53,7 +54,7 @@ function GigPin({ pin, size }) {
       {pin.gigs.length > 1 && <CountBadge count={pin.gigs.length} style={styles.badge} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { alignItems: "center", justifyContent: "flex-end" },
