@@ -12,8 +12,8 @@ function runExpo(entryName, { appPort, apiUrl }, expoArguments, env) {
 }
 
 /** Serves the browser preview. Headless mode omits Expo's menu and its phone tooling. */
-function runPreviewBundler(addresses) {
-  return runExpo("preview", addresses, ["--web", "--localhost"], {
+function runPreviewBundler(addresses, expoArguments = []) {
+  return runExpo("preview", addresses, ["--web", "--localhost", ...expoArguments], {
     EXPO_UNSTABLE_HEADLESS: "1",
     BROWSER: "none",
   });
