@@ -50,7 +50,7 @@ const GEAR_IDS_BY_ICON = [
   [SlidersVertical, ["mixing_desk", "dj_mixer", "lighting_desk"]],
   [Speaker, ["guitar_cab", "bass_cab"]],
   [Spotlight, ["spotlight", "moving_head"]],
-  [Turntable, ["dj_player"]],
+  [Turntable, ["dj_player", "turntable"]],
   [UserCog, ["sound_engineer", "lighting_operator"]],
 ];
 

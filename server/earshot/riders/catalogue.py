@@ -10,27 +10,37 @@ from earshot.riders.categories import GearCategory
 from earshot.riders.phrases import build_phrase_key, split_words
 
 MAX_ALIAS_WORDS = 6
+MAX_DESCRIPTION_WORDS = 16
 
 # Leading words that do not change what an item is. Any other word prevents a match, so "pool
 # table" is not an equipment table. The patterns apply to the output of split_words.
 MANUFACTURER = (
-    r"(?:akg|allen and heath|ampeg|ashdown|behringer|bose|chauvet|dw|ev|fender|gretsch|hartke|jbl"
-    r"|korg|ludwig|mackie|mapex|markbass|marshall|midas?|orange|pearl|peavey|pioneer|presonus?"
-    r"|qsc|radial|rcf|roland|sennheiser|shure|sonor|soundcraft|steinway|tama|vox|yamaha)"
+    r"(?:akg|allen and heath|ampeg|ashdown|audix|behringer|bose|chauvet|dw|ev|fender|gretsch"
+    r"|hartke|jbl|korg|ludwig|mackie|mapex|markbass|marshall|midas?|nord|orange|pearl|peavey"
+    r"|pioneer|presonus?|qsc|radial|rcf|roland|sennheiser|shure|sonor|soundcraft|steinway|tama"
+    r"|technics?|turbosound|vox|yamaha)"
 )
 QUALITY = (
-    r"(?:an?|the|our|house|full|small|large|big|good|new|basic|standard|professional"
+    r"(?:an?|the|our|(?:in )?house|full|small|large|big|good|new|basic|standard|professional"
+    r"|experienced|assorted|various?|several|some|(?:plenty|lot|selection) of"
     r"|powered|active|passive|stereo|mono|digital|analog|analogue|valve|tube|wired|led)"
 )
-MODEL_NUMBER = r"(?:(?!no )[a-z]{1,2} )?[a-z]*\d\w*"
-MEASUREMENT_UNIT = r"(?:channel|ch|piece|inch|way|gang|string|key|watt|w|kw)"
+MODEL_NUMBER = r"(?:(?!(?:no|pa|di) )[a-z]{1,2} )?[a-z]*\d\w*"
+MEASUREMENT_UNIT = r"(?:channel|ch|piece|pc|inch|way|gang|string|key|watt|w|kw)"
 # After a word without digits, "w" abbreviates "with": "PA w/ subs".
 MEASUREMENT = rf"(?![a-z]+ w )\w+ {MEASUREMENT_UNIT}"
 DESCRIPTOR = re.compile(rf"(?:{MEASUREMENT}|{MANUFACTURER}|{QUALITY}|{MODEL_NUMBER}) ")
 # "Ampeg SVT" or "Pearl Export". It is accepted only before an alias of several words.
 PRODUCT_NAME = re.compile(rf"{MANUFACTURER} (?:(?!(?:no|for|without) )\w+ ){{1,3}}")
-NAME_WITH_NOTE = re.compile(r"(?P<name>.+?)(?:\(|:|\s[-–—]\s)(?P<note>.+)")
-UNAVAILABLE_NOTE = re.compile(r"\W*(?:no\W*$|(?:none|n/a|not|unavailable|broken)\b)", re.IGNORECASE)
+# Trailing words that do not change what an item is: "X32 Compact", "CDJ 2000 NXS2".
+VARIANT = re.compile(rf"(?:{MEASUREMENT}|{MODEL_NUMBER}|compact|producer|nexus?) ")
+NAME_WITH_NOTE = re.compile(
+    r"(?P<name>.+?)(?:\(|:|\s[-–—]\s|\s(?:with|w/|on)\s(?!.*\bnot\b))(?P<note>.+)", re.IGNORECASE
+)
+UNAVAILABLE_NOTE = re.compile(
+    r"\W*(?:(?:no|byo|bring your own)\W*$|(?:none|n/a|not|unavailable|broken)\b)",
+    re.IGNORECASE,
+)
 
 
 @dataclass(frozen=True)
@@ -71,7 +81,7 @@ def find_gear_by_alias(phrase: str) -> GearItem | None:
 
 
 def find_gear_item(text: str) -> GearItem | None:
-    """Return the item that `text` names, allowing leading descriptors and a trailing note."""
+    """Return the item that `text` names, allowing descriptors and a trailing note."""
     if item := _find_described_gear(text):
         return item
     parts = NAME_WITH_NOTE.fullmatch(text)
@@ -83,13 +93,31 @@ def find_gear_item(text: str) -> GearItem | None:
 
 
 def _find_described_gear(text: str) -> GearItem | None:
-    """Return the item of the longest alias that ends `text`, if only descriptors precede it."""
+    """Return the item of the longest alias in `text` that has only descriptors around it."""
     words = split_words(text)
-    for index in range(len(words))[-MAX_ALIAS_WORDS:]:
-        alias_words = words[index:]
-        if item := _index_gear_by_phrase().get("".join(alias_words)):
-            prefix = "".join(f"{word} " for word in words[:index])
-            has_only_descriptors = DESCRIPTOR.sub("", prefix) == ""
-            is_product = len(alias_words) > 1 and PRODUCT_NAME.fullmatch(prefix)
-            return item if has_only_descriptors or is_product else None
+    if len(words) > MAX_DESCRIPTION_WORDS:
+        return None
+    for alias_length in range(MAX_ALIAS_WORDS, 0, -1):
+        for start in range(len(words) - alias_length + 1):
+            end = start + alias_length
+            item = _index_gear_by_phrase().get("".join(words[start:end]))
+            if (
+                item
+                and _is_descriptive_prefix(words[:start], alias_length)
+                and _is_descriptive_suffix(words[end:], item)
+            ):
+                return item
     return None
+
+
+def _is_descriptive_prefix(words: list[str], alias_length: int) -> bool:
+    prefix = "".join(f"{word} " for word in words)
+    is_product_name = alias_length > 1 and PRODUCT_NAME.fullmatch(prefix) is not None
+    return is_product_name or DESCRIPTOR.sub("", prefix) == ""
+
+
+def _is_descriptive_suffix(words: list[str], item: GearItem) -> bool:
+    """The noun of the item's name may follow a model, as in "SM57 microphone"."""
+    noun = split_words(item.name.partition("(")[0])[-1]
+    suffix = "".join(f"{word} " for word in words if word != noun)
+    return VARIANT.sub("", suffix) == ""

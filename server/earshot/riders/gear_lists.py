@@ -22,13 +22,21 @@ SECTION_HEADING = re.compile(
     r"\s*:\s*(?P<entry>.+)",
     re.IGNORECASE,
 )
-CONJUNCTION = re.compile(r"\s(?:and|with|w/|plus|[&+/])\s", re.IGNORECASE)
+CONJUNCTION = re.compile(
+    r"(?:\s(?:and|with|plus|[&+/])\s|\sw/|(?<=\w\w)/)(?![^()]*\))", re.IGNORECASE
+)
+NEGATION = re.compile(r"\b(?:no|not|own|unavailable)\b", re.IGNORECASE)
+# Each pattern ends where a list omits a repeated word: "mics and stands", "guitar and bass amps".
+OMITTED_WORDS = {
+    "mic": r"\b(?:mic|microphone|sm-?5[78])s?(?:,| and| with| [&+])(?= stands?\b)",
+    "amp": r"\b(?:guitar|bass)(?= (?:and|[&+]) (?:guitar|bass) amp)",
+}
 
 
 def split_gear_list(text: str) -> Iterator[str]:
     """Yield the entries of `text` as typed, without bullets, numbering or section headings."""
     for line in text.splitlines():
-        for segment in ENTRY_SEPARATOR.split(str(normalize_line(line))):
+        for segment in ENTRY_SEPARATOR.split(_insert_omitted_words(str(normalize_line(line)))):
             entry = LIST_MARKER.sub("", segment.strip())
             if len(entry) > MAX_LINE_LENGTH:
                 raise ValueError(f"Use {MAX_LINE_LENGTH} characters or fewer for each gear item.")
@@ -36,14 +44,24 @@ def split_gear_list(text: str) -> Iterator[str]:
                 yield from _split_catalogue_items(entry)
 
 
+def _insert_omitted_words(line: str) -> str:
+    for word, pattern in OMITTED_WORDS.items():
+        line = re.sub(pattern, rf"\g<0> {word}", line, flags=re.IGNORECASE)
+    return line
+
+
 def _split_catalogue_items(entry: str) -> list[str]:
-    """Split "Backline: drums and bass amp", but only if each part is in the catalogue."""
+    """Split "Backline: drums and bass amp", but not a name such as "guitar amp and cab"."""
     heading = SECTION_HEADING.fullmatch(entry)
     content = heading["entry"] if heading else entry
-    for parts in ([content], CONJUNCTION.split(content)):
-        if all(parse_gear_text(part).gear_id for part in parts):
-            return parts
-    return [entry]
+    parts = [part.strip() for part in CONJUNCTION.split(content)]
+    gear_ids = [parse_gear_text(part).gear_id for part in parts]
+    if all(gear_ids):
+        return parts
+    if parse_gear_text(content).gear_id:
+        return [content]
+    # A negation can apply to every part: "drums and bass amp not provided".
+    return parts if gear_ids[0] and all(parts) and not NEGATION.search(content) else [entry]
 
 
 def normalize_gear_entries(texts: list[str]) -> list[str]:

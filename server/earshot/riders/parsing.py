@@ -4,7 +4,13 @@ import re
 from dataclasses import dataclass
 from functools import lru_cache
 
-from earshot.riders.catalogue import MEASUREMENT_UNIT, GearItem, find_gear_by_alias, find_gear_item
+from earshot.riders.catalogue import (
+    MANUFACTURER,
+    MEASUREMENT_UNIT,
+    GearItem,
+    find_gear_by_alias,
+    find_gear_item,
+)
 from earshot.riders.phrases import build_phrase_key
 
 COUNT_WORDS = {
@@ -27,7 +33,7 @@ SPEAKER_SIZE = r"\s*[x×]\s*1[0258]\W*(?:$|cab|combo|guitar|bass)"
 COUNT_PATTERNS = [
     re.compile(pattern, re.IGNORECASE | re.ASCII)
     for pattern in (
-        rf"{COUNT}(?!{SPEAKER_SIZE})\s*(?:x\s|[×*]|pcs?\b\.?)\s*(?P<name>.+)",
+        rf"{COUNT}(?!{SPEAKER_SIZE})\s*(?:x\s|[×*]|pcs\b\.?)\s*(?P<name>.+)",
         rf"{COUNT}(?!{SPEAKER_SIZE})\s+(?!{MEASUREMENT_UNIT}\b)(?P<name>\S.*)",
         rf"{COUNT}x(?P<name>[a-z].+)",
         rf"(?P<count>{'|'.join(COUNT_WORDS)})\s+(?!{MEASUREMENT_UNIT}\b)(?P<name>\S.*)",
@@ -37,8 +43,14 @@ COUNT_PATTERNS = [
         rf"(?P<name>.+?)\s+{COUNT}\s*(?:[x×]|pcs?\.?)",
     )
 ]
-# Applies to catalogue items only. In free text, the number is part of the name: "Rhodes Mark 2".
-BARE_TRAILING_COUNT = re.compile(rf"(?P<name>.+?)\s+{COUNT}")
+# In free text or after a manufacturer, the number is a model: "Rhodes Mark 2", "Nord Stage 3".
+BARE_TRAILING_COUNT = re.compile(rf"(?!.*\b{MANUFACTURER}\b)(?P<name>.+?)\s+{COUNT}", re.IGNORECASE)
+# The words of a sentence around an item: "We provide up to 4 wedges", "Piano available".
+SENTENCE_WORDS = re.compile(
+    r"^(?:we (?:also |can )?(?:have|provide|supply|need) )?(?:at least |up to )?"
+    r"|(?: (?:is |are )?(?:available|provided|included|supplied))?(?: on (?:request|site))?\.?$",
+    re.IGNORECASE,
+)
 
 
 @dataclass(frozen=True)
@@ -55,6 +67,11 @@ class ParsedGear:
 @lru_cache(maxsize=20_000)
 def parse_gear_text(text: str) -> ParsedGear:
     text = " ".join(text.split())
+    gear = _parse_item_text(SENTENCE_WORDS.sub("", text))
+    return gear if gear.gear_id else _parse_item_text(text)
+
+
+def _parse_item_text(text: str) -> ParsedGear:
     # An alias can start or end with a number that is not a count: "4x12 cab", "Beta 58".
     if item := find_gear_by_alias(text):
         return _build_parsed_gear(text, None, item)

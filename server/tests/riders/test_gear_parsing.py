@@ -44,6 +44,8 @@ def test_every_name_and_alias_resolves_to_its_own_item(template, expected_count)
         "wedges 2x",
         "2 x QSC K12 powered wedges",
         '2 x 15" wedges',
+        "We provide up to 2 wedges.",
+        "2 wedges on 1 mix",
     ],
 )
 def test_count_is_read_in_each_notation(text):
@@ -63,6 +65,9 @@ def test_count_is_read_in_each_notation(text):
         ("Behringer X32", "mixing_desk"),
         ("Shure Beta 58", "vocal_mic"),
         ("Rhodes Mark 2", None),
+        ("Nord Stage 3", "keyboard"),
+        ("5pc drum kit", "drum_kit"),
+        ("Stage 16' x 12'", "raised_stage"),
     ],
 )
 def test_measurement_or_model_number_is_not_a_count(text, expected_id):
@@ -87,6 +92,12 @@ def test_measurement_or_model_number_is_not_a_count(text, expected_id):
         ("Drum kit (cymbals not included)", "drum_kit"),
         ("Piano (digital)", "keyboard"),
         ("Monitors - in-ear", "iem"),
+        ("PA (2x QSC K12 + sub)", "pa_system"),
+        ("Green room with bathroom", "dressing_room"),
+        ("In-house sound engineer available on request", "sound_engineer"),
+        ("Pioneer DJM 900 NXS2", "dj_mixer"),
+        ("Assorted mics", "vocal_mic"),
+        ("AKG D112 mic", "kick_mic"),
     ],
 )
 def test_spelling_variant_resolves(text, expected_id):
@@ -95,7 +106,17 @@ def test_spelling_variant_resolves(text, expected_id):
 
 @pytest.mark.parametrize(
     "text",
-    ["mic", "piano stool", "pool table", "phantom power", "no drum kit", "Drum kit (not provided)"],
+    [
+        "piano mic",
+        "piano stool",
+        "pool table",
+        "phantom power",
+        "no drum kit",
+        "Drum kit (not provided)",
+        "Drums not provided",
+        "Drums: bring your own",
+        "Drums with cymbals not included",
+    ],
 )
 def test_alias_inside_another_phrase_does_not_resolve(text):
     assert parse_gear_text(text).gear_id is None
