@@ -10,7 +10,7 @@ from earshot.accounts.models import Role
 from earshot.badges.schemas import AwardedBadge
 from earshot.core.clock import get_current_time
 from earshot.core.field_types import Name
-from earshot.core.schemas import ApiModel
+from earshot.core.schemas import ApiModel, RowModel
 from earshot.styles.models import StyleId
 from earshot.styles.schemas import UniqueStyleIds
 
@@ -65,7 +65,7 @@ class UserUpdate(ApiModel):
     roles: SelectableRoles | None = None
 
 
-class UserFields(ApiModel):
+class UserFields(RowModel):
     id: UUID
     email: str
     display_name: str

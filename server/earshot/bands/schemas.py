@@ -15,7 +15,7 @@ from earshot.core.field_types import (
     Name,
 )
 from earshot.core.public_profile import PublicProfileSummary
-from earshot.core.schemas import ApiModel
+from earshot.core.schemas import ApiModel, RowModel
 from earshot.riders.schemas import ItemCoverage, RiderItemFields, RiderItemList, RiderMatch
 from earshot.styles.models import StyleId
 from earshot.styles.schemas import UniqueStyleIds
@@ -69,7 +69,7 @@ class BandSummary(PublicProfileSummary):
     follower_count: int
 
 
-class TrackResponse(ApiModel):
+class TrackResponse(RowModel):
     id: UUID
     band_id: UUID
     title: str

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from earshot.core.file_storage import build_media_url
 from earshot.core.models import CreationTime, UuidPrimaryKey
-from earshot.core.schemas import ApiModel
+from earshot.core.schemas import RowModel
 
 
 class PublicProfileMixin:
@@ -30,7 +30,7 @@ class PublicProfileMixin:
         return build_media_url(self.photo_key) if self.photo_key else None
 
 
-class PublicProfileSummary(ApiModel):
+class PublicProfileSummary(RowModel):
     id: UUID
     name: str
     town: str

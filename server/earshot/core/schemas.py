@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from pydantic import BaseModel, ConfigDict, computed_field
+from pydantic import AliasGenerator, BaseModel, ConfigDict, computed_field
 from pydantic.alias_generators import to_camel
 
 from earshot.core.local_time import convert_to_local_time
@@ -20,7 +20,16 @@ class ApiModel(BaseModel):
     )
 
 
-class StartTimeModel(ApiModel):
+class RowModel(ApiModel):
+    """A response that is validated from a database row or an ORM entity.
+
+    It has no camelCase validation aliases, whose failed lookups would double the validation time.
+    """
+
+    model_config = ConfigDict(alias_generator=AliasGenerator(serialization_alias=to_camel))
+
+
+class StartTimeModel(RowModel):
     """A response with a start time, as both an instant and the venue's wall-clock time."""
 
     starts_at: datetime

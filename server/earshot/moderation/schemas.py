@@ -1,10 +1,10 @@
 from uuid import UUID
 
 from earshot.accounts.models import UserState
-from earshot.core.schemas import ApiModel
+from earshot.core.schemas import RowModel
 
 
-class ModeratedAccount(ApiModel):
+class ModeratedAccount(RowModel):
     """An account as only moderators see it."""
 
     id: UUID

@@ -1,11 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from earshot.core.schemas import ApiModel
+from earshot.core.schemas import ApiModel, RowModel
 from earshot.notifications.models import NotificationType
 
 
-class NotificationResponse(ApiModel):
+class NotificationResponse(RowModel):
     id: UUID
     type: NotificationType
     title: str

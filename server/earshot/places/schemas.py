@@ -4,11 +4,11 @@ from pydantic import computed_field
 
 from earshot.core.clock import get_current_time
 from earshot.core.local_time import convert_to_local_time
-from earshot.core.schemas import ApiModel
+from earshot.core.schemas import RowModel
 from earshot.places.regions import get_country_name
 
 
-class PlaceResponse(ApiModel):
+class PlaceResponse(RowModel):
     """A town, or a postcode with the name of its town."""
 
     name: str

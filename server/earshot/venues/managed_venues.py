@@ -75,7 +75,7 @@ async def _build_managed_venue(row: Row[*tuple[Any, ...]], user_id: UUID) -> Man
         VenueAction.PUBLISH_SLOT: claim_status == ClaimStatus.VERIFIED,
     }
     return ManagedVenue(
-        **dict(await build_venue_response(venue)),
+        **vars(await build_venue_response(venue)),
         claim=row.claim,
         claim_status=claim_status,
         allowed_actions=[action for action, is_allowed in permissions.items() if is_allowed],

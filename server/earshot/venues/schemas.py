@@ -8,7 +8,7 @@ from pydantic import Field
 
 from earshot.core.field_types import Currency, Latitude, Longitude, Name, TextLine, TimeZoneName
 from earshot.core.public_profile import PublicProfileSummary
-from earshot.core.schemas import ApiModel
+from earshot.core.schemas import ApiModel, RowModel
 from earshot.riders.gear_lists import GearEntries
 from earshot.riders.schemas import GearEntryResponse
 from earshot.venues.models import ClaimState
@@ -88,7 +88,7 @@ class ClaimForm(ApiModel):
     proof: UploadFile
 
 
-class ClaimResponse(ApiModel):
+class ClaimResponse(RowModel):
     id: UUID
     venue_id: UUID
     user_id: UUID

@@ -93,7 +93,7 @@ async def _fetch_results(
     )
     items = [
         VenueSearchResult(
-            **dict(VenueSummary.model_validate(row.Venue)), distance_km=row.distance_km
+            **vars(VenueSummary.model_validate(row.Venue)), distance_km=row.distance_km
         )
         for row in rows
     ]

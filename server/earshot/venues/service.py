@@ -122,7 +122,7 @@ async def update_venue(session: AsyncSession, venue: Venue, update: VenueUpdate)
 
 async def build_venue_response(venue: Venue) -> VenueResponse:
     return VenueResponse(
-        **dict(VenueSummary.model_validate(venue)),
+        **vars(VenueSummary.model_validate(venue)),
         capacity=venue.capacity,
         currency=venue.currency,
         gear=venue.gear,

@@ -13,7 +13,7 @@ from earshot.core.field_types import (
     RequiredLongText,
     StoredMoney,
 )
-from earshot.core.schemas import ApiModel
+from earshot.core.schemas import ApiModel, RowModel
 
 SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
 
@@ -35,7 +35,7 @@ class ReadPositionUpdate(ApiModel):
     sequence_number: SequenceNumber
 
 
-class MessageResponse(ApiModel):
+class MessageResponse(RowModel):
     id: UUID
     application_id: UUID
     sequence_number: int
@@ -69,7 +69,7 @@ class ProposalResponse(ProposalTerms):
     previous_terms: ProposalTerms | None
 
 
-class SignatureResponse(ApiModel):
+class SignatureResponse(RowModel):
     proposal_id: UUID
     proposal_version: int
     party: Party

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from earshot.accounts.models import ProfileType
-from earshot.core.schemas import ApiModel
+from earshot.core.schemas import ApiModel, RowModel
 
 
 class BlockTargetType(StrEnum):
@@ -18,7 +18,7 @@ class BlockTarget(ApiModel):
     target_id: UUID
 
 
-class BlockResponse(ApiModel):
+class BlockResponse(RowModel):
     id: UUID
     profile_type: ProfileType
     label: str

@@ -62,7 +62,7 @@ async def _group_pending_claims(
 
 def _build_claim(row: Row[*tuple[Any, ...]]) -> ClaimWithClaimant:
     claim = ClaimResponse.model_validate(row.VenueClaim)
-    return ClaimWithClaimant(**dict(claim), claimant=row.User)
+    return ClaimWithClaimant(**vars(claim), claimant=row.User)
 
 
 def _build_moderation_claim(
@@ -71,7 +71,7 @@ def _build_moderation_claim(
     claim = _build_claim(row)
     rivals = [rival for rival in pending_claims if rival.user_id != claim.user_id]
     return ModerationClaim(
-        **dict(claim),
+        **vars(claim),
         venue=row.Venue,
         rival_count=len(rivals),
         rivals=rivals[:MAX_LISTED_RIVALS],

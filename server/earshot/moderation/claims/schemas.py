@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from earshot.core.field_types import RequiredLongText
-from earshot.core.schemas import ApiModel
+from earshot.core.schemas import ApiModel, RowModel
 from earshot.venues.schemas import ClaimResponse, VenueSummary
 
 
@@ -9,7 +9,7 @@ class ClaimRejection(ApiModel):
     reason: RequiredLongText
 
 
-class Claimant(ApiModel):
+class Claimant(RowModel):
     id: UUID
     display_name: str
     email: str | None

@@ -62,7 +62,7 @@ def _select_reports(moderator_id: UUID) -> Select[*tuple[Any, ...]]:
 
 def _build_report(row: Row[*tuple[Any, ...]]) -> ModerationReport:
     return ModerationReport(
-        **dict(ReportRecord.model_validate(row.Report)),
+        **vars(ReportRecord.model_validate(row.Report)),
         author=row.User,
         band=row.Band,
         venue=row.Venue,

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from earshot.bands.schemas import BandSummary, TrackResponse
 from earshot.core.field_types import LongText
-from earshot.core.schemas import ApiModel
+from earshot.core.schemas import ApiModel, RowModel
 from earshot.moderation.models import ModerationAction, ReportReason, ReportState, ReportTargetType
 from earshot.moderation.schemas import ModeratedAccount
 from earshot.venues.schemas import VenueSummary
@@ -23,7 +23,7 @@ class ReportDecision(ApiModel):
     actions: Annotated[set[ModerationAction], Field(min_length=1)]
 
 
-class ReportResponse(ApiModel):
+class ReportResponse(RowModel):
     id: UUID
     target_type: ReportTargetType
     target_id: UUID
