@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from decimal import Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -55,15 +56,28 @@ IS_APPLICATION_REPLACEABLE = and_(
 )
 
 
-def select_bands_in_reach(venue: Venue, publisher_id: UUID, styles: Sequence[str]) -> Select[UUID]:
-    """Select the owner id of each band that matches by style and area, whatever its minimum fee."""
+def build_reach_condition(
+    venue: Venue, publisher_id: UUID, styles: Sequence[str]
+) -> ColumnElement[bool]:
+    """Return a condition for the bands that match by style and area, whatever their minimum fee."""
     point = Point(venue.lat, venue.lng)
-    return select(Band.owner_id).where(
-        build_bounding_box_condition(Band.home_lat, Band.home_lng, point, MAX_RADIUS_KM),
+    return and_(
         build_distance_condition(Band.home_lat, Band.home_lng, point, Band.radius_km),
         _build_band_condition(Band, styles),
         Band.owner_id != publisher_id,
         build_unblocked_condition(publisher_id, Band.owner_id),
+    )
+
+
+def select_bands_in_reach(venue: Venue, publisher_id: UUID, styles: Sequence[str]) -> Select[UUID]:
+    """Select the owner id of each band in reach.
+
+    This reads every band within MAX_RADIUS_KM. To check known bands, use `build_reach_condition`.
+    """
+    point = Point(venue.lat, venue.lng)
+    return select(Band.owner_id).where(
+        build_bounding_box_condition(Band.home_lat, Band.home_lng, point, MAX_RADIUS_KM),
+        build_reach_condition(venue, publisher_id, styles),
     )
 
 
@@ -87,6 +101,7 @@ def build_band_parameters(band: Band) -> dict[str, Any]:
     }
 
 
+@cache
 def select_slots_in_reach() -> Select[Slot]:
     """Select the slots that a band may apply for."""
     band = BandParameters

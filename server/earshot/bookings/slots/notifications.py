@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.blocks import build_unblocked_condition
 from earshot.bands.models import Band
-from earshot.bookings.matching import select_bands_in_reach, select_offer_recipients
+from earshot.bookings.matching import build_reach_condition, select_offer_recipients
 from earshot.bookings.models import OPEN_APPLICATION_STATES, Application, ClosureReason, Slot
 from earshot.bookings.transitions import format_slot_time
 from earshot.core.money import format_fee
@@ -57,8 +57,9 @@ async def notify_slot_reopened(session: AsyncSession, original: Slot, copy: Slot
         Application.closure_reason.is_not(None),
         Application.closure_reason != ClosureReason.WITHDRAWN_BY_BAND,
     )
-    applicants = select_bands_in_reach(copy.venue, copy.publisher_id, copy.styles).where(
-        Band.id.in_(unsuccessful_band_ids)
+    applicants = select(Band.owner_id).where(
+        Band.id.in_(unsuccessful_band_ids),
+        build_reach_condition(copy.venue, copy.publisher_id, copy.styles),
     )
     content = NotificationContent(
         type=NotificationType.SLOT_REOPENED,

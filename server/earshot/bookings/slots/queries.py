@@ -1,14 +1,15 @@
 """Reads slots, with their application counts and the actions that the caller may take."""
 
 from collections.abc import Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, exists, func, select
+from sqlalchemy import Row, Select, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band
-from earshot.bookings.matching import select_bands_in_reach
+from earshot.bookings.matching import build_reach_condition, select_bands_in_reach
 from earshot.bookings.models import UNFILLED_SLOT_STATES, Application, ApplicationState, Slot
 from earshot.bookings.queries import get_slot, select_slots
 from earshot.bookings.slots.schemas import SlotAction, SlotDetail, SlotResponse
@@ -29,7 +30,7 @@ async def get_slot_detail(session: AsyncSession, slot_id: UUID, viewer_id: UUID)
     band_id = await _find_viewer_band_id(session, slot, viewer_id)
     if band_id is None:
         raise NotFoundError("slot")
-    slot_fields = dict(SlotResponse.model_validate(slot))
+    slot_fields = vars(SlotResponse.model_validate(slot))
     return SlotDetail(**slot_fields, viewer_band_id=band_id, allowed_actions=[])
 
 
@@ -39,9 +40,9 @@ async def _find_viewer_band_id(session: AsyncSession, slot: Slot, viewer_id: UUI
         Application.slot_id == slot.id, Application.band_user_id == viewer_id
     )
     band_in_reach = (
-        select_bands_in_reach(slot.venue, slot.publisher_id, slot.styles)
-        .with_only_columns(Band.id)
+        select(Band.id)
         .where(Band.owner_id == viewer_id)
+        .where(build_reach_condition(slot.venue, slot.publisher_id, slot.styles))
         .order_by(Band.currency != slot.currency, Band.min_fee)
     )
     return await session.scalar(applicant) or await session.scalar(band_in_reach)
@@ -77,6 +78,12 @@ async def has_applications(session: AsyncSession, slot: Slot) -> bool:
 
 
 def _select_published_slots(publisher_id: UUID) -> Select[*tuple[Any, ...]]:
+    return _build_published_slots_statement().params(publisher_id=publisher_id)
+
+
+@cache
+def _build_published_slots_statement() -> Select[*tuple[Any, ...]]:
+    publisher_id = bindparam("publisher_id", type_=Slot.publisher_id.type)
     application_count = select(func.count(Application.id)).where(Application.slot_id == Slot.id)
     unanswered_count = application_count.where(build_unanswered_condition(publisher_id))
     booked_band_name = (
@@ -97,7 +104,7 @@ def _select_published_slots(publisher_id: UUID) -> Select[*tuple[Any, ...]]:
 
 def _build_publisher_detail(row: Row[*tuple[Any, ...]]) -> SlotDetail:
     return SlotDetail(
-        **dict(SlotResponse.model_validate(row.Slot)),
+        **vars(SlotResponse.model_validate(row.Slot)),
         application_count=row.application_count,
         unanswered_count=row.unanswered_count,
         booked_band_name=row.booked_band_name,
