@@ -31,6 +31,11 @@ POSTCODE_STEM_PATTERNS = (
     re.compile(r"([a-z]\d[a-z\d]) ?(?:\d[a-z]\d|[a-z][a-z\d]{3})"),  # Canada, Ireland
     re.compile(r"(\d{4})[a-z]{2}"),  # Netherlands
 )
+POSTCODE_TIME_ZONE = (
+    select(Place.time_zone)
+    .where(Place.id == build_nearest_place_id(SqlPoint(Postcode.lat, Postcode.lng)))
+    .label("time_zone")
+)
 
 
 async def search_places(
@@ -120,7 +125,6 @@ async def _search_postcodes(
     ranking: list[ColumnElement[Any]] = [is_stem.desc(), (Postcode.search_key == query_key).desc()]
     if origin:
         ranking.append(build_distance_expression(Postcode.lat, Postcode.lng, origin))
-    nearest_place_id = build_nearest_place_id(SqlPoint(Postcode.lat, Postcode.lng))
     rows = await session.execute(
         select(
             Postcode.place_name.label("name"),
@@ -129,10 +133,10 @@ async def _search_postcodes(
             Postcode.country_code,
             Postcode.lat,
             Postcode.lng,
-            select(Place.time_zone).where(Place.id == nearest_place_id).label("time_zone"),
+            POSTCODE_TIME_ZONE,
         )
         .where(or_(is_stem, _build_prefix_condition(Postcode.search_key, query_key)))
         .order_by(*ranking, Postcode.search_key)
-        .limit(MAX_RESULT_COUNT)
+        .limit(build_literal_limit(MAX_RESULT_COUNT))
     )
     return [PlaceResponse.model_validate(row) for row in rows]

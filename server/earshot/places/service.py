@@ -14,6 +14,7 @@ from earshot.core.geography import (
     build_radius_condition,
     calculate_latitude_delta,
 )
+from earshot.core.pagination import build_literal_limit
 from earshot.places.models import Place
 
 NEAREST_PLACE_RADII_KM = (10, 100, WORLD_RADIUS_KM)
@@ -33,7 +34,7 @@ def build_nearest_place_id(origin: SqlPoint) -> ColumnElement[int]:
             .where(place.lat.between(origin.lat - lat_delta, origin.lat + lat_delta))
             .where(distance_km <= radius_km)
             .order_by(distance_km)
-            .limit(1)
+            .limit(build_literal_limit(1))
             .correlate_except(place)
             .scalar_subquery()
         )

@@ -1,6 +1,7 @@
 """Reads agreements and proposals. Each agreement query is scoped to one of its parties."""
 
 from collections.abc import Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -15,15 +16,31 @@ from earshot.bookings.negotiation_models import Agreement, AgreementState, Propo
 from earshot.bookings.negotiations.responses import build_proposal_response, select_proposals
 from earshot.bookings.parties import build_party_condition
 from earshot.bookings.slots.nested_responses import NestedResponseBuilder
-from earshot.core.clock import get_current_time
+from earshot.core.clock import CURRENT_TIME
 from earshot.core.errors import NotFoundError
 from earshot.core.pagination import Page, PageRequest, fetch_page
 from earshot.gigs.models import Gig
 from earshot.gigs.timing import build_ended_condition
 
+IS_CURRENT = or_(
+    and_(Agreement.state == AgreementState.ACTIVE, ~build_ended_condition(Agreement.starts_at)),
+    and_(Agreement.state == AgreementState.PENDING_SIGNATURES, Slot.starts_at > CURRENT_TIME),
+)
+START_SECONDS = cast(extract("epoch", Agreement.starts_at), Double)
+SORT_COLUMNS = (
+    case((IS_CURRENT, 0), else_=1),
+    case((IS_CURRENT, START_SECONDS), else_=-START_SECONDS),
+    Agreement.id,
+)
+
 
 def select_agreements(viewer_id: UUID) -> Select[Agreement, UUID]:
     """Select agreements and gig ids, loaded with their application, band, slot and venue."""
+    return _build_agreements_statement().where(build_party_condition(viewer_id))
+
+
+@cache
+def _build_agreements_statement() -> Select[Agreement, UUID]:
     application = contains_eager(Agreement.application)
     return (
         select(Agreement, Gig.id.label("gig_id"))
@@ -34,7 +51,6 @@ def select_agreements(viewer_id: UUID) -> Select[Agreement, UUID]:
             application.joinedload(Application.band),
             application.contains_eager(Application.slot).joinedload(Slot.venue),
         )
-        .where(build_party_condition(viewer_id))
     )
 
 
@@ -82,16 +98,5 @@ async def list_agreements(
     if venue_id:
         statement = statement.where(Agreement.venue_id == venue_id)
 
-    now = get_current_time()
-    is_current = or_(
-        and_(Agreement.state == AgreementState.ACTIVE, ~build_ended_condition(Agreement.starts_at)),
-        and_(Agreement.state == AgreementState.PENDING_SIGNATURES, Slot.starts_at > now),
-    )
-    start_seconds = cast(extract("epoch", Agreement.starts_at), Double)
-    sort_columns = (
-        case((is_current, 0), else_=1),
-        case((is_current, start_seconds), else_=-start_seconds),
-        Agreement.id,
-    )
-    rows, next_cursor = await fetch_page(session, statement, page, sort_columns=sort_columns)
+    rows, next_cursor = await fetch_page(session, statement, page, sort_columns=SORT_COLUMNS)
     return Page(items=_build_responses(rows, viewer_id), next_cursor=next_cursor)

@@ -9,11 +9,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band
+from earshot.bands.service import list_rider_items
 from earshot.bookings.matching import build_band_parameters
 from earshot.bookings.models import DeclinedOffer, Slot
 from earshot.bookings.offers.schemas import Offer, OfferPage, SameDayGig
 from earshot.bookings.offers.statements import (
-    SELECT_RIDER_ITEMS,
     SELECT_SCHEDULED_GIGS,
     SELECT_SLOTS_WITH_DISTANCES,
     build_matches_cte,
@@ -62,9 +62,9 @@ async def _load_offers(session: AsyncSession, band: Band, slot_ids: list[UUID]) 
     distances_by_slot: dict[Slot, float] = dict(rows.all())
     slots = list(distances_by_slot)
     gigs = await _find_gigs_around(session, band, slots)
-    rider_items = await session.scalars(SELECT_RIDER_ITEMS, {"band_id": band.id})
+    rider_items = await list_rider_items(session, band)
     gear_lists = [slot.venue.gear for slot in slots]
-    rider_matches = await calculate_rider_matches(rider_items.all(), gear_lists)
+    rider_matches = await calculate_rider_matches(rider_items, gear_lists)
     return [
         _build_offer(band, slot, distances_by_slot[slot], rider_match, gigs)
         for slot, rider_match in zip(slots, rider_matches, strict=True)

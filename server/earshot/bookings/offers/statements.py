@@ -4,7 +4,6 @@ from functools import cache
 
 from sqlalchemy import CTE, bindparam, select
 
-from earshot.bands.models import RiderItem
 from earshot.bookings.matching import (
     IS_APPLICATION_REPLACEABLE,
     BandParameters,
@@ -20,9 +19,6 @@ from earshot.venues.models import Venue
 SELECT_SLOTS_WITH_DISTANCES = restrict_to_ids(
     select_slots().add_columns(build_distance_expression(Venue.lat, Venue.lng, ORIGIN_PARAMETERS)),
     Slot.id,
-)
-SELECT_RIDER_ITEMS = (
-    select(RiderItem).where(RiderItem.band_id == BandParameters.id).order_by(RiderItem.sort_index)
 )
 SELECT_SCHEDULED_GIGS = (
     select(Gig.starts_at, Gig.time_zone, Gig.place_name)
