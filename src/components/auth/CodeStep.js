@@ -1,8 +1,10 @@
+import { usePreventRemove } from "@react-navigation/native";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { useVerifyCodeMutation } from "../../hooks/useAccount";
 import useApiForm from "../../hooks/useApiForm";
+import { useUserId } from "../../stores/authStore";
 import FieldFrame from "../form/FieldFrame";
 import FormBody from "../form/FormBody";
 import Row from "../ui/Row";
@@ -15,6 +17,8 @@ import VerificationCodeInput, { CODE_LENGTH } from "./VerificationCodeInput";
 const NEXT_STEP_BY_ERROR_CODE = { profile_required: "profile", account_suspended: "suspended" };
 
 export default function CodeStep({ email, onSignedIn, onNextStep, onChangeEmail }) {
+  // Until the code is accepted, going back returns to the email step.
+  usePreventRemove(useUserId() === null, onChangeEmail);
   const verifyCode = useVerifyCodeMutation();
   const form = useApiForm({
     defaultValues: { code: "" },

@@ -1,4 +1,3 @@
-import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import CodeStep from "../../components/auth/CodeStep";
 import EmailStep from "../../components/auth/EmailStep";
@@ -7,7 +6,7 @@ import RoleStep from "../../components/auth/RoleStep";
 import SuspendedStep from "../../components/auth/SuspendedStep";
 import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
-import { useAuthStore, useUserId } from "../../stores/authStore";
+import { useAuthStore } from "../../stores/authStore";
 
 /** Runs the action that opened Sign in, or drops it if the guest left without signing in. */
 function settlePendingAction() {
@@ -20,9 +19,7 @@ export default function SignInScreen({ navigation, route }) {
   const [{ step, email, code }, setProgress] = useState({ step: "email", email: "" });
   const showEmailStep = () => setProgress({ step: "email", email });
   const isSigningUp = step === "profile" || step === "roles";
-  const isGuest = useUserId() === null;
 
-  usePreventRemove(step === "code" && isGuest, showEmailStep);
   useEffect(() => settlePendingAction, []);
 
   function continueAfterProfile() {

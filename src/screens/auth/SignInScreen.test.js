@@ -29,7 +29,7 @@ test.each([
 
   await fillField("6-digit code", text);
 
-  await waitFor(() => expect(screen.queryByText("Check your email")).not.toBeOnTheScreen());
+  await screen.findByRole("tab", { name: "Profile" });
   expect(server.getRequests("POST /auth/verify").map(({ body }) => body.code)).toEqual(["042917"]);
 });
 
