@@ -29,11 +29,11 @@ export const tones = {
   neutral: { text: "#475569", fill: "#F1F5F9", border: "#E2E8F0" },
 };
 
-/** `base` is the style's colour. Posters add `deep` and `highlight`; pages use `tint`. */
+/** `base` is the style's colour, also as text. Posters add `deep` and `highlight`; pages use `tint`. */
 export const stylePalettes = {
   rock: { base: "#DC2626", deep: "#450A0A", highlight: "#FDBA74", tint: "#FEE2E2" },
   indie: { base: "#0E7490", deep: "#083344", highlight: "#FDBA74", tint: "#CFFAFE" },
-  pop: { base: "#DB2777", deep: "#500724", highlight: "#FDE68A", tint: "#FCE7F3" },
+  pop: { base: "#D42070", deep: "#500724", highlight: "#FDE68A", tint: "#FCE7F3" },
   punk: { base: "#A21CAF", deep: "#3B0440", highlight: "#BEF264", tint: "#FAE8FF" },
   metal: { base: "#1E293B", deep: "#020617", highlight: "#F87171", tint: "#E2E8F0" },
   electronic: { base: "#7C3AED", deep: "#2E1065", highlight: "#F0ABFC", tint: "#EDE9FE" },
