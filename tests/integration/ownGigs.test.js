@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { TextInput } from "react-native";
 import createFakeLocation from "../../dev/fakes/createFakeLocation";
 import { fillField, pickDate, pressButton, pressControl } from "../support/interactions";
 import { createAccount, createApi } from "../support/realAccounts";
@@ -51,6 +52,8 @@ test("a band publishes a gig at an existing venue", async () => {
   const venue = await createVenue(await createAccount(server));
   await openGigEditor();
 
+  await pressControl("tab", "Somewhere else");
+  await pressControl("tab", "At a venue");
   await pressButton("Venue");
   await pressButton(/The Copper Heron/);
   await pressControl("radio", "Rock");
@@ -61,6 +64,16 @@ test("a band publishes a gig at an existing venue", async () => {
   expect(await listPublicGigs()).toMatchObject([
     { venueId: venue.id, style: "rock", priceNote: "Free entry", source: "band" },
   ]);
+});
+
+test("an empty form for an unlisted place focuses the place name, its first field", async () => {
+  await openGigEditor();
+  await pressControl("tab", "Somewhere else");
+
+  await pressButton("Publish gig");
+
+  await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalled());
+  expect(TextInput.prototype.focus.mock.contexts[0].props["aria-label"]).toBe("Place name");
 });
 
 test("a typed time takes the zone of the place, not of the phone", async () => {

@@ -16,6 +16,12 @@ export default function GigLocationFields({ form }) {
   const { control } = form;
   const { field: locationType } = useController({ control, name: "locationType" });
   const point = useWatch({ control, name: "point" });
+  const isAtVenue = locationType.value === "venue";
+
+  // The form focuses errors in registration order, and these inputs mount after the date's.
+  form.register("placeName", { disabled: isAtVenue });
+  form.register("point", { disabled: isAtVenue });
+  form.register("venue", { disabled: !isAtVenue });
 
   function selectLocationType(value) {
     form.clearErrors(["venue", "placeName", "point"]);
@@ -30,7 +36,7 @@ export default function GigLocationFields({ form }) {
   return (
     <FormSection icon={MapPin} title="Where">
       <Segments options={LOCATION_TYPES} value={locationType.value} onChange={selectLocationType} />
-      {locationType.value === "venue" ? (
+      {isAtVenue ? (
         <VenueField control={control} name="venue" onUnlistedPlace={enterUnlistedPlace} />
       ) : (
         <>
