@@ -1,11 +1,8 @@
 import Flag from "lucide-react-native/icons/flag";
 import Music from "lucide-react-native/icons/music";
-import { useState } from "react";
-import useRequireAccount from "../../hooks/useRequireAccount";
 import { formatTrackTime } from "../../utils/numberFormats";
 import BlockRow from "../block/BlockRow";
-import IconButton from "../ui/IconButton";
-import Sheet from "../ui/Sheet";
+import HeaderMenu from "../ui/HeaderMenu";
 import ReportPickerRow from "./ReportPickerRow";
 import ReportRow from "./ReportRow";
 
@@ -15,22 +12,13 @@ function describeTrack({ id, title, durationSec }) {
 
 /** @param {{profileType: "band" | "venue"}} props `profile` is that band's or venue's public profile. */
 export default function ReportOrBlockMenu({ profileType, profile }) {
-  const requireAccount = useRequireAccount();
-  const [isOpen, setIsOpen] = useState(false);
-  const closeMenu = () => setIsOpen(false);
   const hasOwner = profileType === "band" || profile.verified;
   const title = hasOwner ? "Report or block" : "Report";
 
   return (
-    <>
-      <IconButton
-        icon={Flag}
-        label={title}
-        variant="floating"
-        onPress={() => requireAccount(() => setIsOpen(true))}
-      />
-      {isOpen && (
-        <Sheet title={title} subtitle={profile.name} onClose={closeMenu}>
+    <HeaderMenu icon={Flag} label={title} variant="floating" title={title} subtitle={profile.name}>
+      {(closeMenu) => (
+        <>
           <ReportRow
             targetType={profileType}
             target={profile}
@@ -52,8 +40,8 @@ export default function ReportOrBlockMenu({ profileType, profile }) {
               onChange={closeMenu}
             />
           )}
-        </Sheet>
+        </>
       )}
-    </>
+    </HeaderMenu>
   );
 }

@@ -1,39 +1,35 @@
 import { useNavigation } from "@react-navigation/native";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import Copy from "lucide-react-native/icons/copy";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
 import { useWithdrawSlotMutation } from "../../hooks/useSlots";
 import { formatLocalDateTime } from "../../utils/dateFormats";
 import DetailRow from "../ui/DetailRow";
-import IconButton from "../ui/IconButton";
+import HeaderMenu from "../ui/HeaderMenu";
 import MutationDialog from "../ui/MutationDialog";
-import Sheet from "../ui/Sheet";
 
 export default function SlotMenu({ slot }) {
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <IconButton icon={Ellipsis} label="Slot options" onPress={() => setIsOpen(true)} />
-      {isOpen && <SlotMenuSheet slot={slot} onClose={() => setIsOpen(false)} />}
-    </>
+    <HeaderMenu label="Slot options" title={formatLocalDateTime(slot.startsAtLocal)}>
+      {(closeMenu) => <SlotActions slot={slot} closeMenu={closeMenu} />}
+    </HeaderMenu>
   );
 }
 
-function SlotMenuSheet({ slot, onClose }) {
+function SlotActions({ slot, closeMenu }) {
   const navigation = useNavigation();
   const withdrawSlot = useWithdrawSlotMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, venueId, allowedActions } = slot;
 
   function openEditor(params) {
-    onClose();
+    closeMenu();
     navigation.navigate("SlotEditor", { venueId, ...params });
   }
 
   return (
-    <Sheet title={formatLocalDateTime(slot.startsAtLocal)} onClose={onClose}>
+    <>
       {allowedActions.includes("edit") && (
         <DetailRow icon={Pencil} title="Edit slot" onPress={() => openEditor({ slotId: id })} />
       )}
@@ -62,10 +58,10 @@ function SlotMenuSheet({ slot, onClose }) {
           cancelLabel="Keep it"
           mutation={withdrawSlot}
           variables={id}
-          onSuccess={onClose}
+          onSuccess={closeMenu}
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </Sheet>
+    </>
   );
 }
