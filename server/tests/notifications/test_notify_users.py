@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, insert, select
+from sqlalchemy import func, select
 
 from dev.fake_push_service import FakePushService
 from earshot.accounts.models import User, UserState
@@ -13,7 +13,7 @@ from earshot.notifications.inbox import mark_thread_notifications_read
 from earshot.notifications.models import EmailDelivery, NotificationType
 from earshot.notifications.service import MESSAGE_BURST_WINDOW, notify_users
 from tests.support.accounts import create_user
-from tests.support.database import record_statements
+from tests.support.database import insert_rows, record_statements
 from tests.support.notifications import build_content, list_notification_bodies, send_notification
 
 THREAD_MESSAGE = {"type": NotificationType.MESSAGE, "application_id": uuid4()}
@@ -79,8 +79,7 @@ async def test_suspended_user_is_not_notified(database, session):
 
 @pytest.mark.parametrize("user_count", [1, 5000])
 async def test_query_count_is_independent_of_recipient_count(app, session, user_count):
-    await session.execute(insert(User), [{"display_name": "Fan"}] * user_count)
-    await session.commit()
+    await insert_rows(session, User, [{"display_name": "Fan"}] * user_count)
 
     with record_statements(app.state.database) as statements:
         async with app.state.database.begin_transaction() as transaction:

@@ -1,12 +1,20 @@
 from contextlib import contextmanager
 
-from sqlalchemy import event
+from sqlalchemy import event, insert, text
 
 
 async def save_row(session, row):
     session.add(row)
     await session.commit()
     return row
+
+
+async def insert_rows(session, model, rows):
+    """Return the new ids. ANALYZE discards the plans that were cached for a nearly empty table."""
+    row_ids = await session.scalars(insert(model).returning(model.id), rows)
+    await session.execute(text(f"ANALYZE {model.__tablename__}"))
+    await session.commit()
+    return row_ids.all()
 
 
 @contextmanager

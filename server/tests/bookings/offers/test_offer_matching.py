@@ -2,7 +2,7 @@ from datetime import timedelta
 from decimal import Decimal
 
 import pytest
-from sqlalchemy import func, insert, select
+from sqlalchemy import func, select
 
 from earshot.accounts.models import User, UserState
 from earshot.bands.models import Band
@@ -12,7 +12,7 @@ from earshot.notifications.models import Notification
 from tests.support.bands import create_band
 from tests.support.booking_requests import list_offers, publish_slot
 from tests.support.bookings import create_slot
-from tests.support.database import record_statements
+from tests.support.database import insert_rows, record_statements
 from tests.support.moderation import create_block
 from tests.support.notifications import list_notifications
 from tests.support.places import AUSTIN
@@ -104,13 +104,12 @@ async def test_publishing_to_5000_bands_takes_as_many_queries_as_to_one(
 ):
     with record_statements(app.state.database) as baseline_statements:
         await publish_slot(venue_client, venue)
-    owner_ids = await session.scalars(
-        insert(User).returning(User.id), [{"display_name": "Owner", "roles": ["band"]}] * 4999
+    owner_ids = await insert_rows(
+        session, User, [{"display_name": "Owner", "roles": ["band"]}] * 4999
     )
     column_names = ("name", "town", "styles", "home_lat", "home_lng", "radius_km", "min_fee")
     fields = {name: getattr(band, name) for name in column_names} | {"currency": "USD"}
-    await session.execute(insert(Band), [fields | {"owner_id": item} for item in owner_ids])
-    await session.commit()
+    await insert_rows(session, Band, [fields | {"owner_id": item} for item in owner_ids])
 
     with record_statements(app.state.database) as statements:
         response = await publish_slot(venue_client, venue)
