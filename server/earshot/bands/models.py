@@ -1,7 +1,7 @@
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from earshot.accounts.models import UserState, build_user_state_property
@@ -27,7 +27,16 @@ class Band(PublicProfileMixin, Base):
     """The home point, radius and minimum fee are private to the owner."""
 
     __tablename__ = "bands"
-    __table_args__ = (Index(None, "home_lat", "home_lng"),)
+    __table_args__ = (
+        Index(
+            "ix_bands_matching",
+            "home_lat",
+            "home_lng",
+            # The other columns that offer matching reads.
+            postgresql_include=["owner_id", "radius_km", "styles", "min_fee", "currency"],
+            postgresql_where=text("removed_at IS NULL"),
+        ),
+    )
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     styles: Mapped[list[str]]

@@ -67,9 +67,7 @@ async def count_matching_bands(
     session: AsyncSession, venue: Venue, publisher_id: UUID, styles: Sequence[str]
 ) -> int:
     """Count by style and area only. A count by fee would reveal the bands' private minimums."""
-    statement = select_bands_in_reach(venue, publisher_id, styles).with_only_columns(
-        func.count(Band.id)
-    )
+    statement = select_bands_in_reach(venue, publisher_id, styles).with_only_columns(func.count())
     return (await session.execute(statement)).scalar_one()
 
 
