@@ -93,7 +93,7 @@ test("a band withdraws its application", async () => {
   expect(await screen.findByText("Withdrawn")).toBeOnTheScreen();
 });
 
-test("an offer's notification opens the band that it matches", async () => {
+test("an offer's notification opens that offer for the band that it matches", async () => {
   await createBand(bandOwner, { name: "Marlowe Quartet", styles: ["jazz"] });
   await createBand(bandOwner, { name: "Paper Lanterns" });
   await publishOffer();
@@ -102,6 +102,7 @@ test("an offer's notification opens the band that it matches", async () => {
 
   await pressButton("Inbox, 1 unread");
   await pressButton(/New offer from The Copper Heron/);
+  await pressButton("Apply for this date");
 
-  expect(await screen.findByText("Paper Lanterns")).toBeOnTheScreen();
+  expect(await screen.findByText(/as Paper Lanterns/)).toBeOnTheScreen();
 });

@@ -1,5 +1,7 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 import { useDeclineOfferMutation, useOffersQuery } from "../../hooks/useOffers";
+import useRemainingPages from "../../hooks/useRemainingPages";
 import { insertSectionLabels } from "../../utils/sectionRows";
 import BookingListSkeleton from "../skeletons/BookingListSkeleton";
 import PagedList from "../ui/PagedList";
@@ -12,6 +14,7 @@ import OfferCard from "./OfferCard";
 import OfferDetailSheet from "./OfferDetailSheet";
 
 const DECLINED_LINK_ROW = { id: "declined-link" };
+const MAX_SEARCHED_OFFER_COUNT = 200;
 
 function buildRows(offers) {
   const rows = insertSectionLabels(
@@ -21,9 +24,19 @@ function buildRows(offers) {
   return [...rows, DECLINED_LINK_ROW];
 }
 
+/** Returns the offer that a notification names in the route, and a function that clears it. */
+function useRequestedOffer(query) {
+  const navigation = useNavigation();
+  const slotId = useRoute().params?.slotId;
+  const offer = query.data?.items.find(({ slot }) => slot.id === slotId);
+  useRemainingPages(query, slotId && !offer ? MAX_SEARCHED_OFFER_COUNT : 0);
+  return [offer, () => navigation.replaceParams({ segment: "offers" })];
+}
+
 export default function OfferList({ band, header }) {
   const query = useOffersQuery(band.id);
   const declineOffer = useDeclineOfferMutation(band.id);
+  const [requestedOffer, clearRequestedOffer] = useRequestedOffer(query);
   const [detailedOffer, setDetailedOffer] = useState(null);
   const [offerToApply, setOfferToApply] = useState(null);
 
@@ -62,6 +75,14 @@ export default function OfferList({ band, header }) {
         renderItem={renderRow}
         renderSectionLabel={renderSectionLabel}
       />
+      {requestedOffer && (
+        <OfferDetailSheet
+          key={requestedOffer.slot.id}
+          offer={requestedOffer}
+          band={band}
+          onClose={clearRequestedOffer}
+        />
+      )}
       {detailedOffer && (
         <OfferDetailSheet
           offer={detailedOffer}
