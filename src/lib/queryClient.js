@@ -2,6 +2,8 @@ import { MutationCache, QueryClient } from "@tanstack/react-query";
 import { showErrorToast } from "../stores/toastStore";
 import { isConflict } from "./ApiError";
 
+const MAX_DATA_AGE_MS = 60_000;
+
 /**
  * The end of a session removes every query that is not public. A key also needs the user's id if
  * its query is persisted or stays mounted outside an AccountGate.
@@ -41,6 +43,15 @@ const queryClient = new QueryClient({
     },
   }),
 });
+
+/** Tabs and covered screens stay mounted, and no event reports a change such as a filled offer. */
+export function invalidateOutdatedQueries() {
+  queryClient.invalidateQueries({
+    fetchStatus: "idle",
+    predicate: (query) =>
+      query.options.staleTime === undefined && query.isStaleByTime(MAX_DATA_AGE_MS),
+  });
+}
 
 export function removePrivateQueries() {
   queryClient.removeQueries({ predicate: (query) => !query.meta?.isPublic });

@@ -1,6 +1,6 @@
 import { MutationObserver } from "@tanstack/react-query";
 import ApiError from "./ApiError";
-import queryClient from "./queryClient";
+import queryClient, { invalidateOutdatedQueries } from "./queryClient";
 
 test.each([
   [404, true],
@@ -14,4 +14,15 @@ test.each([
   await Promise.allSettled([mutation.mutate()]);
 
   expect(queryClient.getQueryState(["slot"]).isInvalidated).toBe(expected);
+});
+
+test.each([
+  [0, false],
+  [120_000, true],
+])("data of ageMs=%i is outdated: %s", (ageMs, expected) => {
+  queryClient.setQueryData(["offers"], [], { updatedAt: Date.now() - ageMs });
+
+  invalidateOutdatedQueries();
+
+  expect(queryClient.getQueryState(["offers"]).isInvalidated).toBe(expected);
 });

@@ -6,6 +6,7 @@ import ReminderReconciler from "../components/plan/ReminderReconciler";
 import PlayerHost from "../components/player/PlayerHost";
 import RealtimeConnection from "../components/shell/RealtimeConnection";
 import { colors } from "../constants/theme";
+import { invalidateOutdatedQueries } from "../lib/queryClient";
 import SignInScreen from "../screens/auth/SignInScreen";
 import TabNavigator from "./TabNavigator";
 import accountScreens from "./screenGroups/accountScreens";
@@ -64,7 +65,12 @@ function renderPrivateLayout({ children }) {
 
 export default function RootNavigator({ children }) {
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={invalidateOutdatedQueries}
+    >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {SCREENS.map(({ path, isPrivate, ...screen }) => (
           <Stack.Screen key={screen.name} layout={isPrivate && renderPrivateLayout} {...screen} />
