@@ -3,5 +3,6 @@ export function foldText(text) {
   return text
     .normalize("NFKD")
     .toLowerCase()
+    .replaceAll("ł", "l")
     .replace(/[\u0300-\u036f\s.,'’()-]/g, "");
 }
