@@ -25,6 +25,10 @@ export function useOwnedBandsQuery() {
   });
 }
 
+export function useIsBandOwner(bandId) {
+  return useOwnedBandsQuery().data?.items.some(({ id }) => id === bandId);
+}
+
 export function useOwnedBandQuery(bandId) {
   return useQuery({
     queryKey: ["ownedBand", bandId],

@@ -5,13 +5,13 @@ import BandProfileHeader from "../../components/band/BandProfileHeader";
 import UpcomingGigList from "../../components/gig/UpcomingGigList";
 import ReportOrBlockMenu from "../../components/report/ReportOrBlockMenu";
 import IconButton from "../../components/ui/IconButton";
-import { useBandProfileQuery, useOwnedBandsQuery } from "../../hooks/useBands";
+import { useBandProfileQuery, useIsBandOwner } from "../../hooks/useBands";
 import useShareLink from "../../hooks/useShareLink";
 
 export default function BandProfileScreen({ navigation, route }) {
   const { bandId } = route.params;
   const query = useBandProfileQuery(bandId);
-  const isOwner = useOwnedBandsQuery().data?.items.some(({ id }) => id === bandId);
+  const isOwner = useIsBandOwner(bandId);
   const shareLink = useShareLink();
   const band = query.data;
 

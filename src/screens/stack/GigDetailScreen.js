@@ -1,7 +1,7 @@
 import Share from "lucide-react-native/icons/share";
 import HeroScreen from "../../components/artwork/HeroScreen";
+import EditOrReportGigButton from "../../components/gigDetail/EditOrReportGigButton";
 import GigOverview from "../../components/gigDetail/GigOverview";
-import ReportButton from "../../components/report/ReportButton";
 import IconButton from "../../components/ui/IconButton";
 import { useGigQuery } from "../../hooks/useGigs";
 import { usePlans } from "../../hooks/usePlans";
@@ -33,11 +33,7 @@ export default function GigDetailScreen({ route }) {
 
   const actions = gig && (
     <>
-      <ReportButton
-        targetType="gig"
-        target={{ id: gig.id, name: `${gig.bandName} at ${gig.placeName}` }}
-        variant="floating"
-      />
+      <EditOrReportGigButton gig={gig} />
       <IconButton icon={Share} label="Share" variant="floating" onPress={shareGig} />
     </>
   );

@@ -28,6 +28,16 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test("a band's own listing offers Edit instead of Report", async () => {
+  const band = server.buildFixture("OwnedBand");
+  server.setResponse("GET /me/bands", { items: [band] });
+
+  await openGig({ bandId: band.id, source: "band" });
+
+  expect(await screen.findByRole("button", { name: "Edit gig" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Report this gig" })).not.toBeOnTheScreen();
+});
+
 test("Directions opens the phone's maps app", async () => {
   await openGig();
 
