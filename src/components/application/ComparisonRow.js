@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../constants/theme";
 import useScreenSize from "../../hooks/useScreenSize";
+import { formatFee } from "../../utils/numberFormats";
 import ProfileArtwork from "../artwork/ProfileArtwork";
 import LateCancelPill from "../profile/LateCancelPill";
 import Row from "../ui/Row";
@@ -16,7 +17,7 @@ const ARTWORK_GAP = 10;
 /** One band's figures. `children` show while the row is expanded. */
 export default function ComparisonRow({ application, isExpanded, isLast, onPress, children }) {
   const hasArtwork = !useScreenSize().isNarrow;
-  const { band, sharedStyle, closureReason } = application;
+  const { band, sharedStyle, closureReason, agreement, askingFee, currency } = application;
 
   return (
     <View style={[styles.row, isExpanded && styles.expandedRow, isLast && styles.lastRow]}>
@@ -42,6 +43,9 @@ export default function ComparisonRow({ application, isExpanded, isLast, onPress
         </Row>
         <Row wraps gap={6} style={hasArtwork && styles.indented}>
           {application.state !== "sent" && <ApplicationPills application={application} />}
+          {agreement && agreement.fee !== askingFee && (
+            <Text variant="captionStrong">Negotiated to {formatFee(agreement.fee, currency)}</Text>
+          )}
           <LateCancelPill profile={band} />
         </Row>
       </Touchable>

@@ -26,6 +26,7 @@ export default function ProfileSwitcherSheet({ profiles, activeProfile, onClose 
   const navigation = useNavigation();
   const routes = PROFILE_ROUTES[activeProfile.kind];
   const profileParams = { [routes.idParam]: activeProfile.id };
+  const canEdit = activeProfile.kind === "band" || activeProfile.allowedActions.includes("edit");
 
   function switchProfile(profileId) {
     onClose();
@@ -61,12 +62,14 @@ export default function ProfileSwitcherSheet({ profiles, activeProfile, onClose 
         })}
       </View>
       <View style={styles.group}>
-        <DetailRow
-          icon={Pencil}
-          title={`Edit ${activeProfile.kind}`}
-          subtitle={EDITOR_CONTENTS[activeProfile.kind]}
-          onPress={() => openScreen(routes.editor, profileParams)}
-        />
+        {canEdit && (
+          <DetailRow
+            icon={Pencil}
+            title={`Edit ${activeProfile.kind}`}
+            subtitle={EDITOR_CONTENTS[activeProfile.kind]}
+            onPress={() => openScreen(routes.editor, profileParams)}
+          />
+        )}
         <DetailRow
           icon={Eye}
           title="View public profile"

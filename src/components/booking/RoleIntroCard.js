@@ -1,7 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
-import Guitar from "lucide-react-native/icons/guitar";
-import Store from "lucide-react-native/icons/store";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
 import { useUpdateUserMutation } from "../../hooks/useAccount";
@@ -11,33 +9,7 @@ import Card from "../ui/Card";
 import DetailRow from "../ui/DetailRow";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
-
-const ROLE_INTROS = {
-  band: {
-    icon: Guitar,
-    title: "For bands",
-    subtitle: "Let the gigs come to you",
-    benefits: [
-      "Offers by your style, area and fee",
-      "Your rider checked against each stage",
-      "Date, fee and notice signed in advance",
-    ],
-    setupLabel: "Set up your band",
-    setupScreen: "BandEditor",
-  },
-  venue: {
-    icon: Store,
-    title: "For venues and promoters",
-    subtitle: "Fill your open dates",
-    benefits: [
-      "Reach the right bands nearby at once",
-      "Hear and compare them side by side",
-      "Signed gigs go straight on the map",
-    ],
-    setupLabel: "Claim your venue",
-    setupScreen: "VenueSearch",
-  },
-};
+import { ROLE_INTROS } from "./roleIntros";
 
 /** Starts the set-up of a band or venue, or turns the role back on if the user already has one. */
 export default function RoleIntroCard({ kind, roles, hasHiddenProfile }) {

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { isConflict } from "../../lib/ApiError";
 import Dialog from "./Dialog";
 
@@ -9,13 +10,19 @@ export default function MutationDialog({
   onClose,
   ...dialogProps
 }) {
+  // `isPending` disables the button one render late, which a double press can precede.
+  const isRunningRef = useRef(false);
+
   function runMutation() {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
     mutation.mutate(variables, {
       onSuccess() {
         onClose();
         onSuccess?.();
       },
       onError(error) {
+        isRunningRef.current = false;
         if (isConflict(error)) onClose();
       },
     });

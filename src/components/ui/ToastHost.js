@@ -2,7 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Info from "lucide-react-native/icons/info";
 import { useEffect, useId } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { AccessibilityInfo, Pressable, StyleSheet } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, shadows, sizes } from "../../constants/theme";
@@ -44,10 +44,13 @@ function ToastCard({ toast }) {
 
   return (
     <Animated.View role="alert" entering={FadeInUp} style={[styles.toast, { top: insets.top + 8 }]}>
-      <IconSquare icon={TONE_ICONS[toast.tone]} tone={toast.tone} size={36} isRound />
-      <Text variant="label" style={styles.message} onPress={hideToast}>
-        {toast.message}
-      </Text>
+      {/* The toast covers the header, so a press meant for Back must dismiss it. */}
+      <Pressable style={styles.content} onPress={hideToast}>
+        <IconSquare icon={TONE_ICONS[toast.tone]} tone={toast.tone} size={36} isRound />
+        <Text variant="label" style={styles.message}>
+          {toast.message}
+        </Text>
+      </Pressable>
       {toast.action && <TextButton label={toast.action.label} onPress={runAction} />}
     </Animated.View>
   );
@@ -60,13 +63,13 @@ const styles = StyleSheet.create({
     right: sizes.gutter,
     flexDirection: "row",
     alignItems: "center",
-    gap: 12,
-    paddingHorizontal: 12,
+    paddingRight: 12,
     borderRadius: radii.nested,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  content: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: 12 },
   message: { flex: 1, paddingVertical: 18 },
 });

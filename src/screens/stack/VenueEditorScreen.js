@@ -29,7 +29,7 @@ function SavedVenueEditor({ venueId }) {
           <EmptyResultView
             icon={Lock}
             title="You can't edit this venue"
-            message="You can change its details once a moderator has approved your claim."
+            message="Only the person who added it or, once it is verified, its owner can change its details."
             action={{
               label: "See claim status",
               onPress: () => navigation.replace("VenueClaim", { venueId }),

@@ -61,6 +61,24 @@ test("a user whose roles are off can turn one back on", async () => {
   await waitFor(() => expect(server.getRequests("PATCH /me")[0].body).toEqual({ roles: ["band"] }));
 });
 
+test("a role with no profile leads from Profile to its set-up", async () => {
+  server.setResponse("GET /me/venues", { items: [] });
+  await openSignedIn("profile");
+
+  await pressButton(/^Claim your venue/);
+
+  expect(await screen.findByLabelText("Search venues")).toBeOnTheScreen();
+});
+
+test("the switcher offers no editor for a venue that the user cannot edit", async () => {
+  await openSignedIn("bookings?venueId=venue-id");
+
+  await pressButton("The Copper Heron, switch or edit");
+
+  await screen.findByText("View public profile");
+  expect(screen.queryByText("Edit venue")).not.toBeOnTheScreen();
+});
+
 test("the selected profile survives a restart", async () => {
   const adapters = await openSignedIn();
   await pressButton("Paper Lanterns, switch or edit");
@@ -168,6 +186,17 @@ test("a retry of a failed publication repeats its request id", async () => {
     .map(({ body }) => body.clientRequestId);
   expect(firstId).toEqual(expect.any(String));
   expect(secondId).toBe(firstId);
+});
+
+test("the applications table shows a negotiated fee beside the asking fee", async () => {
+  const agreement = server.buildFixture("AgreementResponse", { fee: "360.00" });
+  server.setResponse("GET /slots/{slot_id}/applications", {
+    items: [server.buildFixture("ComparedApplication", { askingFee: "400.00", agreement })],
+  });
+
+  await openSignedIn("slots/slot-id");
+
+  expect(await screen.findByText("Negotiated to $360")).toBeOnTheScreen();
 });
 
 test("a second press on a column reverses the applications table", async () => {
