@@ -11,6 +11,7 @@ from fastapi import Depends
 from sqlalchemy import AdaptedConnection, event, inspect, select
 from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
 from starlette.requests import HTTPConnection
 
 from earshot.core.errors import DatabaseUnavailableError
@@ -64,7 +65,9 @@ class Database:
         await _run_callbacks(session.info.get("after_commit", []))
 
 
-def _ping_connection(connection: AdaptedConnection, *_pool_entries: object) -> None:
+def _ping_connection(
+    connection: AdaptedConnection, pool_entry: ConnectionPoolEntry, _proxy: object
+) -> None:
     """Replace dead connections. This takes one round trip, where `pool_pre_ping` takes three."""
     try:
         connection.run_async(lambda driver_connection: driver_connection.execute("SELECT"))
@@ -74,6 +77,8 @@ def _ping_connection(connection: AdaptedConnection, *_pool_entries: object) -> N
         asyncpg.InternalClientError,
         asyncpg.PostgresError,
     ) as error:
+        # The pool would do this too, but it leaks the entry if the task is cancelled meanwhile.
+        pool_entry.invalidate(error)
         raise InvalidatePoolError from error
 
 

@@ -3,6 +3,7 @@
 import asyncio
 import logging
 from collections.abc import Awaitable, Callable, Sequence
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, timedelta
 
@@ -34,6 +35,7 @@ class Job:
 class JobRunner:
     def __init__(self, jobs: Sequence[Job]) -> None:
         self._jobs = jobs
+        self._running_tasks: set[asyncio.Future[None]] = set()
 
     async def run_when_elected(self, connection: asyncpg.Connection) -> None:
         """Wait for the lock, and run the jobs until `connection`, which holds the lock, fails."""
@@ -51,6 +53,16 @@ class JobRunner:
         finally:
             # This also cancels the running jobs, because another worker may now hold the lock.
             scheduler.shutdown()
+            await asyncio.gather(*self._running_tasks, return_exceptions=True)
+
+    async def _run_job(self, job: Job) -> None:
+        """Record the run as a task, because APScheduler does not wait for a job that it cancels."""
+        task = asyncio.ensure_future(job.run())
+        self._running_tasks.add(task)
+        task.add_done_callback(self._running_tasks.discard)
+        # APScheduler would log the cancellation as a failure.
+        with suppress(asyncio.CancelledError):
+            await task
 
     def _create_scheduler(self) -> AsyncIOScheduler:
         # APScheduler warns each time a run outlasts its interval, which is normal for emails.
@@ -58,8 +70,9 @@ class JobRunner:
         scheduler = AsyncIOScheduler(timezone=UTC)
         for job in self._jobs:
             scheduler.add_job(
-                job.run,
+                self._run_job,
                 "interval",
+                args=[job],
                 name=job.name,
                 seconds=job.interval.total_seconds(),
                 next_run_time=get_current_time(),

@@ -1,8 +1,10 @@
 import asyncio
 
 import pytest
+from sqlalchemy import event
 
 from earshot import main
+from earshot.core.database import Database
 from tests.support.database_proxy import DatabaseProxy
 from tests.support.notifications import send_notification
 from tests.support.races import block_notification_inserts
@@ -129,3 +131,21 @@ async def test_jobs_resume_after_an_outage(server, proxy, database, mailer, nego
     assert await wait_until(
         lambda: "During the outage" in [email.subject for email in mailer.sent_emails]
     )
+
+
+async def test_task_cancelled_while_replacing_a_dead_connection_returns_it(proxy):
+    database = Database(proxy.database_url)
+
+    async def open_connection():
+        async with database.engine.connect():
+            pass
+
+    await open_connection()
+    proxy.start_outage()
+    task = asyncio.create_task(open_connection())
+    event.listen(database.engine.sync_engine, "invalidate", lambda *_: task.cancel(), once=True)
+
+    with pytest.raises(asyncio.CancelledError):
+        await task
+
+    assert database.engine.pool.checkedout() == 0

@@ -87,3 +87,23 @@ async def test_leader_cancels_its_job_when_it_loses_the_lock(start_worker, datab
         proxy.start_outage()
 
         assert await wait_until(job_tasks[0].done)
+
+
+async def test_leader_stops_only_after_its_cancelled_job_has_cleaned_up(start_worker):
+    events = []
+
+    async def run_forever():
+        try:
+            events.append("started")
+            await asyncio.Future()
+        finally:
+            await asyncio.to_thread(events.append, "cleaned up")
+
+    leader_task = start_worker(run_forever)
+    leader_task.add_done_callback(lambda _: events.append("stopped"))
+    await wait_until(lambda: events)
+
+    leader_task.cancel()
+
+    await wait_until(lambda: len(events) == 3)
+    assert events == ["started", "cleaned up", "stopped"]
