@@ -25,12 +25,13 @@ from earshot.bookings.matching import (
     select_slots_in_reach,
 )
 from earshot.bookings.models import Application, ApplicationState, ClosureReason, Slot
+from earshot.bookings.negotiation_models import ReadPosition
 from earshot.bookings.queries import get_slot
 from earshot.core.errors import ForbiddenError
 from earshot.core.money import format_fee
 from earshot.core.rate_limits import RateLimit, consume_rate_limit
 from earshot.notifications.inbox import mark_thread_notifications_read
-from earshot.notifications.models import NotificationType
+from earshot.notifications.models import Notification, NotificationType
 from earshot.notifications.service import NotificationContent, notify_users
 from earshot.riders.service import calculate_rider_matches
 
@@ -69,14 +70,20 @@ async def create_application(
 
 
 async def _delete_replaceable_application(session: AsyncSession, band: Band, slot: Slot) -> None:
-    deleted_id = await session.scalar(
-        delete(Application)
-        .where(Application.slot_id == slot.id, Application.band_id == band.id)
-        .where(IS_APPLICATION_REPLACEABLE)
-        .returning(Application.id)
+    application_id = await session.scalar(
+        select(Application.id).where(
+            Application.slot_id == slot.id,
+            Application.band_id == band.id,
+            IS_APPLICATION_REPLACEABLE,
+        )
     )
-    if deleted_id:
-        await consume_rate_limit(session, REAPPLICATION_LIMIT, band.id)
+    if application_id is None:
+        return
+    await consume_rate_limit(session, REAPPLICATION_LIMIT, band.id)
+    # The notifications name the band, and its erasure finds them only through the application.
+    for model in (Notification, ReadPosition):
+        await session.execute(delete(model).where(model.application_id == application_id))
+    await session.execute(delete(Application).where(Application.id == application_id))
 
 
 async def _require_eligibility(session: AsyncSession, band: Band, slot: Slot) -> None:

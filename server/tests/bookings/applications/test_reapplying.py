@@ -47,3 +47,12 @@ async def test_reapplications_are_rate_limited(session, band_client, slot, band,
     response = await send_application(band_client, slot, band)
 
     assert response.status_code == 429
+
+
+async def test_application_that_was_marked_as_read_can_be_replaced(
+    band_client, slot, band, application
+):
+    await band_client.post(f"/applications/{application.id}/read", json={"sequenceNumber": 0})
+    await post_application_action(band_client, application, "withdraw")
+
+    assert (await send_application(band_client, slot, band)).status_code == 201
