@@ -22,7 +22,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     jwt_secret: Annotated[SecretStr, Field(min_length=32)]
     upload_directory: Path
-    mail_from: str
+    mail_from: Annotated[str, Field(pattern=r".+@.+")]
     smtp_host: str
     smtp_port: Annotated[int, Field(ge=1, le=65535)]
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

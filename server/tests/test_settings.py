@@ -33,3 +33,11 @@ def test_exit_status_stops_uvicorn_from_restarting_the_worker(monkeypatch):
     monkeypatch.delenv("SMTP_HOST", raising=False)
 
     assert load_invalid_settings() == STARTUP_FAILURE
+
+
+def test_sender_without_an_address_is_refused(monkeypatch, capsys):
+    monkeypatch.setenv("MAIL_FROM", "Earshot")
+
+    load_invalid_settings()
+
+    assert "MAIL_FROM" in capsys.readouterr().err

@@ -2,7 +2,7 @@
 
 import zipfile
 import zlib
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 from pathlib import Path, PurePosixPath
 from typing import Annotated
 
@@ -60,13 +60,11 @@ def read_postcode_file(path: Path) -> list[PostcodeRow]:
 
 def _read_rows(path: Path) -> Iterator[PostcodeRow]:
     if path.suffix.lower() != ".zip":
-        with path.open("rb") as text_file:
-            yield from _parse_lines(text_file)
+        yield from _parse_content(path.read_bytes())
         return
     with zipfile.ZipFile(path) as archive:
         for member_name in filter(_is_data_member, archive.namelist()):
-            with archive.open(member_name) as member:
-                yield from _parse_lines(member)
+            yield from _parse_content(archive.read(member_name))
 
 
 def _is_data_member(member_name: str) -> bool:
@@ -74,8 +72,8 @@ def _is_data_member(member_name: str) -> bool:
     return file_name.endswith(".txt") and not file_name.startswith(("readme", "."))
 
 
-def _parse_lines(lines: Iterable[bytes]) -> Iterator[PostcodeRow]:
-    for line_number, encoded_line in enumerate(lines, start=1):
+def _parse_content(content: bytes) -> Iterator[PostcodeRow]:
+    for line_number, encoded_line in enumerate(content.splitlines(), start=1):
         try:
             line = encoded_line.decode("utf-8-sig").rstrip()
             if line:

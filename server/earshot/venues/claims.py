@@ -111,10 +111,12 @@ def delete_proof(session: AsyncSession, storage: FileStorage, claim: VenueClaim)
 
 async def delete_expired_proofs(session: AsyncSession, storage: FileStorage) -> None:
     claims = await session.scalars(
-        select(VenueClaim).where(
+        select(VenueClaim)
+        .where(
             VenueClaim.proof_key.is_not(None),
             VenueClaim.decided_at <= get_current_time() - PROOF_RETENTION,
         )
+        .with_for_update(key_share=True, skip_locked=True)
     )
     for claim in claims:
         delete_proof(session, storage, claim)

@@ -64,8 +64,9 @@ async def test_import_reads_a_zip_download_and_skips_its_readme(session, import_
     assert await list_gb_codes(session) == GB_CODES
 
 
-async def test_import_reads_a_file_saved_on_windows(session, import_text):
-    await import_text("\ufeff" + "\r\n".join(GB_LINES) + "\r\n\r\n")
+@pytest.mark.parametrize("line_ending", ["\r\n", "\r"])
+async def test_import_ignores_a_bom_and_the_line_ending(session, import_text, line_ending):
+    await import_text("\ufeff" + line_ending.join(GB_LINES) + line_ending * 2)
 
     assert await list_gb_codes(session) == GB_CODES
 
