@@ -84,15 +84,15 @@ async def _seed_closed_applications(driver: BookingDriver) -> None:
     slot = await driver.publish_slot(LOGIN_VENUE, ["jazz", "soul"], day_offset=23, fee=500)
     await driver.send_application(slot, "The Amber Keys", note="We can bring the horn section.")
     rejected = await driver.send_application(slot, "Indigo Transit", fee=750)
-    await reject_as_venue(driver.session, rejected, rejected.venue_user_id)
+    await reject_as_venue(driver.session, rejected.id, rejected.venue_user_id)
     withdrawn = await driver.send_application(slot, "The Tuesday Standard")
-    await withdraw_as_band(driver.session, withdrawn, withdrawn.band_user_id)
+    await withdraw_as_band(driver.session, withdrawn.id, withdrawn.band_user_id)
 
     slot = await driver.publish_slot("Blackthorn Cellar", ["rock"], day_offset=16, fee=300)
     unsigned = await driver.open_negotiation(slot, LOGIN_BAND, fee=450)
     await driver.send_message(unsigned, Party.VENUE, "We can't stretch to 450. Another time!")
     await driver.send_message(unsigned, Party.BAND, "Understood. Keep us in mind.")
-    await reject_as_venue(driver.session, unsigned, unsigned.venue_user_id)
+    await reject_as_venue(driver.session, unsigned.id, unsigned.venue_user_id)
 
 
 async def _seed_applications_to_compare(driver: BookingDriver) -> None:
@@ -109,7 +109,7 @@ async def _seed_applications_to_compare(driver: BookingDriver) -> None:
         slot, LOGIN_BAND, fee=500, note="It would be the launch night of our new single."
     )
     await set_shortlisted(
-        driver.session, shortlisted, shortlisted.venue_user_id, is_shortlisted=True
+        driver.session, shortlisted.id, shortlisted.venue_user_id, is_shortlisted=True
     )
     await driver.send_application(slot, "Velvet Antler", fee=380)
     await driver.send_application(slot, "Night Ferry")

@@ -1,4 +1,4 @@
-"""Loads slots and applications with the rows that they refer to."""
+"""Loads slots, applications and messages, with the rows that they refer to."""
 
 from uuid import UUID
 
@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from earshot.bookings.models import Application, Slot
+from earshot.bookings.negotiation_models import Message
 from earshot.bookings.parties import build_party_condition
 from earshot.core.errors import NotFoundError
 
@@ -59,3 +60,15 @@ async def get_application(
     if application is None:
         raise NotFoundError("application")
     return application
+
+
+async def get_message(session: AsyncSession, message_id: UUID, user_id: UUID) -> Message:
+    """Return the message, or raise NotFoundError unless `user_id` is a party to its thread."""
+    message = await session.scalar(
+        select(Message)
+        .join(Application)
+        .where(Message.id == message_id, build_party_condition(user_id))
+    )
+    if message is None:
+        raise NotFoundError("message")
+    return message

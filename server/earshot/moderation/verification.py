@@ -12,7 +12,7 @@ from earshot.venues.models import Venue
 
 
 async def revoke_verification(session: AsyncSession, venue_id: UUID) -> None:
-    """Make a locked venue claimable again. Its signed agreements stay active."""
+    """Make a locked venue claimable again. Its bands can cancel their agreements with no mark."""
     venue = await session.get_one(Venue, venue_id)
     await withdraw_open_slots(session, Slot.venue_id == venue.id)
     await notify_users(

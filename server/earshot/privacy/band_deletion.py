@@ -8,9 +8,7 @@ from earshot.bands.service import get_owned_band
 from earshot.bookings.account_locking import lock_accounts
 from earshot.bookings.negotiation_models import Agreement, AgreementState
 from earshot.core.file_storage import FileStorage
-from earshot.gigs.timing import (
-    build_ended_condition,
-)
+from earshot.gigs.timing import build_ended_condition
 from earshot.moderation.band_removal import remove_band
 from earshot.privacy.errors import BandBookedError
 

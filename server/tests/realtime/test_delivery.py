@@ -68,7 +68,7 @@ async def test_event_reaches_the_last_of_5000_recipients(
 
 
 async def test_failed_dispatch_makes_the_client_reconnect(session, band_owner, band_socket):
-    await publish_event(session, EventType.MESSAGE_CREATED, uuid4(), [band_owner.id])
+    await publish_event(session, EventType.PROPOSAL_CREATED, uuid4(), [band_owner.id])
     await session.commit()
 
     assert await receive_closure(band_socket) == (1013, "internal_error")

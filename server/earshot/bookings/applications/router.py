@@ -4,7 +4,6 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from earshot.accounts.dependencies import CurrentUser
-from earshot.bookings import locking
 from earshot.bookings import queries as booking_queries
 from earshot.bookings.applications import queries, service
 from earshot.bookings.applications.comparison import ComparisonOrder, compare_applications
@@ -74,8 +73,9 @@ async def get_application(
 async def shortlist_application(
     application_id: UUID, user: CurrentUser, session: DatabaseSession
 ) -> ApplicationResponse:
-    application = await locking.lock_application(session, application_id, user.id)
-    await service.set_shortlisted(session, application, user.id, is_shortlisted=True)
+    application = await service.set_shortlisted(
+        session, application_id, user.id, is_shortlisted=True
+    )
     return await build_application_response(session, application, user.id)
 
 
@@ -83,8 +83,9 @@ async def shortlist_application(
 async def unshortlist_application(
     application_id: UUID, user: CurrentUser, session: DatabaseSession
 ) -> ApplicationResponse:
-    application = await locking.lock_application(session, application_id, user.id)
-    await service.set_shortlisted(session, application, user.id, is_shortlisted=False)
+    application = await service.set_shortlisted(
+        session, application_id, user.id, is_shortlisted=False
+    )
     return await build_application_response(session, application, user.id)
 
 
@@ -100,8 +101,7 @@ async def open_negotiation(
 async def reject_application(
     application_id: UUID, user: CurrentUser, session: DatabaseSession
 ) -> ApplicationResponse:
-    application = await locking.lock_application(session, application_id, user.id)
-    await service.reject_as_venue(session, application, user.id)
+    application = await service.reject_as_venue(session, application_id, user.id)
     return await build_application_response(session, application, user.id)
 
 
@@ -109,6 +109,5 @@ async def reject_application(
 async def withdraw_application(
     application_id: UUID, user: CurrentUser, session: DatabaseSession
 ) -> ApplicationResponse:
-    application = await locking.lock_application(session, application_id, user.id)
-    await service.withdraw_as_band(session, application, user.id)
+    application = await service.withdraw_as_band(session, application_id, user.id)
     return await build_application_response(session, application, user.id)

@@ -18,7 +18,7 @@ from earshot.bookings.applications.errors import (
     OwnVenueError,
 )
 from earshot.bookings.applications.schemas import ApplicationCreate
-from earshot.bookings.locking import lock_booking_rows
+from earshot.bookings.locking import lock_application, lock_booking_rows
 from earshot.bookings.matching import (
     IS_APPLICATION_REPLACEABLE,
     build_band_parameters,
@@ -115,35 +115,47 @@ async def _notify_venue(session: AsyncSession, application: Application) -> None
 
 
 async def set_shortlisted(
-    session: AsyncSession, application: Application, user_id: UUID, *, is_shortlisted: bool
-) -> None:
-    """Change a locked application. The band is not notified."""
-    _require_venue_party(application, user_id)
+    session: AsyncSession, application_id: UUID, user_id: UUID, *, is_shortlisted: bool
+) -> Application:
+    """The band is not notified."""
+    application = await _lock_application_as_venue(session, application_id, user_id)
     transitions.require_open_application(application)
     if application.state == ApplicationState.NEGOTIATING:
         raise AlreadyNegotiatingError
     application.state = ApplicationState.SHORTLISTED if is_shortlisted else ApplicationState.SENT
     await mark_thread_notifications_read(session, user_id, application.id)
+    return application
 
 
-async def reject_as_venue(session: AsyncSession, application: Application, user_id: UUID) -> None:
-    """Reject a locked application. Repeating the call changes nothing."""
-    _require_venue_party(application, user_id)
+async def reject_as_venue(
+    session: AsyncSession, application_id: UUID, user_id: UUID
+) -> Application:
+    """Repeating the call changes nothing."""
+    application = await _lock_application_as_venue(session, application_id, user_id)
     if application.closure_reason != ClosureReason.REJECTED_BY_VENUE:
         transitions.require_open_application(application)
         await transitions.reject_application(session, application)
         await mark_thread_notifications_read(session, user_id, application.id)
+    return application
 
 
-async def withdraw_as_band(session: AsyncSession, application: Application, user_id: UUID) -> None:
-    """Withdraw a locked application. Repeating the call changes nothing."""
+async def withdraw_as_band(
+    session: AsyncSession, application_id: UUID, user_id: UUID
+) -> Application:
+    """Repeating the call changes nothing."""
+    application = await lock_application(session, application_id, user_id)
     if user_id != application.band_user_id:
         raise ForbiddenError("Only the band can withdraw its application.")
     if application.closure_reason != ClosureReason.WITHDRAWN_BY_BAND:
         transitions.require_open_application(application)
         await transitions.withdraw_application(session, application)
+    return application
 
 
-def _require_venue_party(application: Application, user_id: UUID) -> None:
+async def _lock_application_as_venue(
+    session: AsyncSession, application_id: UUID, user_id: UUID
+) -> Application:
+    application = await lock_application(session, application_id, user_id)
     if user_id != application.venue_user_id:
         raise ForbiddenError("Only the venue can decide on an application.")
+    return application

@@ -4,7 +4,6 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from earshot.accounts.dependencies import CurrentUser
-from earshot.bookings.locking import lock_published_slot
 from earshot.bookings.slots import queries, service
 from earshot.bookings.slots.schemas import MatchCount, SlotCreate, SlotDetail, SlotUpdate
 from earshot.core.database import DatabaseSession
@@ -31,20 +30,19 @@ async def get_slot(slot_id: UUID, user: CurrentUser, session: DatabaseSession) -
 async def update_slot(
     slot_id: UUID, body: SlotUpdate, user: CurrentUser, session: DatabaseSession
 ) -> SlotDetail:
-    await service.update_slot(session, await lock_published_slot(session, slot_id, user), body)
+    await service.update_slot(session, slot_id, user, body)
     return await queries.get_slot_detail(session, slot_id, user.id)
 
 
 @router.post("/slots/{slot_id}/withdraw")
 async def withdraw_slot(slot_id: UUID, user: CurrentUser, session: DatabaseSession) -> SlotDetail:
-    await service.withdraw_unfilled_slot(session, await lock_published_slot(session, slot_id, user))
+    await service.withdraw_unfilled_slot(session, slot_id, user)
     return await queries.get_slot_detail(session, slot_id, user.id)
 
 
 @router.post("/slots/{slot_id}/reopen", status_code=201)
 async def reopen_slot(slot_id: UUID, user: CurrentUser, session: DatabaseSession) -> SlotDetail:
-    slot = await lock_published_slot(session, slot_id, user)
-    copy = await service.reopen_slot(session, user, slot)
+    copy = await service.reopen_slot(session, slot_id, user)
     return await queries.get_slot_detail(session, copy.id, user.id)
 
 

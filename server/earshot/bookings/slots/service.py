@@ -2,12 +2,14 @@
 
 from dataclasses import asdict
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.accounts.models import Role, User
 from earshot.accounts.service import enable_role
 from earshot.bookings import transitions
+from earshot.bookings.locking import lock_published_slot
 from earshot.bookings.matching import select_offer_recipients
 from earshot.bookings.models import Slot, SlotState
 from earshot.bookings.queries import get_slot, select_slots
@@ -74,8 +76,10 @@ async def _find_repeated_publication(
     return slots.first()
 
 
-async def update_slot(session: AsyncSession, slot: Slot, update: SlotUpdate) -> None:
-    """Apply `update` to a locked slot."""
+async def update_slot(
+    session: AsyncSession, slot_id: UUID, publisher: User, update: SlotUpdate
+) -> None:
+    slot = await lock_published_slot(session, slot_id, publisher)
     require_venue_owner(slot.venue, slot.publisher_id)
     transitions.require_unfilled_slot(slot)
     values = update.model_dump(by_alias=False, exclude_none=True, include=CONTENT_FIELDS)
@@ -92,15 +96,17 @@ async def update_slot(session: AsyncSession, slot: Slot, update: SlotUpdate) -> 
     await notifications.notify_slot_changed(session, slot, previous_recipients)
 
 
-async def withdraw_unfilled_slot(session: AsyncSession, slot: Slot) -> None:
-    """Withdraw a locked slot. Repeating the call changes nothing."""
+async def withdraw_unfilled_slot(session: AsyncSession, slot_id: UUID, publisher: User) -> None:
+    """Repeating the call changes nothing."""
+    slot = await lock_published_slot(session, slot_id, publisher)
     if slot.state != SlotState.WITHDRAWN:
         transitions.require_unfilled_slot(slot)
         await transitions.withdraw_slot(session, slot)
 
 
-async def reopen_slot(session: AsyncSession, publisher: User, slot: Slot) -> Slot:
-    """Publish and return a copy of a locked, withdrawn slot. A repeat returns the same copy."""
+async def reopen_slot(session: AsyncSession, slot_id: UUID, publisher: User) -> Slot:
+    """Publish and return a copy of a withdrawn slot. A repeat returns the same copy."""
+    slot = await lock_published_slot(session, slot_id, publisher)
     await enable_role(session, publisher, Role.VENUE)
     await get_owned_venue(session, slot.venue_id, publisher.id)
     if slot.reopened_slot_id:

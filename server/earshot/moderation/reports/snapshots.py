@@ -3,15 +3,11 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earshot.bands.models import Band, Track
 from earshot.bands.service import get_public_band
-from earshot.bookings.models import Application
-from earshot.bookings.negotiation_models import Message
-from earshot.bookings.parties import build_party_condition
-from earshot.bookings.queries import get_application
+from earshot.bookings.queries import get_application, get_message
 from earshot.core.errors import NotFoundError
 from earshot.gigs.lifecycle import describe_gig
 from earshot.gigs.queries import get_gig
@@ -73,12 +69,8 @@ async def _capture_venue(session: AsyncSession, venue_id: UUID) -> ContentSnapsh
 async def _capture_message(
     session: AsyncSession, message_id: UUID, reporter_id: UUID
 ) -> ContentSnapshot:
-    message = await session.scalar(
-        select(Message)
-        .join(Application)
-        .where(Message.id == message_id, build_party_condition(reporter_id))
-    )
-    if message is None or message.removed_at:
+    message = await get_message(session, message_id, reporter_id)
+    if message.removed_at:
         raise NotFoundError("message")
     application = await get_application(session, message.application_id, reporter_id)
     band, venue = application.band, application.slot.venue

@@ -1,34 +1,24 @@
 from decimal import Decimal
+from functools import partial
 
 import pytest
 
-from earshot.accounts.models import User
 from earshot.bookings.applications.schemas import ApplicationCreate
 from earshot.bookings.applications.service import create_application
-from earshot.bookings.locking import lock_published_slot
 from earshot.bookings.slots.schemas import SlotUpdate
 from earshot.bookings.slots.service import update_slot, withdraw_unfilled_slot
 from tests.support.races import run_race
 
 
 @pytest.fixture
-def actions(slot, band):
-    async def lock_slot(session):
-        return await lock_published_slot(
-            session, slot.id, await session.get(User, slot.publisher_id)
-        )
-
-    async def apply_for_slot(session):
-        request = ApplicationCreate(slot_id=slot.id, band_id=band.id, asking_fee=Decimal(400))
-        await create_application(session, await session.get(User, band.owner_id), request)
-
-    async def change_fee(session):
-        await update_slot(session, await lock_slot(session), SlotUpdate(fee_offered=Decimal(1)))
-
-    async def withdraw_slot(session):
-        await withdraw_unfilled_slot(session, await lock_slot(session))
-
-    return {"apply": apply_for_slot, "change_fee": change_fee, "withdraw": withdraw_slot}
+def actions(slot, band, band_owner, venue_owner):
+    request = ApplicationCreate(slot_id=slot.id, band_id=band.id, asking_fee=Decimal(400))
+    slot_arguments = {"slot_id": slot.id, "publisher": venue_owner}
+    return {
+        "apply": partial(create_application, user=band_owner, request=request),
+        "change_fee": partial(update_slot, **slot_arguments, update=SlotUpdate(fee_offered=1)),
+        "withdraw": partial(withdraw_unfilled_slot, **slot_arguments),
+    }
 
 
 @pytest.mark.parametrize(
