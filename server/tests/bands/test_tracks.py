@@ -96,12 +96,6 @@ async def test_track_with_excessive_chunk_count_is_refused(post_track):
     assert (await post_track(content)).status_code == 422
 
 
-async def test_oversized_track_names_the_limit(post_track):
-    response = await post_track(WAV_CONTENT.ljust(61 * 1024 * 1024))
-
-    assert response.json()["message"] == "That's too large. The limit is 60 MB."
-
-
 async def test_track_limit_holds_under_parallel_uploads(session, band, post_track, settings):
     for _ in range(19):
         await create_track(session, band)

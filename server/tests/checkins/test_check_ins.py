@@ -2,7 +2,6 @@ import asyncio
 from datetime import UTC, datetime, timedelta
 
 import pytest
-import time_machine
 
 from earshot.core.clock import get_current_time
 from earshot.gigs.models import GigState
@@ -23,11 +22,11 @@ async def gig(session, band):
 
 
 @pytest.fixture
-def check_in_at_offset(create_client, session, user, band):
+def check_in_at_offset(create_client, session, user, band, time_machine):
     async def check_in(offset_from_start):
         gig = await create_gig(session, band, starts_at=FRIDAY_NIGHT_START)
-        with time_machine.travel(FRIDAY_NIGHT_START + offset_from_start, tick=False):
-            return await post_check_in(await create_client(user), gig)
+        time_machine.move_to(FRIDAY_NIGHT_START + offset_from_start, tick=False)
+        return await post_check_in(await create_client(user), gig)
 
     return check_in
 

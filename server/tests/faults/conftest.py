@@ -1,17 +1,6 @@
 import pytest
 
-from tests.support.accounts import create_token
 from tests.support.smtp_server import SmtpServer
-
-
-@pytest.fixture
-async def band_token(session, negotiation):
-    return await create_token(session, negotiation.band_actor.user)
-
-
-@pytest.fixture
-async def venue_token(session, negotiation):
-    return await create_token(session, negotiation.venue_actor.user)
 
 
 @pytest.fixture

@@ -9,7 +9,6 @@ from earshot.accounts.sign_in_codes import EMAIL_RATE_LIMITS, IP_ADDRESS_RATE_LI
 from earshot.bands.service import BAND_CREATION_LIMIT
 from earshot.bookings.negotiations.messages import MESSAGE_RATE_LIMIT
 from earshot.bookings.slots.service import SLOT_PUBLICATION_LIMIT
-from earshot.core.rate_limits import consume_rate_limit
 from earshot.gigs.listings.service import LISTING_LIMIT
 from earshot.venues.service import VENUE_CREATION_LIMIT
 from tests.routes.cases import BAND_FIELDS, GIG_FIELDS, VENUE_FIELDS
@@ -17,6 +16,7 @@ from tests.support.accounts import create_auth_headers
 from tests.support.bands import create_band, create_track
 from tests.support.booking_requests import build_local_time, publish_slot
 from tests.support.media_files import build_wav
+from tests.support.rate_limits import record_uses
 from tests.support.servers import run_server_process
 from tests.support.settings import build_test_settings
 from tests.support.smtp_server import SmtpServer
@@ -39,11 +39,6 @@ async def workers(client, other_worker, session, user):
     """A signed-in HTTP client of each worker."""
     client.headers = other_worker.http.headers = await create_auth_headers(session, user)
     return client, other_worker.http
-
-
-async def record_uses(session, limit, subject, count):
-    await consume_rate_limit(session, limit, subject, count)
-    await session.commit()
 
 
 async def gather_statuses(requests):

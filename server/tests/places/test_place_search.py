@@ -1,5 +1,4 @@
 import pytest
-import time_machine
 
 from tests.support.places import AUSTIN
 
@@ -97,9 +96,9 @@ async def test_text_that_names_no_place_finds_nothing(client, query):
     assert await search_places(client, query) == []
 
 
-async def test_nearest_place_carries_the_current_utc_offset(client):
-    with time_machine.travel("2027-07-01T12:00:00+00:00"):
-        response = await client.get("/places/nearest", params={"lat": 30.27, "lng": -97.74})
+async def test_nearest_place_carries_the_current_utc_offset(client, time_machine):
+    time_machine.move_to("2027-07-01T12:00:00+00:00")
+    response = await client.get("/places/nearest", params={"lat": 30.27, "lng": -97.74})
 
     assert (response.json()["name"], response.json()["utcOffsetMinutes"]) == ("Austin", -300)
 

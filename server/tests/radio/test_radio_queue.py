@@ -119,7 +119,7 @@ async def test_queue_omits_blocked_band(session, user, fetch_queue):
     assert await fetch_queue() == []
 
 
-async def test_queue_refuses_more_than_50_recent_tracks(user_client, user):
+async def test_queue_refuses_more_than_50_recent_tracks(user_client):
     response = await user_client.get(
         "/radio/queue", params={"recentTrackId": [str(uuid4()) for _ in range(51)]}
     )

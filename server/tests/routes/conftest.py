@@ -3,29 +3,29 @@ from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from dev.fake_mailer import FakeMailer
 from earshot.core.file_storage import FileStorage
-from tests.routes.scene import create_scene
-from tests.routes.scene_client import SceneClient
+from tests.routes.dataset import create_dataset
+from tests.routes.route_client import RouteClient
 
 
-class SceneSession(AsyncSession):
+class SavepointSession(AsyncSession):
     async def connection(self, execution_options=None):
         """Ignore a route's isolation level, which cannot change inside the outer transaction."""
         return await super().connection()
 
 
 @pytest.fixture(scope="module")
-async def scene_client(migrated_database, shared_app, tmp_path_factory):
-    """Every session joins one outer transaction, so a module's tests can share one scene."""
+async def route_client(migrated_database, shared_app, tmp_path_factory):
+    """Every session joins one outer transaction, so a module's tests can share one dataset."""
     shared_app.state.file_storage = FileStorage(tmp_path_factory.mktemp("uploads"))
     shared_app.state.mailer = FakeMailer()
     database = shared_app.state.database
     async with database.engine.connect() as connection:
         transaction = await connection.begin()
-        session_factory = async_sessionmaker(class_=SceneSession, **database.session_factory.kw)
+        session_factory = async_sessionmaker(class_=SavepointSession, **database.session_factory.kw)
         session_factory.configure(bind=connection, join_transaction_mode="create_savepoint")
         with pytest.MonkeyPatch.context() as monkeypatch:
             monkeypatch.setattr(database, "session_factory", session_factory)
             async with session_factory() as session:
-                scene = await create_scene(shared_app, session)
-            yield SceneClient(shared_app, connection, scene)
+                dataset = await create_dataset(shared_app, session)
+            yield RouteClient(shared_app, connection, dataset)
         await transaction.rollback()

@@ -50,14 +50,14 @@ STORED_FILES = {
 
 
 @dataclass(frozen=True)
-class Scene:
+class Dataset:
     # Request headers by caller name.
     headers: dict
     # The ids and other values that a RouteCase refers to by name.
     values: dict
 
 
-async def create_scene(app, session):
+async def create_dataset(app, session):
     birth_date = date.fromisoformat(PRIVATE_VALUES["birth_date"])
     band_owner, venue_owner = [
         await create_user(
@@ -96,7 +96,7 @@ async def create_scene(app, session):
         **await _create_moderation_rows(session, fan_client, users["fan"]),
     }
     headers = {name: await create_auth_headers(session, user) for name, user in users.items()}
-    return Scene(headers | {"guest": {}}, {name: str(value) for name, value in values.items()})
+    return Dataset(headers | {"guest": {}}, {name: str(value) for name, value in values.items()})
 
 
 def write_stored_files(storage):

@@ -16,12 +16,12 @@ class Access(Enum):
 
 @dataclass(frozen=True)
 class RouteCase:
-    """A request that succeeds for `caller`. `{name}` in a string refers to `Scene.values`."""
+    """A request that succeeds for `caller`. `{name}` in a string refers to `Dataset.values`."""
 
     route: str
     access: Access
     caller: str = "fan"
-    # Overrides the scene value that has a path parameter's name.
+    # Overrides the dataset value that has a path parameter's name.
     path: dict = field(default_factory=dict)
     query: dict = field(default_factory=dict)
     body: dict | None = None

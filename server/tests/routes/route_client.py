@@ -6,8 +6,8 @@ from urllib.parse import quote, urlencode
 
 import httpx
 
+from tests.routes.dataset import write_stored_files
 from tests.routes.openapi_document import get_parameter_schemas
-from tests.routes.scene import write_stored_files
 
 
 @dataclass
@@ -39,9 +39,9 @@ class RequestDraft:
         return httpx.Request(method, url, headers=headers, content=content)
 
 
-class SceneClient:
-    def __init__(self, app, connection, scene):
-        self.scene = scene
+class RouteClient:
+    def __init__(self, app, connection, dataset):
+        self.dataset = dataset
         self._connection = connection
         self._storage = app.state.file_storage
         self._http_client = httpx.AsyncClient(transport=httpx.ASGITransport(app))
@@ -50,7 +50,7 @@ class SceneClient:
         path = {name: f"{{{name}}}" for name in get_parameter_schemas(case.route, "path")}
         return RequestDraft(
             route=case.route,
-            headers=dict(self.scene.headers[caller or case.caller]),
+            headers=dict(self.dataset.headers[caller or case.caller]),
             path=self._insert_values(path | case.path),
             query=self._insert_values(case.query),
             body=self._insert_values(case.body),
@@ -71,7 +71,7 @@ class SceneClient:
     def _insert_values(self, template):
         if isinstance(template, dict):
             return {name: self._insert_values(value) for name, value in template.items()}
-        return template.format(**self.scene.values) if isinstance(template, str) else template
+        return template.format(**self.dataset.values) if isinstance(template, str) else template
 
 
 def _quote_segment(value):

@@ -3,9 +3,9 @@ import re
 import pytest
 
 from tests.routes.cases import ROUTE_CASES, get_route_case
+from tests.routes.dataset import PRIVATE_VALUES
 from tests.routes.openapi_document import OPERATIONS, list_field_names
 from tests.routes.route_case import Access
-from tests.routes.scene import PRIVATE_VALUES
 from tests.support.responses import get_refusal
 
 UNRELATED_USER_REFUSALS = {Access.FORBIDDEN: (403, "forbidden"), Access.HIDDEN: (404, "not_found")}
@@ -33,41 +33,41 @@ def test_every_route_has_a_case():
 
 
 @parametrize_cases(Access.ACCOUNT, Access.FORBIDDEN, Access.HIDDEN)
-async def test_authorized_user_succeeds(scene_client, case):
-    response = await scene_client.send_case(case)
+async def test_authorized_user_succeeds(route_client, case):
+    response = await route_client.send_case(case)
 
     assert response.is_success, response.text
 
 
 @parametrize_cases(Access.ACCOUNT, Access.FORBIDDEN, Access.HIDDEN)
-async def test_guest_is_refused(scene_client, case):
-    response = await scene_client.send_case(case, "guest")
+async def test_guest_is_refused(route_client, case):
+    response = await route_client.send_case(case, "guest")
 
     assert get_refusal(response) == (401, "unauthenticated")
 
 
 @parametrize_cases(Access.FORBIDDEN, Access.HIDDEN)
-async def test_unrelated_user_is_refused(scene_client, case):
-    response = await scene_client.send_case(case, "unrelated_user")
+async def test_unrelated_user_is_refused(route_client, case):
+    response = await route_client.send_case(case, "unrelated_user")
 
     assert get_refusal(response) == UNRELATED_USER_REFUSALS[case.access]
 
 
 @parametrize_cases(Access.PUBLIC)
-async def test_guest_receives_no_private_value(scene_client, case):
-    assert not find_private_values(await scene_client.send_case(case, "guest"))
+async def test_guest_receives_no_private_value(route_client, case):
+    assert not find_private_values(await route_client.send_case(case, "guest"))
 
 
 @parametrize_cases(Access.PUBLIC, Access.ACCOUNT)
-async def test_unrelated_user_receives_no_private_value(scene_client, case):
-    assert not find_private_values(await scene_client.send_case(case, "unrelated_user"))
+async def test_unrelated_user_receives_no_private_value(route_client, case):
+    assert not find_private_values(await route_client.send_case(case, "unrelated_user"))
 
 
 @pytest.mark.parametrize(
     "case", [case for case in ROUTE_CASES if case.caller in OTHER_PARTY_VALUES], ids=str
 )
-async def test_party_receives_no_private_value_of_the_other_party(scene_client, case):
-    response = await scene_client.send_case(case)
+async def test_party_receives_no_private_value_of_the_other_party(route_client, case):
+    response = await route_client.send_case(case)
 
     assert not find_private_values(response) & OTHER_PARTY_VALUES[case.caller]
 
@@ -83,8 +83,8 @@ async def test_party_receives_no_private_value_of_the_other_party(scene_client, 
         ("GET /claims/{claim_id}/proof", {"proof_content"}),
     ],
 )
-async def test_authorized_user_receives_the_private_values(scene_client, route, expected_names):
-    response = await scene_client.send_case(get_route_case(route))
+async def test_authorized_user_receives_the_private_values(route_client, route, expected_names):
+    response = await route_client.send_case(get_route_case(route))
 
     assert find_private_values(response) == expected_names
 

@@ -49,13 +49,13 @@ def parametrize_cases(predicate):
     return pytest.mark.parametrize("case", list(filter(predicate, ROUTE_CASES)), ids=str)
 
 
-def build_value_strategy(schema, scene):
+def build_value_strategy(schema, dataset):
     """Return extreme values of the type of `schema`, many of which reach the service."""
     match resolve_schema(schema):
         case {"enum": members}:
             return st.sampled_from(members)
         case {"format": "uuid"}:
-            return st.sampled_from(list(scene.values.values()))
+            return st.sampled_from(list(dataset.values.values()))
         case {"format": "date" | "date-time"}:
             return DATES
         case {"minimum": minimum, "maximum": maximum}:
@@ -65,115 +65,119 @@ def build_value_strategy(schema, scene):
         case {"type": "boolean"}:
             return st.booleans()
         case {"items": item_schema}:
-            return st.lists(build_value_strategy(item_schema, scene), max_size=3)
+            return st.lists(build_value_strategy(item_schema, dataset), max_size=3)
         case {"properties": schemas}:
             return st.fixed_dictionaries(
-                {name: build_value_strategy(item, scene) for name, item in schemas.items()}
+                {name: build_value_strategy(item, dataset) for name, item in schemas.items()}
             )
         case _:
             return TEXTS
 
 
 @st.composite
-def generate_field(draw, schemas, scene):
+def generate_field(draw, schemas, dataset):
     """Return `{name: value}` for one of `schemas`. The value may have another type."""
     name = draw(st.sampled_from(list(schemas)))
-    strategy = draw(st.sampled_from([build_value_strategy(schemas[name], scene), MALFORMED_VALUES]))
+    strategy = draw(
+        st.sampled_from([build_value_strategy(schemas[name], dataset), MALFORMED_VALUES])
+    )
     return {name: draw(strategy)}
 
 
-async def assert_no_server_error(scene_client, draft):
+async def assert_no_server_error(route_client, draft):
     note(ascii(draft))
-    response = await scene_client.send_draft(draft)
+    response = await route_client.send_draft(draft)
     assert not response.is_server_error
 
 
 @parametrize_cases(lambda case: case.body)
 @limit_examples(10)
 @given(data=st.data())
-async def test_malformed_body_field(scene_client, case, data):
-    draft = scene_client.build_draft(case)
-    draft.body |= data.draw(generate_field(get_body_field_schemas(case.route), scene_client.scene))
+async def test_malformed_body_field(route_client, case, data):
+    draft = route_client.build_draft(case)
+    draft.body |= data.draw(
+        generate_field(get_body_field_schemas(case.route), route_client.dataset)
+    )
 
-    await assert_no_server_error(scene_client, draft)
+    await assert_no_server_error(route_client, draft)
 
 
 @parametrize_cases(lambda case: get_parameter_schemas(case.route, "query"))
 @limit_examples(5)
 @given(data=st.data())
-async def test_malformed_query_parameter(scene_client, case, data):
-    draft = scene_client.build_draft(case)
+async def test_malformed_query_parameter(route_client, case, data):
+    draft = route_client.build_draft(case)
     schemas = get_parameter_schemas(case.route, "query")
-    draft.query |= data.draw(generate_field(schemas, scene_client.scene))
+    draft.query |= data.draw(generate_field(schemas, route_client.dataset))
 
-    await assert_no_server_error(scene_client, draft)
+    await assert_no_server_error(route_client, draft)
 
 
 @parametrize_cases(lambda case: get_parameter_schemas(case.route, "path"))
 @limit_examples(3)
 @given(data=st.data())
-async def test_malformed_path_parameter(scene_client, case, data):
-    draft = scene_client.build_draft(case)
+async def test_malformed_path_parameter(route_client, case, data):
+    draft = route_client.build_draft(case)
     schemas = get_parameter_schemas(case.route, "path")
-    draft.path |= data.draw(generate_field(schemas, scene_client.scene))
+    draft.path |= data.draw(generate_field(schemas, route_client.dataset))
 
-    await assert_no_server_error(scene_client, draft)
+    await assert_no_server_error(route_client, draft)
 
 
 @pytest.mark.parametrize("lat", [5e-324, -1e-200])
-async def test_tiny_coordinate_is_stored_as_zero(scene_client, lat):
-    draft = scene_client.build_draft(get_route_case("POST /venues"))
+async def test_tiny_coordinate_is_stored_as_zero(route_client, lat):
+    draft = route_client.build_draft(get_route_case("POST /venues"))
     draft.body["lat"] = lat
 
-    assert (await scene_client.send_draft(draft)).json()["lat"] == 0
+    assert (await route_client.send_draft(draft)).json()["lat"] == 0
 
 
 @pytest.fixture
-async def cursor_values(scene_client, case):
+async def cursor_values(route_client, case):
     """The sort key in the cursor that follows the route's first row."""
-    draft = scene_client.build_draft(case)
+    draft = route_client.build_draft(case)
     draft.query["limit"] = 1
-    cursor = (await scene_client.send_draft(draft)).json()["nextCursor"]
+    cursor = (await route_client.send_draft(draft)).json()["nextCursor"]
     return json.loads(base64.urlsafe_b64decode(cursor))
 
 
 @parametrize_cases(lambda case: "cursor" in get_parameter_schemas(case.route, "query"))
 @limit_examples(4)
 @given(data=st.data())
-async def test_malformed_cursor_value(scene_client, case, cursor_values, data):
+async def test_malformed_cursor_value(route_client, case, cursor_values, data):
     values = list(cursor_values)
     values[data.draw(st.integers(0, len(values) - 1))] = data.draw(MALFORMED_VALUES)
-    draft = scene_client.build_draft(case)
+    draft = route_client.build_draft(case)
     draft.query["cursor"] = base64.urlsafe_b64encode(json.dumps(values).encode())
 
-    await assert_no_server_error(scene_client, draft)
+    await assert_no_server_error(route_client, draft)
 
 
 @parametrize_cases(lambda case: case.form)
 @limit_examples(10)
 @given(data=st.data())
-async def test_malformed_form_part(scene_client, case, data):
-    draft = scene_client.build_draft(case)
+async def test_malformed_form_part(route_client, case, data):
+    draft = route_client.build_draft(case)
     corrupt_files = st.sampled_from(MEDIA_FILES).flatmap(corrupt_content)
     draft.form[data.draw(st.sampled_from(list(draft.form)))] = data.draw(corrupt_files | TEXTS)
 
-    await assert_no_server_error(scene_client, draft)
+    await assert_no_server_error(route_client, draft)
 
 
 @parametrize_cases(lambda case: case.body or case.form)
 @limit_examples(3)
 @given(data=st.data())
-async def test_malformed_body_encoding(scene_client, case, data):
-    draft = scene_client.build_draft(case)
+async def test_malformed_body_encoding(route_client, case, data):
+    draft = route_client.build_draft(case)
     draft.content = data.draw(corrupt_content(draft.encode_request().read()) | MALFORMED_DOCUMENTS)
 
-    await assert_no_server_error(scene_client, draft)
+    await assert_no_server_error(route_client, draft)
 
 
 @parametrize_cases(lambda case: case.route in HEADER_ROUTES)
 @pytest.mark.parametrize(("name", "value"), MALFORMED_HEADERS, ids=lambda item: ascii(item[:60]))
-async def test_malformed_header(scene_client, case, name, value):
-    draft = scene_client.build_draft(case)
+async def test_malformed_header(route_client, case, name, value):
+    draft = route_client.build_draft(case)
     draft.headers[name] = value
 
-    assert not (await scene_client.send_draft(draft)).is_server_error
+    assert not (await route_client.send_draft(draft)).is_server_error

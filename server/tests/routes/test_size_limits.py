@@ -53,30 +53,30 @@ class GigabyteUpload:
             yield bytes(MEGABYTE)
 
 
-async def send_field(scene_client, route, field_name, value):
-    draft = scene_client.build_draft(get_route_case(route))
+async def send_field(route_client, route, field_name, value):
+    draft = route_client.build_draft(get_route_case(route))
     (draft.body or draft.query)[field_name] = value
-    return await scene_client.send_draft(draft)
+    return await route_client.send_draft(draft)
 
 
-async def upload_gigabyte(scene_client, route, caller=None, headers=None):
+async def upload_gigabyte(route_client, route, caller=None, headers=None):
     """Return the response and the number of megabytes that the server read."""
-    draft = scene_client.build_draft(get_route_case(route), caller)
+    draft = route_client.build_draft(get_route_case(route), caller)
     draft.headers |= headers or {}
     draft.content = GigabyteUpload()
-    return await scene_client.send_draft(draft), draft.content.read_megabytes
+    return await route_client.send_draft(draft), draft.content.read_megabytes
 
 
 @parametrize_field_limits
-async def test_value_at_the_limit_is_accepted(scene_client, route, field_name, build_value, limit):
-    response = await send_field(scene_client, route, field_name, build_value(limit))
+async def test_value_at_the_limit_is_accepted(route_client, route, field_name, build_value, limit):
+    response = await send_field(route_client, route, field_name, build_value(limit))
 
     assert response.is_success
 
 
 @parametrize_field_limits
-async def test_refusal_names_the_limit(scene_client, route, field_name, build_value, limit):
-    response = await send_field(scene_client, route, field_name, build_value(limit + 1))
+async def test_refusal_names_the_limit(route_client, route, field_name, build_value, limit):
+    response = await send_field(route_client, route, field_name, build_value(limit + 1))
 
     assert f"{limit:,}" in response.json()["fields"][field_name]
 
@@ -91,10 +91,10 @@ def test_gig_search_is_the_only_route_with_pages_over_50():
     assert routes == ["GET /gigs"]
 
 
-async def test_long_run_of_combining_marks_is_refused_before_normalization(scene_client):
+async def test_long_run_of_combining_marks_is_refused_before_normalization(route_client):
     name = "a" + "\u0315" * 20_000 + "\u0316" * 20_000
 
-    response = await send_field(scene_client, "POST /auth/verify", "displayName", name)
+    response = await send_field(route_client, "POST /auth/verify", "displayName", name)
 
     assert response.json()["message"] == "Use at most 30 accents on one letter."
 
@@ -103,8 +103,8 @@ async def test_long_run_of_combining_marks_is_refused_before_normalization(scene
     ("route", "field_name"),
     [("POST /bands", "styles"), ("PATCH /me", "roles"), ("GET /gigs", "style")],
 )
-async def test_list_validation_stops_at_the_first_invalid_item(scene_client, route, field_name):
-    response = await send_field(scene_client, route, field_name, ["x"] * 5000)
+async def test_list_validation_stops_at_the_first_invalid_item(route_client, route, field_name):
+    response = await send_field(route_client, route, field_name, ["x"] * 5000)
 
     assert list(response.json()["fields"]) == [f"{field_name}.0"]
 
@@ -122,7 +122,7 @@ async def test_list_validation_stops_at_the_first_invalid_item(scene_client, rou
         "POST /applications",
     ],
 )
-async def test_gear_is_parsed_off_the_event_loop(scene_client, monkeypatch, route):
+async def test_gear_is_parsed_off_the_event_loop(route_client, monkeypatch, route):
     thread_ids = set()
     find_gear_by_alias = parsing.find_gear_by_alias
 
@@ -133,40 +133,40 @@ async def test_gear_is_parsed_off_the_event_loop(scene_client, monkeypatch, rout
     monkeypatch.setattr(parsing, "find_gear_by_alias", record_thread)
     parsing.parse_gear_text.cache_clear()
 
-    await scene_client.send_case(get_route_case(route))
+    await route_client.send_case(get_route_case(route))
 
     assert thread_ids
     assert threading.get_ident() not in thread_ids
 
 
 @pytest.mark.parametrize(("route", "limit"), UPLOAD_LIMITS.items())
-async def test_upload_of_declared_excess_size_is_refused_unread(scene_client, route, limit):
+async def test_upload_of_declared_excess_size_is_refused_unread(route_client, route, limit):
     headers = {"Content-Length": str(GIGABYTE)}
 
-    response, read_megabytes = await upload_gigabyte(scene_client, route, headers=headers)
+    response, read_megabytes = await upload_gigabyte(route_client, route, headers=headers)
 
     assert response.json()["message"] == f"That's too large. The limit is {limit} MB."
     assert read_megabytes == 0
 
 
 @pytest.mark.parametrize(("route", "limit"), UPLOAD_LIMITS.items())
-async def test_chunked_upload_is_read_only_to_the_limit(scene_client, route, limit):
-    response, read_megabytes = await upload_gigabyte(scene_client, route)
+async def test_chunked_upload_is_read_only_to_the_limit(route_client, route, limit):
+    response, read_megabytes = await upload_gigabyte(route_client, route)
 
     assert (response.status_code, read_megabytes) == (413, limit + 1)
 
 
 @pytest.mark.parametrize("route", UPLOAD_LIMITS)
-async def test_unauthenticated_upload_is_refused_unread(scene_client, route):
-    response, read_megabytes = await upload_gigabyte(scene_client, route, "guest")
+async def test_unauthenticated_upload_is_refused_unread(route_client, route):
+    response, read_megabytes = await upload_gigabyte(route_client, route, "guest")
 
     assert (response.status_code, read_megabytes) == (401, 0)
 
 
-async def test_upload_is_not_held_in_memory(scene_client):
+async def test_upload_is_not_held_in_memory(route_client):
     tracemalloc.start()
     try:
-        await upload_gigabyte(scene_client, "POST /bands/{band_id}/tracks")
+        await upload_gigabyte(route_client, "POST /bands/{band_id}/tracks")
         _, peak_bytes = tracemalloc.get_traced_memory()
     finally:
         tracemalloc.stop()

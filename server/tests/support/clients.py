@@ -17,3 +17,14 @@ async def create_user_client(app, session, user=None):
 async def list_items(client, path, **params):
     response = await client.get(path, params=params)
     return response.raise_for_status().json()["items"]
+
+
+async def list_items_by_page(client, path, page_size, **params):
+    """Follow each cursor, and return the items of all pages."""
+    items, params = [], params | {"limit": page_size}
+    while True:
+        page = (await client.get(path, params=params)).raise_for_status().json()
+        items += page["items"]
+        if page["nextCursor"] is None:
+            return items
+        params["cursor"] = page["nextCursor"]

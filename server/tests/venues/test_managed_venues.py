@@ -78,13 +78,13 @@ async def test_owner_can_publish_slots(user_client, session, user):
     assert result == ("verified", ["edit", "edit_identity", "publish_slot"])
 
 
-async def test_unrelated_user_can_only_claim_an_unverified_venue(user_client, session, user):
+async def test_unrelated_user_can_only_claim_an_unverified_venue(user_client, session):
     venue = await create_venue(session, await create_user(session))
 
     assert await get_status_and_actions(user_client, venue) == ("unclaimed", ["claim"])
 
 
-async def test_unrelated_user_has_no_action_on_a_verified_venue(user_client, session, user):
+async def test_unrelated_user_has_no_action_on_a_verified_venue(user_client, session):
     venue = await create_verified_venue(session, await create_user(session))
 
     assert await get_status_and_actions(user_client, venue) == ("owned_by_other", [])

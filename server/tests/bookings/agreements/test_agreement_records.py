@@ -8,16 +8,13 @@ from earshot.bookings.negotiation_models import Agreement
 from earshot.core.clock import get_current_time
 from tests.support.accounts import create_user
 from tests.support.bands import create_band
+from tests.support.clients import list_items_by_page
 from tests.support.negotiations import create_negotiation
 
 
 async def list_slot_ids(client, **params):
-    """Return the slot id of every listed agreement, fetched one per page."""
-    page = (await client.get("/agreements", params={"limit": 1, **params})).json()
-    slot_ids = [agreement["slotId"] for agreement in page["items"]]
-    if page["nextCursor"] is None:
-        return slot_ids
-    return slot_ids + await list_slot_ids(client, **params | {"cursor": page["nextCursor"]})
+    agreements = await list_items_by_page(client, "/agreements", page_size=1, **params)
+    return [agreement["slotId"] for agreement in agreements]
 
 
 async def test_list_has_current_agreements_ascending_then_others_descending(app, session):

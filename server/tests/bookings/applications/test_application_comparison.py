@@ -5,7 +5,7 @@ import pytest
 from tests.support.accounts import create_user
 from tests.support.bands import create_band, create_track
 from tests.support.bookings import create_application
-from tests.support.clients import list_items
+from tests.support.clients import list_items, list_items_by_page
 
 # Band name, asking fee, rider match and follower count.
 APPLICANTS = [("Zinc", 520, 100, 312), ("Échos", 500, 77, 1200), ("antler", 380, 75, 96)]
@@ -24,11 +24,10 @@ async def applications(session, slot):
 
 
 async def list_band_names(client, slot, **params):
-    """Read both pages of the table, two rows at a time."""
-    path = f"/slots/{slot.id}/applications"
-    first_page = (await client.get(path, params={"limit": 2, **params})).json()
-    remaining_items = await list_items(client, path, cursor=first_page["nextCursor"], **params)
-    return [item["band"]["name"] for item in first_page["items"] + remaining_items]
+    items = await list_items_by_page(
+        client, f"/slots/{slot.id}/applications", page_size=2, **params
+    )
+    return [item["band"]["name"] for item in items]
 
 
 @pytest.mark.parametrize(

@@ -58,7 +58,3 @@ async def test_block_stops_applications(session, band_client, slot, band):
     response = await send_application(band_client, slot, band)
 
     assert get_refusal(response) == (409, "offer_unavailable")
-
-
-async def test_only_the_owner_can_apply_for_a_band(unrelated_client, slot, band):
-    assert get_refusal(await send_application(unrelated_client, slot, band)) == (403, "forbidden")

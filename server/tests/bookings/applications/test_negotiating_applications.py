@@ -2,7 +2,7 @@ from tests.support.accounts import create_user
 from tests.support.bands import create_band
 from tests.support.booking_requests import list_offers, post_application_action
 from tests.support.bookings import create_application, create_slot
-from tests.support.clients import list_items
+from tests.support.clients import list_items, list_items_by_page
 
 
 async def count_unanswered(client):
@@ -55,13 +55,9 @@ async def test_unanswered_application_is_listed_before_a_newer_one(
 ):
     await create_application(session, await create_slot(session, venue), band)
 
-    first_page = (await band_client.get("/applications?limit=1")).json()
-    second_page_items = await list_items(
-        band_client, "/applications", cursor=first_page["nextCursor"]
-    )
+    items = await list_items_by_page(band_client, "/applications", page_size=1)
 
-    states = [item["state"] for item in first_page["items"] + second_page_items]
-    assert states == ["negotiating", "sent"]
+    assert [item["state"] for item in items] == ["negotiating", "sent"]
 
 
 async def test_date_reopened_after_a_cancellation_is_offered_to_an_earlier_applicant(

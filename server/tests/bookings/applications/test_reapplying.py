@@ -1,7 +1,7 @@
 from earshot.bookings.applications.service import REAPPLICATION_LIMIT
-from earshot.core.rate_limits import consume_rate_limit
 from tests.support.booking_requests import list_offers, post_application_action, send_application
 from tests.support.clients import list_items
+from tests.support.rate_limits import record_uses
 from tests.support.responses import get_refusal
 
 
@@ -40,8 +40,7 @@ async def test_rejection_is_final(band_client, venue_client, slot, band, applica
 
 
 async def test_reapplications_are_rate_limited(session, band_client, slot, band, application):
-    await consume_rate_limit(session, REAPPLICATION_LIMIT, band.id, REAPPLICATION_LIMIT.max_count)
-    await session.commit()
+    await record_uses(session, REAPPLICATION_LIMIT, band.id, REAPPLICATION_LIMIT.max_count)
     await post_application_action(band_client, application, "withdraw")
 
     response = await send_application(band_client, slot, band)

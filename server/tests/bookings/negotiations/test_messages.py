@@ -7,8 +7,8 @@ from earshot.bookings.negotiations.errors import (
 from earshot.bookings.negotiations.messages import MESSAGE_RATE_LIMIT
 from earshot.core.clock import get_current_time
 from earshot.core.errors import RateLimitError
-from earshot.core.rate_limits import consume_rate_limit
 from tests.support.negotiations import create_booking, create_negotiation
+from tests.support.rate_limits import record_uses
 
 
 async def list_bodies(actor, **params):
@@ -70,8 +70,7 @@ async def test_thread_stays_open_after_signing(signed_booking):
 
 async def test_message_121_in_one_minute_is_refused(negotiation, session, time_machine):
     time_machine.move_to(get_current_time(), tick=False)
-    await consume_rate_limit(session, MESSAGE_RATE_LIMIT, negotiation.band.owner_id, count=119)
-    await session.commit()
+    await record_uses(session, MESSAGE_RATE_LIMIT, negotiation.band.owner_id, count=119)
     await negotiation.band_actor.send_message("120")
 
     with pytest.raises(RateLimitError):

@@ -1,10 +1,3 @@
-import pytest
-
-from earshot.core.errors import NotFoundError
-from tests.support.accounts import create_user
-from tests.support.negotiations import create_actor
-
-
 def describe_entries(page):
     return [
         (entry["sequenceNumber"], entry_type)
@@ -16,12 +9,6 @@ def describe_entries(page):
 
 async def get_unread_count(actor):
     return (await actor.get_application())["unreadCount"]
-
-
-@pytest.fixture
-async def unrelated_actor(app, session, negotiation):
-    user = await create_user(session)
-    return await create_actor(app, session, user.id, negotiation.application)
 
 
 async def test_timeline_pages_all_entry_types_newest_first(negotiation):
@@ -79,13 +66,3 @@ async def test_reading_thread_marks_its_notifications_read(negotiation):
 
     [notification] = await negotiation.venue_actor.list_notifications("message")
     assert notification["readAt"] is not None
-
-
-@pytest.mark.parametrize("list_name", ["timeline", "messages"])
-async def test_unrelated_user_cannot_read_thread(unrelated_actor, list_name):
-    assert (await unrelated_actor.get_page(list_name))["code"] == "not_found"
-
-
-async def test_unrelated_user_cannot_send_message(unrelated_actor):
-    with pytest.raises(NotFoundError):
-        await unrelated_actor.send_message("Hello")

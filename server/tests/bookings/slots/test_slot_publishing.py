@@ -1,7 +1,6 @@
 from uuid import uuid4
 
 import pytest
-import time_machine
 
 from tests.support.bands import create_band
 from tests.support.booking_requests import build_local_time, publish_slot
@@ -12,9 +11,8 @@ from tests.support.venues import create_venue, create_verified_venue
 
 
 @pytest.fixture(autouse=True)
-def _freeze_date():
-    with time_machine.travel("2027-03-01T12:00:00Z"):
-        yield
+def set_clock(time_machine):
+    time_machine.move_to("2027-03-01T12:00:00Z")
 
 
 @pytest.fixture
@@ -43,10 +41,6 @@ async def test_unverified_venue_cannot_publish(session, venue_client, venue_owne
     venue = await create_venue(session, venue_owner)
 
     assert get_refusal(await publish_slot(venue_client, venue)) == (403, "venue_not_verified")
-
-
-async def test_only_the_owner_can_publish(unrelated_client, venue):
-    assert get_refusal(await publish_slot(unrelated_client, venue)) == (403, "forbidden")
 
 
 @pytest.mark.parametrize(

@@ -1,10 +1,8 @@
 from datetime import UTC, datetime
 
 import pytest
-import time_machine
 
 
 @pytest.fixture(autouse=True)
-def fixed_date():
-    with time_machine.travel(datetime(2027, 1, 8, 12, tzinfo=UTC)):
-        yield
+def set_clock(time_machine):
+    time_machine.move_to(datetime(2027, 1, 8, 12, tzinfo=UTC))

@@ -2,7 +2,6 @@ from datetime import datetime
 from zoneinfo import ZoneInfo
 
 import pytest
-import time_machine
 
 from tests.support.gigs import create_gig
 
@@ -12,14 +11,14 @@ def parse_austin_time(local_time):
 
 
 @pytest.fixture
-def assert_window(search_gigs, session, band):
+def assert_window(search_gigs, session, band, time_machine):
     """Return a function that checks which Austin start times a search includes at time `now`."""
 
     async def check_search(now, params, included, excluded):
         for local_time in (*included, *excluded):
             await create_gig(session, band, starts_at=parse_austin_time(local_time))
-        with time_machine.travel(parse_austin_time(now).timestamp(), tick=False):
-            page = await search_gigs(**params)
+        time_machine.move_to(parse_austin_time(now).timestamp(), tick=False)
+        page = await search_gigs(**params)
         assert [gig["startsAtLocal"][:16] for gig in page["items"]] == included
 
     return check_search
