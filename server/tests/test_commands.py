@@ -2,6 +2,7 @@ from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from sqlalchemy import func, select
 
+from dev.databases import build_database_url
 from earshot.core.models import Base
 from earshot.places.models import Place
 from tests.support.accounts import create_user
@@ -40,3 +41,9 @@ async def test_grant_moderator_names_an_unknown_email(database, database_url):
 
     assert result.exit_code != 0
     assert "nobody@example.com" in result.output
+
+
+async def test_command_names_the_setting_of_an_absent_database():
+    result = await run_command(build_database_url("earshot_absent_database"), "migrate")
+
+    assert "Cannot connect to DATABASE_URL" in result.output

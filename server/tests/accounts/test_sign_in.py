@@ -165,3 +165,9 @@ async def test_suspended_user_cannot_sign_in(client, session, code):
     await create_user(session, email=EMAIL, state=UserState.SUSPENDED)
 
     assert get_refusal(await verify_code(client, code)) == (403, "account_suspended")
+
+
+async def test_email_with_an_encoded_word_is_refused(client):
+    response = await client.post("/auth/code", json={"email": "=?utf-8?q?ada?=@example.com"})
+
+    assert list(response.json()["fields"]) == ["email"]

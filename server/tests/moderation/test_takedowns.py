@@ -1,6 +1,9 @@
+from datetime import timedelta
+
+from earshot.core.clock import get_current_time
 from earshot.venues.models import ClaimState
 from tests.support.accounts import create_user
-from tests.support.gigs import create_gig
+from tests.support.gigs import create_gig, create_planner
 from tests.support.media_files import build_wav, list_stored_files
 from tests.support.notifications import list_notification_types, list_notifications
 from tests.support.venues import create_claim, create_venue
@@ -22,6 +25,15 @@ async def test_gig_takedown_notifies_planners(session, user_client, apply_action
 
     [notification] = (await user_client.get("/notifications")).json()["items"]
     assert notification["type"] == "gig_cancelled"
+
+
+async def test_takedown_of_a_past_gig_notifies_no_planner(session, apply_actions, band):
+    gig = await create_gig(session, band, starts_at=get_current_time() - timedelta(days=1))
+    planner = await create_planner(session, gig)
+
+    await apply_actions("gig", gig.id, "take_down")
+
+    assert await list_notification_types(session, planner.id) == []
 
 
 async def test_takedown_of_a_booked_gig_keeps_the_agreement(apply_actions, signed_booking):

@@ -100,3 +100,7 @@ async def test_truncated_zip_is_refused(import_file, tmp_path):
     (tmp_path / "GB.zip").write_bytes(b"PK\x03\x04")
 
     assert "invalid ZIP archive" in (await import_file(tmp_path / "GB.zip")).output
+
+
+async def test_empty_file_is_refused(import_text):
+    assert "no postcode rows" in (await import_text("\n")).output

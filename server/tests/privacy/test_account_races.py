@@ -8,6 +8,8 @@ import pytest
 from sqlalchemy import select
 
 from earshot.accounts.models import User
+from earshot.accounts.schemas import UserUpdate
+from earshot.accounts.service import update_user
 from earshot.bookings.account_locking import lock_accounts
 from earshot.bookings.agreements.signing import sign_agreement
 from earshot.gigs.models import Gig
@@ -104,3 +106,22 @@ async def test_parties_who_follow_each_other_can_be_deleted_in_parallel(session,
     responses = await asyncio.gather(band_client.delete("/me"), venue_client.delete("/me"))
 
     assert [response.status_code for response in responses] == [204, 204]
+
+
+async def test_own_request_during_deletion_is_refused(database, band_owner, delete_band_owner):
+    async def change_display_name(session):
+        user = await session.get_one(User, band_owner.id)
+        await update_user(session, user, UserUpdate(display_name="Ada Reyes"))
+
+    assert await run_race(database, delete_band_owner, change_display_name) == "unauthenticated"
+
+
+async def test_deletion_during_suspension_keeps_the_email(
+    database, session, band_owner, suspend_band_owner, delete_band_owner
+):
+    expected_email = band_owner.email
+
+    await run_race(database, suspend_band_owner, delete_band_owner)
+
+    await session.refresh(band_owner)
+    assert (band_owner.state, band_owner.email) == ("deleted", expected_email)

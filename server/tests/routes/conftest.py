@@ -1,16 +1,10 @@
 import pytest
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from dev.fake_mailer import FakeMailer
 from earshot.core.file_storage import FileStorage
 from tests.routes.dataset import create_dataset
 from tests.routes.route_client import RouteClient
-
-
-class SavepointSession(AsyncSession):
-    async def connection(self, execution_options=None):
-        """Ignore a route's isolation level, which cannot change inside the outer transaction."""
-        return await super().connection()
 
 
 @pytest.fixture(scope="module")
@@ -21,10 +15,11 @@ async def route_client(migrated_database, shared_app, tmp_path_factory):
     database = shared_app.state.database
     async with database.engine.connect() as connection:
         transaction = await connection.begin()
-        session_factory = async_sessionmaker(class_=SavepointSession, **database.session_factory.kw)
+        session_factory = async_sessionmaker(**database.session_factory.kw)
         session_factory.configure(bind=connection, join_transaction_mode="create_savepoint")
         with pytest.MonkeyPatch.context() as monkeypatch:
             monkeypatch.setattr(database, "session_factory", session_factory)
+            monkeypatch.setattr(database, "autocommit_engine", connection)
             async with session_factory() as session:
                 dataset = await create_dataset(shared_app, session)
             yield RouteClient(shared_app, connection, dataset)

@@ -6,7 +6,7 @@ from sqlalchemy import select, update
 
 from earshot.core.clock import get_current_time
 from earshot.notifications.models import Notification
-from earshot.venues.claims import delete_expired_proofs
+from earshot.venues.claims import PROOF_RULE, delete_expired_proofs
 from earshot.venues.models import ClaimState, VenueClaim
 from tests.support.accounts import create_moderator, create_user
 from tests.support.media_files import HEIC_CONTENT, build_photo, list_stored_files
@@ -95,6 +95,12 @@ async def test_unsupported_proof_is_refused_with_the_cause(
     response = await post_claim(user_client, venue, content)
 
     assert response.json()["fields"]["proof"].startswith(expected_prefix)
+
+
+async def test_proof_one_byte_over_the_limit_is_refused(user_client, venue):
+    response = await post_claim(user_client, venue, PDF_CONTENT.ljust(PROOF_RULE.max_bytes + 1))
+
+    assert get_refusal(response) == (413, "too_large")
 
 
 async def test_claimant_reads_the_proof(user_client, claim):

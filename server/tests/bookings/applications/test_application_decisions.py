@@ -77,6 +77,10 @@ async def test_band_cannot_decide(band_client, application, action):
     assert (await post_application_action(band_client, application, action)).status_code == 403
 
 
+async def test_venue_cannot_withdraw(venue_client, application):
+    assert (await post_application_action(venue_client, application, "withdraw")).status_code == 403
+
+
 async def test_application_is_absent_for_an_unrelated_user(unrelated_client, application):
     response = await unrelated_client.get(f"/applications/{application.id}")
 
