@@ -31,6 +31,13 @@ POSTCODE_STEM_PATTERNS = (
     re.compile(r"([a-z]\d[a-z\d]) ?(?:\d[a-z]\d|[a-z][a-z\d]{3})"),  # Canada, Ireland
     re.compile(r"(\d{4})[a-z]{2}"),  # Netherlands
 )
+# Captures the town after a street and its optional unit, or else an address's final postcode.
+ADDRESS_AREA_PATTERNS = (
+    re.compile(
+        r"[^,\d]*\d[^,]*,(?: ?(?:suite|ste|unit|apt|floor|#)\W*\d[^,]*,)?(.+)", re.IGNORECASE
+    ),
+    re.compile(r"\D*\d.* (\d{5})(?:-\d{4})?"),
+)
 POSTCODE_TIME_ZONE = (
     select(Place.time_zone)
     .where(Place.id == build_nearest_place_id(SqlPoint(Postcode.lat, Postcode.lng)))
@@ -41,9 +48,25 @@ POSTCODE_TIME_ZONE = (
 async def search_places(
     session: AsyncSession, query: str, origin: Point | None
 ) -> list[PlaceResponse]:
-    words = normalize_search_text(query).split()
-    code_words = [word for word in words if not word.isalpha()]
-    name_words = [word for word in words if word.isalpha()]
+    """Find a town or postcode. A street address finds the area that it ends with."""
+    places = await _search_areas(session, query, origin)
+    if places and _is_described_by(places[0], _list_name_words(query)):
+        return places
+    matches = (pattern.fullmatch(query.strip()) for pattern in ADDRESS_AREA_PATTERNS)
+    if address := next(filter(None, matches), None):
+        return await _search_areas(session, address[1], origin) or places
+    return places
+
+
+def _list_name_words(query: str) -> list[str]:
+    return [word for word in normalize_search_text(query).split() if word.isalpha()]
+
+
+async def _search_areas(
+    session: AsyncSession, query: str, origin: Point | None
+) -> list[PlaceResponse]:
+    code_words = [word for word in normalize_search_text(query).split() if not word.isalpha()]
+    name_words = _list_name_words(query)
     if code_words and (postcodes := await _search_postcodes(session, code_words, origin)):
         return sorted(postcodes, key=lambda place: not _is_described_by(place, name_words))
     if not name_words:

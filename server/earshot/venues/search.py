@@ -12,6 +12,7 @@ from earshot.venues.schemas import VenueSearchResult, VenueSummary
 NEARBY_RADIUS_KM = 25
 NAMESAKE_RADIUS_KM = 5
 MIN_NAMESAKE_SIMILARITY = 0.6
+MIN_MISSPELLING_SIMILARITY = 0.4
 # The trigram index cannot serve a shorter substring.
 MIN_INDEXED_WORD_LENGTH = 3
 
@@ -31,8 +32,7 @@ async def search_venues(
     has_trigrams = any(character.isalnum() for character in search_name)
     if results.items or not has_trigrams:
         return results
-    # `%>` is the indexed word similarity operator of pg_trgm, which tolerates a misspelling.
-    return await _fetch_results(session, Venue.search_name.bool_op("%>")(search_name), origin, page)
+    return await _fetch_results(session, _build_misspelling_condition(search_name), origin, page)
 
 
 async def list_namesakes(
@@ -58,6 +58,15 @@ async def _list_nearby_venues(
         return Page(items=[], next_cursor=None)
     condition = build_radius_condition(Venue.lat, Venue.lng, origin, NEARBY_RADIUS_KM)
     return await _fetch_results(session, condition, origin, page)
+
+
+def _build_misspelling_condition(search_name: str) -> ColumnElement[bool]:
+    """The indexed operators of pg_trgm compare with a part (`%>`) or the whole (`%`) of a name."""
+    resembles_whole_name = and_(
+        Venue.search_name.bool_op("%")(search_name),
+        func.similarity(Venue.search_name, search_name) >= MIN_MISSPELLING_SIMILARITY,
+    )
+    return or_(Venue.search_name.bool_op("%>")(search_name), resembles_whole_name)
 
 
 def _build_words_condition(search_name: str) -> ColumnElement[bool]:

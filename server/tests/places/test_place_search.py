@@ -81,9 +81,11 @@ async def test_current_name_outranks_a_historical_name(client):
         ("78701-2931", "Austin"),
         ("Austin, TX 78701", "Austin"),
         ("02134", "Allston"),
+        ("912 Red River St, Suite 2, Austin, TX", "Austin"),
+        ("912 red river st austin tx 78701", "Austin"),
     ],
 )
-async def test_search_finds_a_postcode_as_typed(client, query, expected_name):
+async def test_search_finds_a_postcode_or_address_as_typed(client, query, expected_name):
     assert [place["name"] for place in await search_places(client, query)] == [expected_name]
 
 

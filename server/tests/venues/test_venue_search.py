@@ -26,6 +26,8 @@ async def list_names(client, path="/venues", **params):
         ("The Copper Heron", "h"),
         ("The Copper Heron", "copper heron, Austin"),
         ("The Copper Heron", "coper heron"),
+        ("The Mohawk", "mowhawk"),
+        ("The Mohawk", "mohawk, austin tx"),
         ("Copper Heron", "the copper"),
         ("Café Málaga", "cafe malaga"),
         ("Cafe Malaga", "CAFÉ MÁLAGA"),
