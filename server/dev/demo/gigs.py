@@ -1,5 +1,6 @@
 """Seeds the gigs that bands list themselves."""
 
+from collections import Counter
 from datetime import datetime
 from itertools import cycle
 from random import Random
@@ -74,21 +75,24 @@ async def _load_taken_days(session: AsyncSession) -> set[tuple[UUID, int]]:
 
 
 def _build_venue_schedules(scene: Scene, taken_days: set[tuple[UUID, int]]) -> list[Gig]:
-    """Fill each venue's calendar from its styles. No band or venue has two gigs in a day."""
+    """Rotate the bands of each venue's styles. No band or venue has two gigs in a day."""
     random = Random(0)
     gigs = []
     for venue_index, record in enumerate(read_records("venues.csv")):
         venue = scene.venues[record["name"]]
+        gig_counts: Counter[Band] = Counter()
         first_day_offset = venue_index % DAYS_BETWEEN_VENUE_GIGS
         day_offsets = range(first_day_offset, SCHEDULE_DAY_COUNT, DAYS_BETWEEN_VENUE_GIGS)
         for day_offset, style in zip(day_offsets, cycle(record["styles"].split("|"))):
             available_bands = [
                 band
                 for band in scene.bands.values()
-                if band.styles[0] == style and (band.id, day_offset) not in taken_days
+                if style in band.styles and (band.id, day_offset) not in taken_days
             ]
             if available_bands and (venue.id, day_offset) not in taken_days:
-                band = random.choice(available_bands)
+                random.shuffle(available_bands)
+                band = min(available_bands, key=gig_counts.__getitem__)
+                gig_counts[band] += 1
                 taken_days.add((band.id, day_offset))
                 starts_at = build_instant(day_offset, random.choice(START_TIMES))
                 gigs.append(build_venue_gig(band, venue, starts_at, random.choice(PRICE_NOTES)))
