@@ -30,8 +30,8 @@ export function getApplicationStatus({ state, closureReason, agreement, viewerPa
 }
 
 /** `9:00 PM · $450` */
-export function formatTimeAndFee({ startsAtLocal, feeOffered, currency }) {
-  return `${formatLocal(startsAtLocal, "time")} · ${formatFee(feeOffered, currency)}`;
+export function formatTimeAndFee({ startsAtLocal, feeOffered, bookedFee, currency }) {
+  return `${formatLocal(startsAtLocal, "time")} · ${formatFee(bookedFee ?? feeOffered, currency)}`;
 }
 
 /** `Closes in 4 days` */

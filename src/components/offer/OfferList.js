@@ -24,20 +24,28 @@ function buildRows(offers) {
   return [...rows, DECLINED_LINK_ROW];
 }
 
-/** Returns the offer that a notification names in the route, and a function that clears it. */
-function useRequestedOffer(query) {
+/** The offer whose details are open. A notification opens one through the route's `slotId`. */
+function useDetailedOffer(query) {
   const navigation = useNavigation();
   const slotId = useRoute().params?.slotId;
-  const offer = query.data?.items.find(({ slot }) => slot.id === slotId);
-  useRemainingPages(query, slotId && !offer ? MAX_SEARCHED_OFFER_COUNT : 0);
-  return [offer, () => navigation.replaceParams({ segment: "offers" })];
+  // A copy, so that a refetch which drops the offer does not discard a typed application.
+  const [detailedOffer, setDetailedOffer] = useState(null);
+  const requestedOffer = query.data?.items.find(({ slot }) => slot.id === slotId);
+  useRemainingPages(query, slotId && !requestedOffer ? MAX_SEARCHED_OFFER_COUNT : 0);
+  if (requestedOffer && !detailedOffer) setDetailedOffer(requestedOffer);
+
+  function closeDetails() {
+    if (slotId) navigation.replaceParams({ segment: "offers" });
+    setDetailedOffer(null);
+  }
+
+  return { detailedOffer, setDetailedOffer, closeDetails };
 }
 
 export default function OfferList({ band, header }) {
   const query = useOffersQuery(band.id);
   const declineOffer = useDeclineOfferMutation(band.id);
-  const [requestedOffer, clearRequestedOffer] = useRequestedOffer(query);
-  const [detailedOffer, setDetailedOffer] = useState(null);
+  const { detailedOffer, setDetailedOffer, closeDetails } = useDetailedOffer(query);
   const [offerToApply, setOfferToApply] = useState(null);
 
   function renderSectionLabel(label) {
@@ -75,20 +83,8 @@ export default function OfferList({ band, header }) {
         renderItem={renderRow}
         renderSectionLabel={renderSectionLabel}
       />
-      {requestedOffer && (
-        <OfferDetailSheet
-          key={requestedOffer.slot.id}
-          offer={requestedOffer}
-          band={band}
-          onClose={clearRequestedOffer}
-        />
-      )}
       {detailedOffer && (
-        <OfferDetailSheet
-          offer={detailedOffer}
-          band={band}
-          onClose={() => setDetailedOffer(null)}
-        />
+        <OfferDetailSheet offer={detailedOffer} band={band} onClose={closeDetails} />
       )}
       {offerToApply && (
         <ApplySheet offer={offerToApply} band={band} onClose={() => setOfferToApply(null)} />

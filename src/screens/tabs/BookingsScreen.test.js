@@ -158,6 +158,15 @@ test("a refused application shows the reason and keeps the note", async () => {
   expect(screen.getByLabelText("Note (optional)")).toHaveDisplayValue("We bring our own amp.");
 });
 
+test("the application form shows terms that changed after the offer loaded", async () => {
+  server.setResponse("GET /slots/{slot_id}", { feeOffered: "320.00" });
+  await openSignedIn();
+
+  await pressButton("Apply");
+
+  expect(await screen.findByText(/minutes · \$320/)).toBeOnTheScreen();
+});
+
 test("the slot form counts the bands that match the chosen styles", async () => {
   server.setResponse("GET /venues/{venue_id}/match-count", ({ query }) => ({
     bandCount: query.style === "jazz" ? 12 : 0,

@@ -16,6 +16,11 @@ class OfferUnavailableError(ConflictError):
     message = "This date isn't on offer to your band."
 
 
+class SlotChangedError(ConflictError):
+    code = "slot_changed"
+    message = "The venue has changed this offer. Check the new terms, then send again."
+
+
 class AlreadyAppliedError(ConflictError):
     code = "already_applied"
     message = "Your band has already applied for this date."

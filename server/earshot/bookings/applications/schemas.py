@@ -8,7 +8,7 @@ from earshot.bookings.models import ApplicationState, ClosureReason
 from earshot.bookings.negotiation_models import Party
 from earshot.bookings.negotiations.schemas import ProposalResponse
 from earshot.bookings.slots.schemas import SlotResponse
-from earshot.core.field_types import LongText, Money, StoredMoney
+from earshot.core.field_types import LocalDateTime, LongText, Money, StoredMoney
 from earshot.core.schemas import ApiModel
 from earshot.styles.models import StyleId
 
@@ -28,11 +28,23 @@ class ComparisonColumn(StrEnum):
     FOLLOWER_COUNT = "followerCount"
 
 
+class SlotTerms(ApiModel):
+    """The terms that a venue can edit until its slot's first application."""
+
+    starts_at_local: LocalDateTime
+    duration_minutes: int
+    fee_offered: Money
+    cancel_notice_days: int
+
+
 class ApplicationCreate(ApiModel):
+    """With `expected_terms`, a slot that has other terms refuses the application."""
+
     slot_id: UUID
     band_id: UUID
     asking_fee: Money
     note: LongText = ""
+    expected_terms: SlotTerms | None = None
 
 
 class NegotiationSummary(ApiModel):

@@ -16,9 +16,10 @@ from earshot.bookings.applications.errors import (
     DeadlinePassedError,
     OfferUnavailableError,
     OwnVenueError,
+    SlotChangedError,
 )
-from earshot.bookings.applications.schemas import ApplicationCreate
 from earshot.bookings.locking import lock_application, lock_booking_rows
+from earshot.bookings.applications.schemas import ApplicationCreate, SlotTerms
 from earshot.bookings.matching import (
     IS_APPLICATION_REPLACEABLE,
     build_band_parameters,
@@ -27,6 +28,7 @@ from earshot.bookings.matching import (
 from earshot.bookings.models import Application, ApplicationState, ClosureReason, Slot
 from earshot.bookings.negotiation_models import ReadPosition
 from earshot.bookings.queries import get_slot
+from earshot.bookings.slots.schemas import SlotResponse
 from earshot.core.errors import ForbiddenError
 from earshot.core.money import format_fee
 from earshot.core.rate_limits import RateLimit, consume_rate_limit
@@ -50,6 +52,8 @@ async def create_application(
     slot = await get_slot(session, slot.id)
     await _delete_replaceable_application(session, band, slot)
     await _require_eligibility(session, band, slot)
+    if request.expected_terms:
+        _require_terms(slot, request.expected_terms)
 
     rider_items = await list_rider_items(session, band)
     [rider_match] = await calculate_rider_matches(rider_items, [slot.venue.gear])
@@ -98,6 +102,11 @@ async def _require_eligibility(session: AsyncSession, band: Band, slot: Slot) ->
     slot_in_reach = select_slots_in_reach().where(Slot.id == slot.id)
     if await session.scalar(slot_in_reach, build_band_parameters(band)) is None:
         raise OfferUnavailableError
+
+
+def _require_terms(slot: Slot, expected_terms: SlotTerms) -> None:
+    if SlotTerms.model_validate(SlotResponse.model_validate(slot)) != expected_terms:
+        raise SlotChangedError
 
 
 async def _notify_venue(session: AsyncSession, application: Application) -> None:

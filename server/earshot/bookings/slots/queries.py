@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from earshot.bands.models import Band
 from earshot.bookings.matching import build_reach_condition, select_bands_in_reach
 from earshot.bookings.models import UNFILLED_SLOT_STATES, Application, ApplicationState, Slot
+from earshot.bookings.negotiation_models import Agreement
 from earshot.bookings.queries import get_slot, select_slots
 from earshot.bookings.slots.schemas import SlotAction, SlotDetail, SlotResponse
 from earshot.bookings.unanswered import build_unanswered_condition
@@ -84,17 +85,16 @@ def _build_published_slots_statement() -> Select[*tuple[Any, ...]]:
     publisher_id = bindparam("publisher_id", type_=Slot.publisher_id.type)
     application_count = select(func.count(Application.id)).where(Application.slot_id == Slot.id)
     unanswered_count = application_count.where(build_unanswered_condition(publisher_id))
-    booked_band_name = (
-        select(Band.name)
-        .join_from(Application, Band)
-        .where(Application.slot_id == Slot.id, Application.state == ApplicationState.ACCEPTED)
-    )
+    is_booked = (Application.slot_id == Slot.id, Application.state == ApplicationState.ACCEPTED)
+    booked_band_name = select(Band.name).join_from(Application, Band).where(*is_booked)
+    booked_fee = select(Agreement.fee).join_from(Application, Agreement).where(*is_booked)
     return (
         select_slots()
         .add_columns(
             application_count.label("application_count"),
             unanswered_count.label("unanswered_count"),
             booked_band_name.label("booked_band_name"),
+            booked_fee.label("booked_fee"),
         )
         .where(Slot.publisher_id == publisher_id)
     )
@@ -106,6 +106,7 @@ def _build_publisher_detail(row: Row[*tuple[Any, ...]]) -> SlotDetail:
         application_count=row.application_count,
         unanswered_count=row.unanswered_count,
         booked_band_name=row.booked_band_name,
+        booked_fee=row.booked_fee,
         allowed_actions=_list_allowed_actions(row.Slot, row.application_count),
     )
 

@@ -84,6 +84,7 @@ class SlotDetail(SlotResponse):
     application_count: int | None = None
     unanswered_count: int | None = None
     booked_band_name: str | None = None
+    booked_fee: StoredMoney | None = None
     allowed_actions: list[SlotAction]
 
 

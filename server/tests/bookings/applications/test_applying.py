@@ -11,6 +11,8 @@ from tests.support.moderation import create_block
 from tests.support.notifications import list_notification_types
 from tests.support.responses import get_refusal
 
+TERM_NAMES = ("startsAtLocal", "durationMinutes", "feeOffered", "cancelNoticeDays")
+
 
 async def test_application_takes_the_currency_of_the_slot(session, band_client, venue, band):
     slot = await create_slot(session, venue, currency="PLN")
@@ -26,6 +28,19 @@ async def test_application_notifies_the_venue(session, band_client, slot, band):
     await send_application(band_client, slot, band)
 
     assert await list_notification_types(session, slot.publisher_id) == ["new_application"]
+
+
+@pytest.mark.parametrize(("changes", "expected_status"), [({}, 201), ({"feeOffered": "999"}, 409)])
+async def test_application_needs_the_terms_that_the_band_saw(
+    band_client, venue_client, slot, band, changes, expected_status
+):
+    seen_slot = (await band_client.get(f"/slots/{slot.id}")).json()
+    terms = {name: seen_slot[name] for name in TERM_NAMES}
+    await venue_client.patch(f"/slots/{slot.id}", json=changes)
+
+    response = await send_application(band_client, slot, band, expectedTerms=terms)
+
+    assert response.status_code == expected_status
 
 
 @pytest.mark.parametrize(

@@ -6,6 +6,7 @@ from tests.support.accounts import create_user
 from tests.support.bands import create_band
 from tests.support.bookings import create_application, create_slot
 from tests.support.clients import list_items
+from tests.support.negotiations import create_negotiation
 
 
 async def test_list_counts_applications_and_those_that_need_an_answer(
@@ -26,6 +27,16 @@ async def test_list_names_the_booked_band(session, venue_client, venue, band):
     [item] = await list_items(venue_client, f"/venues/{venue.id}/slots")
 
     assert item["bookedBandName"] == band.name
+
+
+async def test_filled_slot_has_the_signed_fee(app, session):
+    booking = await create_negotiation(app, session)
+    await booking.band_actor.send_counter_proposal(fee="475.00")
+    await booking.sign_by_both_parties()
+
+    response = await booking.venue_actor.client.get(f"/slots/{booking.slot.id}")
+
+    assert response.json()["bookedFee"] == "475.00"
 
 
 async def test_past_slots_are_listed_apart(session, venue_client, venue, slot):
