@@ -4,7 +4,14 @@ import Button from "../../src/components/ui/Button";
 import Sheet from "../../src/components/ui/Sheet";
 import { fonts } from "../../src/constants/theme";
 
-const INPUT_STYLE = { flex: 1, border: 0, outline: 0, fontFamily: fonts.semiBold, fontSize: 16 };
+const INPUT_STYLE = {
+  flex: 1,
+  height: 46,
+  border: 0,
+  outline: 0,
+  fontFamily: fonts.semiBold,
+  fontSize: 16,
+};
 
 /** Stands in for DeviceDatePicker with the browser's date and time inputs. */
 export default function PreviewDatePicker({ title, mode, value, onSelect, onDismiss, ...range }) {

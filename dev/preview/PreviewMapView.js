@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import { projectPoint } from "../../src/utils/mapProjection";
-import AustinSchematic from "./map/AustinSchematic";
+import MapSketch from "./map/MapSketch";
 import usePreviewCamera from "./map/usePreviewCamera";
 
 /** Stands in for DeviceMapView with a drawing. Drag to pan; scroll or double-click to zoom. */
@@ -19,7 +19,7 @@ export default function PreviewMapView({
         style={isInteractive ? INTERACTIVE_STYLE : undefined}
         {...(isInteractive && pointerHandlers)}
       >
-        <AustinSchematic camera={camera} size={size} />
+        <MapSketch camera={camera} size={size} />
       </div>
       {markers.map(({ key, point, size: markerSize, anchorY, zIndex, label, content, onPress }) => {
         const { x, y } = projectPoint(point, camera, size);

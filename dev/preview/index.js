@@ -10,6 +10,7 @@ import PreviewDatePicker from "./PreviewDatePicker";
 import PreviewMapView from "./PreviewMapView";
 import ignoreMediaPlayRejections from "./ignoreMediaPlayRejections";
 import installPreviewUploads from "./installPreviewUploads";
+import "./phoneFrame.css";
 import preserveCoveredScreenLayout from "./preserveCoveredScreenLayout";
 import previewDocumentViewer from "./previewDocumentViewer";
 import previewSharing from "./previewSharing";

@@ -64,8 +64,8 @@ const capitals = { fontFamily: fonts.extraBold, textTransform: "uppercase" };
 
 export const textVariants = {
   display: { ...title, fontSize: 36, lineHeight: 42, letterSpacing: -1 },
-  title: { ...title, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },
-  heading: { ...title, fontSize: 20, lineHeight: 25, letterSpacing: -0.4 },
+  title: { ...title, fontSize: 26, lineHeight: 32, letterSpacing: -0.4 },
+  heading: { ...title, fontSize: 20, lineHeight: 25, letterSpacing: -0.2 },
   figure: { ...title, fontFamily: fonts.titleBold, fontSize: 16, lineHeight: 22 },
   subheading: { ...strong, fontSize: 16, lineHeight: 22 },
   label: { ...strong, fontSize: 14, lineHeight: 20 },
@@ -89,6 +89,7 @@ export const sizes = { gutter: 16, touchTarget: 44, control: 48 };
 
 export const shadows = {
   card: "0 2px 8px rgba(148, 163, 184, 0.14)",
+  raised: "0 2px 10px rgba(15, 23, 42, 0.16)",
   floating: "0 4px 16px rgba(15, 23, 42, 0.14)",
   primary: "0 4px 10px rgba(4, 120, 87, 0.22)",
 };

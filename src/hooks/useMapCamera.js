@@ -1,5 +1,4 @@
 import { useMemo, useState } from "react";
-import { useWindowDimensions } from "react-native";
 import { WORLD_CAMERA } from "../constants/mapDefaults";
 import { fitCameraToRadius, projectPoint, translateCamera } from "../utils/mapProjection";
 
@@ -29,8 +28,7 @@ function differsVisibly(first, second) {
  * Fits the camera to the searched area, and tracks where the map comes to rest.
  * The map moves to `targetCamera`; `camera` is where it last stopped.
  */
-export default function useMapCamera(area, radiusKm = INITIAL_RADIUS_KM) {
-  const { width } = useWindowDimensions();
+export default function useMapCamera({ area, radiusKm = INITIAL_RADIUS_KM, width }) {
   const areaCamera = useMemo(() => getAreaCamera(area, radiusKm, width), [area, radiusKm, width]);
   // An override lasts until the area or its radius changes.
   const [override, setOverride] = useState(null);

@@ -11,7 +11,7 @@ import StatusPill from "../ui/StatusPill";
 import Text from "../ui/Text";
 
 /** A gig's card in a list. `trailing` ends its last line; a cancelled gig shows its state there. */
-export default function GigRow({ gig, trailing, onPress }) {
+export default function GigRow({ gig, caption = gig.placeName, trailing, style, onPress }) {
   const navigation = useNavigation();
   const nowMs = useCurrentTime();
   const { isNarrow } = useScreenSize();
@@ -19,7 +19,7 @@ export default function GigRow({ gig, trailing, onPress }) {
   const openDetail = () => navigation.push("GigDetail", { gigId: gig.id });
 
   return (
-    <Card style={styles.card} onPress={onPress ?? openDetail}>
+    <Card style={[styles.card, style]} onPress={onPress ?? openDetail}>
       <Artwork
         seed={gig.bandId}
         styleId={gig.style}
@@ -35,8 +35,8 @@ export default function GigRow({ gig, trailing, onPress }) {
           {gig.bandName}
         </Text>
         <Row wraps gap={4}>
-          <Text variant="caption" numberOfLines={1} style={styles.placeName}>
-            {gig.placeName}
+          <Text variant="caption" numberOfLines={1} style={styles.caption}>
+            {caption}
           </Text>
           {isCancelled ? <StatusPill label="Cancelled" tone="danger" /> : trailing}
         </Row>
@@ -48,5 +48,5 @@ export default function GigRow({ gig, trailing, onPress }) {
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", padding: 12 },
   lines: { flex: 1, gap: 2 },
-  placeName: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

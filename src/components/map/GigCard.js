@@ -14,7 +14,7 @@ import Touchable from "../ui/Touchable";
 import VenueName from "../venue/VenueName";
 
 /** A gig in the map's sheet. It opens Gig detail. */
-export default function GigCard({ gig, isCompact }) {
+export default function GigCard({ gig, isCompact, showsPlace }) {
   const navigation = useNavigation();
   const nowMs = useCurrentTime();
   const distanceKm = useDistanceKm(gig);
@@ -28,7 +28,7 @@ export default function GigCard({ gig, isCompact }) {
         seed={gig.bandId}
         styleId={gig.style}
         photoUrl={gig.bandPhotoUrl}
-        size={isCompact ? 84 : 108}
+        size={isCompact ? 68 : 108}
       />
       <View style={[styles.lines, !isCompact && styles.spacedLines]}>
         <Text variant="overline" color={colors.primary}>
@@ -37,22 +37,22 @@ export default function GigCard({ gig, isCompact }) {
         <Text variant={isCompact ? "subheading" : "heading"} numberOfLines={2}>
           {gig.bandName}
         </Text>
-        <Row gap={4}>
-          <VenueName name={gig.placeName} isVerified={gig.venueVerified} variant="body" />
-          {distanceKm !== null && (
-            <Text style={styles.fixed}>{`· ${formatDistance(distanceKm)}`}</Text>
-          )}
-        </Row>
-        <Row>
-          <View style={styles.tags}>
-            <StyleTag styleId={gig.style} />
-            <Text variant="label" numberOfLines={1}>
-              {gig.priceNote}
-            </Text>
-          </View>
-          <ChevronRight size={18} color={colors.textMuted} />
-        </Row>
+        {showsPlace && (
+          <Row gap={4}>
+            <VenueName name={gig.placeName} isVerified={gig.venueVerified} variant="body" />
+            {distanceKm !== null && (
+              <Text style={styles.fixed}>{`· ${formatDistance(distanceKm)}`}</Text>
+            )}
+          </Row>
+        )}
+        <View style={styles.tags}>
+          <StyleTag styleId={gig.style} />
+          <Text variant="label" numberOfLines={1}>
+            {gig.priceNote}
+          </Text>
+        </View>
       </View>
+      <ChevronRight size={18} color={colors.textMuted} style={styles.chevron} />
     </Touchable>
   );
 }
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: 14 },
   lines: { flex: 1 },
   spacedLines: { gap: 4 },
-  tags: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+  chevron: { marginLeft: -10 },
+  tags: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
   fixed: { flexShrink: 0 },
 });

@@ -10,8 +10,8 @@ import SkeletonBlock from "../skeletons/SkeletonBlock";
 import Row from "../ui/Row";
 import MapButton from "./MapButton";
 
-/** The list and Near me buttons, raised by `bottomInset`. `children` show above them. */
-export default function MapFooter({ search, nearMe, bottomInset, children }) {
+/** The list and Near me buttons, between `children` and `carousel`, all raised by `bottomInset`. */
+export default function MapFooter({ search, nearMe, bottomInset, carousel, children }) {
   const raisedStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(-bottomInset) }],
   }));
@@ -30,6 +30,7 @@ export default function MapFooter({ search, nearMe, bottomInset, children }) {
           onPress={() => nearMe.searchNearMe()}
         />
       </Row>
+      {carousel}
     </Animated.View>
   );
 }

@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Path, Svg } from "react-native-svg";
 import { colors } from "../../constants/theme";
+import useLayoutSize from "../../hooks/useLayoutSize";
 import CountBadge from "../ui/CountBadge";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -15,7 +16,8 @@ const SLIDE_SPRING = { duration: 320, dampingRatio: 0.8 };
 
 export default function MainTabBar({ state, descriptors, navigation }) {
   const insets = useSafeAreaInsets();
-  const tabWidth = useWindowDimensions().width / state.routes.length;
+  const [size, updateSize] = useLayoutSize();
+  const tabWidth = size.width / state.routes.length;
   const indicatorOffset = tabWidth * (state.index + 0.5) - CURVE_WIDTH / 2;
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(indicatorOffset, SLIDE_SPRING) }],
@@ -28,7 +30,11 @@ export default function MainTabBar({ state, descriptors, navigation }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}
+      onLayout={updateSize}
+    >
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}

@@ -7,6 +7,7 @@ import GigMap from "../../components/map/GigMap";
 import MapFooter from "../../components/map/MapFooter";
 import MapHeader from "../../components/map/MapHeader";
 import MapStatus from "../../components/map/MapStatus";
+import NextGigsCarousel from "../../components/map/NextGigsCarousel";
 import SearchAreaButton from "../../components/map/SearchAreaButton";
 import Screen from "../../components/ui/Screen";
 import { MAX_SHEET_HEIGHT_RATIO } from "../../constants/mapDefaults";
@@ -20,6 +21,8 @@ import { clearSelection, useMapStore } from "../../stores/mapStore";
 import { getPointId } from "../../utils/gigPins";
 
 const NO_GIGS = [];
+// On a shorter map the carousel would cover pins.
+const MIN_CAROUSEL_MAP_HEIGHT = 660;
 
 /** Accepts a `gigId` parameter, which moves the map to that gig. */
 export default function MapScreen({ route }) {
@@ -32,7 +35,7 @@ export default function MapScreen({ route }) {
 
   const search = useGigSearch({ isEnabled: isFocused });
   const { area } = search.filters;
-  const mapCamera = useMapCamera(area, search.data?.radiusKm);
+  const mapCamera = useMapCamera({ area, radiusKm: search.data?.radiusKm, width: size.width });
   const nearMe = useNearMe({
     isMapVisible: isFocused,
     skipsFirstSearch: Boolean(focusedGigId),
@@ -51,6 +54,7 @@ export default function MapScreen({ route }) {
   // The sheet does not report its new height when the window shrinks.
   const maxSheetHeight = size.height * MAX_SHEET_HEIGHT_RATIO;
   const bottomInset = hasSelection ? Math.min(sheetHeight, maxSheetHeight) : 0;
+  const hasCarousel = gigs.length > 0 && !hasSelection && size.height >= MIN_CAROUSEL_MAP_HEIGHT;
 
   return (
     <Screen style={styles.screen} onLayout={updateSize}>
@@ -64,7 +68,12 @@ export default function MapScreen({ route }) {
       <MapHeader search={search} onAreaPress={openAreaPicker}>
         {mapCamera.hasUserMoved && <SearchAreaButton camera={mapCamera.camera} size={size} />}
       </MapHeader>
-      <MapFooter search={search} nearMe={nearMe} bottomInset={bottomInset}>
+      <MapFooter
+        search={search}
+        nearMe={nearMe}
+        bottomInset={bottomInset}
+        carousel={hasCarousel && <NextGigsCarousel key={gigs[0].id} gigs={gigs} />}
+      >
         {!hasSelection && (
           <MapStatus search={search} nearMe={nearMe} onChooseArea={openAreaPicker} />
         )}

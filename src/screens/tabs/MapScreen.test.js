@@ -117,12 +117,21 @@ test("a press on a cluster zooms in until its pins separate", async () => {
   expect(await screen.findByLabelText(JAZZ_PIN)).toBeOnTheScreen();
 });
 
+test("a card of the next gigs opens its gig", async () => {
+  await renderApp();
+
+  await pressButton("Marlowe Quartet");
+
+  expect(await screen.findByRole("button", { name: "Directions" })).toBeOnTheScreen();
+});
+
 test("the gigId parameter opens that gig's card on its day", async () => {
   server.setResponse("GET /gigs/{gig_id}", jazzGig);
 
   await renderApp({ path: `?gigId=${jazzGig.id}` });
 
   expect(await screen.findByText("Marlowe Quartet")).toBeOnTheScreen();
+  expect(screen.queryByText("Amber Keys")).not.toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "When: May 17" })).toBeOnTheScreen();
 });
 
@@ -198,14 +207,14 @@ test("a chosen area is offered again as a recent area", async () => {
 });
 
 describeOnPlatform("android", () => {
-  test("the back button closes the gig card", async () => {
+  test("the back button returns from a gig card to the next gigs", async () => {
     await renderApp();
     await pressButton(ROCK_PIN);
-    await screen.findByText("Amber Keys");
+    expect(screen.queryByText("Marlowe Quartet")).not.toBeOnTheScreen();
 
     await pressBack();
 
-    expect(screen.queryByText("Amber Keys")).not.toBeOnTheScreen();
+    expect(screen.getByText("Marlowe Quartet")).toBeOnTheScreen();
   });
 });
 
