@@ -9,7 +9,7 @@ const SEGMENTS_BY_KIND = {
 const CLAIM_STATUS_LABELS = {
   verified: "Verified venue",
   pending: "Claim in review",
-  rejected: "Claim rejected",
+  rejected: "Claim not approved",
   unclaimed: "Not verified yet",
   owned_by_other: "Owned by someone else",
 };

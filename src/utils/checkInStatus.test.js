@@ -66,9 +66,11 @@ test.each([
 });
 
 test("too early names the opening in venue time", () => {
-  expect(getStatus({ nowMs: 0 }).reason).toMatch(/^Check-in opens Fri, May 17 at 9:30\sPM$/);
+  expect(getStatus({ nowMs: 0 }).reason).toMatch(/^Check-in opens Fri,\sMay\s17 at 9:30\sPM$/);
 });
 
 test("a distance just beyond the radius does not read as the radius", () => {
-  expect(getStatus({ position: buildPosition(302) }).title).toBe("You're 310 m from the venue");
+  expect(getStatus({ position: buildPosition(302) }).title).toBe(
+    "You're 310\u00a0m from the venue",
+  );
 });

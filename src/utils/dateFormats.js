@@ -15,6 +15,9 @@ const FORMAT_OPTIONS = {
   dateWithYear: { month: "short", day: "numeric", year: "numeric" },
 };
 
+// These take no-break spaces, so that a line never ends inside them.
+const UNBREAKABLE_FORMATS = ["time", "monthDay", "shortDate"];
+
 // Constructing a formatter is slow on Hermes, so each one is created once.
 const formatters = {};
 
@@ -30,7 +33,8 @@ export function formatLocal(localValue, formatName) {
     timeZone: "UTC",
   });
   const { date, time } = splitLocalDateTime(localValue);
-  return formatters[formatName].format(new Date(`${joinLocalDateTime(date, time)}Z`));
+  const text = formatters[formatName].format(new Date(`${joinLocalDateTime(date, time)}Z`));
+  return UNBREAKABLE_FORMATS.includes(formatName) ? text.replace(/\s/g, "\u00a0") : text;
 }
 
 /** `Fri, May 28 · 9:00 PM` */

@@ -7,3 +7,7 @@ test("a venue time is shown as entered, whatever the phone's zone", () => {
 test("a venue time that the phone's own clock change skips is not shifted", () => {
   expect(formatLocal("2027-09-26T02:30:00", "time")).toMatch(/^2:30\sAM$/);
 });
+
+test("a short date cannot break across lines", () => {
+  expect(formatLocal("2027-07-17", "shortDate")).toBe("Sat,\u00a0Jul\u00a017");
+});

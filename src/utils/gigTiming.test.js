@@ -33,7 +33,7 @@ test.each([
   ["2027-05-14T12:00", "2027-05-15T00:30", "Tonight"],
   ["2027-05-14T23:00", "2027-05-15T21:00", "Tomorrow"],
   ["2027-05-15T00:15", "2027-05-15T21:00", "Today"],
-  ["2027-05-14T12:00", "2027-05-16T21:00", "Sun, May 16"],
+  ["2027-05-14T12:00", "2027-05-16T21:00", "Sun,\u00a0May\u00a016"],
 ])("at %s venue time, a gig at %s reads %s", (now, start, expectedDay) => {
   expect(formatGigDay(buildGig(start), parseVenueTime(now))).toBe(expectedDay);
 });

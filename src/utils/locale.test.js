@@ -60,7 +60,7 @@ test.each([
 test("a distance in metres has the same digits as one in kilometres", () => {
   const { formatDistance } = loadFormats("ar-EG");
 
-  expect([0.09, 9].map(formatDistance)).toEqual(["٩٠ m", "٩ km"]);
+  expect([0.09, 9].map(formatDistance)).toEqual(["٩٠\u00a0m", "٩\u00a0km"]);
 });
 
 test.each(["٢٧٥٫٥٠", "۲۷۵٫۵۰", "२७५.५०", "๒๗๕.๕๐", "２７５．５０"])(

@@ -20,11 +20,11 @@ export function formatFee(amount, currency) {
   });
 }
 
-/** `90 m`, `2.1 km` or `41 km` */
+/** `90 m`, `2.1 km` or `41 km`, with a no-break space. */
 export function formatDistance(distanceKm) {
   const roundedMeters = Math.round(distanceKm * 100) * 10;
-  if (roundedMeters < 1000) return `${formatNumber(roundedMeters)} m`;
-  return `${formatNumber(distanceKm, { maximumFractionDigits: distanceKm < 10 ? 1 : 0 })} km`;
+  if (roundedMeters < 1000) return `${formatNumber(roundedMeters)}\u00a0m`;
+  return `${formatNumber(distanceKm, { maximumFractionDigits: distanceKm < 10 ? 1 : 0 })}\u00a0km`;
 }
 
 /** `1 gig` or `2,000 gigs` */

@@ -9,10 +9,10 @@ test.each([
 });
 
 test.each([
-  [0.092, "90 m"],
-  [0.999, "1 km"],
-  [2.14, "2.1 km"],
-  [41.3, "41 km"],
+  [0.092, "90\u00a0m"],
+  [0.999, "1\u00a0km"],
+  [2.14, "2.1\u00a0km"],
+  [41.3, "41\u00a0km"],
 ])("formatDistance shows %d km as %s", (distanceKm, expected) => {
   expect(formatDistance(distanceKm)).toBe(expected);
 });
