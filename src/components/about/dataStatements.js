@@ -15,12 +15,12 @@ export default [
   {
     icon: MapPin,
     title: "Your location",
-    text: "It's sent to find what's near you, and saved only with a check-in or a map point that you set. We never use it in the background. Your IP address is held for about two hours to limit sign-in codes.",
+    text: "It's sent to find what's near you, and saved only with a check-in or a map pin that you set. We never use it in the background. Your IP address is held for about two hours to limit sign-in codes.",
   },
   {
     icon: Globe,
     title: "What's public",
-    text: "Band and venue profiles, photos, tracks, gigs and late-cancellation counts. A band's home point and minimum fee are private.",
+    text: "Band and venue profiles, photos, tracks, gigs and late-cancellation counts. A band's exact location and minimum fee are private.",
   },
   {
     icon: Handshake,

@@ -6,7 +6,7 @@ import EmptyResultView from "../ui/EmptyResultView";
 
 /** Shows a guest the signed-out state. `children` remount when the account changes. */
 export default function AccountGate({
-  icon = LogIn,
+  illustration,
   title = "Sign in to continue",
   message = "It's free, and takes only an email address.",
   children,
@@ -16,7 +16,8 @@ export default function AccountGate({
   if (userId) return <Fragment key={userId}>{children}</Fragment>;
   return (
     <EmptyResultView
-      icon={icon}
+      icon={LogIn}
+      illustration={illustration}
       title={title}
       message={message}
       action={{ label: "Sign in", onPress: () => navigation.navigate("SignIn") }}

@@ -31,7 +31,7 @@ export default function AgreementCard({ agreement }) {
       <Row gap={12} style={styles.content}>
         <DateTile localDateTime={startsAtLocal} />
         <View style={styles.details}>
-          <Row wraps gap={2} style={styles.title}>
+          <Row wraps style={styles.title}>
             <Text variant="subheading" numberOfLines={2} style={styles.name}>
               {name}
             </Text>
@@ -58,7 +58,7 @@ export default function AgreementCard({ agreement }) {
 const styles = StyleSheet.create({
   content: { alignItems: "flex-start" },
   details: { flex: 1 },
-  title: { justifyContent: "space-between" },
-  name: { flexShrink: 1 },
+  title: { alignItems: "flex-start" },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 112, marginTop: 2 },
   statusRow: { justifyContent: "space-between", marginTop: 4 },
 });

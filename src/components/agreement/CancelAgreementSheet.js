@@ -40,6 +40,7 @@ export default function CancelAgreementSheet({ agreement, onClose }) {
         name="reason"
         label="Reason (optional)"
         hint="Only the two of you see it."
+        placeholder="Tell them what happened"
         multiline
       />
     </FormSheet>

@@ -6,6 +6,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Signature from "lucide-react-native/icons/signature";
 import { StyleSheet } from "react-native";
 import { colors } from "../../constants/theme";
+import useScreenSize from "../../hooks/useScreenSize";
 import useShowGigOnMap from "../../hooks/useShowGigOnMap";
 import {
   PARTY_LABELS,
@@ -33,7 +34,7 @@ import ProposalTerms from "./ProposalTerms";
 export default function ProposalCard({ agreement, proposal, onRequest, style }) {
   const isPending = agreement.state === "pending_signatures";
   return (
-    <Card style={[styles.card, isPending && styles.pendingCard, style]}>
+    <Card style={[isPending && styles.pendingCard, style]}>
       <Row>
         <Text role="heading" variant="overline" style={styles.title}>
           Proposal {proposal.version} · {describeProposalSource(proposal)}
@@ -69,12 +70,14 @@ function SignatureMark({ agreement, party }) {
 function ProposalActions({ agreement, proposal, onRequest }) {
   const navigation = useNavigation();
   const showGigOnMap = useShowGigOnMap();
+  const { isNarrow } = useScreenSize();
   const { allowedActions, viewerParty } = agreement;
   const isOwnCounter = proposal.version > 1 && proposal.authorParty === viewerParty;
 
   if (agreement.state === "active") {
-    if (!agreement.gigId)
+    if (!agreement.gigId) {
       return <Notice tone="warning" message="A moderator took this gig off the map." />;
+    }
     return (
       <Button
         label="See it on the map"
@@ -103,7 +106,7 @@ function ProposalActions({ agreement, proposal, onRequest }) {
       {allowedActions.includes("sign") && (
         <Button
           label={isOwnCounter ? "Sign your terms" : "Accept and sign"}
-          icon={Signature}
+          icon={isNarrow ? null : Signature}
           style={styles.action}
           onPress={() => onRequest({ action: "sign", proposal })}
         />
@@ -113,7 +116,6 @@ function ProposalActions({ agreement, proposal, onRequest }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
   pendingCard: { borderColor: colors.accent },
   title: { flex: 1 },
   signatures: {
@@ -123,5 +125,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: 10 },
 });

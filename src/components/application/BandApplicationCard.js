@@ -34,11 +34,11 @@ export default function BandApplicationCard({ application, onOpen, onWithdraw })
         >
           <IconLabel icon={Clock} label={formatLocal(startsAtLocal, "time")} />
           <IconLabel icon={Banknote} label={`${formatFee(slot.feeOffered, currency)} offered`} />
-          <Row wraps gap={6} style={styles.pills}>
-            <ApplicationPills application={application} />
-            <SlotDetailsHint style={styles.hint} />
-          </Row>
         </VenueDateHeading>
+        <Row wraps gap={6} style={styles.pills}>
+          <ApplicationPills application={application} />
+          <SlotDetailsHint style={styles.hint} />
+        </Row>
       </Touchable>
       {application.state === "sent" && <NoteQuote note={application.note} numberOfLines={3} />}
       {agreement && (
@@ -67,7 +67,7 @@ export default function BandApplicationCard({ application, onOpen, onWithdraw })
 }
 
 const styles = StyleSheet.create({
-  pills: { width: "100%" },
+  pills: { marginTop: 10 },
   hint: { marginLeft: "auto" },
   action: { flexGrow: 1 },
   footer: { marginBottom: -14, borderTopWidth: 1, borderTopColor: colors.border },

@@ -1,6 +1,9 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { useSlotApplicationsQuery } from "../../hooks/useApplications";
+import ComparisonSkeleton from "../skeletons/ComparisonSkeleton";
 import PagedList from "../ui/PagedList";
+import Text from "../ui/Text";
 import ApplicantDetails from "./ApplicantDetails";
 import ComparisonHeader from "./ComparisonHeader";
 import ComparisonRow from "./ComparisonRow";
@@ -43,6 +46,12 @@ export default function ComparisonTable({ slot, initialExpandedId, header, onRef
       <PagedList
         query={query}
         header={header}
+        skeleton={<ComparisonSkeleton />}
+        footer={
+          <Text variant="caption" style={styles.hint}>
+            Tap a band to hear it and see your options.
+          </Text>
+        }
         emptyView={<NoApplicationsView slot={slot} />}
         buildRows={(applications) => [HEADER_ROW, ...applications]}
         renderItem={renderRow}
@@ -58,3 +67,7 @@ export default function ComparisonTable({ slot, initialExpandedId, header, onRef
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { marginTop: 12, textAlign: "center" },
+});

@@ -7,8 +7,8 @@ export default function PosterFan() {
   if (useScreenSize().isShort) return null;
   return (
     <View style={styles.fan}>
-      <Artwork seed="left poster" styleId="rock" size={104} style={[styles.poster, styles.left]} />
-      <Artwork seed="headliner" styleId="jazz" size={128} style={[styles.poster, styles.center]} />
+      <Artwork seed="support act" styleId="rock" size={104} style={[styles.poster, styles.left]} />
+      <Artwork seed="encore" styleId="jazz" size={128} style={[styles.poster, styles.center]} />
       <Artwork seed="right side" styleId="indie" size={104} style={[styles.poster, styles.right]} />
     </View>
   );

@@ -2,6 +2,8 @@ import { Circle, G, Path, Rect } from "react-native-svg";
 
 // Each motif draws on a 100 × 100 canvas. A wide frame crops it to about y = 25 to 75.
 
+const BLACK_KEY_INDEXES = [0, 1, 3, 4, 5, 7, 8, 10];
+
 function repeatShape(count, drawShape) {
   return Array.from({ length: count }, (_, index) => drawShape(index));
 }
@@ -137,22 +139,117 @@ function drawStrings(palette, getRandomNumber) {
   );
 }
 
-function drawArches(palette, getRandomNumber) {
-  const centerX = getRandomNumber(34, 70);
-  const centerY = getRandomNumber(44, 58);
+function drawBandShell(palette, getRandomNumber) {
+  const center = { cx: getRandomNumber(36, 66), cy: getRandomNumber(52, 58) };
   const archWidth = getRandomNumber(8, 12);
-  return repeatShape(5, (index) => {
-    const radius = 13 + (4 - index) * archWidth;
-    const isInnermost = index === 4;
-    return (
-      <Path
-        key={index}
-        d={`M${centerX - radius} 100 V${centerY} a${radius} ${radius} 0 0 1 ${radius * 2} 0 V100 Z`}
-        fill={isInnermost ? palette.highlight : palette.base}
-        opacity={isInnermost ? 1 : 0.42}
-      />
-    );
-  });
+  return (
+    <>
+      {repeatShape(4, (index) => (
+        <Circle
+          key={index}
+          {...center}
+          r={32 + index * archWidth}
+          fill={palette.base}
+          opacity={0.42}
+        />
+      ))}
+      <Circle {...center} r={23} fill={palette.highlight} />
+      <Rect y={center.cy} width={100} height={50} fill={palette.deep} />
+      {repeatShape(5, (index) => (
+        <Rect
+          key={index}
+          x={center.cx - 30 - index * 9}
+          y={center.cy + 4 + index * 9}
+          width={60 + index * 18}
+          height={5}
+          rx={2.5}
+          fill={palette.base}
+        />
+      ))}
+    </>
+  );
+}
+
+function drawKeyboard(palette, getRandomNumber) {
+  const origin = `${getRandomNumber(36, 64)} ${getRandomNumber(48, 54)}`;
+  return (
+    <>
+      {drawSun(palette, getRandomNumber)}
+      <G transform={`translate(${origin}) rotate(${getRandomNumber(-24, 24)}) translate(-90 0)`}>
+        <Rect width={180} height={90} fill={palette.deep} />
+        {repeatShape(12, (index) => (
+          <Rect key={index} x={index * 15} width={14} height={90} fill={palette.base} />
+        ))}
+        {BLACK_KEY_INDEXES.map((index) => (
+          <Rect
+            key={index}
+            x={index * 15 + 10}
+            y={-0.2}
+            width={9}
+            height={26}
+            rx={1}
+            fill={palette.deep}
+          />
+        ))}
+      </G>
+    </>
+  );
+}
+
+function drawSpotlights(palette, getRandomNumber) {
+  const centerX = getRandomNumber(36, 64);
+  const centerY = getRandomNumber(36, 44);
+  return (
+    <G transform={`translate(${centerX} ${centerY})`}>
+      {[-44, 0, 44].map((lampX) => (
+        <Path
+          key={lampX}
+          d={`M${lampX} -52 L${-lampX + getRandomNumber(22, 40)} 66 h-62 Z`}
+          fill={palette.base}
+          opacity={0.6}
+        />
+      ))}
+      <G transform={`rotate(${getRandomNumber(-20, 20)})`}>
+        <Rect x={-9} y={-16} width={18} height={30} rx={9} fill={palette.highlight} />
+        <Path
+          d="M-9 -6 h7 M-9 -1 h7 M-9 4 h7 M2 -6 h7 M2 -1 h7 M2 4 h7"
+          stroke={palette.deep}
+          strokeWidth={1.6}
+        />
+        <Path
+          d="M-14 2 v3 a14 14 0 0 0 28 0 v-3 M0 19 V80"
+          fill="none"
+          stroke={palette.deep}
+          strokeWidth={3}
+        />
+      </G>
+    </G>
+  );
+}
+
+function drawSpeaker(palette, getRandomNumber) {
+  const center = { cx: getRandomNumber(34, 68), cy: getRandomNumber(36, 48) };
+  const dotsPerRing = Math.floor(getRandomNumber(14, 22));
+  return (
+    <>
+      {[24, 34, 47, 64, 86].map((radius) => {
+        const dotSpacing = (2 * Math.PI * radius) / dotsPerRing;
+        return (
+          <Circle
+            key={radius}
+            {...center}
+            r={radius}
+            fill="none"
+            stroke={palette.base}
+            strokeWidth={radius / 4.2}
+            strokeLinecap="round"
+            strokeDasharray={[0.1, dotSpacing - 0.1]}
+          />
+        );
+      })}
+      <Circle {...center} r={16} fill={palette.highlight} />
+    </>
+  );
 }
 
 export const POSTER_MOTIFS = [
@@ -162,5 +259,8 @@ export const POSTER_MOTIFS = [
   drawRays,
   drawMountains,
   drawStrings,
-  drawArches,
+  drawBandShell,
+  drawKeyboard,
+  drawSpotlights,
+  drawSpeaker,
 ];

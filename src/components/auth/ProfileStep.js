@@ -25,6 +25,8 @@ export default function ProfileStep({ email, code, onSignedUp, onRestart }) {
         name="displayName"
         rules={{ required: "Enter your name." }}
         label="Your name"
+        icon={UserRound}
+        placeholder="What people call you"
         autoComplete="name"
         autoCapitalize="words"
       />

@@ -25,6 +25,7 @@ export default function SuspendedStep({ credentials, onDeleted, onRestart }) {
       <ScreenScrollView>
         <StepIntro
           icon={UserX}
+          tone="warning"
           title="Your account is suspended"
           message="A moderator suspended it after a report. You can still browse the map, and export or delete your data."
         />

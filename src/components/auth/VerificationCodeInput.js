@@ -52,5 +52,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.nested,
   },
   // iOS sends no touches to a view whose opacity is below 0.01.
-  input: { position: "absolute", inset: 0, opacity: 0.02, color: "transparent" },
+  input: {
+    position: "absolute",
+    inset: 0,
+    opacity: 0.02,
+    color: "transparent",
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
 });

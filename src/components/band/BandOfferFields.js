@@ -38,7 +38,7 @@ export default function BandOfferFields({ control }) {
       <Notice
         tone="neutral"
         icon={Lock}
-        message="Your home point and minimum fee stay private. People see only your town."
+        message="Your exact location and minimum fee stay private. People see only your town."
       />
     </FormSection>
   );

@@ -35,21 +35,17 @@ export default function BandProfileHeader({ band }) {
           title={formatCount(followerCount, "follower")}
           subtitle="Followers hear about every new gig"
         />
+        <FollowButton bandId={band.id} />
+      </Card>
+      {band.tracks.length > 0 && <TrackSection band={band} />}
+      <SectionLabel>About</SectionLabel>
+      <Card>
+        {band.biography !== "" && <Text variant="bodyLarge">{band.biography}</Text>}
         <ReliabilityMark
           lateCancelCount={band.lateCancelCount}
           agreementCount={band.agreementCount}
         />
-        <FollowButton bandId={band.id} />
       </Card>
-      {band.tracks.length > 0 && <TrackSection band={band} />}
-      {band.biography !== "" && (
-        <>
-          <SectionLabel>About</SectionLabel>
-          <Card>
-            <Text variant="bodyLarge">{band.biography}</Text>
-          </Card>
-        </>
-      )}
       <SectionLabel>Coming up</SectionLabel>
     </>
   );
@@ -66,6 +62,7 @@ function TrackSection({ band }) {
             key={track.id}
             track={track}
             band={band}
+            hasArtwork={false}
             subtitle={getMusicStyle(track.style).name}
           />
         ))}

@@ -42,6 +42,7 @@ export default function TrackManager({ band }) {
               key={track.id}
               track={track}
               band={band}
+              hasArtwork={false}
               subtitle={getMusicStyle(track.style).name}
             >
               <IconButton
@@ -90,7 +91,6 @@ function DeleteTrackDialog({ track, onClose }) {
       cancelLabel="Keep it"
       mutation={deleteTrack}
       variables={track}
-
       onClose={onClose}
     />
   );

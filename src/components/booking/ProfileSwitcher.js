@@ -2,6 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, sizes } from "../../constants/theme";
+import useScreenSize from "../../hooks/useScreenSize";
 import { describeProfile, sumUnansweredCounts } from "../../utils/bookingProfiles";
 import ProfileArtwork from "../artwork/ProfileArtwork";
 import CountBadge from "../ui/CountBadge";
@@ -13,6 +14,7 @@ import ProfileSwitcherSheet from "./ProfileSwitcherSheet";
 /** The header's title. Its badge counts what needs an answer in the user's other profiles. */
 export default function ProfileSwitcher({ profiles, activeProfile }) {
   const [isOpen, setIsOpen] = useState(false);
+  const { isNarrow } = useScreenSize();
   const otherProfilesCount = sumUnansweredCounts(profiles) - activeProfile.unansweredCount;
   return (
     <>
@@ -27,7 +29,11 @@ export default function ProfileSwitcher({ profiles, activeProfile }) {
         </View>
         <View style={styles.shrinking}>
           <Row gap={4}>
-            <Text variant="heading" numberOfLines={1} style={styles.shrinking}>
+            <Text
+              variant={isNarrow ? "figure" : "heading"}
+              numberOfLines={1}
+              style={styles.shrinking}
+            >
               {activeProfile.name}
             </Text>
             <ChevronDown size={20} color={colors.textStrong} style={styles.chevron} />

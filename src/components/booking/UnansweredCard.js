@@ -5,6 +5,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { colors, radii, tones } from "../../constants/theme";
 import { useApplicationsQuery } from "../../hooks/useApplications";
+import useScreenSize from "../../hooks/useScreenSize";
 import { formatLocal } from "../../utils/dateFormats";
 import { formatCount } from "../../utils/numberFormats";
 import ProfileRow from "../profile/ProfileRow";
@@ -13,14 +14,13 @@ import Card from "../ui/Card";
 import IconLabel from "../ui/IconLabel";
 import TextButton from "../ui/TextButton";
 
-const COLLAPSED_ROW_COUNT = 3;
-
 /** The applications of a band or a venue that need the user's answer. */
 export default function UnansweredCard({ bandId, venueId }) {
   const query = useApplicationsQuery({ bandId, venueId, unansweredOnly: true });
   const [isExpanded, setIsExpanded] = useState(false);
+  const collapsedRowCount = useScreenSize().isShort ? 1 : 2;
   const applications = query.data?.items ?? [];
-  const hiddenCount = applications.length - COLLAPSED_ROW_COUNT;
+  const hiddenCount = applications.length - collapsedRowCount;
 
   return (
     <Card style={styles.card}>
@@ -34,7 +34,7 @@ export default function UnansweredCard({ bandId, venueId }) {
       {query.isLoadingError && (
         <TextButton label="Couldn't load these. Try again" onPress={() => query.refetch()} />
       )}
-      {(isExpanded ? applications : applications.slice(0, COLLAPSED_ROW_COUNT)).map((item) => (
+      {(isExpanded ? applications : applications.slice(0, collapsedRowCount)).map((item) => (
         <UnansweredRow key={item.id} application={item} />
       ))}
       {hiddenCount > 0 && (

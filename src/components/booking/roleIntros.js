@@ -8,8 +8,8 @@ export const ROLE_INTROS = {
     subtitle: "Let the gigs come to you",
     benefits: [
       "Offers by your style, area and fee",
-      "Your rider checked against each stage",
-      "Date, fee and notice signed in advance",
+      "Your rider checked at each venue",
+      "Date, fee and notice in writing",
     ],
     setupLabel: "Set up your band",
     setupScreen: "BandEditor",
@@ -19,9 +19,9 @@ export const ROLE_INTROS = {
     title: "For venues and promoters",
     subtitle: "Fill your open dates",
     benefits: [
-      "Reach the right bands nearby at once",
-      "Hear and compare them side by side",
-      "Signed gigs go straight on the map",
+      "Reach the right bands nearby",
+      "Hear and compare applicants",
+      "Signed gigs go on the map",
     ],
     setupLabel: "Claim your venue",
     setupScreen: "VenueSearch",

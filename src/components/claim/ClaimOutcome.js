@@ -43,7 +43,7 @@ export default function ClaimOutcome({ venue, onRefresh }) {
               {venue.allowedActions.includes("publish_slot") && (
                 <DetailRow
                   icon={CalendarPlus}
-                  title="Publish an open date"
+                  title="Publish a slot"
                   subtitle="Bands nearby apply with their fee"
                   onPress={() => navigation.navigate("SlotEditor", params)}
                 />

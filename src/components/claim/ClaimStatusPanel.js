@@ -27,7 +27,7 @@ const STATUSES = {
     tone: "success",
     icon: BadgeCheck,
     title: "You're verified",
-    message: "Publish an open date, and the bands that match it get your offer.",
+    message: "Publish your open dates as slots, and the bands that match get your offer.",
   },
   owned_by_other: {
     tone: "neutral",

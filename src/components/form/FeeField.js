@@ -12,5 +12,13 @@ function validateFee(text, currency) {
  */
 export default function FeeField({ currency, ...fieldProps }) {
   const rules = { validate: (text, values) => validateFee(text, currency ?? values.currency) };
-  return <TextField inputMode="decimal" suffix={currency} rules={rules} {...fieldProps} />;
+  return (
+    <TextField
+      inputMode="decimal"
+      placeholder="e.g. 350"
+      suffix={currency}
+      rules={rules}
+      {...fieldProps}
+    />
+  );
 }

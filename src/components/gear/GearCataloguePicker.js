@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { GEAR_CATEGORIES } from "../../constants/gear";
 import { useGearCatalogueQuery } from "../../hooks/useGear";
 import { searchGear } from "../../utils/gearSearch";
+import TileGridSkeleton from "../skeletons/TileGridSkeleton";
 import QueryView from "../ui/QueryView";
 import SectionLabel from "../ui/SectionLabel";
 import GearTile from "./GearTile";
@@ -29,7 +30,7 @@ export default function GearCataloguePicker({ searchText = "", isSelected, onTog
   }
 
   return (
-    <QueryView query={catalogueQuery}>
+    <QueryView query={catalogueQuery} skeleton={<TileGridSkeleton />}>
       {({ items }) => GEAR_CATEGORIES.map((category) => renderCategory(category, items))}
     </QueryView>
   );

@@ -16,7 +16,11 @@ export default function GearTile({ item, isSelected, onPress }) {
       style={[styles.tile, isSelected && styles.selectedTile]}
       onPress={onPress}
     >
-      <IconSquare icon={getGearIcon(item)} tone={isSelected ? "success" : "neutral"} />
+      <IconSquare
+        icon={getGearIcon(item)}
+        tone={isSelected ? "success" : "neutral"}
+        style={isSelected && styles.selectedIcon}
+      />
       <Text variant="captionStrong" style={[styles.name, isSelected && styles.selectedName]}>
         {item.name}
       </Text>
@@ -42,6 +46,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selectedTile: { borderColor: colors.primary, backgroundColor: colors.tint },
+  selectedIcon: { backgroundColor: colors.card },
   name: { textAlign: "center" },
   selectedName: { color: colors.primary },
   tick: {

@@ -10,9 +10,16 @@ import PagedList from "../ui/PagedList";
 import StyleTag from "../ui/StyleTag";
 import TextButton from "../ui/TextButton";
 import GigRow from "./GigRow";
+import TourDateRow from "./TourDateRow";
 
-function renderGig({ item }) {
-  return <GigRow gig={item} trailing={<StyleTag styleId={item.style} />} />;
+function renderBandGig({ item }) {
+  return <TourDateRow gig={item} />;
+}
+
+function renderVenueGig({ item }) {
+  return (
+    <GigRow gig={item} caption={item.priceNote} trailing={<StyleTag styleId={item.style} />} />
+  );
 }
 
 /** Scrolls `header` above the coming gigs of a band or a venue. */
@@ -23,7 +30,7 @@ export default function UpcomingGigList({ bandId, venueId, header, ...scrollProp
     <PagedList
       query={query}
       header={header}
-      renderItem={renderGig}
+      renderItem={bandId ? renderBandGig : renderVenueGig}
       skeleton={<CardListSkeleton rowCount={2} />}
       errorView={
         <View style={styles.error}>

@@ -6,6 +6,7 @@ import { formatGigDay, getGigPhase } from "../../utils/gigTiming";
 import ArtworkHero from "../artwork/ArtworkHero";
 import CheckInStatusCard from "../checkIn/CheckInStatusCard";
 import BandFollowCard from "../follow/BandFollowCard";
+import MapPointPreview from "../place/MapPointPreview";
 import ScreenScrollView from "../ui/ScreenScrollView";
 import SectionLabel from "../ui/SectionLabel";
 import GigActionFooter from "./GigActionFooter";
@@ -52,6 +53,8 @@ export default function GigOverview({ gig, ...scrollViewProps }) {
             <BandFollowCard band={gig.band} />
           </>
         )}
+        <SectionLabel>Where</SectionLabel>
+        <MapPointPreview point={gig} />
       </ScreenScrollView>
       <GigActionFooter gig={gig} checkIn={checkIn} isOver={isOver} />
     </>

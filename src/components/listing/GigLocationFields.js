@@ -44,15 +44,15 @@ export default function GigLocationFields({ form }) {
             control={control}
             name="placeName"
             label="Place name"
-            placeholder="Such as a park or a shop"
+            placeholder="e.g. a park or a shop"
             rules={{ required: "Name the place." }}
             autoCapitalize="words"
           />
           <MapPointField
             control={control}
             name="point"
-            label="Map point"
-            hint="This point is public. Directions and check-ins use it."
+            label="On the map"
+            hint="The pin is public. Directions and check-ins use it."
             rules={{ required: "Mark the place on the map." }}
           />
           <TimeZoneField control={control} name="timeZone" point={point} />

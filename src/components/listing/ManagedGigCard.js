@@ -41,11 +41,11 @@ export default function ManagedGigCard({ gig, title, onCancel }) {
           <Text variant="subheading" numberOfLines={2}>
             {title}
           </Text>
-          <Row wraps style={styles.details}>
+          <View style={styles.details}>
             <StyleTag styleId={gig.style} />
             <IconLabel icon={Clock} label={formatLocal(gig.startsAtLocal, "time")} />
             {gig.priceNote !== "" && <IconLabel icon={Ticket} label={gig.priceNote} />}
-          </Row>
+          </View>
           <StatusPill {...describeStatus(gig)} style={styles.status} />
         </View>
       </Touchable>
@@ -69,7 +69,7 @@ export default function ManagedGigCard({ gig, title, onCancel }) {
 const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "flex-start", gap: 12 },
   lines: { flex: 1, gap: 4 },
-  details: { rowGap: 2 },
+  details: { flexDirection: "row", flexWrap: "wrap", rowGap: 2, columnGap: 8 },
   status: { alignSelf: "flex-start", marginTop: 2 },
   action: { flexGrow: 1, paddingHorizontal: 10 },
 });

@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useManagedGigsQuery } from "../../hooks/useListings";
 import BookingListSkeleton from "../skeletons/BookingListSkeleton";
-import Button from "../ui/Button";
 import EmptyResultView from "../ui/EmptyResultView";
 import PagedList from "../ui/PagedList";
 import PeriodChips from "../ui/PeriodChips";
@@ -28,26 +26,19 @@ export default function ManagedGigList({ bandId, venueId }) {
   const [cancellation, setCancellation] = useState(null);
   const query = useManagedGigsQuery({ bandId, venueId, period });
   const isBand = Boolean(bandId);
-
-  const header = (
-    <>
-      {isBand && (
-        <Button
-          label="Publish own gig"
-          icon={Plus}
-          onPress={() => navigation.navigate("GigEditor", { bandId })}
-        />
-      )}
-      <PeriodChips period={period} onChange={setPeriod} />
-    </>
-  );
+  const addAction = {
+    label: "Publish own gig",
+    onPress: () => navigation.navigate("GigEditor", { bandId }),
+  };
 
   return (
     <>
       <PagedList
         query={query}
         skeleton={<BookingListSkeleton />}
-        header={header}
+        header={
+          <PeriodChips period={period} onChange={setPeriod} addAction={isBand ? addAction : null} />
+        }
         emptyView={<EmptyResultView icon={CalendarDays} {...describeEmptyList(period, isBand)} />}
         renderItem={({ item: gig }) => (
           <ManagedGigCard

@@ -59,6 +59,7 @@ export default function RejectClaimSheet({ claim, onClose }) {
         label="Reason"
         hint={`${claim.claimant.displayName} sees this, and can send new proof.`}
         rules={{ required: "Tell the claimant what to fix." }}
+        placeholder="Pick a reason above, or write your own"
         multiline
       />
     </FormSheet>

@@ -5,9 +5,9 @@ import TrackSummary from "./TrackSummary";
 
 /**
  * A band's track, which plays through the app's one player. The duration follows `subtitle`, and
- * `children` are further actions.
+ * `children` are further actions. A list of one band's tracks omits the artwork, and leads with Play.
  */
-export default function TrackRow({ track, band, subtitle, children }) {
+export default function TrackRow({ track, band, subtitle, hasArtwork = true, children }) {
   const playerTrack = {
     ...track,
     bandId: band.id,
@@ -16,13 +16,15 @@ export default function TrackRow({ track, band, subtitle, children }) {
   };
   const duration = formatTrackTime(track.durationSec);
   return (
-    <Row>
+    <Row gap={12}>
+      {!hasArtwork && <PlayButton track={playerTrack} />}
       <TrackSummary
         track={playerTrack}
+        hasArtwork={hasArtwork}
         subtitle={subtitle ? `${subtitle} · ${duration}` : duration}
       />
       {children}
-      <PlayButton track={playerTrack} />
+      {hasArtwork && <PlayButton track={playerTrack} />}
     </Row>
   );
 }

@@ -20,13 +20,13 @@ const EMBLEMS = {
 // For a badge that the server added after this version of the app was released.
 const DEFAULT_EMBLEM = { icon: Award, palette: EMERALD_PALETTE };
 
-export default function BadgeEmblem({ badgeId, isLocked = false }) {
+export default function BadgeEmblem({ badgeId, height = 52, isLocked = false }) {
   const gradientId = useId();
   const { icon: Icon, palette } = EMBLEMS[badgeId] ?? DEFAULT_EMBLEM;
   const { highlight, base } = isLocked ? LOCKED_PALETTE : palette;
   return (
     <View aria-hidden>
-      <Svg width={46} height={52}>
+      <Svg width={(height * 46) / 52} height={height} viewBox="0 0 46 52">
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={-0.3} x2={0} y2={0.75}>
             <Stop offset={0} stopColor={highlight} />
@@ -36,7 +36,10 @@ export default function BadgeEmblem({ badgeId, isLocked = false }) {
         <Polygon points="23,0 46,13 46,39 23,52 0,39 0,13" fill={`url(#${gradientId})`} />
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.icon]}>
-        <Icon size={22} color={isLocked ? colors.textMuted : colors.textInverse} />
+        <Icon
+          size={Math.round(height * 0.42)}
+          color={isLocked ? colors.textMuted : colors.textInverse}
+        />
       </View>
     </View>
   );

@@ -18,14 +18,16 @@ export default function RiderMatchSummary({ riderMatch }) {
     <View style={styles.summary}>
       <Row wraps gap={6}>
         <Text variant="label">{formatRiderCoverage(riderMatch)}</Text>
-        <Row style={styles.meter}>
-          <Row aria-hidden gap={3} style={styles.segments}>
-            {Array.from({ length: segmentCount }, (_, index) => (
-              <View key={index} style={[styles.segment, index < filledCount && styles.filled]} />
-            ))}
+        {requiredCount > 0 && (
+          <Row style={styles.meter}>
+            <Row aria-hidden gap={3} style={styles.segments}>
+              {Array.from({ length: segmentCount }, (_, index) => (
+                <View key={index} style={[styles.segment, index < filledCount && styles.filled]} />
+              ))}
+            </Row>
+            <Text variant="captionStrong">{percent}%</Text>
           </Row>
-          <Text variant="captionStrong">{percent}%</Text>
-        </Row>
+        )}
       </Row>
       <Text variant="caption">{describeMissingItems(riderMatch)}</Text>
       {shortages.map((shortage) => (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { mutedPalette, sizes } from "../../constants/theme";
+import { colors, mutedPalette, radii, sizes } from "../../constants/theme";
 import { useHeroTitleOffset } from "../../hooks/useHeroScroll";
 import Card from "../ui/Card";
 import Skeleton from "./Skeleton";
@@ -14,7 +14,7 @@ export default function HeroSkeleton() {
   const heroHeight = insets.top + useHeroTitleOffset() + TITLES_HEIGHT;
   return (
     <Skeleton style={styles.page}>
-      <View style={[styles.hero, { height: heroHeight }]}>
+      <View style={[styles.hero, { height: heroHeight + radii.card }]}>
         <SkeletonBlock width="35%" height={10} />
         <SkeletonBlock width="70%" height={30} />
       </View>
@@ -34,6 +34,18 @@ export default function HeroSkeleton() {
 
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: "hidden" },
-  hero: { justifyContent: "flex-end", gap: 12, padding: 20, backgroundColor: mutedPalette.base },
-  cards: { gap: 12, padding: sizes.gutter },
+  hero: {
+    justifyContent: "flex-end",
+    gap: 12,
+    padding: 20,
+    paddingBottom: 20 + radii.card,
+    backgroundColor: mutedPalette.base,
+  },
+  cards: {
+    gap: 12,
+    marginTop: -radii.card,
+    padding: sizes.gutter,
+    borderRadius: radii.card,
+    backgroundColor: colors.page,
+  },
 });

@@ -35,7 +35,7 @@ export default function SlotContentFields({ control, venueId, currency, areTerms
           name="priceNote"
           label="Price for the audience"
           hint="Shown on the map once the gig is booked."
-          placeholder="Free entry"
+          placeholder="e.g. Free entry"
         />
         <TextField
           control={control}

@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useSlotsQuery } from "../../hooks/useSlots";
 import { formatLocal } from "../../utils/dateFormats";
 import { insertSectionLabels } from "../../utils/sectionRows";
-import Button from "../ui/Button";
 import EmptyResultView from "../ui/EmptyResultView";
 import PagedList from "../ui/PagedList";
 import PeriodChips from "../ui/PeriodChips";
@@ -14,7 +12,7 @@ import SlotCard from "./SlotCard";
 const EMPTY_STATES = {
   upcoming: {
     title: "No slots coming up",
-    message: "Publish an open date, and the bands that fit it hear about it at once.",
+    message: "A slot is an open date. Publish one, and bands that fit hear about it at once.",
   },
   past: { title: "No past slots", message: "Slots move here once their date has passed." },
 };
@@ -27,6 +25,10 @@ export default function SlotList({ venueId, header }) {
   const navigation = useNavigation();
   const [period, setPeriod] = useState("upcoming");
   const query = useSlotsQuery(venueId, period);
+  const addAction = {
+    label: "Publish slot",
+    onPress: () => navigation.navigate("SlotEditor", { venueId }),
+  };
 
   function renderRow({ item: slot }) {
     return (
@@ -43,12 +45,7 @@ export default function SlotList({ venueId, header }) {
       header={
         <>
           {header}
-          <Button
-            label="Publish slot"
-            icon={Plus}
-            onPress={() => navigation.navigate("SlotEditor", { venueId })}
-          />
-          <PeriodChips period={period} onChange={setPeriod} />
+          <PeriodChips period={period} onChange={setPeriod} addAction={addAction} />
         </>
       }
       emptyView={<EmptyResultView icon={CalendarPlus} {...EMPTY_STATES[period]} />}

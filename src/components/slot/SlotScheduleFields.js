@@ -63,7 +63,7 @@ export default function SlotScheduleFields({
         timeProps={{
           name: "deadlineTime",
           rules: { onChange: stopFollowing },
-          label: "Closing time",
+          label: "Deadline time",
         }}
       />
       {children}

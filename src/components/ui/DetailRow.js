@@ -13,7 +13,7 @@ export default function DetailRow({ icon, tone, title, subtitle, children, ...pr
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...props}>
-      <IconSquare icon={icon} tone={tone} />
+      <IconSquare icon={icon} tone={tone} style={styles.icon} />
       <View style={styles.content}>
         <View style={styles.text}>
           {typeof title === "string" ? <Text variant="subheading">{title}</Text> : title}
@@ -28,6 +28,8 @@ export default function DetailRow({ icon, tone, title, subtitle, children, ...pr
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: 12 },
+  // Stays beside the title when the text takes several lines.
+  icon: { alignSelf: "flex-start", marginTop: 2 },
   // Where `children` would leave the text too little width, they wrap below it.
   content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12 },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 128 },

@@ -1,4 +1,5 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import { StyleSheet, View } from "react-native";
 import { radii, tones } from "../../constants/theme";
 import Row from "./Row";
@@ -7,7 +8,7 @@ import Text from "./Text";
 /** An inline message on a tinted fill. `children` is a TextButton below the text. */
 export default function Notice({
   tone = "info",
-  icon: Icon = CircleAlert,
+  icon: Icon = tone === "success" ? CircleCheck : CircleAlert,
   title,
   message,
   children,
@@ -20,7 +21,7 @@ export default function Notice({
       aria-live="polite"
       style={[styles.notice, { backgroundColor: fill, borderColor: border }]}
     >
-      <Icon size={18} color={text} />
+      <Icon size={18} color={text} style={styles.icon} />
       <View style={styles.text}>
         {Boolean(title) && (
           <Text variant="label" color={text}>
@@ -35,7 +36,8 @@ export default function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: 12, borderRadius: radii.nested, borderWidth: 1 },
+  notice: { alignItems: "flex-start", padding: 12, borderRadius: radii.nested, borderWidth: 1 },
+  icon: { marginTop: 1 },
   text: { flex: 1 },
   action: { alignSelf: "flex-start", marginBottom: -10 },
 });

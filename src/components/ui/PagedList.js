@@ -16,10 +16,12 @@ const UNANCHORED = { disabled: true };
  * Lists a `usePagedQuery` with every state, paging and pull to refresh.
  * `buildRows` maps the items to rows, among which `insertSectionLabels` can put labels.
  * `header` stays mounted in every state, and `onRefresh` refetches its data on a pull.
+ * `footer` follows the last page.
  */
 export default function PagedList({
   query,
   header,
+  footer,
   skeleton,
   errorView,
   emptyView,
@@ -64,7 +66,9 @@ export default function PagedList({
         ItemSeparatorComponent={RowSeparator}
         ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
         ListEmptyComponent={isLoaded ? <View style={styles.empty}>{emptyView}</View> : placeholder}
-        ListFooterComponent={hasItems && <NextPageStatus query={query} />}
+        ListFooterComponent={
+          hasItems && (query.hasNextPage ? <NextPageStatus query={query} /> : footer)
+        }
         onEndReached={loadNextPage}
         {...listProps}
       />
@@ -77,7 +81,6 @@ function RowSeparator() {
 }
 
 function NextPageStatus({ query }) {
-  if (!query.hasNextPage) return null;
   if (query.isFetching) return <ActivityIndicator color={colors.primary} style={styles.footer} />;
   return (
     <TextButton

@@ -1,11 +1,29 @@
+import Plus from "lucide-react-native/icons/plus";
+import { StyleSheet } from "react-native";
+import { colors } from "../../constants/theme";
+import Button from "./Button";
 import RadioChips from "./RadioChips";
+import Row from "./Row";
 
 const PERIODS = [
   { id: "upcoming", name: "Coming up" },
   { id: "past", name: "Past" },
 ];
 
-/** @param {{period: "upcoming" | "past"}} props */
-export default function PeriodChips({ period, onChange }) {
-  return <RadioChips options={PERIODS} value={period} onChange={onChange} />;
+/**
+ * A list's period filter. `addAction` is the button that adds to the list.
+ *
+ * @param {{period: "upcoming" | "past", addAction?: {label: string, onPress: Function}}} props
+ */
+export default function PeriodChips({ period, onChange, addAction }) {
+  return (
+    <Row wraps>
+      <RadioChips options={PERIODS} value={period} color={colors.textStrong} onChange={onChange} />
+      {addAction && <Button icon={Plus} style={styles.button} {...addAction} />}
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, paddingHorizontal: 10 },
+});

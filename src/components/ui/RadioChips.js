@@ -6,7 +6,7 @@ import ChipGroup from "./ChipGroup";
  *
  * @param {{options: {id: string, name: string, icon?: Function, palette?: {base: string}}[]}} props
  */
-export default function RadioChips({ options, value, onChange, children }) {
+export default function RadioChips({ options, value, color, onChange, children }) {
   return (
     <ChipGroup>
       {options.map(({ id, name, icon, palette }) => (
@@ -15,7 +15,7 @@ export default function RadioChips({ options, value, onChange, children }) {
           role="radio"
           label={name}
           icon={icon}
-          color={palette?.base}
+          color={palette?.base ?? color}
           isSelected={id === value}
           onPress={() => onChange(id)}
         />

@@ -1,12 +1,24 @@
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { colors, radii, sizes } from "../../constants/theme";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-/** @param {{options: {value: string, label: string, count?: number}[]}} props */
+/**
+ * Where large text makes the segments wider than the track, they scroll.
+ *
+ * @param {{options: {value: string, label: string, count?: number}[]}} props
+ */
 export default function Segments({ options, value, onChange }) {
   return (
-    <View role="tablist" style={styles.track}>
+    <ScrollView
+      role="tablist"
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.track}
+      contentContainerStyle={styles.segments}
+    >
       {options.map((option) => {
         const isActive = option.value === value;
         const label = option.count ? `${option.label} ${option.count}` : option.label;
@@ -29,20 +41,20 @@ export default function Segments({ options, value, onChange }) {
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   track: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    padding: 3,
+    flexGrow: 0,
+    flexShrink: 0,
     borderRadius: sizes.touchTarget / 2 + 4,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  segments: { flexGrow: 1, padding: 3 },
   segment: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,

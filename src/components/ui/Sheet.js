@@ -26,9 +26,25 @@ export default function Sheet({
   const insets = useSafeAreaInsets();
   const [containerSize, updateContainerSize] = useLayoutSize();
   const { scrollViewProps, contentProps } = useFocusedInputScroll();
-  const topInset = insets.top + 24;
+  const topInset = insets.top + 8;
   // When the keyboard shrinks the container, the library ignores a move to position 0.
   const maxHeight = containerSize.height - topInset - 1;
+
+  const header = (
+    <Row style={styles.header}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <IconButton icon={X} label="Close" onPress={onClose} />
+    </Row>
+  );
 
   return (
     <ModalLayer onClose={onClose}>
@@ -43,24 +59,14 @@ export default function Sheet({
             topInset={topInset}
             onClose={onClose}
           >
+            {/* Dynamic sizing measures only the scroll view, so only a full sheet pins its header. */}
+            {isFullHeight && <View style={styles.pinnedHeader}>{header}</View>}
             <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...scrollViewProps}>
               <View
                 style={[styles.content, { paddingBottom: insets.bottom + sizes.gutter }]}
                 {...contentProps}
               >
-                <Row style={styles.header}>
-                  <View style={styles.titles}>
-                    <Text role="heading" variant="heading">
-                      {title}
-                    </Text>
-                    {Boolean(subtitle) && (
-                      <Text variant="caption" numberOfLines={3}>
-                        {subtitle}
-                      </Text>
-                    )}
-                  </View>
-                  <IconButton icon={X} label="Close" onPress={onClose} />
-                </Row>
+                {!isFullHeight && header}
                 {children}
               </View>
             </BottomSheetScrollView>
@@ -73,7 +79,8 @@ export default function Sheet({
 
 const styles = StyleSheet.create({
   container: { flex: 1, pointerEvents: "box-none" },
-  content: { gap: 16, paddingHorizontal: sizes.gutter },
+  content: { gap: 16, paddingTop: 4, paddingHorizontal: sizes.gutter },
   header: { alignItems: "flex-start" },
+  pinnedHeader: { paddingHorizontal: sizes.gutter, paddingTop: 4, paddingBottom: 12 },
   titles: { flex: 1, alignSelf: "center" },
 });

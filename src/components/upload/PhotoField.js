@@ -52,11 +52,10 @@ export default function PhotoField({ photoUrl, uploadPhoto, deletePhoto }) {
           icon={Trash}
           tone="danger"
           title="Remove this photo?"
-          message="A generated poster takes its place."
+          message="Your Earshot poster takes its place."
           confirmLabel="Remove"
           cancelLabel="Keep it"
           mutation={removePhoto}
-
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -110,6 +110,8 @@ const styles = StyleSheet.create({
     width: PREVIEW_SIZE,
     height: PREVIEW_SIZE,
     borderRadius: radii.icon,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.fill,
   },
   content: { flex: 1, minWidth: 0, gap: 2 },

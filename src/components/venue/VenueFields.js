@@ -27,7 +27,7 @@ export default function VenueFields({ control, isIdentityFrozen = false }) {
         <Notice
           tone="warning"
           icon={Lock}
-          message="The name, address and map point are locked while a claim is in review."
+          message="The name, address and map pin are locked while a claim is in review."
         />
       )}
       <FormSection icon={Store} title="Your venue" subtitle="How fans and bands find it">
@@ -35,6 +35,7 @@ export default function VenueFields({ control, isIdentityFrozen = false }) {
           control={control}
           name="name"
           label="Venue name"
+          placeholder="The name above the door"
           rules={{ required: "Enter the venue's name." }}
           autoCapitalize="words"
           {...identityProps}
@@ -52,7 +53,7 @@ export default function VenueFields({ control, isIdentityFrozen = false }) {
         <MapPointField
           control={control}
           name="point"
-          label="Map point"
+          label="On the map"
           hint="Put the pin on the door. Directions and check-ins use it."
           rules={{ required: "Mark the venue on the map." }}
           disabled={isIdentityFrozen}
@@ -66,6 +67,7 @@ export default function VenueFields({ control, isIdentityFrozen = false }) {
             name="capacity"
             label="Capacity"
             hint="People it holds"
+            placeholder="e.g. 180"
             rules={CAPACITY_RULES}
             inputMode="numeric"
             style={styles.column}

@@ -5,9 +5,15 @@ import Row from "../ui/Row";
 import Text from "../ui/Text";
 
 /** A venue's name, followed by a mark when it is verified. */
-export default function VenueName({ name, isVerified, variant = "subheading", ...textProps }) {
+export default function VenueName({
+  name,
+  isVerified,
+  variant = "subheading",
+  style,
+  ...textProps
+}) {
   return (
-    <Row gap={4} style={styles.shrinking}>
+    <Row gap={4} style={[styles.shrinking, style]}>
       <Text variant={variant} numberOfLines={1} style={styles.shrinking} {...textProps}>
         {name}
       </Text>

@@ -15,7 +15,7 @@ import Card from "../ui/Card";
 import DetailRow from "../ui/DetailRow";
 import SectionLabel from "../ui/SectionLabel";
 import TextButton from "../ui/TextButton";
-import VenueGearList from "./VenueGearList";
+import VenueGearRow from "./VenueGearRow";
 
 /** The public profile above the gig list. `managedVenue` is undefined for a guest. */
 export default function VenueOverview({ venue, managedVenue }) {
@@ -44,6 +44,7 @@ export default function VenueOverview({ venue, managedVenue }) {
           title={formatCount(venue.capacity, "person", "people")}
           subtitle="Capacity"
         />
+        <VenueGearRow venue={venue} />
         {venue.verified && (
           <ReliabilityMark
             lateCancelCount={venue.lateCancelCount}
@@ -53,8 +54,6 @@ export default function VenueOverview({ venue, managedVenue }) {
       </Card>
       {hasOpenClaim && <ClaimStatusCard venue={managedVenue} />}
       {!hasOpenClaim && !venue.verified && <ClaimInvitation venueId={venue.id} />}
-      <SectionLabel>Gear</SectionLabel>
-      <VenueGearList entries={venue.gearEntries} />
       <SectionLabel>Coming up</SectionLabel>
     </>
   );

@@ -1,6 +1,7 @@
 import Store from "lucide-react-native/icons/store";
 import { useState } from "react";
 import { useVenueSearchQuery } from "../../hooks/useVenues";
+import PlaceListSkeleton from "../skeletons/PlaceListSkeleton";
 import EmptyResultView from "../ui/EmptyResultView";
 import QueryView from "../ui/QueryView";
 import Sheet from "../ui/Sheet";
@@ -31,7 +32,9 @@ export default function VenuePickerSheet({ onSelect, onUnlistedPlace, onClose })
   return (
     <Sheet title="Choose a venue" isFullHeight onClose={onClose}>
       <VenueSearchInput value={text} onChangeText={setText} />
-      <QueryView query={query}>{renderResults}</QueryView>
+      <QueryView query={query} skeleton={<PlaceListSkeleton />}>
+        {renderResults}
+      </QueryView>
       {query.hasNextPage && <TextButton label="Show more" onPress={() => query.fetchNextPage()} />}
     </Sheet>
   );

@@ -15,7 +15,7 @@ export default function VenueRow({ venue, onPress }) {
     <Touchable style={styles.row} onPress={onPress}>
       <ProfileArtwork profile={venue} size={52} />
       <View style={styles.lines}>
-        <VenueName name={venue.name} isVerified={venue.verified} numberOfLines={0} />
+        <VenueName name={venue.name} isVerified={venue.verified} numberOfLines={4} />
         <Text variant="caption">
           {[formatVenueAddress(venue), distance].filter(Boolean).join(" · ")}
         </Text>

@@ -16,7 +16,7 @@ const STATE_OPTIONS = [
   { value: "rejected", label: "Rejected" },
 ];
 const EMPTY_TEXTS = {
-  pending: { title: "No claims waiting", message: "We'll tell you when a new one comes in." },
+  pending: { title: "No claims waiting", message: "We'll tell you when one comes in." },
   approved: { title: "No approved claims", message: "Approved claims stay here for reference." },
   rejected: { title: "No rejected claims", message: "Rejected claims stay here with the reason." },
 };

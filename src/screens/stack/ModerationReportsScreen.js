@@ -16,7 +16,7 @@ const STATE_OPTIONS = [
   { value: "dismissed", label: "Dismissed" },
 ];
 const EMPTY_TEXTS = {
-  open: { title: "No reports waiting", message: "We'll tell you when a new one comes in." },
+  open: { title: "No reports waiting", message: "We'll tell you when one comes in." },
   upheld: { title: "No upheld reports", message: "They stay here with the actions taken." },
   dismissed: { title: "No dismissed reports", message: "They stay here for reference." },
 };

@@ -1,4 +1,5 @@
 import ComparisonTable from "../../components/application/ComparisonTable";
+import ComparisonSkeleton from "../../components/skeletons/ComparisonSkeleton";
 import ReopenSlotButton from "../../components/slot/ReopenSlotButton";
 import SlotCard from "../../components/slot/SlotCard";
 import SlotMenu from "../../components/slot/SlotMenu";
@@ -38,7 +39,7 @@ export default function SlotApplicationsScreen({ navigation, route }) {
           }
         />
       ) : (
-        <QueryView query={slotQuery} />
+        <QueryView query={slotQuery} skeleton={<ComparisonSkeleton hasSlotCard />} />
       )}
     </Screen>
   );

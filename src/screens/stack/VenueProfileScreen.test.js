@@ -33,7 +33,7 @@ test("a guest who claims the venue is asked to sign in", async () => {
   expect(await screen.findByText("Email me a code")).toBeOnTheScreen();
 });
 
-test("a long gear list expands on request", async () => {
+test("the gear row opens the whole gear list", async () => {
   const gearEntries = Array.from({ length: 9 }, (_, index) => ({
     text: `Item ${index}`,
     name: `Item ${index}`,
@@ -42,7 +42,7 @@ test("a long gear list expands on request", async () => {
   }));
   await openProfile({ gearEntries });
 
-  await pressButton("Show all 9");
+  await pressButton(/9 items/);
 
   expect(screen.getByText("Item 8")).toBeOnTheScreen();
 });

@@ -60,7 +60,7 @@ export default function VenueSearchScreen({ navigation }) {
           <Button
             label="Add a new venue"
             icon={Plus}
-            variant={query.data?.items.length ? "secondary" : "primary"}
+            variant={query.data?.items.length === 0 ? "primary" : "secondary"}
             onPress={() => navigation.navigate("VenueEditor", { name })}
           />
         </ScreenFooter>
@@ -71,5 +71,5 @@ export default function VenueSearchScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   flexible: { flex: 1, overflow: "hidden" },
-  search: { paddingHorizontal: sizes.gutter, paddingTop: sizes.gutter, paddingBottom: 4 },
+  search: { paddingHorizontal: sizes.gutter, paddingTop: 12, paddingBottom: 8 },
 });

@@ -1,5 +1,5 @@
-import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import AccountGate from "../../components/account/AccountGate";
+import TicketIllustration from "../../components/artwork/TicketIllustration";
 import InboxButton from "../../components/notification/InboxButton";
 import PlanList from "../../components/plan/PlanList";
 import Screen from "../../components/ui/Screen";
@@ -12,8 +12,8 @@ export default function PlansScreen() {
         <InboxButton />
       </ScreenHeader>
       <AccountGate
-        icon={CalendarHeart}
-        title="Keep your nights out here"
+        illustration={<TicketIllustration />}
+        title="Plan your nights out"
         message="Sign in to save gigs, set reminders and hear if anything changes."
       >
         <PlanList />

@@ -1,10 +1,10 @@
 import Settings from "lucide-react-native/icons/settings";
-import Trophy from "lucide-react-native/icons/trophy";
 import AccountGate from "../../components/account/AccountGate";
 import ListenerCard from "../../components/account/ListenerCard";
 import RoleSection from "../../components/account/RoleSection";
 import ModerationSection from "../../components/moderation/ModerationSection";
 import BadgeGrid from "../../components/rank/BadgeGrid";
+import BadgeIllustration from "../../components/rank/BadgeIllustration";
 import RankCard from "../../components/rank/RankCard";
 import RankSkeleton from "../../components/skeletons/RankSkeleton";
 import IconButton from "../../components/ui/IconButton";
@@ -28,7 +28,7 @@ export default function ProfileScreen({ navigation }) {
         />
       </ScreenHeader>
       <AccountGate
-        icon={Trophy}
+        illustration={<BadgeIllustration />}
         title="Make every gig count"
         message="Sign in to check in at gigs, earn badges and follow the bands you love."
       >

@@ -2,6 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import Radio from "lucide-react-native/icons/radio";
 import { StyleSheet } from "react-native";
 import AccountGate from "../../components/account/AccountGate";
+import RecordIllustration from "../../components/artwork/RecordIllustration";
 import CompactPlayerBar from "../../components/player/CompactPlayerBar";
 import NowPlaying from "../../components/radio/NowPlaying";
 import RadioHeader from "../../components/radio/RadioHeader";
@@ -28,8 +29,8 @@ export default function RadioScreen() {
       />
       <RadioHeader track={isGuest ? null : track} />
       <AccountGate
-        icon={Radio}
-        title="Find your next favourite band"
+        illustration={<RecordIllustration />}
+        title="Hear your next favourite"
         message="Sign in for a radio that learns what you like and tells you when they play."
       >
         <RadioContent track={track} />
@@ -57,7 +58,7 @@ function RadioContent({ track }) {
       <EmptyResultView
         icon={Radio}
         title="No tracks yet"
-        message="The radio starts as soon as a band adds a track."
+        message="The radio starts as soon as the first band shares its music."
         action={{ label: "Check again", isBusy: query.isFetching, onPress: () => query.refetch() }}
       />
     );

@@ -42,7 +42,7 @@ beforeEach(() => jest.clearAllMocks());
 test("a guest is asked to sign in", async () => {
   await renderApp({ path: "radio" });
 
-  expect(await screen.findByText("Find your next favourite band")).toBeOnTheScreen();
+  expect(await screen.findByText("Hear your next favourite")).toBeOnTheScreen();
 });
 
 test("the first track shows its reason and waits for Play", async () => {
