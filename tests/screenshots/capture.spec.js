@@ -1,7 +1,8 @@
 const path = require("node:path");
 const { expect, test: baseTest } = require("@playwright/test");
 const { findDemoIds, getToken } = require("./support/demoData");
-const { DISPLAYS, TALL_DISPLAYS } = require("./support/displays");
+const { DISPLAYS, EXTRA_DISPLAYS, TALL_DISPLAYS } = require("./support/displays");
+const findContrastDefects = require("./support/findContrastDefects");
 const findControlDefects = require("./support/findControlDefects");
 const openPhone = require("./support/openPhone");
 const { STATES } = require("./support/states");
@@ -29,6 +30,7 @@ const SCENES_BY_AREA = {
   venue: require("./scenes/venue"),
   moderation: require("./scenes/moderation"),
   agreement: require("./scenes/agreement"),
+  upload: require("./scenes/upload"),
 };
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
 const EXPECTED_CONSOLE_PATTERN =
@@ -64,24 +66,30 @@ async function openScene(phone, scene, state) {
   }
 }
 
+function listDisplays(scene, state) {
+  if (!state.showsContent) return DISPLAYS;
+  return [...DISPLAYS, ...EXTRA_DISPLAYS, ...(scene.isLong ? TALL_DISPLAYS : [])];
+}
+
 function defineCapture(title, scene, state) {
   test(title, async ({ phone }) => {
-    const controlDefects = [];
+    const defects = [];
     await openScene(phone, scene, state);
 
-    for (const display of scene.isLong ? [...DISPLAYS, ...TALL_DISPLAYS] : DISPLAYS) {
+    for (const display of listDisplays(scene, state)) {
       await phone.setDisplay(display);
       await phone.waitUntilIdle();
       await phone.page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, display.name, `${title}.png`),
       });
-      controlDefects.push(...(await phone.page.evaluate(findControlDefects)));
+      defects.push(...(await phone.page.evaluate(findControlDefects)));
+      defects.push(...(await findContrastDefects(phone.page)));
     }
 
-    expect.soft([...new Set(controlDefects)]).toEqual([]);
-    expect(phone.consoleProblems.filter((text) => !EXPECTED_CONSOLE_PATTERN.test(text))).toEqual(
-      [],
-    );
+    expect.soft([...new Set(defects)]).toEqual([]);
+    const isExpected = (text) =>
+      EXPECTED_CONSOLE_PATTERN.test(text) || state.expectedError?.test(text);
+    expect(phone.consoleProblems.filter((text) => !isExpected(text))).toEqual([]);
   });
 }
 

@@ -1,23 +1,24 @@
-const { getEmailedCode } = require("../../e2e/support/actions");
 const { DETAIL_STATES } = require("../support/states");
-const { fillField, pickDate, pressButton } = require("../support/steps");
+const {
+  disconnectNetwork,
+  fillField,
+  pickDate,
+  pressButton,
+  requestCode,
+  submitCode,
+} = require("../support/steps");
 
 const PROFILE = { login: "fan", path: "/profile" };
 const DELETE_ACCOUNT = { login: "fan", path: "/settings/delete-account" };
 const INBOX = { login: "band", path: "/inbox" };
 
-function requestCode(email) {
-  return [pressButton("Sign in"), fillField("Email", email), pressButton("Email me a code")];
-}
-
-function submitCode(email) {
-  const fillCode = async (page) => fillField("6-digit code", await getEmailedCode(email))(page);
-  return [...requestCode(email), fillCode];
-}
-
 module.exports = {
   "sign-in": { path: "/profile", steps: [pressButton("Sign in")] },
   "sign-in-invalid": { path: "/profile", steps: requestCode("ana.example.com") },
+  "sign-in-offline": {
+    path: "/profile",
+    steps: [disconnectNetwork(), ...requestCode("ana@example.com")],
+  },
   code: { path: "/profile", steps: requestCode("ana@example.com") },
   "code-invalid": {
     path: "/profile",
@@ -27,6 +28,15 @@ module.exports = {
   "sign-up-invalid": {
     path: "/profile",
     steps: [...submitCode("dara@example.com"), pressButton("Create account")],
+  },
+  "sign-up-underage": {
+    path: "/profile",
+    steps: [
+      ...submitCode("finn@example.com"),
+      fillField("Your name", "Finn"),
+      pickDate("Date of birth", `${new Date().getFullYear() - 12}-03-14`),
+      pressButton("Create account"),
+    ],
   },
   "sign-up-roles": {
     path: "/profile",
@@ -43,6 +53,8 @@ module.exports = {
     states: [...DETAIL_STATES, "signed-out"],
     isLong: true,
   },
+  "new-profile": { ...PROFILE, login: "moderator", isLong: true },
+  app: { ...PROFILE, request: /^\/me$/, states: ["crashed"] },
   styles: { ...PROFILE, steps: [pressButton(/^Styles you like/)] },
   "name-invalid": {
     ...PROFILE,

@@ -1,5 +1,5 @@
 const { DETAIL_STATES, LIST_STATES } = require("../support/states");
-const { pressButton, selectFakeLocation, selectTab } = require("../support/steps");
+const { pressButton, selectFakeLocation, selectTab, waitForText } = require("../support/steps");
 
 const LIVE_GIG = { login: "fan", path: "/gigs/:liveGig" };
 const UPCOMING_GIG = { login: "fan", path: "/gigs/:upcomingGig" };
@@ -13,7 +13,8 @@ module.exports = {
     states: [...DETAIL_STATES, "signed-out"],
     isLong: true,
   },
-  "gig-upcoming": UPCOMING_GIG,
+  "gig-upcoming": { ...UPCOMING_GIG, states: ["loaded", "signed-out"] },
+  "report-gig": { ...UPCOMING_GIG, steps: [pressButton("Report this gig")] },
   "gig-cancelled": { login: "fan", path: "/gigs/:cancelledGig" },
   "gig-past": { login: "fan", path: "/gigs/:pastGig" },
   "gig-missing": { path: "/gigs/00000000-0000-4000-8000-000000000000" },
@@ -38,6 +39,7 @@ module.exports = {
     states: LIST_STATES,
     isLong: true,
   },
+  "venue-gear": { path: "/venues/:venue", steps: [pressButton(/^Gear/)] },
   "venue-unverified": { path: "/venues/:unclaimedVenue" },
   plans: {
     ...PLANS,
@@ -51,6 +53,11 @@ module.exports = {
   "player-bar": { ...RADIO, steps: [pressButton(/^Play /), selectTab("Plans")] },
   "check-ins": { login: "fan", path: "/check-ins", request: /^\/checkins/, states: LIST_STATES },
   following: { login: "fan", path: "/following", request: /^\/follows$/, states: LIST_STATES },
-  // Checking in changes the live gig, so this scene is the last.
+  // Checking in changes the live gig, so these scenes are the last.
   "checked-in": { ...LIVE_GIG, steps: [pressButton("Check in")] },
+  "first-badge": {
+    ...LIVE_GIG,
+    login: "claimant",
+    steps: [pressButton("Check in"), waitForText("New badge")],
+  },
 };

@@ -1,9 +1,9 @@
-const { LIST_STATES } = require("../support/states");
+const { FORM_STATES, LIST_STATES } = require("../support/states");
 const {
-  chooseFile,
   disconnectNetwork,
   fillField,
   pressButton,
+  selectFakeLocation,
   selectTab,
 } = require("../support/steps");
 
@@ -11,7 +11,6 @@ const BOOKINGS = { login: "band", path: "/bookings" };
 const NEW_BAND = { login: "fan", path: "/band-editor" };
 const EDITOR = { login: "band", path: "/band-editor/:band" };
 const GIG_EDITOR = { login: "band", path: "/bands/:band/gig-editor" };
-const AUDIO_FILE = { name: "Night_Bus.mp3", mimeType: "audio/mpeg", buffer: Buffer.from("ID3") };
 
 module.exports = {
   introduction: {
@@ -48,21 +47,42 @@ module.exports = {
   },
   gigs: { ...BOOKINGS, steps: [selectTab("Gigs")], request: /\/gigs$/, states: LIST_STATES },
   "cancel-gig": { ...BOOKINGS, steps: [selectTab("Gigs"), pressButton("Cancel gig")] },
+  agreements: { ...BOOKINGS, steps: [selectTab("Agreements")] },
   switcher: { ...BOOKINGS, steps: [pressButton(/switch or edit$/)] },
   create: { ...NEW_BAND, isLong: true },
   "create-invalid": { ...NEW_BAND, steps: [pressButton("Create band")], isLong: true },
   "map-point": { ...NEW_BAND, steps: [pressButton("Choose on map")] },
+  "create-location-denied": {
+    ...NEW_BAND,
+    steps: [selectFakeLocation("Denied"), pressButton("Use my location")],
+  },
+  "create-discard": {
+    ...NEW_BAND,
+    steps: [fillField("Band name", "Night Bus"), pressButton("Back")],
+  },
   currency: { ...NEW_BAND, steps: [pressButton("Currency")] },
   edit: {
     ...EDITOR,
     request: /^\/me\/bands/,
-    states: ["loaded", "loading", "error", "long-names"],
+    states: [...FORM_STATES, "long-names"],
   },
+  "edit-denied": { ...EDITOR, login: "fan" },
   delete: { ...EDITOR, steps: [pressButton("Delete this band")], states: ["loaded", "long-names"] },
   "remove-photo": { ...EDITOR, steps: [pressButton(/^Remove .*photo/)], states: ["long-names"] },
   "edit-offers": { ...EDITOR, steps: [selectTab("Offers")], isLong: true },
-  "edit-rider": { ...EDITOR, steps: [selectTab("Rider")], isLong: true },
-  "add-gear": { ...EDITOR, steps: [selectTab("Rider"), pressButton("Add gear")] },
+  "edit-rider": {
+    ...EDITOR,
+    steps: [selectTab("Rider")],
+    request: /^\/me\/bands\//,
+    states: ["loaded", "empty"],
+    isLong: true,
+  },
+  "add-gear": {
+    ...EDITOR,
+    steps: [selectTab("Rider"), pressButton("Add gear")],
+    request: /^\/gear$/,
+    states: FORM_STATES,
+  },
   "add-typed-gear": {
     ...EDITOR,
     steps: [
@@ -71,15 +91,25 @@ module.exports = {
       fillField("Search or type gear", "theremin"),
     ],
   },
-  "edit-tracks": { ...EDITOR, steps: [selectTab("Tracks")] },
-  "add-track": { ...EDITOR, steps: [selectTab("Tracks"), chooseFile("Add a track", AUDIO_FILE)] },
+  "edit-tracks": {
+    ...EDITOR,
+    steps: [selectTab("Tracks")],
+    request: /^\/me\/bands\//,
+    states: ["loaded", "empty"],
+  },
   "delete-track": { ...EDITOR, steps: [selectTab("Tracks"), pressButton(/^Delete /)] },
-  "gig-editor": { ...GIG_EDITOR, isLong: true },
+  "gig-editor": { ...GIG_EDITOR, request: /^\/me\/bands/, states: FORM_STATES, isLong: true },
+  "edit-gig": { ...BOOKINGS, steps: [selectTab("Gigs"), pressButton("Edit")] },
   "gig-editor-invalid": {
     ...GIG_EDITOR,
     steps: [selectTab("Somewhere else"), pressButton("Publish gig")],
   },
-  "gig-venue": { ...GIG_EDITOR, steps: [pressButton("Venue")] },
+  "gig-venue": {
+    ...GIG_EDITOR,
+    steps: [pressButton("Venue")],
+    request: /^\/venues$/,
+    states: [...FORM_STATES, "empty"],
+  },
   // Declining removes an offer, so this scene is the last.
   "declined-offers": {
     ...BOOKINGS,

@@ -25,11 +25,27 @@ module.exports = {
     states: ["loaded", "long-names"],
   },
   "style-filter": { path: "/", steps: [pressControl("checkbox", /^Rock/)] },
+  "pick-a-day": { path: "/", steps: [pressButton(/^When: /), pressControl("radio", "Pick a day")] },
+  "out-of-town": { path: "/", steps: [selectFakeLocation("Out of town"), pressButton("Near me")] },
+  "no-signal": {
+    path: "/",
+    steps: [selectFakeLocation("No signal"), pressButton("Near me"), waitForText("Where are you?")],
+  },
+  "another-town": {
+    path: "/",
+    steps: [openAreaPicker, fillField("Town or postcode", "leeds"), pressButton(/^Leeds/)],
+  },
   when: { path: "/", steps: [pressButton(/^When: /)] },
   area: { path: "/", steps: [openAreaPicker] },
   "area-results": {
     path: "/",
     steps: [openAreaPicker, fillField("Town or postcode", "san"), waitForText(/^San Antonio/)],
+  },
+  "area-search": {
+    path: "/",
+    steps: [openAreaPicker, fillField("Town or postcode", "san")],
+    request: /^\/places$/,
+    states: ["loading", "error"],
   },
   "area-no-match": {
     path: "/",

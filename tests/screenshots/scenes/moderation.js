@@ -1,5 +1,5 @@
 const { LIST_STATES } = require("../support/states");
-const { pressButton, pressControl, selectTab } = require("../support/steps");
+const { pressButton, pressControl, selectTab, submitCode } = require("../support/steps");
 
 const CLAIMS = { login: "moderator", path: "/moderation/claims" };
 const REPORTS = { login: "moderator", path: "/moderation/reports" };
@@ -39,9 +39,11 @@ module.exports = {
     ],
   },
   suspensions: { ...SUSPENSIONS, request: /^\/moderation/, states: LIST_STATES },
+  "suspended-sign-in": { path: "/profile", steps: submitCode("curtis.bell@example.com") },
   "lift-suspension": { ...SUSPENSIONS, steps: [pressButton(/^Lift /)] },
   claims: { ...CLAIMS, request: /^\/moderation/, states: LIST_STATES },
   "claims-denied": { ...CLAIMS, login: "fan" },
+  "claims-approved": { ...CLAIMS, steps: [selectTab("Approved")] },
   "claims-rejected": { ...CLAIMS, steps: [selectTab("Rejected")] },
   "approve-claim": { ...CLAIMS, steps: [pressButton("Approve")] },
   "reject-claim-invalid": {

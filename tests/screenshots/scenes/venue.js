@@ -1,5 +1,11 @@
-const { DETAIL_STATES, LIST_STATES } = require("../support/states");
-const { fillField, pressButton, selectTab, waitForText } = require("../support/steps");
+const { DETAIL_STATES, FORM_STATES, LIST_STATES } = require("../support/states");
+const {
+  fillField,
+  pressButton,
+  pressControl,
+  selectTab,
+  waitForText,
+} = require("../support/steps");
 
 const BOOKINGS = { login: "venue", path: "/bookings" };
 const SLOT = { login: "venue", path: "/slots/:slot" };
@@ -14,8 +20,19 @@ module.exports = {
   slots: { ...BOOKINGS, request: /\/slots$/, states: LIST_STATES, isLong: true },
   "slots-unverified": { login: "claimant", path: "/bookings" },
   gigs: { ...BOOKINGS, steps: [selectTab("Gigs")] },
+  "remove-gig": { ...BOOKINGS, steps: [selectTab("Gigs"), pressButton("Remove")] },
   switcher: { login: "claimant", path: "/bookings", steps: [pressButton(/switch or edit$/)] },
-  "publish-slot": { ...SLOT_EDITOR, isLong: true },
+  "publish-slot": { ...SLOT_EDITOR, request: /^\/me\/venues/, states: FORM_STATES, isLong: true },
+  "publish-weekly-slots": {
+    ...SLOT_EDITOR,
+    steps: [
+      pressButton("Date"),
+      pressButton("Done"),
+      pressControl("switch", "Repeat weekly"),
+      pressControl("checkbox", "Indie"),
+    ],
+    isLong: true,
+  },
   "publish-slot-invalid": { ...SLOT_EDITOR, steps: [pressButton("Publish slot")] },
   applications: { ...SLOT, request: /^\/slots/, states: DETAIL_STATES },
   "no-applications": { login: "venue", path: "/slots/:emptySlot" },
@@ -25,7 +42,7 @@ module.exports = {
   "slot-menu": { ...SLOT, steps: [pressButton("Slot options")] },
   "edit-slot": { ...SLOT, steps: [pressButton("Slot options"), pressButton("Edit slot")] },
   "withdraw-slot": { ...SLOT, steps: [pressButton("Slot options"), pressButton("Withdraw slot")] },
-  search: SEARCH,
+  search: { ...SEARCH, request: /^\/venues$/, states: [...FORM_STATES, "offline"] },
   "search-results": {
     ...SEARCH,
     steps: [fillField("Search venues", "copper"), waitForText(/^The Copper Heron/)],
@@ -47,14 +64,14 @@ module.exports = {
       pressButton("Add venue"),
     ],
   },
-  edit: { ...EDITOR, isLong: true },
+  edit: { ...EDITOR, request: /^\/me\/venues/, states: FORM_STATES, isLong: true },
   "choose-gear": { ...EDITOR, steps: [pressButton("Choose gear")] },
   "edit-locked": { login: "claimant", path: "/venue-editor/:pendingVenue" },
   "edit-denied": { ...EDITOR, login: "fan" },
   claim: {
     ...NEW_CLAIM,
     request: /^\/me\/venues/,
-    states: ["loaded", "loading", "error", "long-names"],
+    states: [...FORM_STATES, "long-names"],
   },
   "claim-invalid": { ...NEW_CLAIM, steps: [pressButton("Send claim")] },
   "claim-pending": PENDING_CLAIM,

@@ -26,7 +26,16 @@ function rewriteResponse(reviveValue) {
 }
 
 function removeItems(key, value) {
-  const emptyPage = { items: [], nextCursor: null, totalCount: 0, styleCounts: {}, unreadCount: 0 };
+  const emptyPage = {
+    items: [],
+    nextCursor: null,
+    totalCount: 0,
+    styleCounts: {},
+    unreadCount: 0,
+    tracks: [],
+    riderItems: [],
+    gearEntries: [],
+  };
   return key in emptyPage ? emptyPage[key] : value;
 }
 
@@ -40,10 +49,11 @@ function addLongNamesAndPhotos(key, value) {
 
 /**
  * The states that a scene can list. `handleRequest` answers the GET requests whose path matches the
- * state's or else the scene's `request`, and `steps` follow the scene's own.
+ * state's or else the scene's `request`, and `steps` follow the scene's own. `showsContent` adds
+ * the wide, large-text and tall displays.
  */
 const STATES = {
-  loaded: {},
+  loaded: { showsContent: true },
   loading: { handleRequest: () => {}, staysPending: true },
   empty: { handleRequest: rewriteResponse(removeItems) },
   error: {
@@ -53,14 +63,22 @@ const STATES = {
   // The server cannot be reached and nothing is cached.
   unreachable: { handleRequest: (route) => route.abort() },
   offline: { steps: [disconnectNetwork(), waitForText(/^You.re offline/)] },
-  "signed-out": { isSignedOut: true },
+  "signed-out": { isSignedOut: true, showsContent: true },
+  // React throws when it renders an object as text.
+  crashed: {
+    handleRequest: rewriteResponse((key, value) => (key === "displayName" ? {} : value)),
+    steps: [waitForText("Something went wrong")],
+    expectedError: /TypeError|not valid as a React child/,
+  },
   "long-names": {
     handleRequest: rewriteResponse(addLongNamesAndPhotos),
     request: /^(?!.*(media|proof))/,
+    showsContent: true,
   },
 };
 
-const DETAIL_STATES = ["loaded", "loading", "error", "offline", "long-names"];
+const FORM_STATES = ["loaded", "loading", "error"];
+const DETAIL_STATES = [...FORM_STATES, "offline", "long-names"];
 const LIST_STATES = [...DETAIL_STATES, "empty"];
 
-module.exports = { DETAIL_STATES, LIST_STATES, PHOTO_URL, STATES };
+module.exports = { DETAIL_STATES, FORM_STATES, LIST_STATES, PHOTO_URL, STATES };

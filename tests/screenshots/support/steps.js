@@ -1,6 +1,6 @@
 const actions = require("../../e2e/support/actions");
 
-// Each function returns a step, which is a function of the page.
+// Each function returns a step, which is a function of the page, or a list of steps.
 
 const pressButton = (name) => (page) => actions.pressButton(page, name);
 const pressControl = (role, name) => (page) => actions.pressControl(page, role, name);
@@ -23,14 +23,48 @@ const selectFakeLocation = (presetLabel) => async (page) => {
 
 const disconnectNetwork = () => (page) => page.context().setOffline(true);
 
+/** Makes each later upload report 60% and never finish. */
+const stallUploads = () => (page) =>
+  page.evaluate(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (!(body instanceof FormData)) return send.call(this, body);
+      const progress = { lengthComputable: true, loaded: 60, total: 100 };
+      this.upload.dispatchEvent(new ProgressEvent("progress", progress));
+    };
+  });
+
+/** Addresses each later message to an unknown thread, so that the server refuses it. */
+const misaddressMessages = () => (page) =>
+  page.evaluate(() => {
+    const { send } = WebSocket.prototype;
+    WebSocket.prototype.send = function (text) {
+      send.call(this, text.replace(/(?<="applicationId":")[^"]+/, crypto.randomUUID()));
+    };
+  });
+
+function requestCode(email) {
+  return [pressButton("Sign in"), fillField("Email", email), pressButton("Email me a code")];
+}
+
+function submitCode(email) {
+  const fillCode = async (page) =>
+    fillField("6-digit code", await actions.getEmailedCode(email))(page);
+  return [...requestCode(email), fillCode];
+}
+
 module.exports = {
   chooseFile,
   disconnectNetwork,
   fillField,
+  misaddressMessages,
   pickDate,
   pressButton,
   pressControl,
+  requestCode,
   selectFakeLocation,
   selectTab,
+  stallUploads,
+  submitCode,
   waitForText,
 };
