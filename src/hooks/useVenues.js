@@ -3,6 +3,7 @@ import { useState } from "react";
 import { OFFLINE_BOOKING_OPTIONS } from "../lib/queryPersistence";
 import * as venueApi from "../services/venueApi";
 import { useUserId } from "../stores/authStore";
+import { showToast } from "../stores/toastStore";
 import useDebouncedSearchText from "./useDebouncedSearchText";
 import usePagedQuery from "./usePagedQuery";
 import useSaveProfileMutation from "./useSaveProfileMutation";
@@ -59,6 +60,13 @@ export function useSaveVenueMutation(venueId) {
   return useSaveProfileMutation(venueId, {
     createProfile: venueApi.createVenue,
     updateProfile: venueApi.updateVenue,
+  });
+}
+
+export function useDeleteVenueMutation() {
+  return useMutation({
+    mutationFn: (venue) => venueApi.deleteVenue(venue.id),
+    onSuccess: (response, venue) => showToast(`${venue.name} was deleted`),
   });
 }
 

@@ -58,3 +58,7 @@ export function uploadVenuePhoto(venueId, file, options) {
 export function deleteVenuePhoto(venueId) {
   return apiClient.delete(encodePath`/venues/${venueId}/photo`);
 }
+
+export function deleteVenue(venueId) {
+  return apiClient.delete(encodePath`/venues/${venueId}`);
+}

@@ -93,6 +93,16 @@ test("the editor saves gear from a pasted list and from the tiles", async () => 
   expect((await claimant.api.get(`/venues/${venue.id}`)).gear).toEqual(["4 x Wedges", "Subwoofer"]);
 });
 
+test("a venue that was added by mistake can be deleted", async () => {
+  const venue = await createVenue(claimant);
+  await renderApp({ token: claimant.token, path: `venue-editor/${venue.id}` });
+
+  await pressButton("Delete this venue");
+  await pressButton("Delete venue");
+
+  expect(await screen.findByRole("button", { name: "Claim your venue" })).toBeOnTheScreen();
+});
+
 test("a moderator's viewer gets a request that reads the proof", async () => {
   const { openDocument } = (await openModerationList()).adapters.documentViewer;
 

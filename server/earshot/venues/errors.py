@@ -11,6 +11,11 @@ class VenueFrozenError(ConflictError):
     message = "The name, address and map point can't change while a claim is in review."
 
 
+class VenueInUseError(ConflictError):
+    code = "venue_in_use"
+    message = "A venue can't be deleted once it's verified, has a claim in review or has gigs."
+
+
 class VenueAlreadyVerifiedError(ConflictError):
     code = "venue_already_verified"
     message = "This venue already has a verified owner."

@@ -73,6 +73,7 @@ async def _build_managed_venue(row: Row[*tuple[Any, ...]], user_id: UUID) -> Man
         VenueAction.EDIT_IDENTITY: venue.is_editable_by(user_id) and not row.is_frozen,
         VenueAction.CLAIM: claim_status in (ClaimStatus.UNCLAIMED, ClaimStatus.REJECTED),
         VenueAction.PUBLISH_SLOT: claim_status == ClaimStatus.VERIFIED,
+        VenueAction.DELETE: venue.is_editable_by(user_id) and not (venue.verified or row.is_frozen),
     }
     return ManagedVenue(
         **vars(await build_venue_response(venue)),

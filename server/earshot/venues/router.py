@@ -1,4 +1,4 @@
-"""PATCH /venues/{venue_id} is in `gigs.listings.router`, because it also updates gigs."""
+"""PATCH and DELETE /venues/{venue_id} are in `gigs.listings.router`, because they involve gigs."""
 
 from typing import Annotated
 from uuid import UUID

@@ -24,6 +24,7 @@ class VenueAction(StrEnum):
     EDIT_IDENTITY = "edit_identity"
     CLAIM = "claim"
     PUBLISH_SLOT = "publish_slot"
+    DELETE = "delete"
 
 
 class ClaimStatus(StrEnum):

@@ -113,7 +113,7 @@ async def update_venue(session: AsyncSession, venue: Venue, update: VenueUpdate)
         values = {"town": place.name, "time_zone": place.time_zone} | values
 
     changed_fields = {name for name, value in values.items() if value != getattr(venue, name)}
-    if changed_fields & IDENTITY_FIELDS and await _has_pending_claim(session, venue):
+    if changed_fields & IDENTITY_FIELDS and await has_pending_claim(session, venue):
         raise VenueFrozenError
     for name in changed_fields:
         setattr(venue, name, values[name])
@@ -130,6 +130,6 @@ async def build_venue_response(venue: Venue) -> VenueResponse:
     )
 
 
-async def _has_pending_claim(session: AsyncSession, venue: Venue) -> bool:
+async def has_pending_claim(session: AsyncSession, venue: Venue) -> bool:
     statement = select(Venue.id).where(Venue.id == venue.id, build_pending_claim_condition())
     return await session.scalar(statement) is not None

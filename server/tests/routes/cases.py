@@ -123,6 +123,9 @@ VENUE_CASES = [
     RouteCase("PATCH /venues/{venue_id}", FORBIDDEN, VENUE, body=VENUE_FIELDS),
     RouteCase("GET /me/venues", ACCOUNT, VENUE),
     RouteCase("GET /me/venues/{venue_id}", ACCOUNT, VENUE, path={"venue_id": "{claimed_venue_id}"}),
+    RouteCase(
+        "DELETE /venues/{venue_id}", FORBIDDEN, VENUE, path={"venue_id": "{unused_venue_id}"}
+    ),
     RouteCase("POST /venues/{venue_id}/photo", FORBIDDEN, VENUE, form=PHOTO_FORM),
     RouteCase("DELETE /venues/{venue_id}/photo", FORBIDDEN, VENUE),
     RouteCase(

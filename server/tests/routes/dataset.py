@@ -84,6 +84,7 @@ async def create_dataset(app, session):
         "band_id": band.id,
         "second_band_id": second_band.id,
         "venue_id": venue.id,
+        "unused_venue_id": (await create_venue(session, venue_owner)).id,
         "track_id": (await create_track(session, band)).id,
         "start_time": build_local_time(days_ahead=40),
         "deadline": build_local_time(days_ahead=30),

@@ -55,8 +55,8 @@ async def test_venue_carries_only_the_callers_latest_claim(user_client, session,
     ("claim_state", "expected_status", "expected_actions"),
     [
         (ClaimState.PENDING, "pending", ["edit"]),
-        (ClaimState.REJECTED, "rejected", ["edit", "edit_identity", "claim"]),
-        (ClaimState.APPROVED, "unclaimed", ["edit", "edit_identity", "claim"]),
+        (ClaimState.REJECTED, "rejected", ["edit", "edit_identity", "claim", "delete"]),
+        (ClaimState.APPROVED, "unclaimed", ["edit", "edit_identity", "claim", "delete"]),
     ],
 )
 async def test_creator_of_an_unverified_venue_gets_actions_by_claim_state(

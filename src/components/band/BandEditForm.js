@@ -2,10 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import Eye from "lucide-react-native/icons/eye";
 import { useState } from "react";
 import useBandForm from "../../hooks/useBandForm";
+import { useDeleteBandMutation } from "../../hooks/useBands";
 import { deleteBandPhoto, uploadBandPhoto } from "../../services/bandApi";
 import { showToast } from "../../stores/toastStore";
 import FormScreen from "../form/FormScreen";
 import TextField from "../form/TextField";
+import DeleteProfileButton from "../profile/DeleteProfileButton";
 import GenerateRiderButton from "../rider/GenerateRiderButton";
 import RiderField from "../rider/RiderField";
 import IconButton from "../ui/IconButton";
@@ -13,7 +15,6 @@ import Segments from "../ui/Segments";
 import PhotoField from "../upload/PhotoField";
 import BandIdentityFields from "./BandIdentityFields";
 import BandOfferFields from "./BandOfferFields";
-import DeleteBandButton from "./DeleteBandButton";
 import TrackManager from "./TrackManager";
 
 const SECTIONS = [
@@ -80,6 +81,7 @@ export default function BandEditForm({ band, initialSection, onDeleted }) {
 }
 
 function ProfileSection({ band, control, onDeleted }) {
+  const deleteBand = useDeleteBandMutation();
   return (
     <>
       <PhotoField
@@ -96,7 +98,13 @@ function ProfileSection({ band, control, onDeleted }) {
           multiline
         />
       </BandIdentityFields>
-      <DeleteBandButton band={band} onDeleted={onDeleted} />
+      <DeleteProfileButton
+        kind="band"
+        profile={band}
+        message="Its profile, tracks and followers are erased, and its gigs and applications are cancelled. This can't be undone."
+        mutation={deleteBand}
+        onDeleted={onDeleted}
+      />
     </>
   );
 }

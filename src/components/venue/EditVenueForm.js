@@ -1,16 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import useApiForm from "../../hooks/useApiForm";
-import { useSaveVenueMutation } from "../../hooks/useVenues";
+import { useDeleteVenueMutation, useSaveVenueMutation } from "../../hooks/useVenues";
 import { deleteVenuePhoto, uploadVenuePhoto } from "../../services/venueApi";
 import { showToast } from "../../stores/toastStore";
 import { buildVenueRequest, buildVenueValues } from "../../validation/venueForm";
 import FormScreen from "../form/FormScreen";
+import DeleteProfileButton from "../profile/DeleteProfileButton";
 import PhotoField from "../upload/PhotoField";
 import VenueFields from "./VenueFields";
 
-export default function EditVenueForm({ venue }) {
+export default function EditVenueForm({ venue, onDeleted }) {
   const navigation = useNavigation();
   const saveVenue = useSaveVenueMutation(venue.id);
+  const deleteVenue = useDeleteVenueMutation();
   const form = useApiForm({
     defaultValues: buildVenueValues(venue),
     onSubmit: (values) => saveVenue.mutateAsync(buildVenueRequest(values)),
@@ -31,6 +33,15 @@ export default function EditVenueForm({ venue }) {
         control={form.control}
         isIdentityFrozen={!venue.allowedActions.includes("edit_identity")}
       />
+      {venue.allowedActions.includes("delete") && (
+        <DeleteProfileButton
+          kind="venue"
+          profile={venue}
+          message="It leaves Earshot, so nobody can find or claim it. This can't be undone."
+          mutation={deleteVenue}
+          onDeleted={onDeleted}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -1,5 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
 import BandCreationForm from "../../components/band/BandCreationForm";
 import BandEditForm from "../../components/band/BandEditForm";
 import FormSkeleton from "../../components/skeletons/FormSkeleton";
@@ -7,6 +5,7 @@ import QueryView from "../../components/ui/QueryView";
 import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
 import { useOwnedBandQuery } from "../../hooks/useBands";
+import useDeletedProfileExit from "../../hooks/useDeletedProfileExit";
 
 export default function BandEditorScreen({ route }) {
   const { bandId, section } = route.params ?? {};
@@ -16,22 +15,12 @@ export default function BandEditorScreen({ route }) {
 
 function ExistingBandEditor({ bandId, initialSection }) {
   const bandQuery = useOwnedBandQuery(bandId);
-  const navigation = useNavigation();
-  const [isDeleted, setIsDeleted] = useState(false);
-
-  // The form unmounts first, so that leaving does not ask about its unsaved changes.
-  useEffect(() => {
-    if (isDeleted) navigation.popTo("Tabs", { screen: "Bookings" });
-  }, [isDeleted, navigation]);
+  const { isDeleted, exitEditor } = useDeletedProfileExit();
 
   if (isDeleted) return <Screen />;
   if (bandQuery.data) {
     return (
-      <BandEditForm
-        band={bandQuery.data}
-        initialSection={initialSection}
-        onDeleted={() => setIsDeleted(true)}
-      />
+      <BandEditForm band={bandQuery.data} initialSection={initialSection} onDeleted={exitEditor} />
     );
   }
   return (

@@ -7,6 +7,7 @@ import Screen from "../../components/ui/Screen";
 import ScreenHeader from "../../components/ui/ScreenHeader";
 import EditVenueForm from "../../components/venue/EditVenueForm";
 import NewVenueForm from "../../components/venue/NewVenueForm";
+import useDeletedProfileExit from "../../hooks/useDeletedProfileExit";
 import { useManagedVenueQuery } from "../../hooks/useVenues";
 
 export default function VenueEditorScreen({ route }) {
@@ -17,9 +18,11 @@ export default function VenueEditorScreen({ route }) {
 function SavedVenueEditor({ venueId }) {
   const navigation = useNavigation();
   const query = useManagedVenueQuery(venueId);
+  const { isDeleted, exitEditor } = useDeletedProfileExit();
 
+  if (isDeleted) return <Screen />;
   if (query.data?.allowedActions.includes("edit")) {
-    return <EditVenueForm key={venueId} venue={query.data} />;
+    return <EditVenueForm key={venueId} venue={query.data} onDeleted={exitEditor} />;
   }
   return (
     <Screen>

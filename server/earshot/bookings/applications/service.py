@@ -18,8 +18,8 @@ from earshot.bookings.applications.errors import (
     OwnVenueError,
     SlotChangedError,
 )
-from earshot.bookings.locking import lock_application, lock_booking_rows
 from earshot.bookings.applications.schemas import ApplicationCreate, SlotTerms
+from earshot.bookings.locking import lock_application, lock_booking_rows
 from earshot.bookings.matching import (
     IS_APPLICATION_REPLACEABLE,
     build_band_parameters,

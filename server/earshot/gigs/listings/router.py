@@ -5,10 +5,12 @@ from fastapi import APIRouter
 from earshot.accounts.dependencies import CurrentUser
 from earshot.bands.service import get_owned_band
 from earshot.core.database import DatabaseSession
+from earshot.core.file_storage import AppFileStorage
 from earshot.core.pagination import Page, PageQuery
 from earshot.gigs.listings import service
 from earshot.gigs.listings.managed_gigs import list_managed_gigs
 from earshot.gigs.listings.schemas import GigAction, GigCreate, GigFields, ManagedGig
+from earshot.gigs.listings.venue_deletion import delete_unused_venue
 from earshot.gigs.listings.venue_updates import update_venue_and_gigs
 from earshot.gigs.models import Gig
 from earshot.gigs.queries import get_gig_detail
@@ -85,3 +87,11 @@ async def update_venue(
     """A new name, point or time zone also applies to the venue's upcoming gigs."""
     await update_venue_and_gigs(session, venue_id, user.id, body)
     return await get_managed_venue(session, venue_id, user.id)
+
+
+@router.delete("/venues/{venue_id}", status_code=204, tags=["venues"])
+async def delete_venue(
+    venue_id: UUID, user: CurrentUser, session: DatabaseSession, storage: AppFileStorage
+) -> None:
+    """For the creator of an unverified venue that has no pending claim and no gig."""
+    await delete_unused_venue(session, storage, venue_id, user.id)

@@ -1,17 +1,15 @@
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { colors } from "../../constants/theme";
-import { useDeleteBandMutation } from "../../hooks/useBands";
 import MutationDialog from "../ui/MutationDialog";
 import TextButton from "../ui/TextButton";
 
-export default function DeleteBandButton({ band, onDeleted }) {
-  const deleteBand = useDeleteBandMutation();
+export default function DeleteProfileButton({ kind, profile, message, mutation, onDeleted }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <TextButton
-        label="Delete this band"
+        label={`Delete this ${kind}`}
         color={colors.danger}
         onPress={() => setIsConfirming(true)}
       />
@@ -19,12 +17,12 @@ export default function DeleteBandButton({ band, onDeleted }) {
         <MutationDialog
           icon={Trash}
           tone="danger"
-          title={`Delete ${band.name}?`}
-          message="Its profile, tracks and followers are erased, and its gigs and applications are cancelled. This can't be undone."
-          confirmLabel="Delete band"
+          title={`Delete ${profile.name}?`}
+          message={message}
+          confirmLabel={`Delete ${kind}`}
           cancelLabel="Keep it"
-          mutation={deleteBand}
-          variables={band}
+          mutation={mutation}
+          variables={profile}
           onSuccess={onDeleted}
           onClose={() => setIsConfirming(false)}
         />
