@@ -9,7 +9,7 @@ from pydantic import AfterValidator, Field
 from earshot.accounts.models import Role
 from earshot.badges.schemas import AwardedBadge
 from earshot.core.clock import get_current_time
-from earshot.core.field_types import Name
+from earshot.core.field_types import Name, remove_invisible_characters
 from earshot.core.schemas import ApiModel, RowModel
 from earshot.styles.models import StyleId
 from earshot.styles.schemas import UniqueStyleIds
@@ -19,11 +19,13 @@ INVALID_EMAIL_MESSAGE = "Enter an email address, such as name@example.com."
 
 
 def normalize_email(value: str) -> str:
+    # A phone's keyboard replaces an apostrophe with its typographic form.
+    address = remove_invisible_characters(value).replace("’", "'").strip()
     # A mail header would decode an RFC 2047 encoded word to a different recipient.
-    if "=?" in value:
+    if "=?" in address:
         raise ValueError(INVALID_EMAIL_MESSAGE)
     try:
-        return validate_email(value.strip(), check_deliverability=False).normalized.lower()
+        return validate_email(address, check_deliverability=False).normalized.lower()
     except EmailNotValidError as error:
         raise ValueError(INVALID_EMAIL_MESSAGE) from error
 

@@ -33,7 +33,14 @@ def normalize_text(value: object) -> object:
     text = NON_TEXT_CHARACTERS.sub("", value)
     if not text.isascii():
         _validate_mark_runs(text)
+        if not remove_invisible_characters(text).strip():
+            return ""
     return unicodedata.normalize("NFC", text).strip()
+
+
+def remove_invisible_characters(text: str) -> str:
+    """Drop zero-width spaces and direction marks, which pasted text can carry."""
+    return "".join(character for character in text if unicodedata.category(character) != "Cf")
 
 
 def _validate_mark_runs(text: str) -> None:
@@ -51,6 +58,13 @@ def normalize_line(value: object) -> object:
 def _round_tiny_coordinate(degrees: float) -> float:
     """PostgreSQL raises an underflow error in a distance to a coordinate such as 1e-200."""
     return 0.0 if abs(degrees) < SMALLEST_COORDINATE_DEGREES else degrees
+
+
+def _refuse_thousands_separator(value: object) -> object:
+    """`decimal_places` ignores trailing zeros, so it would read "1.250" as 1.25."""
+    if isinstance(value, str) and re.fullmatch(r"[1-9]\d{0,2}\.\d{3}", value.strip()):
+        raise ValueError("Use at most 2 decimal places, as in 1250.00.")
+    return value
 
 
 def _validate_currency(value: str) -> str:
@@ -94,6 +108,7 @@ Money = Annotated[
     StoredMoney,
     Field(ge=0, max_digits=12, decimal_places=2),
     AfterValidator(lambda amount: abs(amount).quantize(Decimal("0.01"))),
+    BeforeValidator(_refuse_thousands_separator),
 ]
 Currency = Annotated[str, AfterValidator(_validate_currency)]
 TimeZoneName = Annotated[str, AfterValidator(_validate_time_zone)]

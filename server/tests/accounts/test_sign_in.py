@@ -66,6 +66,13 @@ async def test_verify_ignores_email_case_and_surrounding_spaces(client, code):
     assert (await verify_code(client, code, email=" Noor@Example.COM ")).status_code == 200
 
 
+@pytest.mark.parametrize("email", ["o’neil@example.com", "\u202ao'neil@example.com\u202c"])
+async def test_code_goes_to_the_plain_form_of_a_typed_email(client, mailer, email):
+    await client.post("/auth/code", json={"email": email})
+
+    assert mailer.sent_emails[-1].recipient == "o'neil@example.com"
+
+
 async def test_verify_accepts_a_pasted_code_with_whitespace(client, code):
     assert (await verify_code(client, f"{code[:3]} {code[3:]}\n")).status_code == 200
 

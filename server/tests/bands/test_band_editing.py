@@ -45,6 +45,8 @@ async def test_create_band_turns_the_band_role_on(band_client):
         ({"minFee": "-40"}, {"minFee": "Enter 0 or more."}),
         ({"riderItems": [DI_BOX] * 101}, {"riderItems": "The limit is 100."}),
         ({"riderItems": [DI_BOX | {"quantity": 0}]}, {"riderItems.0.quantity": "Enter 1 or more."}),
+        ({"name": "\u200b \u200b"}, {"name": "This is required."}),
+        ({"minFee": "1.250"}, {"minFee": "Use at most 2 decimal places, as in 1250.00."}),
     ],
 )
 async def test_create_band_names_the_invalid_field(band_client, overrides, expected_fields):
