@@ -2,8 +2,8 @@ import { memo } from "react";
 import { fonts } from "../../../src/constants/theme";
 import { getKmPerDp, projectPoint } from "../../../src/utils/mapProjection";
 import StreetGrid from "./StreetGrid";
-import * as austin from "./austinFeatures";
-import * as generic from "./genericFeatures";
+import austin from "./austinFeatures";
+import generic from "./genericFeatures";
 import palette from "./palette";
 
 const AUSTIN_RADIUS_KM = 80;

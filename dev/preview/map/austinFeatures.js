@@ -1,26 +1,26 @@
 /** A sketch of Austin as SVG paths, in km east (x) and south (y) of ORIGIN. It is not to scale. */
 
-export const ORIGIN = { lat: 30.2672, lng: -97.7431 };
+const ORIGIN = { lat: 30.2672, lng: -97.7431 };
 
-export const RIVER = `M-130 -62 Q-105 -75 -88 -58 T-58 -42 T-38 -24 T-24 -17 T-16 -13 Q-19 -7 -14.5 -6.5
-  T-9.5 -9.5 T-5.2 -8.6 T-3.4 -5.4 Q-4.8 -3.4 -3.6 -2.1 T-1.7 -0.1 T0 0.75 Q0.4 1 0.7 1.8 T2.6 2.4
+const RIVER = `M-130 -62 Q-105 -75 -88 -58 T-58 -42 T-38 -24 T-24 -17 T-16 -13 Q-19 -7 -14.5 -6.5
+  Q-12 -6.2 -10 -8.6 T-6 -9 Q-3.4 -7.4 -3.9 -5.4 T-3.6 -2.1 T-1.7 -0.1 T0 0.75 Q0.4 1 0.7 1.8 T2.6 2.4
   T5.2 2 T7.6 1.2 T10.4 3.2 T14 5.4 T20 6 T27 10 T40 17 T58 29 T84 40 T130 72`;
 
-export const CREEKS = [
+const CREEKS = [
   "M-1.8 -0.1 Q-2.9 0.5 -3.9 0.9 T-5.2 2.6 T-7 1.6 T-8.4 -0.8 T-12 -2 T-18 -2.6",
   "M-0.7 0.4 Q-0.5 -0.8 -0.9 -1.7 T-0.6 -3.8 T-0.2 -6.4 T0.6 -10",
   "M8.4 1.4 Q8.6 -2 7.4 -4.4 T6.6 -9.4 T3.8 -15",
   "M11.4 4.4 Q9 8.4 5.6 9.2 T0 12.6 T-8 16 T-18 17",
 ];
 
-export const LAKES = [
+const LAKES = [
   "M-16 -13 q1.5 -4 -1.5 -5 t-5 0.5 t-6 -2.5 t-7 -3 q1 3.5 5 4.5 t6 4.5 t5 0 t3.5 1 Z",
   "M13.2 -2.4 q-1.6 -1.2 -1 -2.6 t1.8 -0.2 t1.4 1.2 t-0.6 1.6 t-1.6 0 Z",
   "M-66 -50 q-6 -5 -3 -12 t7 -1 t1 9 t-5 4 Z",
   "M-50 42 q3 -3 6 0 t-1 4 t-7 -1 t2 -3 Z",
 ];
 
-export const PARKS = [
+const PARKS = [
   "M-3.3 -0.9 L-2 0 L-2.3 0.8 L-3.7 0.4 Z",
   "M-3.9 0.7 L-4.9 3.1 L-7.2 2.3 L-8.8 -0.6 L-7.9 -1 L-6.6 1.2 L-5.4 1.7 L-4.8 0.6 Z",
   "M-1 0.65 L-0.35 0.85 L-0.45 1.2 L-1.1 1 Z",
@@ -41,7 +41,7 @@ export const PARKS = [
   "M-24 14 L-15 17 L-17 24 L-27 21 Z",
 ];
 
-export const HIGHWAYS = [
+const HIGHWAYS = [
   "M62 -150 L38 -92 Q8 -50 6 -30 Q5 -22 5.8 -16 T3.4 -6 Q1.6 -2.6 0.8 0 T-0.6 5.6 T-4.6 15 L-19 43 L-90 115",
   "M5.6 -25 Q3 -16 1 -12 T-1.4 -4.4 Q-2 -1.6 -4 0.3 T-8.6 5.4 T-12 12 T-7.4 20.4",
   "M-40 -90 L-11 -35 Q-4 -17 -0.2 -12.6 T5.4 -6.6 Q7.4 -4.6 6.7 -1 T5 4.6 T4.8 14 L7 43 L22 120",
@@ -51,7 +51,7 @@ export const HIGHWAYS = [
 ];
 
 /** `[name, x, y, minimumZoom]`. Central districts wait until the pins no longer cover them. */
-export const LABELS = [
+const LABELS = [
   ["Downtown", 0.1, 0.3, 13],
   ["East Austin", 3.6, -0.2, 12],
   ["Hyde Park", 1, -4.7, 12],
@@ -78,3 +78,5 @@ export const LABELS = [
   ["San Antonio", -72, 94, 7],
   ["Johnson City", -64, -4, 7],
 ];
+
+export default { ORIGIN, RIVER, CREEKS, LAKES, PARKS, HIGHWAYS, LABELS };
