@@ -22,6 +22,7 @@ export function getNotificationRoute(notification) {
       return { name: "Negotiation", params: { applicationId } };
     case "agreement_active":
     case "agreement_cancelled":
+    case "party_unavailable":
       return { name: "AgreementDetail", params: { agreementId } };
     case "claim_submitted":
       return { name: "ModerationClaims", params: {} };

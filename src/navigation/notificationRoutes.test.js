@@ -21,6 +21,7 @@ const EXPECTED_ROUTES = {
   signature: ["Negotiation", { applicationId: "application" }],
   agreement_active: ["AgreementDetail", { agreementId: "agreement" }],
   agreement_cancelled: ["AgreementDetail", { agreementId: "agreement" }],
+  party_unavailable: ["AgreementDetail", { agreementId: "agreement" }],
   claim_submitted: ["ModerationClaims", {}],
   report_submitted: ["ModerationReports", {}],
   claim_decision: ["VenueClaim", { venueId: "venue" }],

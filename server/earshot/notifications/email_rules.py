@@ -16,6 +16,7 @@ EMAILED_TYPES = CANCELLATION_TYPES | {
     NotificationType.PROPOSAL,
     NotificationType.SIGNATURE,
     NotificationType.AGREEMENT_ACTIVE,
+    NotificationType.PARTY_UNAVAILABLE,
 }
 
 # A recipient who reads a message within this delay gets no email for it.

@@ -17,6 +17,7 @@ class NotificationType(StrEnum):
     SIGNATURE = "signature"
     AGREEMENT_ACTIVE = "agreement_active"
     AGREEMENT_CANCELLED = "agreement_cancelled"
+    PARTY_UNAVAILABLE = "party_unavailable"
     SLOT_CHANGED = "slot_changed"
     SLOT_REOPENED = "slot_reopened"
     CLAIM_SUBMITTED = "claim_submitted"

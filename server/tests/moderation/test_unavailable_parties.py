@@ -78,6 +78,13 @@ async def test_other_party_cancels_late_with_no_mark(sanction_party, cancel_late
     assert get_mark(await cancel_late(other_actor)) == (False, 0)
 
 
+@pytest.mark.parametrize(("party", "action"), SANCTIONS)
+async def test_other_party_is_notified(sanction_party, party, action):
+    other_actor = await sanction_party(party, action)
+
+    assert len(await other_actor.list_notifications("party_unavailable")) == 1
+
+
 async def test_notice_is_waived_for_the_other_party_only(sanction_party, signed_booking):
     await sanction_party("venue", "revoke_verification")
 

@@ -27,6 +27,7 @@ const NOTIFICATION_ICONS = {
   signature: { icon: Signature, tone: "warning" },
   agreement_active: { icon: Handshake, tone: "success" },
   agreement_cancelled: { icon: FileX, tone: "danger" },
+  party_unavailable: { icon: ShieldAlert, tone: "warning" },
   slot_changed: { icon: CalendarClock, tone: "info" },
   slot_reopened: { icon: CalendarPlus, tone: "success" },
   claim_submitted: { icon: ShieldCheck, tone: "warning" },

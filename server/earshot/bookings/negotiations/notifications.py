@@ -80,6 +80,18 @@ async def notify_cancellation(session: AsyncSession, agreement: Agreement, user_
     await notify_users(session, [get_other_user_id(application, user_id)], content)
 
 
+async def notify_unavailability(session: AsyncSession, agreement: Agreement, user_id: UUID) -> None:
+    application = agreement.application
+    content = NotificationContent(
+        type=NotificationType.PARTY_UNAVAILABLE,
+        title=f"{_get_party_name(application, user_id)} is no longer available",
+        body=f"You can cancel the gig on {_format_start_time(agreement)} with no mark.",
+        application_id=application.id,
+        agreement_id=agreement.id,
+    )
+    await notify_users(session, [get_other_user_id(application, user_id)], content)
+
+
 def _get_party_name(application: Application, user_id: UUID) -> str:
     is_band = get_party(application, user_id) == Party.BAND
     return application.band.name if is_band else application.slot.venue.name

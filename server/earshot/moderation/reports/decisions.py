@@ -10,6 +10,7 @@ from earshot.bookings.account_locking import lock_accounts
 from earshot.core.clock import get_current_time
 from earshot.core.database import lock_rows
 from earshot.core.file_storage import FileStorage
+from earshot.moderation.counterparties import notify_counterparties
 from earshot.moderation.models import ModerationAction, Report, ReportState
 from earshot.moderation.reports.errors import ActionUnavailableError, ReportAlreadyDecidedError
 from earshot.moderation.reports.queries import get_report
@@ -48,9 +49,11 @@ async def uphold_report(
         await _close_reports(
             session, Report.target_id == report.target_id, {ModerationAction.TAKE_DOWN}
         )
-    # Last, because a suspended account receives no notifications.
+    # After the other actions, because a suspended account receives no notifications.
     if report.author and ModerationAction.SUSPEND in actions:
         await suspend_user(session, report.author.id, report.reason)
+    if report.author and actions - {ModerationAction.TAKE_DOWN}:
+        await notify_counterparties(session, report.author.id)
     logger.info("report_upheld", report_id=str(report_id), moderator_id=str(moderator_id))
 
 
