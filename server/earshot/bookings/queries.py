@@ -1,5 +1,6 @@
 """Loads slots, applications and messages, with the rows that they refer to."""
 
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -12,11 +13,13 @@ from earshot.bookings.parties import build_party_condition
 from earshot.core.errors import NotFoundError
 
 
+@cache
 def select_slots() -> Select[Slot]:
     """Select slots, joined to and loaded with their venue."""
     return select(Slot).join(Slot.venue).options(contains_eager(Slot.venue))
 
 
+@cache
 def select_applications() -> Select[Application]:
     """Select applications, joined to and loaded with their band, slot and venue."""
     return (

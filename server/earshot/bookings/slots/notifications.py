@@ -20,10 +20,7 @@ async def notify_slot_published(session: AsyncSession, first_slot: Slot, week_co
     await notify_users(session, select_offer_recipients(first_slot), content)
 
 
-async def notify_slot_changed(
-    session: AsyncSession, slot: Slot, previous_recipients: Select[UUID]
-) -> None:
-    """Notify the applicants, and send the offer to bands that match for the first time."""
+async def notify_slot_changed(session: AsyncSession, slot: Slot) -> None:
     applicants = select(Application.band_user_id).where(
         Application.slot_id == slot.id,
         Application.state.in_(OPEN_APPLICATION_STATES),
@@ -37,14 +34,18 @@ async def notify_slot_changed(
     )
     await notify_users(session, applicants, content)
 
-    if slot.takes_applications:
-        was_notified = exists().where(
-            Notification.user_id == Band.owner_id, Notification.slot_id == slot.id
-        )
-        new_recipients = select_offer_recipients(slot).where(
-            Band.owner_id.not_in(previous_recipients.correlate(None)), ~was_notified
-        )
-        await notify_users(session, new_recipients, _build_offer_content(slot))
+
+async def notify_new_matches(
+    session: AsyncSession, slot: Slot, previous_recipients: Select[UUID]
+) -> None:
+    """Send the offer of an edited slot to the bands that match it for the first time."""
+    was_notified = exists().where(
+        Notification.user_id == Band.owner_id, Notification.slot_id == slot.id
+    )
+    new_recipients = select_offer_recipients(slot).where(
+        Band.owner_id.not_in(previous_recipients.correlate(None)), ~was_notified
+    )
+    await notify_users(session, new_recipients, _build_offer_content(slot))
 
 
 async def notify_slot_reopened(session: AsyncSession, original: Slot, copy: Slot) -> None:

@@ -32,6 +32,7 @@ CONTENT_FIELDS = {
     "price_note",
     "note",
 }
+MATCHING_FIELDS = {"styles", "fee_offered"}
 FROZEN_FIELDS = {"starts_at", "duration_minutes", "fee_offered", "cancel_notice_days"}
 
 
@@ -93,7 +94,9 @@ async def update_slot(
     previous_recipients = select_offer_recipients(slot)
     for name, value in changes.items():
         setattr(slot, name, value)
-    await notifications.notify_slot_changed(session, slot, previous_recipients)
+    await notifications.notify_slot_changed(session, slot)
+    if changes.keys() & MATCHING_FIELDS and slot.takes_applications:
+        await notifications.notify_new_matches(session, slot, previous_recipients)
 
 
 async def withdraw_unfilled_slot(session: AsyncSession, slot_id: UUID, publisher: User) -> None:

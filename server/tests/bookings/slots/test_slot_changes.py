@@ -68,6 +68,14 @@ async def test_raised_fee_notifies_only_the_bands_that_newly_match(
     assert await list_notification_types(session, band.owner_id) == []
 
 
+async def test_added_style_notifies_a_band_that_newly_matches(session, venue_client, slot):
+    new_band = await create_band(session, await create_user(session), styles=["latin"])
+
+    await venue_client.patch(f"/slots/{slot.id}", json={"styles": [*slot.styles, "latin"]})
+
+    assert await list_notification_types(session, new_band.owner_id) == ["matching_offer"]
+
+
 async def test_withdrawal_closes_applications(session, venue_client, application):
     await venue_client.post(f"/slots/{application.slot_id}/withdraw")
 
