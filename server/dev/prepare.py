@@ -63,6 +63,8 @@ async def _ensure_database(url: URL) -> None:
             f"PostgreSQL does not answer at {url.host}:{url.port or 5432}. "
             f"Start it, or set DATABASE_URL={URL_EXAMPLE}"
         ) from None
+    except asyncpg.ClientConfigurationError as error:
+        raise SystemExit(f"DATABASE_URL is not valid: {error}") from None
     except asyncpg.InsufficientPrivilegeError:
         raise SystemExit(
             f"The PostgreSQL user {url.username} cannot create the database. As an administrator, "

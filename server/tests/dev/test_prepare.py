@@ -40,6 +40,13 @@ async def test_prepare_names_the_form_of_an_invalid_url(monkeypatch, url):
         await prepare_database()
 
 
+async def test_prepare_names_an_invalid_url_parameter(database_url, monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", f"{database_url.partition('?')[0]}?sslmode=on")
+
+    with pytest.raises(SystemExit, match="`sslmode` parameter must be one of"):
+        await prepare_database()
+
+
 async def test_prepare_names_the_address_of_an_unreachable_server(monkeypatch):
     # A bound socket that does not listen refuses connections.
     with socket.socket() as closed_socket:
