@@ -31,10 +31,7 @@ export default function CancelAgreementSheet({ agreement, onClose }) {
       onClose={onClose}
     >
       <DeadlineNotice agreement={agreement} />
-      <Text>
-        The gig leaves the map, and we tell {getOtherPartyName(agreement)} and everyone who planned
-        to go. This can’t be undone.
-      </Text>
+      <Text>{describeConsequence(agreement)} This can’t be undone.</Text>
       <TextField
         control={form.control}
         name="reason"
@@ -45,6 +42,13 @@ export default function CancelAgreementSheet({ agreement, onClose }) {
       />
     </FormSheet>
   );
+}
+
+function describeConsequence(agreement) {
+  const otherPartyName = getOtherPartyName(agreement);
+  if (!agreement.gigId) return `Your booking with ${otherPartyName} ends.`;
+  const recipients = agreement.isNoticeWaived ? "everyone" : `${otherPartyName} and everyone`;
+  return `The gig leaves the map, and we tell ${recipients} who planned to go.`;
 }
 
 function DeadlineNotice({ agreement }) {

@@ -11,7 +11,14 @@ import StatusPill from "../ui/StatusPill";
 import Text from "../ui/Text";
 
 /** A gig's card in a list. `trailing` ends its last line; a cancelled gig shows its state there. */
-export default function GigRow({ gig, caption = gig.placeName, trailing, style, onPress }) {
+export default function GigRow({
+  gig,
+  overline,
+  caption = gig.placeName,
+  trailing,
+  style,
+  onPress,
+}) {
   const navigation = useNavigation();
   const nowMs = useCurrentTime();
   const { isNarrow } = useScreenSize();
@@ -29,7 +36,7 @@ export default function GigRow({ gig, caption = gig.placeName, trailing, style, 
       />
       <View style={styles.lines}>
         <Text variant="overline" color={isCancelled ? colors.textMuted : colors.primary}>
-          {formatGigStart(gig, nowMs)}
+          {overline ?? formatGigStart(gig, nowMs)}
         </Text>
         <Text variant="subheading" numberOfLines={2}>
           {gig.bandName}

@@ -10,13 +10,24 @@ import StyleTag from "../../components/ui/StyleTag";
 import useCurrentTime from "../../hooks/useCurrentTime";
 import { useGigSearch } from "../../hooks/useGigSearch";
 import { useAreaName } from "../../hooks/usePlaces";
+import { useDistanceKm } from "../../hooks/useUserPosition";
 import { clearFilters, hasActiveFilters } from "../../stores/mapStore";
-import { formatGigDate } from "../../utils/gigTiming";
+import { formatLocal } from "../../utils/dateFormats";
+import { formatGigDate, getGigPhase } from "../../utils/gigTiming";
 import { formatCount, formatDistance } from "../../utils/numberFormats";
 import { insertSectionLabels } from "../../utils/sectionRows";
 
+/** The section label gives the day, so the row gives the time and the distance. */
+function ResultRow({ gig }) {
+  const isOnNow = getGigPhase(gig, useCurrentTime()) === "onNow";
+  const distanceKm = useDistanceKm(gig);
+  const time = isOnNow ? "On now" : formatLocal(gig.startsAtLocal, "time");
+  const overline = distanceKm === null ? time : `${time} · ${formatDistance(distanceKm)}`;
+  return <GigRow gig={gig} overline={overline} trailing={<StyleTag styleId={gig.style} />} />;
+}
+
 function renderRow({ item }) {
-  return <GigRow gig={item} trailing={<StyleTag styleId={item.style} />} />;
+  return <ResultRow gig={item} />;
 }
 
 /** The map's results as a list. */

@@ -21,9 +21,17 @@ module.exports = {
     path: "/agreements",
     steps: [pressButton(/^Cedar & Wren.*ancel/)],
   },
-  cancel: { ...AGREEMENT, steps: [pressButton("Cancel agreement")] },
+  cancel: {
+    ...AGREEMENT,
+    steps: [pressButton("Cancel agreement")],
+    states: ["loaded", "venue-unavailable"],
+  },
   negotiation: { ...NEGOTIATION, request: /^\/applications/, states: DETAIL_STATES },
-  "negotiation-signed": { login: "band", path: "/negotiations/:signedNegotiation" },
+  "negotiation-signed": {
+    login: "band",
+    path: "/negotiations/:signedNegotiation",
+    states: ["loaded", "venue-unavailable"],
+  },
   "negotiation-closed": { login: "band", path: "/negotiations/:closedNegotiation" },
   "queued-message": {
     ...NEGOTIATION,

@@ -47,6 +47,11 @@ function addLongNamesAndPhotos(key, value) {
   return PHOTO_FIELDS.includes(key) ? PHOTO_URL : value;
 }
 
+function markVenueUnavailable(key, value) {
+  if (key === "allowedActions") return value.filter((action) => action !== "message");
+  return { isNoticeWaived: true, unavailableParties: ["venue"] }[key] ?? value;
+}
+
 /**
  * The states that a scene can list. `handleRequest` answers the GET requests whose path matches the
  * state's or else the scene's `request`, and `steps` follow the scene's own. `showsContent` adds
@@ -69,6 +74,10 @@ const STATES = {
     handleRequest: rewriteResponse((key, value) => (key === "displayName" ? {} : value)),
     steps: [waitForText("Something went wrong")],
     expectedError: /TypeError|not valid as a React child/,
+  },
+  "venue-unavailable": {
+    handleRequest: rewriteResponse(markVenueUnavailable),
+    request: /^\/(agreements|applications)/,
   },
   "long-names": {
     handleRequest: rewriteResponse(addLongNamesAndPhotos),
