@@ -11,12 +11,7 @@ export default function LatestCodeNotice() {
   });
 
   if (isError) {
-    return (
-      <Notice
-        tone="warning"
-        message="GET /dev/emails did not answer. With the stub server, any 6-digit code signs in."
-      />
-    );
+    return <Notice tone="warning" message="GET /dev/emails did not answer." />;
   }
   if (!data) return <Notice tone="neutral" icon={Mail} message="No code has been emailed yet." />;
   return <Notice icon={Mail} title={`Last emailed code: ${data.code}`} message={data.email} />;

@@ -30,7 +30,10 @@ async function startStubPreview() {
 
   // Loaded late, so that requireAppPackages can report its missing dependencies.
   const startStubServer = require("../stub-server/startStubServer");
-  const server = await startStubServer({ port: await selectPort("API_PORT", 8000) });
+  const server = await startStubServer({
+    port: await selectPort("API_PORT", 8000),
+    extendServer: require("../stub-server/extendForPreview"),
+  });
   server.setSwitches({
     delayMs: slow ? SLOW_RESPONSE_DELAY_MS : 0,
     isEmpty: empty,

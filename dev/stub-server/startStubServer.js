@@ -8,7 +8,7 @@ const DEFAULT_SWITCHES = { delayMs: 0, isEmpty: false, isFailing: false, isUnrea
 const FAILURE_BODY = { code: "internal_error", message: "Something went wrong on our side." };
 
 /** Serves a fixture for every route in openapi.json. It holds no business rules. */
-async function startStubServer({ port = 0 } = {}) {
+async function startStubServer({ port = 0, extendServer } = {}) {
   const operations = listOperations();
   const overrides = new Map();
   let switches = DEFAULT_SWITCHES;
@@ -46,6 +46,7 @@ async function startStubServer({ port = 0 } = {}) {
   }
   const server = app.listen(port, "127.0.0.1");
   server.keepAliveTimeout = 0;
+  extendServer?.(app, server);
   await once(server, "listening");
 
   return {
