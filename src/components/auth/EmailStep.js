@@ -6,12 +6,18 @@ import FormBody from "../form/FormBody";
 import TextField from "../form/TextField";
 import StepIntro from "./StepIntro";
 
+/** `initialEmail` is the address that the last code went to, or an empty string. */
 export default function EmailStep({ initialEmail, onCodeSent }) {
   const requestCode = useRequestCodeMutation({ showsErrorInline: true });
   const form = useApiForm({
     defaultValues: { email: initialEmail },
     async onSubmit({ email }) {
-      await requestCode.mutateAsync(email);
+      try {
+        await requestCode.mutateAsync(email);
+      } catch (error) {
+        const hasEarlierCode = error.code === "rate_limited" && email.trim() === initialEmail;
+        if (!hasEarlierCode) throw error;
+      }
       return email.trim();
     },
     onSuccess: onCodeSent,

@@ -33,6 +33,16 @@ test.each([
   expect(server.getRequests("POST /auth/verify").map(({ body }) => body.code)).toEqual(["042917"]);
 });
 
+test("the same email returns to its code while a new one is rate limited", async () => {
+  await submitEmail();
+  await pressButton("Change email");
+  server.setRefusal("POST /auth/code", 429, { code: "rate_limited", message: "Too soon." });
+
+  await pressButton("Email me a code");
+
+  expect(await screen.findByText("Check your email")).toBeOnTheScreen();
+});
+
 test("a refused code shows the server's reason", async () => {
   server.setRefusal("POST /auth/verify", 429, { code: "email_locked", message: "Locked out." });
   await submitEmail();
