@@ -7,6 +7,7 @@ import { fonts } from "../../src/constants/theme";
 const INPUT_STYLE = {
   flex: 1,
   height: 46,
+  background: "none",
   border: 0,
   outline: 0,
   fontFamily: fonts.semiBold,

@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   content: { alignItems: "flex-start" },
   details: { flex: 1 },
   title: { alignItems: "flex-start" },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 112, marginTop: 2 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 124, marginTop: 2 },
   statusRow: { justifyContent: "space-between", marginTop: 4 },
 });

@@ -34,6 +34,6 @@ const styles = StyleSheet.create({
   heading: { alignItems: "flex-start" },
   details: { flex: 1, gap: 2 },
   title: { alignItems: "flex-start" },
-  name: { flexGrow: 1, flexBasis: 112, marginTop: 2 },
+  name: { flexGrow: 1, flexBasis: 124, marginTop: 2 },
   facts: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", rowGap: 4, columnGap: 10 },
 });

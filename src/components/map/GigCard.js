@@ -3,6 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
 import useCurrentTime from "../../hooks/useCurrentTime";
+import useScreenSize from "../../hooks/useScreenSize";
 import { useDistanceKm } from "../../hooks/useUserPosition";
 import { formatGigStart } from "../../utils/gigTiming";
 import { formatDistance } from "../../utils/numberFormats";
@@ -17,6 +18,7 @@ import VenueName from "../venue/VenueName";
 export default function GigCard({ gig, isCompact, showsPlace }) {
   const navigation = useNavigation();
   const nowMs = useCurrentTime();
+  const { isNarrow } = useScreenSize();
   const distanceKm = useDistanceKm(gig);
 
   return (
@@ -52,7 +54,7 @@ export default function GigCard({ gig, isCompact, showsPlace }) {
           </Text>
         </View>
       </View>
-      <ChevronRight size={18} color={colors.textMuted} style={styles.chevron} />
+      {!isNarrow && <ChevronRight size={18} color={colors.textMuted} style={styles.chevron} />}
     </Touchable>
   );
 }

@@ -39,7 +39,7 @@ export default function NowPlaying({ track }) {
             <Text
               variant="subheading"
               color={colors.primary}
-              numberOfLines={1}
+              numberOfLines={isShort ? 2 : 1}
               style={styles.bandName}
             >
               {track.bandName}
@@ -62,12 +62,13 @@ const styles = StyleSheet.create({
   titles: { flexShrink: 1 },
   artworkFrame: { borderRadius: radii.card, boxShadow: shadows.floating },
   largeFrame: { flexGrow: 1, minHeight: 96 },
-  smallFrame: { width: 120, height: 120 },
+  smallFrame: { width: 108, height: 108 },
   artwork: { borderRadius: radii.card },
   bandLink: {
     minHeight: sizes.touchTarget,
     maxWidth: "100%",
     marginVertical: -8,
+    paddingVertical: 10,
     flexDirection: "row",
     alignItems: "center",
     alignSelf: "flex-start",

@@ -1,16 +1,25 @@
+import { useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { colors, radii, sizes } from "../../constants/theme";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
 /**
- * Where large text makes the segments wider than the track, they scroll.
+ * Where large text makes the segments wider than the track, they scroll to show the active one.
  *
  * @param {{options: {value: string, label: string, count?: number}[]}} props
  */
 export default function Segments({ options, value, onChange }) {
+  const trackRef = useRef(null);
+  const [contentWidth, setContentWidth] = useState(0);
+  const scrollOffset = value === options.at(-1).value ? contentWidth : 0;
+  useEffect(() => {
+    trackRef.current.scrollTo({ x: scrollOffset, animated: false });
+  }, [scrollOffset]);
+
   return (
     <ScrollView
+      ref={trackRef}
       role="tablist"
       horizontal
       alwaysBounceHorizontal={false}
@@ -18,6 +27,7 @@ export default function Segments({ options, value, onChange }) {
       keyboardShouldPersistTaps="handled"
       style={styles.track}
       contentContainerStyle={styles.segments}
+      onContentSizeChange={(width) => setContentWidth(width)}
     >
       {options.map((option) => {
         const isActive = option.value === value;

@@ -22,7 +22,7 @@ function ResultRow({ gig }) {
   const isOnNow = getGigPhase(gig, useCurrentTime()) === "onNow";
   const distanceKm = useDistanceKm(gig);
   const time = isOnNow ? "On now" : formatLocal(gig.startsAtLocal, "time");
-  const overline = distanceKm === null ? time : `${time} · ${formatDistance(distanceKm)}`;
+  const overline = distanceKm === null ? time : `${time} · ${formatDistance(distanceKm)} away`;
   return <GigRow gig={gig} overline={overline} trailing={<StyleTag styleId={gig.style} />} />;
 }
 
