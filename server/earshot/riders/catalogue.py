@@ -34,11 +34,14 @@ DESCRIPTOR = re.compile(rf"(?:{MEASUREMENT}|{MANUFACTURER}|{QUALITY}|{MODEL_NUMB
 PRODUCT_NAME = re.compile(rf"{MANUFACTURER} (?:(?!(?:no|for|without) )\w+ ){{1,3}}")
 # Trailing words that do not change what an item is: "X32 Compact", "CDJ 2000 NXS2".
 VARIANT = re.compile(rf"(?:{MEASUREMENT}|{MODEL_NUMBER}|compact|producer|nexus?) ")
+# "Green room with shower", "4 wedges on 2 mixes". A later negation can apply to the item itself.
+NOTE_PREPOSITION = r"\s(?:with|w/|on(?=.* mix))\s(?!.*(?:\bnot|n['’]t)\b)"
 NAME_WITH_NOTE = re.compile(
-    r"(?P<name>.+?)(?:\(|:|\s[-–—]\s|\s(?:with|w/|on)\s(?!.*\bnot\b))(?P<note>.+)", re.IGNORECASE
+    rf"(?P<name>.+?)(?:\(|:|\s[-–—]\s|{NOTE_PREPOSITION})(?P<note>.+)", re.IGNORECASE
 )
+BRING_YOUR_OWN = r"(?:please |bands? (?:must )?)?(?:byo|bring (?:your |their )?own)\b(?: please)?"
 UNAVAILABLE_NOTE = re.compile(
-    r"\W*(?:(?:no|byo|bring your own)\W*$|(?:none|n/a|not|unavailable|broken)\b)",
+    rf"\W*(?:(?:no|{BRING_YOUR_OWN})\W*$|(?:none|n/a|not|unavailable|broken)\b)",
     re.IGNORECASE,
 )
 

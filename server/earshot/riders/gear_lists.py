@@ -7,6 +7,7 @@ from typing import Annotated
 from pydantic import Field
 
 from earshot.core.field_types import MAX_LINE_LENGTH, normalize_line
+from earshot.riders.catalogue import BRING_YOUR_OWN
 from earshot.riders.parsing import parse_gear_text
 
 MAX_GEAR_ENTRIES = 200
@@ -22,10 +23,12 @@ SECTION_HEADING = re.compile(
     r"\s*:\s*(?P<entry>.+)",
     re.IGNORECASE,
 )
+# A slash before two words joins modifiers, not items: "keyboard/guitar stands".
 CONJUNCTION = re.compile(
-    r"(?:\s(?:and|with|plus|[&+/])\s|\sw/|(?<=\w\w)/)(?![^()]*\))", re.IGNORECASE
+    r"(?:\s(?:and|with|plus|[&+/])\s|\sw/|(?<=\w\w)/(?!\w+ \w))(?![^()]*\))", re.IGNORECASE
 )
-NEGATION = re.compile(r"\b(?:no|not|own|unavailable)\b", re.IGNORECASE)
+# Such a line lists what the venue lacks, so it stays one entry of free text.
+MISSING_GEAR_LINE = re.compile(rf"\W*{BRING_YOUR_OWN}", re.IGNORECASE)
 # Each pattern ends where a list omits a repeated word: "mics and stands", "guitar and bass amps".
 OMITTED_WORDS = {
     "mic": r"\b(?:mic|microphone|sm-?5[78])s?(?:,| and| with| [&+])(?= stands?\b)",
@@ -36,7 +39,7 @@ OMITTED_WORDS = {
 def split_gear_list(text: str) -> Iterator[str]:
     """Yield the entries of `text` as typed, without bullets, numbering or section headings."""
     for line in text.splitlines():
-        for segment in ENTRY_SEPARATOR.split(_insert_omitted_words(str(normalize_line(line)))):
+        for segment in _split_line(str(normalize_line(line))):
             entry = LIST_MARKER.sub("", segment.strip())
             if len(entry) > MAX_LINE_LENGTH:
                 raise ValueError(f"Use {MAX_LINE_LENGTH} characters or fewer for each gear item.")
@@ -44,10 +47,12 @@ def split_gear_list(text: str) -> Iterator[str]:
                 yield from _split_catalogue_items(entry)
 
 
-def _insert_omitted_words(line: str) -> str:
+def _split_line(line: str) -> list[str]:
+    if MISSING_GEAR_LINE.match(line):
+        return [line]
     for word, pattern in OMITTED_WORDS.items():
         line = re.sub(pattern, rf"\g<0> {word}", line, flags=re.IGNORECASE)
-    return line
+    return ENTRY_SEPARATOR.split(line)
 
 
 def _split_catalogue_items(entry: str) -> list[str]:
@@ -55,13 +60,14 @@ def _split_catalogue_items(entry: str) -> list[str]:
     heading = SECTION_HEADING.fullmatch(entry)
     content = heading["entry"] if heading else entry
     parts = [part.strip() for part in CONJUNCTION.split(content)]
-    gear_ids = [parse_gear_text(part).gear_id for part in parts]
-    if all(gear_ids):
+    items = [parse_gear_text(part) for part in parts]
+    if all(item.gear_id for item in items):
         return parts
     if parse_gear_text(content).gear_id:
         return [content]
-    # A negation can apply to every part: "drums and bass amp not provided".
-    return parts if gear_ids[0] and all(parts) and not NEGATION.search(content) else [entry]
+    # Several unknown words can negate every part: "drums and amps must be brought by the band".
+    is_item_list = items[0].gear_id and all(item.gear_id or item.name.isalpha() for item in items)
+    return parts if is_item_list else [entry]
 
 
 def normalize_gear_entries(texts: list[str]) -> list[str]:

@@ -98,6 +98,7 @@ def test_measurement_or_model_number_is_not_a_count(text, expected_id):
         ("Pioneer DJM 900 NXS2", "dj_mixer"),
         ("Assorted mics", "vocal_mic"),
         ("AKG D112 mic", "kick_mic"),
+        ("240V mains", "power_outlet"),
     ],
 )
 def test_spelling_variant_resolves(text, expected_id):
@@ -115,7 +116,10 @@ def test_spelling_variant_resolves(text, expected_id):
         "Drum kit (not provided)",
         "Drums not provided",
         "Drums: bring your own",
+        "Mics: bands bring their own",
         "Drums with cymbals not included",
+        "Drums with cymbals aren’t provided",
+        "Piano on order",
     ],
 )
 def test_alias_inside_another_phrase_does_not_resolve(text):
