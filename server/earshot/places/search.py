@@ -53,9 +53,14 @@ async def search_places(
     if places and _is_described_by(places[0], _list_name_words(query)):
         return places
     matches = (pattern.fullmatch(query.strip()) for pattern in ADDRESS_AREA_PATTERNS)
-    if address := next(filter(None, matches), None):
-        return await _search_areas(session, address[1], origin) or places
-    return places
+    address = next(filter(None, matches), None)
+    if address is None:
+        return places
+    # In "Williamsburg 11211, NY", the last part is the postcode's region and not a town.
+    area_words = _list_name_words(address[1])
+    if places and area_words and _is_described_by(places[0], area_words):
+        return places
+    return await _search_areas(session, address[1], origin) or places
 
 
 def _list_name_words(query: str) -> list[str]:

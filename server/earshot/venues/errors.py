@@ -8,7 +8,7 @@ class VenueNotVerifiedError(ForbiddenError):
 
 class VenueFrozenError(ConflictError):
     code = "venue_frozen"
-    message = "The name, address and map point can't change while a claim is in review."
+    message = "The name, address and map pin can't change while a claim is in review."
 
 
 class VenueInUseError(ConflictError):

@@ -81,6 +81,7 @@ async def test_current_name_outranks_a_historical_name(client):
         ("78701-2931", "Austin"),
         ("Austin, TX 78701", "Austin"),
         ("02134", "Allston"),
+        ("Williamsburg 11211, NY", "Brooklyn"),
         ("912 Red River St, Suite 2, Austin, TX", "Austin"),
         ("912 red river st austin tx 78701", "Austin"),
     ],
