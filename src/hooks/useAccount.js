@@ -72,9 +72,18 @@ function useEndSessionMutation(endServerSession, onSuccess) {
 /** `onSuccess` is an option, because signing out unmounts the caller and drops `mutate` callbacks. */
 export function useSignOutMutation({ onSuccess }) {
   const { secureStore } = useAdapters();
+
   // useSessionRevocation sends the request, so signing out needs no connection.
-  const queueRevocation = () =>
-    secureStore.setItem(UNREVOKED_TOKEN_STORAGE_KEY, useAuthStore.getState().token);
+  async function queueRevocation() {
+    const { token } = useAuthStore.getState();
+    try {
+      await secureStore.setItem(UNREVOKED_TOKEN_STORAGE_KEY, token);
+    } catch {
+      // A failing keystore must not prevent the sign-out.
+      await accountApi.revokeSession(token);
+    }
+  }
+
   return useEndSessionMutation(queueRevocation, onSuccess);
 }
 

@@ -108,6 +108,16 @@ test("sign-out discards a token that is already revoked", async () => {
   await waitForRevocation(await signOut());
 });
 
+test("sign-out revokes the token at once if secure store cannot save it", async () => {
+  const { secureStore } = await renderApp({ token: server.token, path: "settings" });
+  jest.spyOn(secureStore, "setItem").mockRejectedValue(new Error("Keystore unavailable"));
+
+  await pressButton(/Sign out/);
+
+  await screen.findByText("You're signed out");
+  expect(server.getRequests("POST /auth/sign-out")).toHaveLength(1);
+});
+
 test("a failed deletion shows the cause and keeps the session", async () => {
   server.setRefusal("DELETE /me", 503, { code: "database_unavailable", message: "Try later." });
   const { secureStore } = await renderApp({ token: server.token, path: "settings/delete-account" });
