@@ -1,3 +1,4 @@
+import "../../tests/support/native/viewCommands";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { dispatchCommand } from "react-native/Libraries/ReactNative/RendererProxy";
@@ -5,12 +6,6 @@ import { createNativeError } from "../../tests/support/native/expoModules";
 import { mapModule } from "../../tests/support/native/turboModules";
 import { translateCamera } from "../utils/mapProjection";
 import DeviceMapView from "./DeviceMapView";
-
-// The test renderer has no native views to receive a command.
-jest.mock("react-native/Libraries/ReactNative/RendererProxy", () => ({
-  dispatchCommand: jest.fn(),
-  findNodeHandle: () => 1,
-}));
 
 const CAMERA = { lat: 60, lng: 180, zoom: 6 };
 const SIZE = { width: 256, height: 800 };

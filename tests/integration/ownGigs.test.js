@@ -48,7 +48,7 @@ async function listPublicGigs() {
   return (await createApi(server).get(`/bands/${band.id}/gigs`)).items;
 }
 
-test("a band publishes a gig at an existing venue", async () => {
+test("a band publishes a gig at an existing venue after switching back from Somewhere else", async () => {
   const venue = await createVenue(await createAccount(server));
   await openGigEditor();
 

@@ -1,6 +1,10 @@
 import "../support/native/reducedMotion";
-import { act, render, renderHook, screen } from "@testing-library/react-native";
+import "../support/native/turboModules";
+import "../support/native/viewCommands";
+import { act, fireEvent, render, renderHook, screen } from "@testing-library/react-native";
+import { dispatchCommand } from "react-native/Libraries/ReactNative/RendererProxy";
 import { getAnimatedStyle } from "react-native-reanimated";
+import DeviceMapView from "../../src/adapters/DeviceMapView";
 import ConfettiBurst from "../../src/components/checkIn/ConfettiBurst";
 import PositionRadar from "../../src/components/map/PositionRadar";
 import Skeleton from "../../src/components/skeletons/Skeleton";
@@ -25,6 +29,17 @@ test.each([
 
   expect(initialStyles).not.toEqual([]);
   expect(getStylesAfter(500)).toEqual(initialStyles);
+});
+
+test("the map's camera moves without an animation", () => {
+  render(
+    <DeviceMapView camera={{ lat: 30, lng: -97, zoom: 12 }} size={{ width: 390, height: 700 }} />,
+  );
+
+  fireEvent(screen.UNSAFE_getByType("RNMapsMapView"), "mapReady", { nativeEvent: {} });
+
+  const [, commandName, [, durationMs]] = dispatchCommand.mock.lastCall;
+  expect([commandName, durationMs]).toEqual(["animateToRegion", 0]);
 });
 
 test("pins appear without dropping", () => {
