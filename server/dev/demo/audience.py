@@ -5,9 +5,9 @@ from datetime import timedelta
 from sqlalchemy import insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.demo.dates import build_instant
 from dev.demo.gigs import build_venue_gig
-from dev.demo.profiles import build_user
-from dev.demo.scene import FAN_NAME, Scene, build_instant
+from dev.demo.profiles import FAN_NAME, Profiles, build_user
 from earshot.accounts.models import Role, User
 from earshot.bands.models import Follow
 from earshot.checkins.models import CheckIn
@@ -31,15 +31,15 @@ PLANNED_GIGS = [
 ]
 
 
-async def seed_fan(session: AsyncSession, scene: Scene) -> None:
-    fan = scene.users[FAN_NAME]
-    for band in list(scene.bands.values())[:FOLLOWED_BAND_COUNT]:
+async def seed_fan(session: AsyncSession, profiles: Profiles) -> None:
+    fan = profiles.users[FAN_NAME]
+    for band in list(profiles.bands.values())[:FOLLOWED_BAND_COUNT]:
         session.add(
             Follow(user_id=fan.id, band_id=band.id, created_at=build_instant(FOLLOW_DAY_OFFSET))
         )
 
     for band_name, venue_name, day_offset, start_time in PLANNED_GIGS:
-        band, venue = scene.bands[band_name], scene.venues[venue_name]
+        band, venue = profiles.bands[band_name], profiles.venues[venue_name]
         gig = build_venue_gig(band, venue, build_instant(day_offset, start_time), "$10 at the door")
         session.add(gig)
         await session.flush()
@@ -50,15 +50,15 @@ async def seed_fan(session: AsyncSession, scene: Scene) -> None:
             await record_check_in(session, fan, check_in)
 
 
-async def seed_other_followers(session: AsyncSession, scene: Scene) -> None:
-    """Back each band's follower count with rows."""
-    listener_count = max(band.follower_count for band in scene.bands.values())
+async def seed_other_followers(session: AsyncSession, profiles: Profiles) -> None:
+    """Insert as many follows for each band as its `follower_count` states."""
+    listener_count = max(band.follower_count for band in profiles.bands.values())
     session.add_all(
         build_user(f"Listener {index}", Role.AUDIENCE) for index in range(listener_count)
     )
     await session.flush()
 
-    for index, band in enumerate(scene.bands.values()):
+    for index, band in enumerate(profiles.bands.values()):
         is_followed_by_fan = index < FOLLOWED_BAND_COUNT
         follows = (
             select(User.id, literal(band.id), literal(build_instant(FOLLOW_DAY_OFFSET)))

@@ -7,7 +7,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from time_machine import Traveller
 
-from dev.demo.scene import Scene, build_instant, build_local_time, get_local_date
+from dev.demo.dates import build_instant, build_local_time, get_local_date
+from dev.demo.profiles import Profiles
 from earshot.accounts.models import User
 from earshot.bookings.agreements import ending, signing
 from earshot.bookings.applications import service as applications
@@ -28,9 +29,9 @@ START_TIMES = ("21:00", "20:00", "20:30")
 class BookingDriver:
     """Each action moves `clock` forward by ACTION_INTERVAL."""
 
-    def __init__(self, session: AsyncSession, scene: Scene, clock: Traveller) -> None:
+    def __init__(self, session: AsyncSession, profiles: Profiles, clock: Traveller) -> None:
         self.session = session
-        self.scene = scene
+        self.profiles = profiles
         self._clock = clock
         self._today = get_local_date()
 
@@ -41,7 +42,7 @@ class BookingDriver:
         self, venue_name: str, styles: list[str], *, day_offset: int, fee: int, note: str = ""
     ) -> Slot:
         self._clock.shift(ACTION_INTERVAL)
-        venue = self.scene.venues[venue_name]
+        venue = self.profiles.venues[venue_name]
         request = SlotCreate(
             venue_id=venue.id,
             starts_at_local=build_local_time(
@@ -61,7 +62,7 @@ class BookingDriver:
         self, slot: Slot, band_name: str, *, fee: int | None = None, note: str = ""
     ) -> Application:
         self._clock.shift(ACTION_INTERVAL)
-        band = self.scene.bands[band_name]
+        band = self.profiles.bands[band_name]
         request = ApplicationCreate(
             slot_id=slot.id, band_id=band.id, asking_fee=fee or slot.fee_offered, note=note
         )

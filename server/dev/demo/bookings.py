@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.booking_driver import BookingDriver
-from dev.demo.scene import FAN_NAME, Scene
+from dev.demo.profiles import FAN_NAME, Profiles
 from earshot.bookings.agreements.ending import complete_ended_agreements
 from earshot.bookings.applications.service import reject_as_venue, set_shortlisted, withdraw_as_band
 from earshot.bookings.negotiation_models import Party
@@ -18,9 +18,9 @@ LOGIN_BAND = "Paper Lanterns"
 LOGIN_VENUE = "The Copper Heron"
 
 
-async def seed_bookings(session: AsyncSession, scene: Scene) -> None:
+async def seed_bookings(session: AsyncSession, profiles: Profiles) -> None:
     with time_machine.travel(get_current_time()) as clock:
-        driver = BookingDriver(session, scene, clock)
+        driver = BookingDriver(session, profiles, clock)
         await _seed_past_bookings(driver)
         await _seed_active_agreements(driver)
         await _seed_cancelled_agreement(driver)
@@ -56,7 +56,7 @@ async def _seed_active_agreements(driver: BookingDriver) -> None:
         ("Velvet Room", "The Amber Keys", 2, 550),
         ("Starling Ballroom", "Peach Arcade", 8, 900),
     ):
-        styles = driver.scene.bands[band_name].styles
+        styles = driver.profiles.bands[band_name].styles
         slot = await driver.publish_slot(venue_name, styles, day_offset=day_offset, fee=fee)
         await driver.book_band(slot, band_name)
 
@@ -73,7 +73,7 @@ async def _seed_cancelled_agreement(driver: BookingDriver) -> None:
     application = await driver.book_band(slot, "Cedar & Wren")
     agreement_id = await driver.get_agreement_id(application)
     gig_id = await driver.session.scalar(select(Gig.id).where(Gig.agreement_id == agreement_id))
-    driver.session.add(Plan(user_id=driver.scene.users[FAN_NAME].id, gig_id=gig_id))
+    driver.session.add(Plan(user_id=driver.profiles.users[FAN_NAME].id, gig_id=gig_id))
 
     driver.move_to_day(-1)
     await driver.cancel_agreement(application, Party.BAND, "Wren is on vocal rest for a month.")

@@ -7,7 +7,8 @@ from PIL import Image, ImageDraw
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.content import build_demo_id
-from dev.demo.scene import Scene, build_instant
+from dev.demo.dates import build_instant
+from dev.demo.profiles import Profiles
 from earshot.core.file_storage import FileStorage
 from earshot.venues.models import ClaimState, VenueClaim
 
@@ -42,7 +43,7 @@ RECENT_CLAIMS = [
 ]
 
 
-def seed_claims(session: AsyncSession, scene: Scene) -> None:
+def seed_claims(session: AsyncSession, profiles: Profiles) -> None:
     session.add_all(
         VenueClaim(
             venue_id=venue.id,
@@ -51,13 +52,13 @@ def seed_claims(session: AsyncSession, scene: Scene) -> None:
             created_at=build_instant(APPROVAL_DAY_OFFSET - 1),
             decided_at=build_instant(APPROVAL_DAY_OFFSET),
         )
-        for venue in scene.venues.values()
+        for venue in profiles.venues.values()
         if venue.verified
     )
     session.add_all(
         VenueClaim(
-            venue_id=scene.venues[claim.venue_name].id,
-            user_id=scene.users[claim.claimant_name].id,
+            venue_id=profiles.venues[claim.venue_name].id,
+            user_id=profiles.users[claim.claimant_name].id,
             proof_key=claim.proof_key,
             state=ClaimState.REJECTED if claim.rejection_reason else ClaimState.PENDING,
             reason=claim.rejection_reason,

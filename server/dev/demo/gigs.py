@@ -10,7 +10,8 @@ from sqlalchemy import select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.content import read_records
-from dev.demo.scene import TIME_ZONE, Scene, build_instant, get_local_date
+from dev.demo.dates import TIME_ZONE, build_instant, get_local_date
+from dev.demo.profiles import Profiles
 from earshot.bands.models import Band
 from earshot.bookings.models import Application, Slot
 from earshot.core.local_time import convert_to_local_time
@@ -32,12 +33,12 @@ OUTDOOR_GIGS = [
 ]
 
 
-async def seed_gigs(session: AsyncSession, scene: Scene) -> None:
+async def seed_gigs(session: AsyncSession, profiles: Profiles) -> None:
     for band_name, place_name, lat, lng, day_offset in OUTDOOR_GIGS:
-        gig = _build_gig(scene.bands[band_name], build_instant(day_offset, "17:00"), "Free")
+        gig = _build_gig(profiles.bands[band_name], build_instant(day_offset, "17:00"), "Free")
         gig.place_name, gig.lat, gig.lng = place_name, lat, lng
         session.add(gig)
-    session.add_all(_build_venue_schedules(scene, await _load_taken_days(session)))
+    session.add_all(_build_venue_schedules(profiles, await _load_booked_days(session)))
 
 
 def build_venue_gig(band: Band, venue: Venue, starts_at: datetime, price_note: str) -> Gig:
@@ -58,7 +59,7 @@ def _build_gig(band: Band, starts_at: datetime, price_note: str) -> Gig:
     )
 
 
-async def _load_taken_days(session: AsyncSession) -> set[tuple[UUID, int]]:
+async def _load_booked_days(session: AsyncSession) -> set[tuple[UUID, int]]:
     """Return a band or venue id and a day offset for each existing gig and slot."""
     rows = await session.execute(
         union(
@@ -74,26 +75,26 @@ async def _load_taken_days(session: AsyncSession) -> set[tuple[UUID, int]]:
     }
 
 
-def _build_venue_schedules(scene: Scene, taken_days: set[tuple[UUID, int]]) -> list[Gig]:
+def _build_venue_schedules(profiles: Profiles, booked_days: set[tuple[UUID, int]]) -> list[Gig]:
     """Rotate the bands of each venue's styles. No band or venue has two gigs in a day."""
     random = Random(0)
     gigs = []
     for venue_index, record in enumerate(read_records("venues.csv")):
-        venue = scene.venues[record["name"]]
+        venue = profiles.venues[record["name"]]
         gig_counts: Counter[Band] = Counter()
         first_day_offset = venue_index % DAYS_BETWEEN_VENUE_GIGS
         day_offsets = range(first_day_offset, SCHEDULE_DAY_COUNT, DAYS_BETWEEN_VENUE_GIGS)
         for day_offset, style in zip(day_offsets, cycle(record["styles"].split("|"))):
             available_bands = [
                 band
-                for band in scene.bands.values()
-                if style in band.styles and (band.id, day_offset) not in taken_days
+                for band in profiles.bands.values()
+                if style in band.styles and (band.id, day_offset) not in booked_days
             ]
-            if available_bands and (venue.id, day_offset) not in taken_days:
+            if available_bands and (venue.id, day_offset) not in booked_days:
                 random.shuffle(available_bands)
-                band = min(available_bands, key=gig_counts.__getitem__)
+                band = min(available_bands, key=lambda candidate: gig_counts[candidate])
                 gig_counts[band] += 1
-                taken_days.add((band.id, day_offset))
+                booked_days.add((band.id, day_offset))
                 starts_at = build_instant(day_offset, random.choice(START_TIMES))
                 gigs.append(build_venue_gig(band, venue, starts_at, random.choice(PRICE_NOTES)))
     return gigs

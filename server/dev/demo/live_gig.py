@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.content import build_demo_id
 from dev.demo.gigs import build_venue_gig
-from dev.demo.scene import FAN_NAME
+from dev.demo.profiles import FAN_NAME
 from earshot.bands.models import Band
 from earshot.core.clock import get_current_time
 from earshot.gigs.models import GIG_DURATION, Gig, GigState, Plan

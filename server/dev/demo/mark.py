@@ -21,7 +21,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.schema import CreateSchema
 
-from dev.demo.scene import get_local_date
+from dev.demo.dates import get_local_date
 from earshot.accounts.models import User
 from earshot.bands.models import Follow
 from earshot.core.models import Base

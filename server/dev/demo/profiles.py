@@ -1,13 +1,14 @@
 """Seeds the accounts, venues and bands."""
 
+from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.content import Record, build_demo_id, read_logins, read_records
+from dev.demo.dates import TIME_ZONE, build_instant
 from dev.demo.equipment import GEAR_LISTS, build_rider_items
-from dev.demo.scene import TIME_ZONE, Scene, build_instant
 from earshot.accounts.models import Role, User
 from earshot.bands.models import Band
 from earshot.core.geography import Point
@@ -15,9 +16,19 @@ from earshot.venues.models import Venue
 
 DOWNTOWN = Point(30.2672, -97.7431)
 CREATION_DAY_OFFSET = -120
+FAN_NAME = "Noor Vale"
 
 
-async def seed_profiles(session: AsyncSession) -> Scene:
+@dataclass(frozen=True)
+class Profiles:
+    """Each dictionary is keyed by name."""
+
+    users: dict[str, User]
+    venues: dict[str, Venue]
+    bands: dict[str, Band]
+
+
+async def seed_profiles(session: AsyncSession) -> Profiles:
     venue_records, band_records = read_records("venues.csv"), read_records("bands.csv")
     users = {
         **{row["manager"]: build_user(row["manager"], Role.VENUE) for row in venue_records},
@@ -34,7 +45,7 @@ async def seed_profiles(session: AsyncSession) -> Scene:
     bands = {row["name"]: _build_band(row, users[row["owner"]]) for row in band_records}
     session.add_all([*venues.values(), *bands.values()])
     await session.flush()
-    return Scene(users, venues, bands)
+    return Profiles(users, venues, bands)
 
 
 def build_user(display_name: str, role: str, email: str | None = None) -> User:

@@ -6,6 +6,7 @@ from datetime import date, timedelta
 from sqlalchemy import Table, delete, func, insert, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.demo.dates import TIME_ZONE, get_local_date
 from dev.demo.mark import (
     build_fingerprint,
     build_seeded_condition,
@@ -14,7 +15,6 @@ from dev.demo.mark import (
     mark_table,
     seeded_rows_table,
 )
-from dev.demo.scene import TIME_ZONE, get_local_date
 from earshot.bookings.models import Application, Slot
 from earshot.bookings.negotiation_models import (
     Agreement,

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.demo.audience import seed_fan, seed_other_followers
 from dev.demo.bookings import seed_bookings
 from dev.demo.claims import seed_claims
+from dev.demo.dates import build_instant
 from dev.demo.gigs import seed_gigs
 from dev.demo.live_gig import ensure_live_gig
 from dev.demo.mark import (
@@ -18,7 +19,6 @@ from dev.demo.mark import (
 from dev.demo.profiles import seed_profiles
 from dev.demo.redating import redate_demo
 from dev.demo.reports import seed_reports
-from dev.demo.scene import build_instant
 from dev.demo.tracks import seed_tracks
 from earshot.core.rate_limits import RateLimitCounter
 from earshot.migrations.runner import migrate_database
@@ -42,21 +42,21 @@ async def prepare_demo(session: AsyncSession, *, should_seed: bool = True) -> No
 
 
 async def _seed_demo(session: AsyncSession) -> None:
-    print("Creating the demo scene...")
-    scene = await seed_profiles(session)
-    seed_claims(session, scene)
+    print("Creating the demo data...")
+    profiles = await seed_profiles(session)
+    seed_claims(session, profiles)
     seed_tracks(session)
-    await seed_fan(session, scene)
-    await seed_bookings(session, scene)
-    await seed_gigs(session, scene)
-    await seed_reports(session, scene)
+    await seed_fan(session, profiles)
+    await seed_bookings(session, profiles)
+    await seed_gigs(session, profiles)
+    await seed_reports(session, profiles)
     # After the bookings, whose gigs would otherwise notify thousands of followers.
-    await seed_other_followers(session, scene)
+    await seed_other_followers(session, profiles)
     await _clear_side_effects(session)
 
 
 async def _clear_side_effects(session: AsyncSession) -> None:
-    """Make the replayed actions look like history: nothing to email, and old notices read."""
+    """Delete the replay's emails and rate limit counters, and mark old notifications as read."""
     await session.execute(delete(EmailDelivery))
     await session.execute(delete(RateLimitCounter))
     await session.execute(

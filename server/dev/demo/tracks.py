@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.content import build_demo_id, read_records
-from dev.demo.scene import build_instant
+from dev.demo.dates import build_instant
 from dev.synthesis.composer import calculate_duration_seconds, write_track
 from earshot.bands.models import Track
 from earshot.core.file_storage import FileStorage

@@ -75,4 +75,4 @@ def _sort_roles(roles: set[str]) -> list[str]:
 
 async def build_user_response(session: AsyncSession, user: User) -> UserResponse:
     badges = await list_awarded_badges(session, user.id)
-    return UserResponse(**dict(UserFields.model_validate(user)), badges=badges)
+    return UserResponse(**vars(UserFields.model_validate(user)), badges=badges)

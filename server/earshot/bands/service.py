@@ -114,7 +114,7 @@ async def _update_town(session: AsyncSession, band: Band) -> None:
 
 def _add_rider_items(session: AsyncSession, band: Band, items: Sequence[RiderItemFields]) -> None:
     session.add_all(
-        RiderItem(**dict(item), band_id=band.id, sort_index=index)
+        RiderItem(**vars(item), band_id=band.id, sort_index=index)
         for index, item in enumerate(items)
     )
 

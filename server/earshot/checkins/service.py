@@ -52,7 +52,7 @@ async def check_in_user(
     )
     new_badges = await record_check_in(session, user, check_in)
     return CheckInResult(
-        **dict(_build_check_in_response(check_in, gig)),
+        **vars(_build_check_in_response(check_in, gig)),
         new_badges=new_badges,
         rank_points=user.rank_points,
         rank=build_rank(user.rank_points),

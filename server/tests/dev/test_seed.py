@@ -7,8 +7,8 @@ from sqlalchemy import func, select
 
 from dev.databases import create_temporary_database
 from dev.demo.content import build_demo_id
-from dev.demo.profiles import DOWNTOWN
-from dev.demo.scene import FAN_NAME, TIME_ZONE
+from dev.demo.dates import TIME_ZONE
+from dev.demo.profiles import DOWNTOWN, FAN_NAME
 from dev.demo.seed import prepare_demo
 from earshot.bands.models import Band, Follow
 from earshot.bookings.models import Application, ApplicationState, Slot, SlotState

@@ -79,7 +79,7 @@ async def get_agreement_detail(
         .order_by(Proposal.version)
     )
     return AgreementDetail(
-        **dict(agreement), proposals=[build_proposal_response(item) for item in proposals]
+        **vars(agreement), proposals=[build_proposal_response(item) for item in proposals]
     )
 
 

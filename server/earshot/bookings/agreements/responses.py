@@ -3,10 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from earshot.bookings.agreements.schemas import (
-    AgreementAction,
-    AgreementResponse,
-)
+from earshot.bookings.agreements.schemas import AgreementAction, AgreementResponse
 from earshot.bookings.deadlines import calculate_cancel_deadline, is_notice_waived
 from earshot.bookings.negotiation_models import Agreement, AgreementState, Party
 from earshot.bookings.parties import get_party, list_unavailable_parties

@@ -32,7 +32,7 @@ async def submit_report(session: AsyncSession, reporter: User, request: ReportCr
         raise AlreadyReportedError
     await consume_rate_limit(session, REPORT_LIMIT, reporter.id)
 
-    report = Report(reporter_id=reporter.id, **dict(request), **asdict(snapshot))
+    report = Report(reporter_id=reporter.id, **vars(request), **asdict(snapshot))
     session.add(report)
     await session.flush()
     if not earlier_reporter_ids:

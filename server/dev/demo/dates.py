@@ -1,26 +1,12 @@
-"""The rows and the calendar that the steps of the seed share."""
+"""Dates in the demo's time zone, relative to today."""
 
-from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from earshot.accounts.models import User
-from earshot.bands.models import Band
 from earshot.core.clock import get_current_time
 from earshot.core.local_time import convert_to_local_time
-from earshot.venues.models import Venue
 
 TIME_ZONE = "America/Chicago"
-FAN_NAME = "Noor Vale"
-
-
-@dataclass(frozen=True)
-class Scene:
-    """Each dictionary is keyed by name."""
-
-    users: dict[str, User]
-    venues: dict[str, Venue]
-    bands: dict[str, Band]
 
 
 def get_local_date() -> date:
