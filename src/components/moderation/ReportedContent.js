@@ -12,6 +12,7 @@ function getContentRoute({ targetType, targetId, appliedActions, band, venue }) 
   if (targetType === "gig" && !appliedActions.includes("take_down")) {
     return { name: "GigDetail", params: { gigId: targetId } };
   }
+  if (band?.isHidden) return null;
   if (band) return { name: "BandProfile", params: { bandId: band.id } };
   return venue && { name: "VenueProfile", params: { venueId: venue.id } };
 }
