@@ -48,7 +48,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     """Return an application with routes only, which is enough to generate the OpenAPI file."""
     app = FastAPI(
         title="Earshot",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=lifespan,
         # The interactive documentation pages load scripts from a third-party CDN.
         docs_url=None,
