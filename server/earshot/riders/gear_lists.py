@@ -28,7 +28,7 @@ CONJUNCTION = re.compile(
     r"(?:\s(?:and|with|plus|[&+/])\s|\sw/|(?<=\w\w)/(?!\w+ \w))(?![^()]*\))", re.IGNORECASE
 )
 # Such a line lists what the venue lacks, so it stays one entry of free text.
-MISSING_GEAR_LINE = re.compile(rf"\W*{BRING_YOUR_OWN}", re.IGNORECASE)
+MISSING_GEAR_LINE = re.compile(rf"\W*(?:{BRING_YOUR_OWN}|no [^\d;]* n?or [^,;]*$)", re.IGNORECASE)
 # Each pattern ends where a list omits a repeated word: "mics and stands", "guitar and bass amps".
 OMITTED_WORDS = {
     "mic": r"\b(?:mic|microphone|sm-?5[78])s?(?:,| and| with| [&+])(?= stands?\b)",

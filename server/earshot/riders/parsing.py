@@ -43,8 +43,10 @@ COUNT_PATTERNS = [
         rf"(?P<name>.+?)\s+{COUNT}\s*(?:[x×]|pcs?\.?)",
     )
 ]
-# In free text or after a manufacturer, the number is a model: "Rhodes Mark 2", "Nord Stage 3".
-BARE_TRAILING_COUNT = re.compile(rf"(?!.*\b{MANUFACTURER}\b)(?P<name>.+?)\s+{COUNT}", re.IGNORECASE)
+# In free text or as the first number after a manufacturer, it is a model: "Nord Stage 3".
+BARE_TRAILING_COUNT = re.compile(
+    rf"(?!.*\b{MANUFACTURER}\b\D*\d+$)(?P<name>.+?)\s+{COUNT}", re.IGNORECASE
+)
 # The words of a sentence around an item: "We provide up to 4 wedges", "Piano available".
 SENTENCE_WORDS = re.compile(
     r"^(?:we (?:also |can )?(?:have|provide|supply|need) )?(?:at least |up to )?"

@@ -34,6 +34,7 @@ def test_pasted_list_is_split_into_entries(text, expected_entries):
         "Drums/cymbals: n/a",
         "Bring your own mics, stands and cables",
         "Drum kit w/o cymbals",
+        "No drums, mics, or amps",
         "Keyboard/guitar stands",
         "Drums: n/a",
         "2,000 W PA",

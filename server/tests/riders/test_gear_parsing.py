@@ -66,6 +66,7 @@ def test_count_is_read_in_each_notation(text):
         ("Shure Beta 58", "vocal_mic"),
         ("Rhodes Mark 2", None),
         ("Nord Stage 3", "keyboard"),
+        ("4x12 speakers", "guitar_cab"),
         ("5pc drum kit", "drum_kit"),
         ("Stage 16' x 12'", "raised_stage"),
     ],
@@ -129,3 +130,8 @@ def test_alias_inside_another_phrase_does_not_resolve(text):
 @given(st.text(min_size=1).filter(str.strip))
 def test_any_text_has_a_key(text):
     assert parse_gear_text(text).key
+
+
+@pytest.mark.parametrize(("text", "expected_count"), [("Nord Stage 3", None), ("Shure SM58 4", 4)])
+def test_number_after_a_manufacturer_is_a_count_only_after_a_model(text, expected_count):
+    assert parse_gear_text(text).count == expected_count
