@@ -72,11 +72,14 @@ async def _search_areas(
 ) -> list[PlaceResponse]:
     code_words = [word for word in normalize_search_text(query).split() if not word.isalpha()]
     name_words = _list_name_words(query)
-    if code_words and (postcodes := await _search_postcodes(session, code_words, origin)):
-        return sorted(postcodes, key=lambda place: not _is_described_by(place, name_words))
-    if not name_words:
-        return []
+    postcodes = await _search_postcodes(session, code_words, origin) if code_words else []
+    postcodes.sort(key=lambda place: not _is_described_by(place, name_words))
+    if not name_words or (postcodes and _is_described_by(postcodes[0], name_words)):
+        return postcodes
     towns = await _search_towns(session, name_words, origin)
+    # A town in another country outranks the postcodes: "75001 Paris" is not the ZIP code in Texas.
+    if not towns or towns[0].country_code in {place.country_code for place in postcodes}:
+        return postcodes
     return [PlaceResponse.model_validate(town) for town in towns]
 
 

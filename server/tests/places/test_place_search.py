@@ -82,12 +82,22 @@ async def test_current_name_outranks_a_historical_name(client):
         ("Austin, TX 78701", "Austin"),
         ("02134", "Allston"),
         ("Williamsburg 11211, NY", "Brooklyn"),
+        ("Hollywood 90028", "Los Angeles"),
         ("912 Red River St, Suite 2, Austin, TX", "Austin"),
         ("912 red river st austin tx 78701", "Austin"),
     ],
 )
 async def test_search_finds_a_postcode_or_address_as_typed(client, query, expected_name):
     assert [place["name"] for place in await search_places(client, query)] == [expected_name]
+
+
+@pytest.mark.parametrize(
+    "query", ["Paris 75001, France", "75001 Paris", "1 Rue de Rivoli, 75001 Paris"]
+)
+async def test_town_outranks_a_postcode_of_another_country(client, query):
+    [place, *_] = await search_places(client, query)
+
+    assert (place["name"], place["countryCode"]) == ("Paris", "FR")
 
 
 async def test_postcode_takes_the_time_zone_of_its_nearest_town(client):
