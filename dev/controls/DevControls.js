@@ -13,8 +13,8 @@ import LatestCodeNotice from "./LatestCodeNotice";
 import LoginList from "./LoginList";
 import { LOCATION_PRESETS } from "./locationPresets";
 
-/** A tab in the right gutter, where no screen has a control. */
-export default function DevControls() {
+/** A tab in the right gutter, where no screen has a control. `children` end its sheet. */
+export default function DevControls({ children }) {
   const { location } = useAdapters();
   const [isOpen, setIsOpen] = useState(false);
   const [selectedPreset, setSelectedPreset] = useState(null);
@@ -59,6 +59,7 @@ export default function DevControls() {
               ))}
             </ChipGroup>
           </View>
+          {children}
         </Sheet>
       )}
     </>

@@ -8,6 +8,10 @@ export default function createFakeCalendar({ isPermissionGranted = true } = {}) 
     hasPermission: async () => isPermissionGranted,
     requestPermission: async () => isPermissionGranted,
 
+    setPermissionGranted(isGranted) {
+      isPermissionGranted = isGranted;
+    },
+
     async createEvent(details) {
       createdEventCount += 1;
       const id = String(createdEventCount);

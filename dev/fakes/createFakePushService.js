@@ -53,6 +53,10 @@ export default function createFakePushService({
       return permission;
     },
 
+    setPermission(nextPermission) {
+      permission = nextPermission;
+    },
+
     sendNotification(notification) {
       pushService.sentNotifications.push(notification);
       notificationEmitter.emit(notification);

@@ -4,8 +4,10 @@ import { registerRootComponent } from "expo";
 import App from "../../src/App";
 import DevControls from "../controls/DevControls";
 import createFakeCalendar from "../fakes/createFakeCalendar";
+import createFakeCamera from "../fakes/createFakeCamera";
 import createFakeLocation from "../fakes/createFakeLocation";
 import createFakePushService from "../fakes/createFakePushService";
+import PermissionToggle from "./PermissionToggle";
 import PreviewDatePicker from "./PreviewDatePicker";
 import PreviewMapView from "./PreviewMapView";
 import ignoreMediaPlayRejections from "./ignoreMediaPlayRejections";
@@ -19,6 +21,7 @@ const adapters = {
   DatePicker: PreviewDatePicker,
   MapView: PreviewMapView,
   calendar: createFakeCalendar(),
+  camera: createFakeCamera(),
   crashReporter: { reportError: console.error },
   documentViewer: previewDocumentViewer,
   location: createFakeLocation(),
@@ -32,6 +35,8 @@ installPreviewUploads();
 preserveCoveredScreenLayout();
 registerRootComponent(() => (
   <App adapters={adapters}>
-    <DevControls />
+    <DevControls>
+      <PermissionToggle />
+    </DevControls>
   </App>
 ));

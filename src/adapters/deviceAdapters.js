@@ -1,6 +1,7 @@
 import DeviceDatePicker from "./DeviceDatePicker";
 import DeviceMapView from "./DeviceMapView";
 import deviceCalendar from "./deviceCalendar";
+import deviceCamera from "./deviceCamera";
 import deviceCrashReporter from "./deviceCrashReporter";
 import deviceDocumentViewer from "./deviceDocumentViewer";
 import deviceLocation from "./deviceLocation";
@@ -12,6 +13,7 @@ export default {
   DatePicker: DeviceDatePicker,
   MapView: DeviceMapView,
   calendar: deviceCalendar,
+  camera: deviceCamera,
   crashReporter: deviceCrashReporter,
   documentViewer: deviceDocumentViewer,
   location: deviceLocation,

@@ -3,7 +3,7 @@ import { differenceInHours } from "date-fns/differenceInHours";
 import { useAdapters } from "../adapters/AdapterContext";
 import ApiError from "../lib/ApiError";
 import queryClient from "../lib/queryClient";
-import { openPhoneSettings } from "../services/externalApps";
+import { showPermissionToast } from "../services/externalApps";
 import * as reminders from "../services/reminders";
 import { useUserId } from "../stores/authStore";
 import { showErrorToast, showToast } from "../stores/toastStore";
@@ -23,11 +23,6 @@ export function useRemindersQuery({ refetchOnMount = false } = {}) {
     refetchOnMount,
     meta: { isPersisted: true },
   });
-}
-
-function showPermissionToast(message) {
-  const action = { label: "Settings", onPress: openPhoneSettings };
-  showToast(message, { tone: "warning", action });
 }
 
 function describeNewReminder({ startsAt }) {

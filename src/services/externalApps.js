@@ -36,3 +36,9 @@ export function openWebPage(url) {
 export function openPhoneSettings() {
   return openApp(() => Linking.openSettings(), "We couldn't open your phone's settings.");
 }
+
+/** Explains a denied permission, with a link to the phone's settings. */
+export function showPermissionToast(message) {
+  const action = { label: "Settings", onPress: openPhoneSettings };
+  showToast(message, { tone: "warning", action });
+}

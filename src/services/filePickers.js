@@ -1,10 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from "expo-image-picker";
+import { launchCameraAsync, launchImageLibraryAsync } from "expo-image-picker";
 import { MAX_AUDIO_MEGABYTES, MAX_DOCUMENT_MEGABYTES } from "../constants/apiLimits";
 
 /**
@@ -25,11 +21,8 @@ export async function pickPhoto() {
   return file && preparePhoto(file);
 }
 
+/** Needs the permission that the `camera` adapter requests. */
 export async function takePhoto() {
-  const { granted } = await requestCameraPermissionsAsync();
-  if (!granted) {
-    throw new Error("Allow camera access in your phone's settings, or choose a photo instead.");
-  }
   const file = await openPicker(
     () => launchCameraAsync({ mediaTypes: ["images"] }),
     "We couldn't open the camera. Choose a photo instead.",

@@ -38,7 +38,7 @@ async function chooseMapPoint(page) {
   await pressButton(page, "Choose on map");
   await pressButton(page, "Search for a town");
   await selectTown(page);
-  await pressButton(page, "Use this point");
+  await pressButton(page, "Use this location");
 }
 
 async function claimNewVenue(page) {

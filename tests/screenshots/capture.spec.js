@@ -14,6 +14,7 @@ const { STATES } = require("./support/states");
  * @property {Function[]} [steps] What the user does before the capture.
  * @property {(keyof STATES)[]} [states] The default is `loaded` alone.
  * @property {RegExp} [request] The API paths that the states delay, empty or fail.
+ * @property {string} [scrollTarget] A text that each display scrolls to, if the state has it.
  * @property {boolean} [isLong] Adds the tall displays.
  */
 
@@ -71,6 +72,12 @@ function listDisplays(scene, state) {
   return [...DISPLAYS, ...EXTRA_DISPLAYS, ...(scene.isLong ? TALL_DISPLAYS : [])];
 }
 
+function scrollToText(page, text) {
+  return page
+    .getByText(text)
+    .evaluateAll(([element]) => element?.scrollIntoView({ block: "center" }));
+}
+
 function defineCapture(title, scene, state) {
   test(title, async ({ phone }) => {
     const defects = [];
@@ -79,6 +86,10 @@ function defineCapture(title, scene, state) {
     for (const display of listDisplays(scene, state)) {
       await phone.setDisplay(display);
       await phone.waitUntilIdle();
+      if (scene.scrollTarget) {
+        await scrollToText(phone.page, scene.scrollTarget);
+        await phone.waitUntilIdle();
+      }
       await phone.page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, display.name, `${title}.png`),
       });

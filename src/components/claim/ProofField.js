@@ -4,7 +4,9 @@ import Images from "lucide-react-native/icons/images";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
+import { useAdapters } from "../../adapters/AdapterContext";
 import { MAX_DOCUMENT_MEGABYTES } from "../../constants/apiLimits";
+import { showPermissionToast } from "../../services/externalApps";
 import { pickDocument, pickPhoto, takePhoto } from "../../services/filePickers";
 import FieldFrame from "../form/FieldFrame";
 import Button from "../ui/Button";
@@ -15,6 +17,7 @@ const RULES = { required: "Add a document or a photo." };
 
 /** Holds a PickedFile, or null. `upload` is the `useUpload` result that sends it. */
 export default function ProofField({ control, name, upload }) {
+  const { camera } = useAdapters();
   const { field, fieldState } = useController({ control, name, rules: RULES });
   const [pickerError, setPickerError] = useState(null);
   const error = pickerError ?? fieldState.error;
@@ -27,6 +30,12 @@ export default function ProofField({ control, name, upload }) {
     } catch (caughtError) {
       setPickerError(caughtError);
     }
+  }
+
+  async function openCamera() {
+    if (await camera.requestPermission()) return takePhoto();
+    showPermissionToast("Allow camera access, or choose a photo instead.");
+    return null;
   }
 
   return (
@@ -48,7 +57,7 @@ export default function ProofField({ control, name, upload }) {
             icon={Camera}
             variant="secondary"
             style={styles.button}
-            onPress={() => selectFile(takePhoto)}
+            onPress={() => selectFile(openCamera)}
           />
           <Button
             label="Photo library"

@@ -5,6 +5,7 @@ import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import useLocateUser from "../../hooks/useLocateUser";
 import { useUserPosition } from "../../hooks/useUserPosition";
+import { showPermissionToast } from "../../services/externalApps";
 import { showErrorToast, showToast } from "../../stores/toastStore";
 import FieldFrame from "../form/FieldFrame";
 import Button from "../ui/Button";
@@ -35,7 +36,8 @@ export default function MapPointField({ control, name, rules, label, hint, radiu
       showToast("Your location is approximate. Move the pin to the exact spot.", { tone: "info" });
       setIsPickerOpen(true);
     } catch (error) {
-      showErrorToast(error);
+      if (error.code !== "permission_blocked") showErrorToast(error);
+      else showPermissionToast("Allow location access, or choose on the map.");
     } finally {
       setIsLocating(false);
     }

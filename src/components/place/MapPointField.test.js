@@ -1,6 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { useForm, useWatch } from "react-hook-form";
 import createFakeLocation from "../../../dev/fakes/createFakeLocation";
 import FakeMapView from "../../../tests/support/adapters/FakeMapView";
@@ -8,6 +8,7 @@ import { pressButton } from "../../../tests/support/interactions";
 import { setUpStubServer } from "../../../tests/support/servers";
 import { AdapterContext } from "../../adapters/AdapterContext";
 import queryClient from "../../lib/queryClient";
+import { useToastStore } from "../../stores/toastStore";
 import MapPointField from "./MapPointField";
 import TimeZoneField from "./TimeZoneField";
 
@@ -34,9 +35,15 @@ function PointForm({ defaultValues }) {
   );
 }
 
-function renderForm({ defaultValues = { point: null, timeZone: null }, position = BADAJOZ } = {}) {
+function renderForm({
+  defaultValues = { point: null, timeZone: null },
+  position = BADAJOZ,
+  permission,
+} = {}) {
   render(
-    <AdapterContext value={{ MapView: FakeMapView, location: createFakeLocation({ position }) }}>
+    <AdapterContext
+      value={{ MapView: FakeMapView, location: createFakeLocation({ position, permission }) }}
+    >
       <QueryClientProvider client={queryClient}>
         <PointForm defaultValues={defaultValues} />
       </QueryClientProvider>
@@ -58,8 +65,16 @@ test("an approximate position opens the map instead of setting the point", async
 
   await pressButton("Use my location");
 
-  expect(await screen.findByRole("button", { name: "Use this point" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Use this location" })).toBeOnTheScreen();
   expect(screen.queryByText("Time zone")).not.toBeOnTheScreen();
+});
+
+test("blocked location access offers the phone's settings", async () => {
+  renderForm({ permission: "blocked" });
+
+  await pressButton("Use my location");
+
+  await waitFor(() => expect(useToastStore.getState().toast?.action?.label).toBe("Settings"));
 });
 
 test("a saved time zone is kept although another is nearer", async () => {
@@ -75,7 +90,7 @@ test("moving the point selects the nearest time zone again", async () => {
 
   await pressButton("Choose on map");
   fireEvent(screen.getAllByTestId("map").at(-1), "moveEnd", { lat: 38.9, lng: -6.3, zoom: 15 });
-  await pressButton("Use this point");
+  await pressButton("Use this location");
 
   expect(await screen.findByRole("radio", { name: /Madrid/, checked: true })).toBeOnTheScreen();
 });

@@ -63,7 +63,7 @@ export default function MapPointPicker({ initialPoint, onSelect, onClose }) {
           {isZoomedIn ? "Move the map until the pin is on the spot." : "Search or zoom in closer."}
         </Text>
         <Button
-          label="Use this point"
+          label="Use this location"
           disabled={isMoving || !isZoomedIn}
           onPress={() => onSelect(camera)}
         />

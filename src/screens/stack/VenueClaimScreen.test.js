@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { pressBack, pressButton } from "../../../tests/support/interactions";
 import { PERMISSION_RESPONSES } from "../../../tests/support/native/expoModules";
 import { imagePickerModule, setPickedFile } from "../../../tests/support/native/filePickers";
@@ -44,13 +45,15 @@ test("a claim without proof is not sent", async () => {
   expect(server.getRequests(SUBMIT_ROUTE)).toEqual([]);
 });
 
-test("denied camera access says how to allow it", async () => {
+test("denied camera access leads to the phone's settings", async () => {
   imagePickerModule.requestCameraPermissionsAsync.mockResolvedValue(PERMISSION_RESPONSES.denied);
   await openClaim("unclaimed", ["claim"]);
 
   await pressButton("Take photo");
+  await screen.findByText(/Allow camera access/);
+  await pressButton("Settings");
 
-  expect(await screen.findByText(/Allow camera access/)).toBeOnTheScreen();
+  expect(Linking.openSettings).toHaveBeenCalled();
 });
 
 describe("back from an edited form", () => {

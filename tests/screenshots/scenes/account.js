@@ -1,11 +1,13 @@
 const { DETAIL_STATES } = require("../support/states");
 const {
+  denyPermissions,
   disconnectNetwork,
   fillField,
   pickDate,
   pressButton,
   requestCode,
   submitCode,
+  waitForText,
 } = require("../support/steps");
 
 const PROFILE = { login: "fan", path: "/profile" };
@@ -75,6 +77,11 @@ module.exports = {
     path: "/settings",
     states: ["loaded", "offline", "signed-out"],
     isLong: true,
+  },
+  "notifications-blocked": {
+    login: "fan",
+    path: "/settings",
+    steps: [denyPermissions(), waitForText(/^Turned off/)],
   },
   about: { path: "/about", isLong: true },
   "delete-account": DELETE_ACCOUNT,

@@ -1,5 +1,11 @@
 const { DETAIL_STATES, LIST_STATES } = require("../support/states");
-const { pressButton, selectFakeLocation, selectTab, waitForText } = require("../support/steps");
+const {
+  denyPermissions,
+  pressButton,
+  selectFakeLocation,
+  selectTab,
+  waitForText,
+} = require("../support/steps");
 
 const LIVE_GIG = { login: "fan", path: "/gigs/:liveGig" };
 const UPCOMING_GIG = { login: "fan", path: "/gigs/:upcomingGig" };
@@ -21,6 +27,15 @@ module.exports = {
   "gig-broken-link": { path: "/gigs/not-an-id" },
   "gig-too-far": { ...LIVE_GIG, steps: [selectFakeLocation("1 km away")] },
   "gig-location-denied": { ...LIVE_GIG, steps: [selectFakeLocation("Denied")] },
+  "gig-location-imprecise": {
+    ...LIVE_GIG,
+    steps: [selectFakeLocation("Imprecise")],
+    scrollTarget: "Your location is approximate",
+  },
+  "calendar-denied": {
+    ...UPCOMING_GIG,
+    steps: [denyPermissions(), pressButton("Remind me"), waitForText(/Allow calendar access/)],
+  },
   "remove-reminder": {
     ...UPCOMING_GIG,
     steps: [pressButton("Remind me"), pressButton("Reminder set")],
@@ -29,6 +44,7 @@ module.exports = {
     login: "fan",
     path: "/bands/:band",
     request: /^\/bands/,
+    scrollTarget: "No gigs coming up",
     states: LIST_STATES,
     isLong: true,
   },
@@ -36,6 +52,7 @@ module.exports = {
     login: "fan",
     path: "/venues/:venue",
     request: /^\/venues/,
+    scrollTarget: "No gigs coming up",
     states: LIST_STATES,
     isLong: true,
   },

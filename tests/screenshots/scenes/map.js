@@ -11,7 +11,7 @@ const openAreaPicker = pressButton(/^Area: /);
 module.exports = {
   pins: {
     path: "/",
-    request: /^\/gigs$/,
+    request: /^\/gigs/,
     states: ["loaded", "loading", "empty", "error", "offline", "unreachable"],
   },
   "gig-card": {

@@ -6,6 +6,7 @@ const REPORTS = { login: "moderator", path: "/moderation/reports" };
 const SUSPENSIONS = { login: "moderator", path: "/moderation/suspensions" };
 const BAND_PROFILE = { login: "fan", path: "/bands/:band" };
 const openMenu = pressButton("Report or block");
+const signInAsSuspended = submitCode("curtis.bell@example.com");
 
 // The lists of blocks and suspensions show what the scenes above them create.
 module.exports = {
@@ -39,7 +40,11 @@ module.exports = {
     ],
   },
   suspensions: { ...SUSPENSIONS, request: /^\/moderation/, states: LIST_STATES },
-  "suspended-sign-in": { path: "/profile", steps: submitCode("curtis.bell@example.com") },
+  "suspended-sign-in": { path: "/profile", steps: signInAsSuspended },
+  "suspended-delete-dialog": {
+    path: "/profile",
+    steps: [...signInAsSuspended, pressButton(/^Delete my account/)],
+  },
   "lift-suspension": { ...SUSPENSIONS, steps: [pressButton(/^Lift /)] },
   claims: { ...CLAIMS, request: /^\/moderation/, states: LIST_STATES },
   "claims-denied": { ...CLAIMS, login: "fan" },

@@ -1,6 +1,7 @@
 const path = require("node:path");
 const {
   chooseFile,
+  denyPermissions,
   pressButton,
   selectTab,
   stallUploads,
@@ -29,6 +30,11 @@ module.exports = {
   },
   "track-invalid": { ...BAND_EDITOR, steps: [...chooseTrack, pressButton("Upload track")] },
   proof: { ...CLAIM, steps: [chooseProof, waitForText("Replace")] },
+  "camera-denied": {
+    ...CLAIM,
+    steps: [denyPermissions(), pressButton("Take photo"), waitForText(/^Allow camera access/)],
+    scrollTarget: "Take photo",
+  },
   "proof-progress": {
     ...CLAIM,
     steps: [

@@ -4,11 +4,15 @@ const { getEmailedCode } = require("../../e2e/support/actions");
 const api = axios.create({ baseURL: process.env.E2E_API_URL });
 const tokensByLogin = new Map();
 
+function resetCodeLimits(email) {
+  return api.delete("/dev/rate-limits", { params: { email } });
+}
+
 /** Signs in once as a test login, such as `fan`. */
 async function getToken(login) {
   if (!tokensByLogin.has(login)) {
     const email = `${login}@example.com`;
-    await api.delete("/dev/rate-limits", { params: { email } });
+    await resetCodeLimits(email);
     await api.post("/auth/code", { email });
     const { data } = await api.post("/auth/verify", { email, code: await getEmailedCode(email) });
     tokensByLogin.set(login, data.token);
@@ -52,4 +56,4 @@ async function findDemoIds() {
   };
 }
 
-module.exports = { findDemoIds, getToken };
+module.exports = { findDemoIds, getToken, resetCodeLimits };

@@ -36,6 +36,8 @@ function removeItems(key, value) {
     riderItems: [],
     gearEntries: [],
   };
+  const isNearestGigTown = key === "town" && typeof value === "object";
+  if (isNearestGigTown) return null;
   return key in emptyPage ? emptyPage[key] : value;
 }
 

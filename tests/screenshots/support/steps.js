@@ -1,4 +1,5 @@
 const actions = require("../../e2e/support/actions");
+const { resetCodeLimits } = require("./demoData");
 
 // Each function returns a step, which is a function of the page, or a list of steps.
 
@@ -15,10 +16,18 @@ const chooseFile = (buttonName, file) => async (page) => {
   await (await fileChooser).setFiles(file);
 };
 
+// The tab is hidden, so it cannot receive a real click.
+const openDevControls = (page) => page.getByLabel("Developer controls").dispatchEvent("click");
+
 const selectFakeLocation = (presetLabel) => async (page) => {
-  // The tab is hidden, so it cannot receive a real click.
-  await page.getByLabel("Developer controls").dispatchEvent("click");
+  await openDevControls(page);
   await actions.pressControl(page, "radio", presetLabel);
+};
+
+const denyPermissions = () => async (page) => {
+  await openDevControls(page);
+  await actions.pressControl(page, "switch", "Deny permissions");
+  await actions.pressButton(page, "Close");
 };
 
 const disconnectNetwork = () => (page) => page.context().setOffline(true);
@@ -50,11 +59,12 @@ function requestCode(email) {
 function submitCode(email) {
   const fillCode = async (page) =>
     fillField("6-digit code", await actions.getEmailedCode(email))(page);
-  return [...requestCode(email), fillCode];
+  return [() => resetCodeLimits(email), ...requestCode(email), fillCode];
 }
 
 module.exports = {
   chooseFile,
+  denyPermissions,
   disconnectNetwork,
   fillField,
   misaddressMessages,

@@ -2,6 +2,7 @@ import { TextInput } from "react-native";
 import createFakeCalendar from "../../../dev/fakes/createFakeCalendar";
 import createFakeLocation from "../../../dev/fakes/createFakeLocation";
 import createFakePushService from "../../../dev/fakes/createFakePushService";
+import deviceCamera from "../../../src/adapters/deviceCamera";
 import FakeMapView from "./FakeMapView";
 import createFakeSharing from "./createFakeSharing";
 
@@ -23,6 +24,7 @@ export default function createTestAdapters() {
     DatePicker: FakeDatePicker,
     MapView: FakeMapView,
     calendar: createFakeCalendar(),
+    camera: deviceCamera,
     crashReporter: { reportError: jest.fn() },
     documentViewer: { openDocument: jest.fn(), deleteDownloads: jest.fn() },
     location: createFakeLocation(),
