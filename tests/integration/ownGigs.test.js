@@ -57,7 +57,7 @@ test("a band publishes a gig at an existing venue after switching back from Some
   await pressButton("Venue");
   await pressButton(/The Copper Heron/);
   await pressControl("radio", "Rock");
-  await fillField("Price note", "Free entry");
+  await fillField("Price for the audience", "Free entry");
   await submitStart("2038-07-17", "21:00");
 
   await screen.findByText("Your gig is on the map");
@@ -125,7 +125,7 @@ test("a band cancels its gig", async () => {
   await openGigList(bandOwner);
 
   await pressButton("Cancel gig");
-  await pressButton("Yes, cancel it");
+  await pressButton("Cancel the gig");
 
   await screen.findByText("Cancelled");
   expect(await listPublicGigs()).toEqual([]);
@@ -138,7 +138,7 @@ test("a verified venue's owner removes a gig that a band listed there", async ()
   await openGigList(venueOwner);
 
   await pressButton("Remove");
-  await pressButton("Yes, remove it");
+  await pressButton("Remove the gig");
 
   await screen.findByText("Cancelled");
   expect(await listPublicGigs()).toEqual([]);

@@ -16,7 +16,8 @@ import Row from "../ui/Row";
 import StatusPill from "../ui/StatusPill";
 import Text from "../ui/Text";
 
-export default function AgreementCard({ agreement }) {
+/** `showsOwnName` adds which of the user's bands or venues is a party. */
+export default function AgreementCard({ agreement, showsOwnName }) {
   const navigation = useNavigation();
   const { id, state, startsAtLocal } = agreement;
   const name = getOtherPartyName(agreement);
@@ -42,9 +43,11 @@ export default function AgreementCard({ agreement }) {
               {fee}
             </Text>
           </Row>
-          <Text variant="caption" numberOfLines={1}>
-            {describeViewerRole(agreement)}
-          </Text>
+          {showsOwnName && (
+            <Text variant="caption" numberOfLines={1}>
+              {describeViewerRole(agreement)}
+            </Text>
+          )}
           <Row wraps style={styles.statusRow}>
             <IconLabel icon={Clock} label={formatLocal(startsAtLocal, "time")} />
             <StatusPill {...status} />
@@ -57,7 +60,7 @@ export default function AgreementCard({ agreement }) {
 
 const styles = StyleSheet.create({
   content: { alignItems: "flex-start" },
-  details: { flex: 1 },
+  details: { flex: 1, alignSelf: "center" },
   title: { alignItems: "flex-start" },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 124, marginTop: 2 },
   statusRow: { justifyContent: "space-between", marginTop: 4 },

@@ -17,7 +17,9 @@ export default function AgreementList({ bandId, venueId, emptyAction }) {
     <PagedList
       query={query}
       buildRows={(agreements) => insertSectionLabels(agreements, getSectionLabel)}
-      renderItem={({ item }) => <AgreementCard agreement={item} />}
+      renderItem={({ item }) => (
+        <AgreementCard agreement={item} showsOwnName={!bandId && !venueId} />
+      )}
       emptyView={
         <EmptyResultView
           icon={Signature}

@@ -24,7 +24,7 @@ function describeDeadline({ cancelDeadlineLocal }, { isBinding, isLate }) {
   const deadline = `${formatLocal(cancelDeadlineLocal, "monthDay")}, ${formatLocal(cancelDeadlineLocal, "time")}`;
   if (!isBinding) return `Deadline: ${deadline}`;
   return isLate
-    ? `The deadline was ${deadline}, so cancelling is late`
+    ? `Cancelling now leaves a mark. The deadline was ${deadline}.`
     : `No mark if cancelled by ${deadline}`;
 }
 

@@ -11,11 +11,11 @@ export default function ArtworkScrim({ posterColor, textTop, isOverPhoto }) {
   return (
     <View style={StyleSheet.absoluteFill}>
       <LinearGradient
-        colors={[`${color}00`, `${color}26`, `${color}BF`]}
+        colors={[`${color}00`, `${color}26`, `${color}CC`]}
         locations={[0.4, 0.62, 1]}
         style={{ height: textTop }}
       />
-      <LinearGradient colors={[`${color}BF`, `${color}E0`]} style={styles.textArea} />
+      <LinearGradient colors={[`${color}CC`, `${color}E0`]} style={styles.textArea} />
     </View>
   );
 }

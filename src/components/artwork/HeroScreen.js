@@ -4,6 +4,7 @@ import { useIsOffline } from "../../stores/connectivityStore";
 import HeroSkeleton from "../skeletons/HeroSkeleton";
 import QueryView from "../ui/QueryView";
 import Screen from "../ui/Screen";
+import ScreenHeader from "../ui/ScreenHeader";
 import HeroTopBar from "./HeroTopBar";
 
 /**
@@ -14,12 +15,17 @@ export default function HeroScreen({ query, title, actions, children }) {
   const { isSolid, scrollProps } = useHeroScroll();
   // The bar takes up space while the offline banner or an error needs the top of the page.
   const isBarInline = useIsOffline() || query.isError;
+  const hasData = hasUsableData(query);
 
   return (
     <Screen>
-      <HeroTopBar title={title} isSolid={isSolid || isBarInline} isInline={isBarInline}>
-        {hasUsableData(query) && actions}
-      </HeroTopBar>
+      {query.isError && !hasData ? (
+        <ScreenHeader title={title} />
+      ) : (
+        <HeroTopBar title={title} isSolid={isSolid || isBarInline} isInline={isBarInline}>
+          {hasData && actions}
+        </HeroTopBar>
+      )}
       <QueryView query={query} skeleton={<HeroSkeleton />}>
         {() => children({ ...scrollProps, onRefresh: query.refetch })}
       </QueryView>

@@ -42,12 +42,13 @@ function drawRecord(palette, getRandomNumber) {
 function drawWaves(palette, getRandomNumber) {
   const startX = getRandomNumber(-50, 0);
   const amplitude = getRandomNumber(10, 20);
+  const waveSpacing = getRandomNumber(5, 16);
   const buildWavePath = (index) =>
-    `M${startX} ${52 + index * 11} q28 ${-amplitude} 56 0 t56 0 t56 0 V110 H${startX} Z`;
+    `M${startX} ${52 + index * waveSpacing} q28 ${-amplitude} 56 0 t56 0 t56 0 V110 H${startX} Z`;
   return (
     <>
       {drawSun(palette, getRandomNumber)}
-      {repeatShape(5, (index) => (
+      {repeatShape(Math.ceil(50 / waveSpacing), (index) => (
         <Path
           key={index}
           d={buildWavePath(index)}

@@ -46,7 +46,7 @@ export default function SuspendedStep({ credentials, onDeleted, onRestart }) {
           icon={Trash}
           tone="danger"
           title="Delete your account?"
-          message="Your data is erased and your bookings are cancelled for good. We keep your email, so that it can’t sign up again."
+          message="Your data is erased and your bookings are cancelled. We keep your email until the suspension is lifted, so you can’t sign up with it before then."
           confirmLabel="Delete for good"
           cancelLabel="Keep my account"
           mutation={deleteAccount}

@@ -101,7 +101,7 @@ function ProfileSection({ band, control, onDeleted }) {
       <DeleteProfileButton
         kind="band"
         profile={band}
-        message="Its profile, tracks and followers are erased, and its gigs and applications are cancelled. This can't be undone."
+        message="It loses its profile, tracks and followers, and its gigs and applications are cancelled. This can't be undone."
         mutation={deleteBand}
         onDeleted={onDeleted}
       />

@@ -33,7 +33,7 @@ export default function BandProfileHeader({ band }) {
         <DetailRow
           icon={Heart}
           title={formatCount(followerCount, "follower")}
-          subtitle="Followers hear about every new gig"
+          subtitle="They hear about every new gig"
         />
         <FollowButton bandId={band.id} />
       </Card>

@@ -32,7 +32,7 @@ export default function BlockRow({ target, name, onChange }) {
           icon={Ban}
           tone="danger"
           title={`Block ${name}?`}
-          message="Messages, offers and applications stop in both directions. Signed agreements still stand, and you'll hear if one is cancelled. We won't notify them."
+          message="Messages, offers and applications stop both ways, and we don't tell them. Signed agreements still stand, and you'll hear if one is cancelled."
           confirmLabel="Block them"
           mutation={createBlock}
           variables={target}

@@ -71,7 +71,7 @@ function UnansweredRow({ application }) {
 
 function describeReason({ agreement, unreadCount }) {
   if (unreadCount > 0) return formatCount(unreadCount, "new message");
-  return agreement ? "Proposal to answer" : "New application";
+  return agreement ? "New proposal" : "New application";
 }
 
 const styles = StyleSheet.create({

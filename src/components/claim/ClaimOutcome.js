@@ -29,11 +29,7 @@ export default function ClaimOutcome({ venue, onRefresh }) {
         {venue.claimStatus === "pending" && <PendingClaimDetails claim={venue.claim} />}
         {venue.claimStatus === "owned_by_other" && (
           <Card>
-            <ReportRow
-              targetType="venue"
-              target={venue}
-              subtitle="If it's yours and someone else has claimed it"
-            />
+            <ReportRow targetType="venue" target={venue} subtitle="Tell us if it's really yours" />
           </Card>
         )}
         {venue.allowedActions.includes("edit") && (

@@ -9,6 +9,7 @@ import { useOpenProofMutation } from "../../hooks/useClaims";
 import { getProofSource } from "../../services/claimApi";
 import DetailRow from "../ui/DetailRow";
 import IconLabel from "../ui/IconLabel";
+import Row from "../ui/Row";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
@@ -27,22 +28,23 @@ export default function ProofPreview({ claim, isCompact = false }) {
       onPress={() => openProof.mutate(claim)}
     >
       {isPhoto && !isCompact && <ProofPhoto proofUrl={claim.proofUrl} />}
-      <View style={styles.caption}>
-        <DetailRow
-          icon={isPhoto ? FileImage : FileText}
-          tone="info"
-          title="Proof"
-          subtitle={isPhoto ? "Photo" : "PDF document"}
-        >
-          {openProof.isPending ? (
-            <ActivityIndicator color={colors.primary} />
-          ) : (
-            <Text variant="label" color={colors.primary}>
-              Open
-            </Text>
-          )}
-        </DetailRow>
-      </View>
+      <Row style={styles.caption}>
+        <View style={styles.description}>
+          <DetailRow
+            icon={isPhoto ? FileImage : FileText}
+            tone="info"
+            title="Proof"
+            subtitle={isPhoto ? "Photo" : "PDF document"}
+          />
+        </View>
+        {openProof.isPending ? (
+          <ActivityIndicator color={colors.primary} />
+        ) : (
+          <Text variant="label" color={colors.primary}>
+            Open
+          </Text>
+        )}
+      </Row>
     </Touchable>
   );
 }
@@ -72,4 +74,5 @@ const styles = StyleSheet.create({
   },
   photo: { height: 200, backgroundColor: colors.border },
   caption: { paddingVertical: 8, paddingHorizontal: 12 },
+  description: { flex: 1 },
 });

@@ -18,7 +18,7 @@ export default function WithdrawClaimButton({ claimId }) {
           title="Withdraw your claim?"
           message="We delete your proof, and you can send a new claim at any time."
           confirmLabel="Withdraw"
-          cancelLabel="Keep claim"
+          cancelLabel="Keep it"
           mutation={withdrawClaim}
           variables={claimId}
 

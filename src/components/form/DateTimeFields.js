@@ -13,7 +13,7 @@ export default function DateTimeFields({ dateProps, timeProps, ...sharedProps })
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "flex-start" },
+  row: { alignItems: "flex-start", rowGap: 16 },
   date: { flexGrow: 1, flexBasis: 164 },
   time: { flexGrow: 1, flexBasis: 132 },
 });

@@ -28,7 +28,7 @@ export default function GearCatalogueSheet({
       />
       <GearCataloguePicker searchText={searchText} isSelected={isSelected} onToggle={onToggle} />
       {children}
-      <Button label="Done" onPress={onClose} />
+      <Button label="Done" variant="secondary" onPress={onClose} />
     </Sheet>
   );
 }

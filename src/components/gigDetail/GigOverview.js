@@ -30,6 +30,7 @@ export default function GigOverview({ gig, ...scrollViewProps }) {
   const phase = getGigPhase(gig, nowMs);
   const isOver = phase === "cancelled" || phase === "past";
   const timing = PHASE_LABELS[phase] ?? describeStart(gig, nowMs);
+  const isStatusFirst = isOver || checkIn.status.code === "noPermission";
   const statusCard = <CheckInStatusCard status={checkIn.status} />;
 
   return (
@@ -43,10 +44,10 @@ export default function GigOverview({ gig, ...scrollViewProps }) {
           overline={`${getMusicStyle(gig.style).name} · ${timing}`}
           title={gig.bandName}
         />
-        {isOver && statusCard}
+        {isStatusFirst && statusCard}
         <GigFactsCard gig={gig} isUpcoming={phase === "upcoming"} />
-        {gig.band && <GigTrackCard gig={gig} />}
-        {!isOver && statusCard}
+        {gig.band && <GigTrackCard gig={gig} isOver={isOver} />}
+        {!isStatusFirst && statusCard}
         {gig.band && (
           <>
             <SectionLabel>The band</SectionLabel>

@@ -6,13 +6,13 @@ import MutationDialog from "../ui/MutationDialog";
 const TEXTS_BY_ACTION = {
   cancel: {
     title: "Cancel this gig?",
-    recipients: "everyone who planned it",
-    confirmLabel: "Yes, cancel it",
+    recipients: "everyone who planned to go",
+    confirmLabel: "Cancel the gig",
   },
   remove: {
     title: "Remove this gig?",
-    recipients: "the band and everyone who planned it",
-    confirmLabel: "Yes, remove it",
+    recipients: "the band and everyone who planned to go",
+    confirmLabel: "Remove the gig",
   },
 };
 
@@ -28,10 +28,9 @@ export default function CancelGigDialog({ gig, action, onClose }) {
       title={title}
       message={`${gig.bandName} on ${date} comes off the map, and we tell ${recipients}.`}
       confirmLabel={confirmLabel}
-      cancelLabel="Keep gig"
+      cancelLabel="Keep it"
       mutation={cancelGig}
       variables={gig.id}
-
       onClose={onClose}
     />
   );

@@ -51,7 +51,7 @@ export default function GigForm({ title, band, gig, venue, slot }) {
         <TextField
           control={form.control}
           name="priceNote"
-          label="Price note"
+          label="Price for the audience"
           placeholder="e.g. Free entry"
           hint="Optional. What it costs, or where to get tickets."
         />

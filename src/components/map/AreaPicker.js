@@ -1,5 +1,6 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import LocateOff from "lucide-react-native/icons/locate-off";
+import { tones } from "../../constants/theme";
 import { openPhoneSettings } from "../../services/externalApps";
 import { searchPlace } from "../../stores/mapStore";
 import AreaSearchSheet from "../place/AreaSearchSheet";
@@ -40,7 +41,7 @@ export default function AreaPicker({ area, nearMe, onClose }) {
           message={`${locationError.message} Search for a town or postcode instead.`}
         >
           {locationError.code === "permission_blocked" && (
-            <TextButton label="Settings" onPress={openPhoneSettings} />
+            <TextButton label="Settings" color={tones.warning.text} onPress={openPhoneSettings} />
           )}
         </Notice>
       )}

@@ -21,6 +21,7 @@ export default function ModerationClaimCard({ claim, onApprove, onReject }) {
     <Card>
       <VenueRow
         venue={claim.venue}
+        artworkSize={40}
         onPress={() => navigation.navigate("VenueProfile", { venueId: claim.venueId })}
       />
       <ClaimEvidence claim={claim} />

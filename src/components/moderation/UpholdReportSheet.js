@@ -45,6 +45,7 @@ export default function UpholdReportSheet({ report, onClose }) {
             <ToggleRow
               key={action}
               icon={icon}
+              tone="danger"
               title={title}
               subtitle={describeConsequence(report)}
               value={field.value.includes(action)}

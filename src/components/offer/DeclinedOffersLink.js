@@ -7,7 +7,6 @@ import Row from "../ui/Row";
 import Sheet from "../ui/Sheet";
 import Text from "../ui/Text";
 import TextButton from "../ui/TextButton";
-import VenueName from "../venue/VenueName";
 
 /** Opens the declined offers that are still open. It renders nothing if there are none. */
 export default function DeclinedOffersLink({ bandId }) {
@@ -37,11 +36,9 @@ function DeclinedOffers({ bandId, query }) {
             <Row key={slot.id} gap={12}>
               <DateTile localDateTime={slot.startsAtLocal} />
               <View style={styles.details}>
-                <VenueName
-                  name={slot.venue.name}
-                  isVerified={slot.venue.verified}
-                  numberOfLines={2}
-                />
+                <Text variant="subheading" numberOfLines={2}>
+                  {slot.venue.name}
+                </Text>
                 <Text variant="caption">{formatTimeAndFee(slot)}</Text>
               </View>
               <TextButton label="Restore" onPress={() => restoreAndClose(slot.id)} />

@@ -11,12 +11,13 @@ import DetailRow from "../ui/DetailRow";
 import EmptyResultView from "../ui/EmptyResultView";
 import DeclinedOffersLink from "./DeclinedOffersLink";
 
-export default function NoOffersView({ band }) {
+export default function NoOffersView({ band, isCompact }) {
   const navigation = useNavigation();
   return (
     <>
       <EmptyResultView
         icon={Inbox}
+        isCompact={isCompact}
         title="No offers right now"
         message="We'll tell you when a venue publishes a date that fits these settings."
       />

@@ -4,6 +4,7 @@ import { useDeclineOfferMutation, useOffersQuery } from "../../hooks/useOffers";
 import useRemainingPages from "../../hooks/useRemainingPages";
 import { insertSectionLabels } from "../../utils/sectionRows";
 import BookingListSkeleton from "../skeletons/BookingListSkeleton";
+import LoadErrorView from "../ui/LoadErrorView";
 import PagedList from "../ui/PagedList";
 import SectionLabel from "../ui/SectionLabel";
 import Text from "../ui/Text";
@@ -47,6 +48,7 @@ export default function OfferList({ band, header }) {
   const declineOffer = useDeclineOfferMutation(band.id);
   const { detailedOffer, setDetailedOffer, closeDetails } = useDetailedOffer(query);
   const [offerToApply, setOfferToApply] = useState(null);
+  const hasHeader = Boolean(header);
 
   function renderSectionLabel(label) {
     return (
@@ -78,7 +80,8 @@ export default function OfferList({ band, header }) {
         query={query}
         skeleton={<BookingListSkeleton />}
         header={header}
-        emptyView={<NoOffersView band={band} />}
+        errorView={<LoadErrorView query={query} isCompact={hasHeader} />}
+        emptyView={<NoOffersView band={band} isCompact={hasHeader} />}
         buildRows={buildRows}
         renderItem={renderRow}
         renderSectionLabel={renderSectionLabel}

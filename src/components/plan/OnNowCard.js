@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, stylePalettes } from "../../constants/theme";
 import { useCheckIn } from "../../hooks/useCheckIns";
+import useScreenSize from "../../hooks/useScreenSize";
 import { useDistanceKm } from "../../hooks/useUserPosition";
 import { formatDistance } from "../../utils/numberFormats";
 import Artwork from "../artwork/Artwork";
@@ -20,6 +21,7 @@ export default function OnNowCard({ gig }) {
   const navigation = useNavigation();
   const checkIn = useCheckIn(gig);
   const distanceKm = useDistanceKm(gig);
+  const { isNarrow } = useScreenSize();
 
   return (
     <>
@@ -49,7 +51,7 @@ export default function OnNowCard({ gig }) {
             </Text>
             <Text color={colors.textInverse} numberOfLines={2}>
               {gig.placeName}
-              {distanceKm !== null && ` · ${formatDistance(distanceKm)}`}
+              {distanceKm !== null && !isNarrow && ` · ${formatDistance(distanceKm)}`}
             </Text>
           </View>
           <CheckInButton checkIn={checkIn} variant="secondary" icon={null} />

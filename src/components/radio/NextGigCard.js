@@ -2,16 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import BookmarkCheck from "lucide-react-native/icons/bookmark-check";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
 import useCurrentTime from "../../hooks/useCurrentTime";
 import { usePlan } from "../../hooks/usePlans";
+import useScreenSize from "../../hooks/useScreenSize";
 import { useDistanceKm } from "../../hooks/useUserPosition";
 import { formatGigStart } from "../../utils/gigTiming";
 import { formatDistance } from "../../utils/numberFormats";
 import Card from "../ui/Card";
 import DetailRow from "../ui/DetailRow";
 import IconButton from "../ui/IconButton";
+import IconSquare from "../ui/IconSquare";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
@@ -33,6 +35,7 @@ function ScheduledGigCard({ gig }) {
   const navigation = useNavigation();
   const distanceKm = useDistanceKm(gig);
   const { isPlanned, togglePlan } = usePlan(gig);
+  const { isNarrow } = useScreenSize();
   const start = formatGigStart(gig, useCurrentTime());
   return (
     <Card style={[styles.card, styles.row]}>
@@ -41,21 +44,17 @@ function ScheduledGigCard({ gig }) {
         style={styles.gig}
         onPress={() => navigation.navigate("GigDetail", { gigId: gig.id })}
       >
-        <DetailRow
-          icon={CalendarHeart}
-          title={
-            <>
-              <Text variant="overline" color={colors.primary}>
-                Next gig
-              </Text>
-              <Text variant="label">{start}</Text>
-              <Text variant="caption" numberOfLines={1}>
-                {gig.placeName}
-                {distanceKm !== null && ` · ${formatDistance(distanceKm)}`}
-              </Text>
-            </>
-          }
-        />
+        {!isNarrow && <IconSquare icon={CalendarHeart} />}
+        <View style={styles.lines}>
+          <Text variant="overline" color={colors.primary}>
+            Next gig
+          </Text>
+          <Text variant="label">{start}</Text>
+          <Text variant="caption" numberOfLines={1}>
+            {gig.placeName}
+            {distanceKm !== null && ` · ${formatDistance(distanceKm)}`}
+          </Text>
+        </View>
       </Touchable>
       <IconButton
         icon={isPlanned ? BookmarkCheck : Bookmark}
@@ -72,6 +71,7 @@ function ScheduledGigCard({ gig }) {
 const styles = StyleSheet.create({
   card: { marginTop: 16, padding: 12 },
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
-  gig: { flex: 1 },
+  gig: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingLeft: 4 },
+  lines: { flex: 1 },
   planned: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

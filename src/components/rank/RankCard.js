@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tint,
   },
   flexible: { flex: 1, gap: 2 },
-  figure: { flexGrow: 1 },
+  figure: { flexGrow: 1, minWidth: "25%" },
   figureLabel: { letterSpacing: 0.5 },
   progress: { gap: 8 },
   track: { overflow: "hidden", borderRadius: radii.pill, backgroundColor: colors.backdrop },

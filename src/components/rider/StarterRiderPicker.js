@@ -45,7 +45,7 @@ export default function StarterRiderPicker({ onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginVertical: 4 },
   starter: {
     flexGrow: 1,
     flexBasis: "40%",

@@ -30,7 +30,6 @@ export default function TypedGearCard({ text, onAdd }) {
       <Button
         label="Add as typed"
         icon={Plus}
-        variant="secondary"
         isBusy={parseGear.isPending}
         onPress={() => parseGear.mutate([text], { onSuccess: addEntries })}
       />

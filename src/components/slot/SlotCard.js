@@ -29,7 +29,11 @@ export default function SlotCard({ slot, onPress }) {
         <Text variant="caption" numberOfLines={1}>
           {isUnfilled ? `${describeDeadline(slot, nowMs)} · ${styleNames}` : styleNames}
         </Text>
-        <IconLabel variant="captionStrong" {...describeApplications(slot)} />
+        <IconLabel
+          variant="captionStrong"
+          numberOfLines={slot.bookedBandName ? 1 : 2}
+          {...describeApplications(slot)}
+        />
       </View>
     </Card>
   );

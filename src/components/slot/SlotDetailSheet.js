@@ -52,7 +52,7 @@ export default function SlotDetailSheet({
       <DetailRow
         icon={Calendar}
         title={formatLocalDateTime(slot.startsAtLocal)}
-        subtitle={`${slot.durationMinutes} minutes · ${formatStyleNames(slot.styles)}`}
+        subtitle={`${slot.durationMinutes} min · ${formatStyleNames(slot.styles)}`}
       />
       <DetailRow
         icon={Hourglass}
@@ -67,8 +67,8 @@ export default function SlotDetailSheet({
         agreementCount={venue.agreementCount}
       />
       {riderMatch && <RiderMatchSummary riderMatch={riderMatch} />}
-      {!venue.isHidden && <GenerateRiderButton bandId={bandId} venueId={venue.id} />}
       {children}
+      {!venue.isHidden && <GenerateRiderButton bandId={bandId} venueId={venue.id} />}
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { useSlotsQuery } from "../../hooks/useSlots";
 import { formatLocal } from "../../utils/dateFormats";
 import { insertSectionLabels } from "../../utils/sectionRows";
 import EmptyResultView from "../ui/EmptyResultView";
+import LoadErrorView from "../ui/LoadErrorView";
 import PagedList from "../ui/PagedList";
 import PeriodChips from "../ui/PeriodChips";
 import SlotCard from "./SlotCard";
@@ -25,6 +26,7 @@ export default function SlotList({ venueId, header }) {
   const navigation = useNavigation();
   const [period, setPeriod] = useState("upcoming");
   const query = useSlotsQuery(venueId, period);
+  const hasHeader = Boolean(header);
   const addAction = {
     label: "Publish slot",
     onPress: () => navigation.navigate("SlotEditor", { venueId }),
@@ -48,7 +50,10 @@ export default function SlotList({ venueId, header }) {
           <PeriodChips period={period} onChange={setPeriod} addAction={addAction} />
         </>
       }
-      emptyView={<EmptyResultView icon={CalendarPlus} {...EMPTY_STATES[period]} />}
+      errorView={<LoadErrorView query={query} isCompact={hasHeader} />}
+      emptyView={
+        <EmptyResultView icon={CalendarPlus} isCompact={hasHeader} {...EMPTY_STATES[period]} />
+      }
       buildRows={buildRows}
       renderItem={renderRow}
     />

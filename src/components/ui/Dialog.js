@@ -38,13 +38,15 @@ export default function Dialog({
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps="handled">
           <View style={styles.content}>
-            <IconSquare
-              icon={icon}
-              tone={tone}
-              size={isShort ? 40 : 56}
-              isRound
-              style={styles.icon}
-            />
+            {!(children && isShort) && (
+              <IconSquare
+                icon={icon}
+                tone={tone}
+                size={isShort ? 40 : 56}
+                isRound
+                style={styles.icon}
+              />
+            )}
             <Text role="heading" variant="heading" style={styles.text}>
               {title}
             </Text>
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: 340,
     maxHeight: "90%",
+    overflow: "hidden",
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },

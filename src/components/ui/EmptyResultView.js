@@ -15,6 +15,7 @@ const BRAND_PALETTE = {
 /**
  * An empty, error or signed-out state: a picture, a title, a sentence and an action.
  * The picture is a small poster with `icon`, or else the larger `illustration`.
+ * `isCompact`, for a view below other content, omits the picture on a short screen.
  */
 export default function EmptyResultView({
   icon,
@@ -23,13 +24,16 @@ export default function EmptyResultView({
   message,
   action,
   isError = false,
+  isCompact = false,
 }) {
   const { isShort } = useScreenSize();
   return (
     <View style={[styles.container, isShort && styles.shortContainer]}>
-      <View aria-hidden style={illustration && isShort ? styles.reducedPicture : styles.picture}>
-        {illustration ?? <IconPoster icon={icon} isError={isError} isSmall={isShort} />}
-      </View>
+      {!(isCompact && isShort) && (
+        <View aria-hidden style={illustration && isShort ? styles.reducedPicture : styles.picture}>
+          {illustration ?? <IconPoster icon={icon} isError={isError} isSmall={isShort} />}
+        </View>
+      )}
       <Text
         role="heading"
         variant={illustration && !isShort ? "title" : "heading"}

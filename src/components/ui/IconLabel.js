@@ -9,11 +9,12 @@ export default function IconLabel({
   label,
   color = colors.textMuted,
   variant = "caption",
+  numberOfLines,
 }) {
   return (
-    <Row gap={4} style={styles.shrinking}>
+    <Row gap={variant === "overline" ? 8 : 4} style={styles.shrinking}>
       <Icon size={14} color={color} style={styles.icon} />
-      <Text variant={variant} color={color} style={styles.shrinking}>
+      <Text variant={variant} color={color} numberOfLines={numberOfLines} style={styles.shrinking}>
         {label}
       </Text>
     </Row>

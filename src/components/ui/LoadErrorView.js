@@ -14,7 +14,7 @@ function describeLoadError(error) {
 }
 
 /** A failed query, with a retry. A retry cannot change a refusal, so that offers the way back. */
-export default function LoadErrorView({ query: { error, isFetching, refetch } }) {
+export default function LoadErrorView({ query: { error, isFetching, refetch }, isCompact }) {
   const navigation = useNavigation();
   const action =
     isAccessRefused(error) && navigation.canGoBack()
@@ -25,6 +25,7 @@ export default function LoadErrorView({ query: { error, isFetching, refetch } })
     <EmptyResultView
       {...describeLoadError(error)}
       isError
+      isCompact={isCompact}
       message={error.message}
       action={action}
     />

@@ -7,7 +7,7 @@ import Touchable from "./Touchable";
 const THUMB_TRAVEL = 20;
 
 /** A switch whose whole row is the touch target. */
-export default function ToggleRow({ icon, title, subtitle, value, onChange, disabled }) {
+export default function ToggleRow({ icon, tone, title, subtitle, value, onChange, disabled }) {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
@@ -19,7 +19,7 @@ export default function ToggleRow({ icon, title, subtitle, value, onChange, disa
       disabled={disabled}
       onPress={() => onChange(!value)}
     >
-      <DetailRow icon={icon} title={title} subtitle={subtitle}>
+      <DetailRow icon={icon} tone={tone} title={title} subtitle={subtitle}>
         <View style={[styles.track, value && styles.activeTrack]}>
           <Animated.View style={[styles.thumb, thumbStyle]} />
         </View>

@@ -35,7 +35,7 @@ export default function VenueFields({ control, isIdentityFrozen = false }) {
           control={control}
           name="name"
           label="Venue name"
-          placeholder="The name above the door"
+          placeholder="As on your sign"
           rules={{ required: "Enter the venue's name." }}
           autoCapitalize="words"
           {...identityProps}

@@ -56,7 +56,7 @@ export default function DeleteAccountScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Delete your account" subtitle={user?.email} />
+      <ScreenHeader title="Delete account" subtitle={user?.email} />
       <ConnectivityBanner />
       <ScreenScrollView>
         <SectionLabel>What happens</SectionLabel>

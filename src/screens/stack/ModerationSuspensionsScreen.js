@@ -29,7 +29,7 @@ export default function ModerationSuspensionsScreen() {
           <EmptyResultView
             icon={UserX}
             title="Nobody is suspended"
-            message="An account that's suspended from a report stays here until you lift it."
+            message="A suspended account stays here until you lift its suspension."
           />
         }
         renderItem={({ item }) => (

@@ -31,8 +31,9 @@ function SavedVenueEditor({ venueId }) {
         {() => (
           <EmptyResultView
             icon={Lock}
+            isError
             title="You can't edit this venue"
-            message="Only the person who added it or, once it is verified, its owner can change its details."
+            message="Only its verified owner can. Until it has one, whoever added it can."
             action={{
               label: "See claim status",
               onPress: () => navigation.replace("VenueClaim", { venueId }),

@@ -31,7 +31,7 @@ export default function RadioScreen() {
       <AccountGate
         illustration={<RecordIllustration />}
         title="Hear your next favourite"
-        message="Sign in for a radio that learns what you like and tells you when they play."
+        message="Sign in for a radio that learns what you like and shows where to hear it live."
       >
         <RadioContent track={track} />
       </AccountGate>
