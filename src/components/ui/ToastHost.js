@@ -6,6 +6,7 @@ import { AccessibilityInfo, Pressable, StyleSheet } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, shadows, sizes } from "../../constants/theme";
+import useScreenSize from "../../hooks/useScreenSize";
 import { hideToast, useToastStore } from "../../stores/toastStore";
 import IconSquare from "./IconSquare";
 import Text from "./Text";
@@ -30,6 +31,8 @@ export default function ToastHost() {
 
 function ToastCard({ toast }) {
   const insets = useSafeAreaInsets();
+  const { isNarrow } = useScreenSize();
+  const showsIcon = !(isNarrow && toast.action);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -46,7 +49,9 @@ function ToastCard({ toast }) {
     <Animated.View role="alert" entering={FadeInUp} style={[styles.toast, { top: insets.top + 8 }]}>
       {/* The toast covers the header, so a press meant for Back must dismiss it. */}
       <Pressable style={styles.content} onPress={hideToast}>
-        <IconSquare icon={TONE_ICONS[toast.tone]} tone={toast.tone} size={36} isRound />
+        {showsIcon && (
+          <IconSquare icon={TONE_ICONS[toast.tone]} tone={toast.tone} size={36} isRound />
+        )}
         <Text variant="label" style={styles.message}>
           {toast.message}
         </Text>
