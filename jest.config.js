@@ -1,3 +1,8 @@
+const { availableParallelism } = require("node:os");
+
+// More servers could exceed PostgreSQL's default limit of 100 connections.
+const MAX_WORKER_COUNT = 6;
+
 const TRANSFORMED_PACKAGES = [
   "@?react-native",
   "@?expo",
@@ -45,7 +50,8 @@ module.exports = {
   projects: [createProject("ios"), createProject("android")],
   globalSetup: "<rootDir>/tests/support/node/setUpRun.js",
   globalTeardown: "<rootDir>/tests/support/node/tearDownRun.js",
-  maxWorkers: "100%",
+  // A worker often waits for a server or a timer, so one more than the cores keeps them busy.
+  maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   testTimeout: 120_000,
   workerIdleMemoryLimit: "2GB",
 };

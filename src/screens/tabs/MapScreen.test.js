@@ -1,3 +1,5 @@
+// Pins then show at once. usePinDrop.test.js and the integration tests cover their animation.
+import "../../../tests/support/native/reducedMotion";
 import { randomUUID } from "node:crypto";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
@@ -57,17 +59,6 @@ async function storeSearchResults() {
 function getMarkerLabels() {
   return screen.getAllByTestId("marker").map((marker) => marker.props.accessibilityLabel);
 }
-
-test("a refetch does not drop the pins again", async () => {
-  await renderLoadedMap();
-  await screen.findByLabelText(ROCK_PIN);
-  server.setResponse("GET /gigs", buildPage([{ ...rockGig, priceNote: "Free" }]));
-
-  await queryClient.invalidateQueries();
-  await screen.findByText("1 gig");
-
-  expect(getMarkerLabels()).toContain(ROCK_PIN);
-});
 
 test("earlier results stay visible while a filter loads", async () => {
   await renderLoadedMap();
@@ -219,7 +210,8 @@ describeOnPlatform("android", () => {
 });
 
 test("a launch shows the cached gigs before the server answers or a fix arrives", async () => {
-  const getCurrentPosition = () => new Promise(() => {});
+  let sendFix;
+  const getCurrentPosition = () => new Promise((resolve) => (sendFix = resolve));
   await storeSearchResults();
   deferSearchResponse();
 
@@ -227,6 +219,7 @@ test("a launch shows the cached gigs before the server answers or a fix arrives"
 
   expect(await screen.findByLabelText(ROCK_PIN)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Near me" })).toBeBusy();
+  sendFix(DOWNTOWN_AUSTIN);
 });
 
 describe("a cold start with the server down", () => {
