@@ -24,6 +24,8 @@ ALLOWED_ACTIONS = {
     (Party.VENUE, ApplicationState.SHORTLISTED): [ApplicationAction.UNSHORTLIST, *VENUE_DECISIONS],
     (Party.VENUE, ApplicationState.NEGOTIATING): [ApplicationAction.REJECT],
 }
+# For an application that a concurrent reapplication deleted after it was loaded.
+NO_NEGOTIATION = NegotiationSummary(latest_proposal=None, agreement=None, unread_count=0)
 
 
 async def build_application_response(
@@ -39,7 +41,9 @@ async def build_application_responses(
     builder = NestedResponseBuilder()
     summaries = await load_negotiation_summaries(session, applications, viewer_id, builder)
     return [
-        _build_response(application, summaries[application.id], viewer_id, builder)
+        _build_response(
+            application, summaries.get(application.id, NO_NEGOTIATION), viewer_id, builder
+        )
         for application in applications
     ]
 

@@ -1,4 +1,6 @@
+from earshot.bookings.applications.responses import build_application_response
 from earshot.bookings.applications.service import REAPPLICATION_LIMIT
+from earshot.bookings.queries import get_application
 from tests.support.booking_requests import list_offers, post_application_action, send_application
 from tests.support.clients import list_items
 from tests.support.rate_limits import record_uses
@@ -55,3 +57,15 @@ async def test_application_that_was_marked_as_read_can_be_replaced(
     await post_application_action(band_client, application, "withdraw")
 
     assert (await send_application(band_client, slot, band)).status_code == 201
+
+
+async def test_read_that_overlaps_a_reapplication_returns_the_replaced_application(
+    session, band_client, slot, band, application
+):
+    await post_application_action(band_client, application, "withdraw")
+    loaded_application = await get_application(session, application.id, band.owner_id)
+    (await send_application(band_client, slot, band)).raise_for_status()
+
+    response = await build_application_response(session, loaded_application, band.owner_id)
+
+    assert (response.id, response.agreement) == (application.id, None)
