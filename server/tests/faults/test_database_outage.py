@@ -21,14 +21,16 @@ from tests.support.waiting import wait_until
 
 
 @pytest.fixture
-async def proxy(database, database_url):
-    async with DatabaseProxy(database_url) as proxy:
-        yield proxy
+async def database_proxy(database, database_url):
+    async with DatabaseProxy(database_url) as database_proxy:
+        yield database_proxy
 
 
 @pytest.fixture
-def proxied_app(settings, mailer, proxy):
-    return main.create_app(settings.model_copy(update={"database_url": proxy.database_url}), mailer)
+def proxied_app(settings, mailer, database_proxy):
+    return main.create_app(
+        settings.model_copy(update={"database_url": database_proxy.database_url}), mailer
+    )
 
 
 @pytest.fixture
@@ -37,33 +39,35 @@ async def server(proxied_app):
         yield server
 
 
-async def test_request_during_an_outage_gets_a_clear_error(server, proxy):
+async def test_request_during_an_outage_gets_a_clear_error(server, database_proxy):
     await server.http.get("/health")
-    proxy.start_outage()
+    database_proxy.start_outage()
 
     assert get_refusal(await server.http.get("/health")) == (503, "database_unavailable")
 
 
-async def test_first_request_after_an_outage_succeeds(server, proxy):
+async def test_first_request_after_an_outage_succeeds(server, database_proxy):
     await server.http.get("/health")
-    proxy.start_outage()
-    proxy.end_outage()
+    database_proxy.start_outage()
+    database_proxy.end_outage()
 
     assert (await server.http.get("/health")).status_code == 200
 
 
-async def test_server_that_starts_during_an_outage_recovers(proxied_app, proxy, monkeypatch):
+async def test_server_that_starts_during_an_outage_recovers(
+    proxied_app, database_proxy, monkeypatch
+):
     monkeypatch.setattr(main, "LIFESPAN_TIMEOUT_SECONDS", 0.1)
-    proxy.start_outage()
+    database_proxy.start_outage()
 
     async with serve_app(proxied_app) as server:
-        proxy.end_outage()
+        database_proxy.end_outage()
 
         assert (await server.http.get("/health")).status_code == 200
 
 
 async def test_outage_during_signing_gives_an_error_and_stores_nothing(
-    server, proxy, database, negotiation, band_token, sign_agreement
+    server, database_proxy, database, negotiation, band_token, sign_agreement
 ):
     await negotiation.venue_actor.sign_agreement()
     expected_agreement = await negotiation.band_actor.get_agreement()
@@ -71,14 +75,16 @@ async def test_outage_during_signing_gives_an_error_and_stores_nothing(
     async with block_notification_inserts(database) as wait_for_blocked_insert:
         request_task = asyncio.create_task(sign_agreement(server, band_token))
         await wait_for_blocked_insert()
-        proxy.start_outage()
+        database_proxy.start_outage()
 
     assert get_refusal(await request_task) == (503, "database_unavailable")
     assert await negotiation.band_actor.get_agreement() == expected_agreement
 
 
-async def test_socket_authentication_during_an_outage_is_retryable(server, proxy, band_token):
-    proxy.start_outage()
+async def test_socket_authentication_during_an_outage_is_retryable(
+    server, database_proxy, band_token
+):
+    database_proxy.start_outage()
     socket = await server.open_socket()
 
     await send_frame(socket, type="auth", token=band_token)
@@ -86,9 +92,11 @@ async def test_socket_authentication_during_an_outage_is_retryable(server, proxy
     assert await receive_closure(socket) == (1013, "database_unavailable")
 
 
-async def test_message_during_an_outage_gets_a_clear_error(server, proxy, negotiation, band_token):
+async def test_message_during_an_outage_gets_a_clear_error(
+    server, database_proxy, negotiation, band_token
+):
     socket = await server.open_authenticated_socket(band_token)
-    proxy.start_outage()
+    database_proxy.start_outage()
 
     client_message_id = await send_message_frame(socket, negotiation.application, "Hello")
 
@@ -97,12 +105,12 @@ async def test_message_during_an_outage_gets_a_clear_error(server, proxy, negoti
 
 
 async def test_delivery_resumes_on_open_sockets_after_an_outage(
-    server, proxy, negotiation, band_token, venue_token
+    server, database_proxy, negotiation, band_token, venue_token
 ):
     band_socket = await server.open_authenticated_socket(band_token)
     venue_socket = await server.open_authenticated_socket(venue_token)
-    proxy.start_outage()
-    proxy.end_outage()
+    database_proxy.start_outage()
+    database_proxy.end_outage()
     await receive_frame(venue_socket, "resync")
 
     await send_message_frame(band_socket, negotiation.application, "After")
@@ -111,37 +119,37 @@ async def test_delivery_resumes_on_open_sockets_after_an_outage(
 
 
 async def test_session_revoked_during_an_outage_closes_its_socket(
-    server, proxy, client, band_token
+    server, database_proxy, client, band_token
 ):
     socket = await server.open_authenticated_socket(band_token)
-    proxy.start_outage()
+    database_proxy.start_outage()
     await client.post("/auth/sign-out", headers={"Authorization": f"Bearer {band_token}"})
 
-    proxy.end_outage()
+    database_proxy.end_outage()
 
     assert await receive_closure(socket) == (1008, "unauthenticated")
 
 
-async def test_jobs_resume_after_an_outage(server, proxy, database, mailer, negotiation):
-    proxy.start_outage()
+async def test_jobs_resume_after_an_outage(server, database_proxy, database, mailer, negotiation):
+    database_proxy.start_outage()
     await send_notification(database, negotiation.band_actor.user, title="During the outage")
 
-    proxy.end_outage()
+    database_proxy.end_outage()
 
     assert await wait_until(
         lambda: "During the outage" in [email.subject for email in mailer.sent_emails]
     )
 
 
-async def test_task_cancelled_while_replacing_a_dead_connection_returns_it(proxy):
-    database = Database(proxy.database_url)
+async def test_task_cancelled_while_replacing_a_dead_connection_returns_it(database_proxy):
+    database = Database(database_proxy.database_url)
 
     async def open_connection():
         async with database.engine.connect():
             pass
 
     await open_connection()
-    proxy.start_outage()
+    database_proxy.start_outage()
     task = asyncio.create_task(open_connection())
     event.listen(database.engine.sync_engine, "invalidate", lambda *_: task.cancel(), once=True)
 

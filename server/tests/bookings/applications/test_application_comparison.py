@@ -12,7 +12,7 @@ APPLICANTS = [("Zinc", 520, 100, 312), ("Échos", 500, 77, 1200), ("antler", 380
 
 
 @pytest.fixture
-async def applications(session, slot):
+async def applications_by_name(session, slot):
     applications_by_name = {}
     for name, fee, percent, follower_count in APPLICANTS:
         owner = await create_user(session)
@@ -40,7 +40,7 @@ async def list_band_names(client, slot, **params):
     ],
 )
 async def test_table_sorts_across_pages(
-    venue_client, slot, applications, sort, descending, expected_names
+    venue_client, slot, applications_by_name, sort, descending, expected_names
 ):
     names = await list_band_names(venue_client, slot, sort=sort, descending=descending)
 
@@ -48,13 +48,13 @@ async def test_table_sorts_across_pages(
 
 
 @pytest.mark.parametrize("descending", [True, False])
-async def test_closed_applications_come_last(venue_client, slot, applications, descending):
-    await venue_client.post(f"/applications/{applications['Échos'].id}/reject")
+async def test_closed_applications_come_last(venue_client, slot, applications_by_name, descending):
+    await venue_client.post(f"/applications/{applications_by_name['Échos'].id}/reject")
 
     assert (await list_band_names(venue_client, slot, descending=descending))[-1] == "Échos"
 
 
-async def test_best_value_of_each_column_is_marked(venue_client, slot, applications):
+async def test_best_value_of_each_column_is_marked(venue_client, slot, applications_by_name):
     items = await list_items(venue_client, f"/slots/{slot.id}/applications")
 
     assert {item["band"]["name"]: item["bestColumns"] for item in items} == {

@@ -11,7 +11,7 @@ from tests.support.races import run_race
 
 
 @pytest.fixture
-def actions(slot, band, band_owner, venue_owner):
+def actions_by_name(slot, band, band_owner, venue_owner):
     request = ApplicationCreate(slot_id=slot.id, band_id=band.id, asking_fee=Decimal(400))
     slot_arguments = {"slot_id": slot.id, "publisher": venue_owner}
     return {
@@ -30,6 +30,9 @@ def actions(slot, band, band_owner, venue_owner):
     ],
 )
 async def test_second_of_two_overlapping_actions_is_refused(
-    database, actions, first_action, second_action, expected_code
+    database, actions_by_name, first_action, second_action, expected_code
 ):
-    assert await run_race(database, actions[first_action], actions[second_action]) == expected_code
+    assert (
+        await run_race(database, actions_by_name[first_action], actions_by_name[second_action])
+        == expected_code
+    )
